@@ -1,0 +1,37 @@
+import * as v from 'valibot';
+import { IdSchema, InstantSchema } from './primitives';
+import { MINUTE_MS } from './time';
+
+export const COMMAND_TIMEOUT_MS = 5 * MINUTE_MS;
+
+/** The time after which the app shows "Watch did not answer". The command stays open until `COMMAND_TIMEOUT_MS`. */
+export const LOCATE_TIMEOUT_MS = MINUTE_MS;
+
+const CommandTypeSchema = v.picklist(['locate', 'photo', 'ring', 'power_off', 'sync_settings', 'bind']);
+export type CommandType = v.InferOutput<typeof CommandTypeSchema>;
+
+const CommandStateSchema = v.picklist(['queued', 'sent', 'done', 'failed', 'expired']);
+export type CommandState = v.InferOutput<typeof CommandStateSchema>;
+
+/** The states of a command that the watch can still answer. */
+export const OPEN_COMMAND_STATES: readonly CommandState[] = ['queued', 'sent'];
+
+export const CommandSchema = v.object({
+  id: IdSchema,
+  deviceId: IdSchema,
+  type: CommandTypeSchema,
+  state: CommandStateSchema,
+  /** Null if the server issued the command. */
+  requestedBy: v.nullable(IdSchema),
+  createdAt: InstantSchema,
+  expiresAt: InstantSchema,
+});
+export type Command = v.InferOutput<typeof CommandSchema>;
+
+export const CommandInputSchema = v.strictObject({ type: v.picklist(['locate']) });
+export type CommandInput = v.InferOutput<typeof CommandInputSchema>;
+
+export const CommandParamsSchema = v.object({ deviceId: IdSchema, commandId: IdSchema });
+
+/** Server to watch: a command that a member or the server has requested. */
+export const CommandFrameSchema = v.object({ cmd: CommandInputSchema.entries.type, id: v.string() });

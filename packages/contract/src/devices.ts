@@ -1,0 +1,84 @@
+import * as v from 'valibot';
+import { AddressedLocationSchema } from './locations';
+import { createPhoneNumberSchema } from './phone-number';
+import { IdSchema, InstantSchema } from './primitives';
+import { NameSchema, removeSeparators } from './text';
+import { CalendarDateSchema, SECOND_MS, TimeZoneSchema } from './time';
+import { ZoneIconSchema } from './zones';
+
+export const MAX_DEVICES_PER_FAMILY = 10;
+export const BIND_TIMEOUT_MS = 120 * SECOND_MS;
+
+/** The check digit is not verified, because some watches ship with an IMEI that fails it. */
+export const ImeiSchema = v.pipe(v.string(), v.transform(removeSeparators), v.regex(/^\d{15}$/, 'IMEI must be 15 digits'));
+
+const BindStateSchema = v.picklist(['pending', 'bound', 'failed', 'unbound']);
+export type BindState = v.InferOutput<typeof BindStateSchema>;
+
+/** `conflict`: connections with different secrets claimed the IMEI. */
+const BindFailureReasonSchema = v.picklist(['declined', 'timeout', 'conflict']);
+export type BindFailureReason = v.InferOutput<typeof BindFailureReasonSchema>;
+
+const WatchProtocolSchema = v.picklist(['json']);
+export type WatchProtocol = v.InferOutput<typeof WatchProtocolSchema>;
+
+const CurrentZoneSchema = v.object({
+  id: IdSchema,
+  name: v.string(),
+  icon: ZoneIconSchema,
+  lat: v.number(),
+  lng: v.number(),
+  radiusM: v.number(),
+  /** Null if the child was already inside when the zone was created, moved or resized. */
+  enteredAt: v.nullable(InstantSchema),
+});
+export type CurrentZone = v.InferOutput<typeof CurrentZoneSchema>;
+
+export const DeviceSchema = v.object({
+  id: IdSchema,
+  familyId: IdSchema,
+  imei: v.string(),
+  protocol: WatchProtocolSchema,
+  childName: v.string(),
+  birthDate: CalendarDateSchema,
+  /** A path on the server, which requires the `Authorization` header. */
+  photoUrl: v.nullable(v.string()),
+  /** An index into the app's child colours, modulo their count. It is unique within the family. */
+  colorIndex: v.number(),
+  timeZone: v.string(),
+  /** The phone number of the watch's SIM card, in E.164 format. */
+  simNumber: v.nullable(v.string()),
+  bindState: BindStateSchema,
+  /** Set while `bindState` is `pending`. */
+  bindExpiresAt: v.nullable(InstantSchema),
+  /** Set while `bindState` is `failed`. */
+  bindFailureReason: v.nullable(BindFailureReasonSchema),
+  online: v.boolean(),
+  /** The time of the last message of any type. The age of the location is `lastLocation.recordedAt`. */
+  lastSeenAt: v.nullable(InstantSchema),
+  batteryPct: v.nullable(v.number()),
+  reportIntervalMin: v.number(),
+  lastLocation: v.nullable(AddressedLocationSchema),
+  /** The smallest zone that the child is known to be in. */
+  currentZone: v.nullable(CurrentZoneSchema),
+});
+export type Device = v.InferOutput<typeof DeviceSchema>;
+
+const ChildFieldsSchema = v.strictObject({
+  childName: NameSchema,
+  birthDate: CalendarDateSchema,
+  timeZone: TimeZoneSchema,
+  simNumber: v.optional(v.nullable(createPhoneNumberSchema(null))),
+});
+
+export const DeviceInputSchema = v.strictObject({
+  imei: ImeiSchema,
+  ...ChildFieldsSchema.entries,
+  protocol: v.optional(WatchProtocolSchema),
+});
+export type DeviceInput = v.InferOutput<typeof DeviceInputSchema>;
+
+export const DeviceUpdateSchema = v.partial(ChildFieldsSchema);
+export type DeviceUpdate = v.InferOutput<typeof DeviceUpdateSchema>;
+
+export const DeviceParamsSchema = v.object({ deviceId: IdSchema });

@@ -1,0 +1,19 @@
+import { SECOND_MS } from './time';
+
+/** The limit of a JSON request body and of a socket frame. */
+export const MAX_JSON_BYTES = 64 * 1024;
+
+/** The time from opening a socket to its `authenticate` frame. */
+export const AUTHENTICATION_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** The WebSocket close codes that the server uses on the app's socket and on the watch's. */
+export const CLOSE_CODES = {
+  /** Reconnect with backoff: the server is stopping, failed, or may have missed events. */
+  reconnect: 1012,
+  /** The first frame was not a valid `authenticate`, or its credential is invalid or revoked. */
+  unauthenticated: 4401,
+  /** No `authenticate` frame arrived within `AUTHENTICATION_TIMEOUT_MS`. */
+  authenticationTimeout: 4408,
+  /** The same watch has opened a newer connection. */
+  superseded: 4409,
+} as const;

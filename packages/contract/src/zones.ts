@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+import { LatitudeSchema, LongitudeSchema } from './geometry';
+import { createIntegerSchema, IdSchema } from './primitives';
+import { NameSchema } from './text';
+import { ALL_WEEKDAYS, TimeOfDaySchema, WeekdaysSchema } from './time';
+
+export const MAX_ZONES_PER_DEVICE = 10;
+export const MIN_ZONE_RADIUS_M = 100;
+export const MAX_ZONE_RADIUS_M = 2000;
+
+export const ZoneIconSchema = v.picklist(['home', 'school', 'park', 'family', 'sport', 'place']);
+export type ZoneIcon = v.InferOutput<typeof ZoneIconSchema>;
+
+export const ZoneRadiusSchema = createIntegerSchema(MIN_ZONE_RADIUS_M, MAX_ZONE_RADIUS_M, 'Choose a radius of 100–2,000 m');
+
+const ZoneFieldsSchema = v.strictObject({
+  name: NameSchema,
+  icon: ZoneIconSchema,
+  lat: LatitudeSchema,
+  lng: LongitudeSchema,
+  radiusM: ZoneRadiusSchema,
+  alertEnter: v.boolean(),
+  alertExit: v.boolean(),
+  /** The weekdays on which the zone alerts. Hours that cross midnight belong to the day on which they start. */
+  days: WeekdaysSchema,
+  /** `startTime` and `endTime` are in the watch's time zone. Both null means the whole day. */
+  startTime: v.nullable(TimeOfDaySchema),
+  endTime: v.nullable(TimeOfDaySchema),
+});
+
+export const ZoneInputSchema = v.pipe(
+  v.strictObject({
+    ...ZoneFieldsSchema.entries,
+    icon: v.optional(ZoneIconSchema, 'place'),
+    days: v.optional(WeekdaysSchema, [...ALL_WEEKDAYS]),
+    startTime: v.nullish(TimeOfDaySchema, null),
+    endTime: v.nullish(TimeOfDaySchema, null),
+  }),
+  v.forward(
+    v.check((zone) => (zone.startTime === null) === (zone.endTime === null), 'Choose both a start and an end time'),
+    ['endTime'],
+  ),
+  v.forward(
+    v.check((zone) => zone.startTime === null || zone.startTime !== zone.endTime, 'Choose an end that differs from the start'),
+    ['endTime'],
+  ),
+);
+export type ZoneInput = v.InferOutput<typeof ZoneInputSchema>;
+
+/** The server merges an update into the stored zone, and validates the result with `ZoneInputSchema`. */
+export const ZoneUpdateSchema = v.partial(ZoneFieldsSchema);
+export type ZoneUpdate = v.InferOutput<typeof ZoneUpdateSchema>;
+
+export const SafeZoneSchema = v.object({
+  id: IdSchema,
+  deviceId: IdSchema,
+  ...ZoneFieldsSchema.entries,
+  /** Null until a usable location has been evaluated against the zone's present centre and radius. */
+  lastInside: v.nullable(v.boolean()),
+});
+export type SafeZone = v.InferOutput<typeof SafeZoneSchema>;
+
+export const ZoneParamsSchema = v.object({ deviceId: IdSchema, zoneId: IdSchema });
