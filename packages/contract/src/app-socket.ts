@@ -31,3 +31,4 @@ export const AppEventSchema = v.variant('type', [
   v.object({ type: v.literal('alerts_read') }),
 ]);
 export type AppEvent = v.InferOutput<typeof AppEventSchema>;
+export type AppEventOfType<Type> = Extract<AppEvent, { type: Type }>;

@@ -15,7 +15,11 @@ export function isEmailIdentifier(identifier: string): boolean {
 }
 
 function parseIdentifier(text: string, regionCode: string | null): string | null {
-  const identifier = text.normalize('NFKC').replace(/\p{Cf}/gu, '').trim().toLowerCase();
+  const identifier = text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase();
   if (!isEmailIdentifier(identifier)) return parsePhoneNumber(identifier, regionCode);
   return v.is(EmailAddressSchema, identifier) ? identifier : null;
 }

@@ -7,7 +7,7 @@ export const COMMAND_TIMEOUT_MS = 5 * MINUTE_MS;
 /** The time after which the app shows "Watch did not answer". The command stays open until `COMMAND_TIMEOUT_MS`. */
 export const LOCATE_TIMEOUT_MS = MINUTE_MS;
 
-const CommandTypeSchema = v.picklist(['locate', 'photo', 'ring', 'power_off', 'sync_settings', 'bind']);
+const CommandTypeSchema = v.picklist(['locate']);
 export type CommandType = v.InferOutput<typeof CommandTypeSchema>;
 
 const CommandStateSchema = v.picklist(['queued', 'sent', 'done', 'failed', 'expired']);
@@ -28,10 +28,10 @@ export const CommandSchema = v.object({
 });
 export type Command = v.InferOutput<typeof CommandSchema>;
 
-export const CommandInputSchema = v.strictObject({ type: v.picklist(['locate']) });
+export const CommandInputSchema = v.strictObject({ type: CommandTypeSchema });
 export type CommandInput = v.InferOutput<typeof CommandInputSchema>;
 
 export const CommandParamsSchema = v.object({ deviceId: IdSchema, commandId: IdSchema });
 
 /** Server to watch: a command that a member or the server has requested. */
-export const CommandFrameSchema = v.object({ cmd: CommandInputSchema.entries.type, id: v.string() });
+export const CommandFrameSchema = v.object({ cmd: CommandTypeSchema, id: v.string() });

@@ -10,7 +10,11 @@ export const MAX_DEVICES_PER_FAMILY = 10;
 export const BIND_TIMEOUT_MS = 120 * SECOND_MS;
 
 /** The check digit is not verified, because some watches ship with an IMEI that fails it. */
-export const ImeiSchema = v.pipe(v.string(), v.transform(removeSeparators), v.regex(/^\d{15}$/, 'IMEI must be 15 digits'));
+export const ImeiSchema = v.pipe(
+  v.string(),
+  v.transform(removeSeparators),
+  v.regex(/^\d{15}$/, 'IMEI must be 15 digits'),
+);
 
 const BindStateSchema = v.picklist(['pending', 'bound', 'failed', 'unbound']);
 export type BindState = v.InferOutput<typeof BindStateSchema>;

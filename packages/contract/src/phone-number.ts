@@ -5,7 +5,10 @@ import * as v from 'valibot';
 export function parsePhoneNumber(text: string, regionCode: string | null): string | null {
   const defaultCountry = regionCode !== null && isSupportedCountry(regionCode) ? regionCode : undefined;
   // A number copied from a contacts app carries bidirectional formatting characters (category Cf).
-  const visibleText = text.normalize('NFKC').replace(/[\p{Cf}\s]/gu, '').replace(/^\(\+/, '+(');
+  const visibleText = text
+    .normalize('NFKC')
+    .replace(/[\p{Cf}\s]/gu, '')
+    .replace(/^\(\+/, '+(');
   const phoneNumber = parsePhoneNumberFromString(visibleText, { defaultCountry, extract: false });
   return phoneNumber?.isPossible() && phoneNumber.ext === undefined ? phoneNumber.number : null;
 }

@@ -17,11 +17,15 @@ export interface Page<Item> extends List<Item> {
   nextCursor: string | null;
 }
 
-export function createListSchema<Item>(itemSchema: v.GenericSchema<unknown, Item>): v.GenericSchema<unknown, List<Item>> {
+export function createListSchema<Item>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown, List<Item>> {
   return v.object({ items: v.array(itemSchema) });
 }
 
-export function createPageSchema<Item>(itemSchema: v.GenericSchema<unknown, Item>): v.GenericSchema<unknown, Page<Item>> {
+export function createPageSchema<Item>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown, Page<Item>> {
   return v.object({ items: v.array(itemSchema), nextCursor: v.nullable(v.string()) });
 }
 

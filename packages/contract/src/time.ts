@@ -34,7 +34,10 @@ export const CalendarDateSchema = v.pipe(
 
 export const TimeOfDaySchema = v.pipe(v.string(), v.isoTime('Enter a time such as 07:30'));
 
-export const TimeZoneSchema = v.pipe(v.string(), v.check(isIanaTimeZone, 'Choose a time zone such as Asia/Ho_Chi_Minh'));
+export const TimeZoneSchema = v.pipe(
+  v.string(),
+  v.check(isIanaTimeZone, 'Choose a time zone such as Asia/Ho_Chi_Minh'),
+);
 
 /** Weekday 0 is Sunday. */
 export const ALL_WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];

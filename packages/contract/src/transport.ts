@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { SECOND_MS } from './time';
 
 /** The limit of a JSON request body and of a socket frame. */
@@ -17,3 +18,9 @@ export const CLOSE_CODES = {
   /** The same watch has opened a newer connection. */
   superseded: 4409,
 } as const;
+
+/** Parses the JSON text of a socket frame. Returns null if `text` is not JSON or does not match `schema`. */
+export function parseJsonFrame<Frame>(schema: v.GenericSchema<unknown, Frame>, text: unknown): Frame | null {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
+  return result.success ? result.output : null;
+}

@@ -4,7 +4,10 @@ import { LocationSourceSchema } from './locations';
 import { isExistingDate } from './time';
 
 /** The server acknowledges an uplink that has an `id`. A watch never reuses one. */
-export const UplinkIdSchema = v.pipe(v.string(), v.regex(/^[ -~]{1,64}$/, 'Expected 1 to 64 printable ASCII characters'));
+export const UplinkIdSchema = v.pipe(
+  v.string(),
+  v.regex(/^[ -~]{1,64}$/, 'Expected 1 to 64 printable ASCII characters'),
+);
 
 /** The fields that every uplink may have. */
 export const BaseUplinkSchema = v.object({ id: v.optional(UplinkIdSchema), imei: v.optional(v.string()) });

@@ -29,6 +29,7 @@ export const UplinkSchema = v.variant('type', [
     bat: v.nullish(BatteryPctSchema),
   }),
   v.object({ ...BaseUplinkSchema.entries, type: v.literal('ack'), ack: v.string(), ok: v.boolean() }),
+  v.object({ ...BaseUplinkSchema.entries, type: v.literal('ping') }),
 ]);
 export type Uplink = v.InferOutput<typeof UplinkSchema>;
 export type UplinkOfType<Type extends Uplink['type']> = Extract<Uplink, { type: Type }>;
@@ -44,6 +45,7 @@ export type WatchCommand = v.InferOutput<typeof WatchCommandSchema>;
 const WatchEventSchema = v.variant('type', [
   v.object({ type: v.literal('authenticated'), isBound: v.boolean(), serverTime: InstantSchema }),
   v.object({ type: v.literal('bind_result'), isBound: v.boolean() }),
+  v.object({ type: v.literal('pong') }),
 ]);
 export type WatchEvent = v.InferOutput<typeof WatchEventSchema>;
 

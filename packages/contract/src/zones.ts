@@ -11,7 +11,11 @@ export const MAX_ZONE_RADIUS_M = 2000;
 export const ZoneIconSchema = v.picklist(['home', 'school', 'park', 'family', 'sport', 'place']);
 export type ZoneIcon = v.InferOutput<typeof ZoneIconSchema>;
 
-export const ZoneRadiusSchema = createIntegerSchema(MIN_ZONE_RADIUS_M, MAX_ZONE_RADIUS_M, 'Choose a radius of 100–2,000 m');
+export const ZoneRadiusSchema = createIntegerSchema(
+  MIN_ZONE_RADIUS_M,
+  MAX_ZONE_RADIUS_M,
+  'Choose a radius of 100–2,000 m',
+);
 
 const ZoneFieldsSchema = v.strictObject({
   name: NameSchema,
@@ -41,7 +45,10 @@ export const ZoneInputSchema = v.pipe(
     ['endTime'],
   ),
   v.forward(
-    v.check((zone) => zone.startTime === null || zone.startTime !== zone.endTime, 'Choose an end that differs from the start'),
+    v.check(
+      (zone) => zone.startTime === null || zone.startTime !== zone.endTime,
+      'Choose an end that differs from the start',
+    ),
     ['endTime'],
   ),
 );

@@ -1,4 +1,4 @@
-import { SECOND_MS } from './time';
+import { SECOND_MS } from '@family-safety/contract/time';
 
 const INITIAL_DELAY_MS = SECOND_MS;
 export const MAX_BACKOFF_DELAY_MS = 30 * SECOND_MS;

@@ -1,0 +1,50 @@
+import { MAX_UNACKNOWLEDGED_REPORTS, type Uplink, type UplinkResult } from '@family-safety/contract/watch-protocol';
+
+interface QueuedUplink {
+  uplink: Uplink & { id: string };
+  resolve: (result: UplinkResult) => void;
+}
+
+/** Keeps each uplink until the server has answered it, and limits the number of unacknowledged location reports. */
+export class UplinkQueue {
+  /** By `id`, in order of submission. */
+  private readonly reports = new Map<string, QueuedUplink>();
+  private readonly otherUplinks = new Map<string, QueuedUplink>();
+  private readonly sentIds = new Set<string>();
+
+  add(uplink: Uplink): Promise<UplinkResult> {
+    const id = uplink.id ?? crypto.randomUUID();
+    const queue = uplink.type === 'location' ? this.reports : this.otherUplinks;
+    return new Promise((resolve) => queue.set(id, { uplink: { ...uplink, id }, resolve }));
+  }
+
+  /** Returns the uplinks to transmit now, and marks them as sent. Other uplinks precede location reports. */
+  takeSendable(): Uplink[] {
+    const uplinks = [...this.otherUplinks.values(), ...this.listOldestReports()]
+      .map(({ uplink }) => uplink)
+      .filter(({ id }) => !this.sentIds.has(id));
+    for (const { id } of uplinks) this.sentIds.add(id);
+    return uplinks;
+  }
+
+  settle(id: string, result: UplinkResult): void {
+    const queue = this.reports.has(id) ? this.reports : this.otherUplinks;
+    queue.get(id)?.resolve(result);
+    queue.delete(id);
+    this.sentIds.delete(id);
+  }
+
+  /** Makes every unanswered uplink sendable again. */
+  markAllUnsent(): void {
+    this.sentIds.clear();
+  }
+
+  private listOldestReports(): QueuedUplink[] {
+    const oldestReports: QueuedUplink[] = [];
+    for (const report of this.reports.values()) {
+      if (oldestReports.length === MAX_UNACKNOWLEDGED_REPORTS) break;
+      oldestReports.push(report);
+    }
+    return oldestReports;
+  }
+}
