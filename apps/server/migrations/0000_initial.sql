@@ -1,0 +1,177 @@
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_id" text NOT NULL,
+	"display_name" text NOT NULL,
+	"phone" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_auth_id_unique" UNIQUE("auth_id"),
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"device_id" uuid NOT NULL,
+	"family_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"payload" jsonb NOT NULL,
+	"read_by" uuid[] DEFAULT '{}' NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_challenges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"account_key" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"is_used" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "commands" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"device_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"state" text DEFAULT 'queued' NOT NULL,
+	"requested_by" uuid,
+	"sent_connection_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"family_id" uuid NOT NULL,
+	"imei" text NOT NULL,
+	"protocol" text DEFAULT 'json' NOT NULL,
+	"child_name" text NOT NULL,
+	"birth_date" date NOT NULL,
+	"photo_media_id" uuid,
+	"color_index" smallint NOT NULL,
+	"time_zone" text NOT NULL,
+	"sim_number" text,
+	"report_interval_min" smallint DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"bind_state" text NOT NULL,
+	"bind_request_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"bind_expires_at" timestamp (3) with time zone,
+	"bind_failure_reason" text,
+	"secret_hash" text,
+	"connection_id" uuid,
+	"online_until" timestamp (3) with time zone,
+	"last_seen_at" timestamp (3) with time zone,
+	"battery_pct" smallint,
+	"last_recorded_at" timestamp (3) with time zone,
+	"zone_version" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "imei_claims" (
+	"connection_id" uuid PRIMARY KEY NOT NULL,
+	"imei" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "families" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"admin_user_id" uuid NOT NULL,
+	"invite_code" text NOT NULL,
+	"invite_expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "families_admin_user_id_unique" UNIQUE("admin_user_id"),
+	CONSTRAINT "families_invite_code_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "invite_failures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"client_address" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"family_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "location_points" (
+	"device_id" uuid NOT NULL,
+	"recorded_at" timestamp (3) with time zone NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"accuracy_m" integer NOT NULL,
+	"battery_pct" smallint,
+	"source" text NOT NULL,
+	CONSTRAINT "location_points_device_id_recorded_at_pk" PRIMARY KEY("device_id","recorded_at")
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"device_id" uuid,
+	"content_type" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "safe_zones" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"device_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"icon" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"radius_m" integer NOT NULL,
+	"alert_enter" boolean NOT NULL,
+	"alert_exit" boolean NOT NULL,
+	"days" smallint[] NOT NULL,
+	"start_time" text,
+	"end_time" text,
+	"last_inside" boolean,
+	"entered_at" timestamp (3) with time zone,
+	"is_near_boundary" boolean DEFAULT false NOT NULL,
+	"is_uncertain" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commands" ADD CONSTRAINT "commands_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commands" ADD CONSTRAINT "commands_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "families" ADD CONSTRAINT "families_admin_user_id_users_id_fk" FOREIGN KEY ("admin_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_failures" ADD CONSTRAINT "invite_failures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "location_points" ADD CONSTRAINT "location_points_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "safe_zones" ADD CONSTRAINT "safe_zones_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_family_id_occurred_at_sequence_index" ON "alerts" USING btree ("family_id","occurred_at","sequence");--> statement-breakpoint
+CREATE INDEX "alerts_device_id_index" ON "alerts" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "alerts_occurred_at_index" ON "alerts" USING btree ("occurred_at");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sign_in_challenges_account_key_created_at_index" ON "sign_in_challenges" USING btree ("account_key","created_at");--> statement-breakpoint
+CREATE INDEX "commands_device_id_sequence_index" ON "commands" USING btree ("device_id","sequence");--> statement-breakpoint
+CREATE INDEX "commands_requested_by_index" ON "commands" USING btree ("requested_by");--> statement-breakpoint
+CREATE INDEX "commands_expires_at_index" ON "commands" USING btree ("expires_at") WHERE state IN ('queued', 'sent');--> statement-breakpoint
+CREATE INDEX "devices_family_id_index" ON "devices" USING btree ("family_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "devices_active_imei_unique" ON "devices" USING btree ("imei") WHERE bind_state IN ('pending', 'bound');--> statement-breakpoint
+CREATE INDEX "devices_bind_expires_at_index" ON "devices" USING btree ("bind_expires_at") WHERE bind_expires_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "devices_online_until_index" ON "devices" USING btree ("online_until");--> statement-breakpoint
+CREATE INDEX "imei_claims_imei_index" ON "imei_claims" USING btree ("imei");--> statement-breakpoint
+CREATE INDEX "invite_failures_user_id_index" ON "invite_failures" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "invite_failures_client_address_index" ON "invite_failures" USING btree ("client_address");--> statement-breakpoint
+CREATE INDEX "memberships_family_id_index" ON "memberships" USING btree ("family_id");--> statement-breakpoint
+CREATE INDEX "media_files_device_id_index" ON "media_files" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "safe_zones_device_id_index" ON "safe_zones" USING btree ("device_id");

@@ -1,0 +1,66 @@
+import * as v from 'valibot';
+import { StartupError } from './startup-error';
+
+const MIN_SECRET_LENGTH = 32;
+
+const TextSchema = v.string('expected a value');
+const IntegerSchema = v.pipe(TextSchema, v.digits('expected a non-negative integer'), v.transform(Number));
+const PortSchema = v.pipe(IntegerSchema, v.maxValue(65_535, 'expected a port from 0 to 65535'));
+
+function createUrlSchema(protocolPattern: RegExp, message: string): v.GenericSchema<string> {
+  return v.pipe(TextSchema, v.url(message), v.regex(protocolPattern, message));
+}
+
+const ServerConfigSchema = v.object({
+  DATABASE_URL: createUrlSchema(/^postgres(ql)?:/, 'expected postgres://user:password@host:port/database'),
+  HOST: v.optional(TextSchema, '127.0.0.1'),
+  PORT: v.optional(PortSchema, '3000'),
+  PUBLIC_URL: createUrlSchema(/^https?:/, 'expected an http:// or https:// URL'),
+  SECRET_KEY: v.pipe(TextSchema, v.minLength(MIN_SECRET_LENGTH, `expected at least ${MIN_SECRET_LENGTH} characters`)),
+  TRUSTED_PROXIES: v.optional(TextSchema, 'loopback'),
+  LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info', 'debug']), 'info'),
+  USER_REQUESTS_PER_MINUTE: v.optional(IntegerSchema, '600'),
+  SIGN_IN_REQUESTS_PER_MINUTE: v.optional(IntegerSchema, '20'),
+});
+
+/** The settings of `startServer`. `.env.example` describes each one. */
+export type ServerConfig = v.InferOutput<typeof ServerConfigSchema>;
+
+const ProductionConfigSchema = v.object({
+  ...ServerConfigSchema.entries,
+  PUBLIC_URL: createUrlSchema(/^https:/, 'expected an https:// URL'),
+  SECRET_KEY: v.pipe(
+    ServerConfigSchema.entries.SECRET_KEY,
+    v.excludes('example', 'expected a secret of your own, such as the output of `openssl rand -hex 32`'),
+  ),
+  MEDIA_DIRECTORY: v.optional(TextSchema, 'data/media'),
+  MAIL_FROM: TextSchema,
+  SMTP_HOST: TextSchema,
+  SMTP_PORT: v.optional(PortSchema, '587'),
+  SMTP_USER: v.optional(TextSchema),
+  SMTP_PASSWORD: v.optional(TextSchema),
+  SMTP_CA_CERTIFICATE: v.optional(TextSchema),
+});
+
+/** `ServerConfig` and the settings of the production adapters. */
+export type ProductionConfig = v.InferOutput<typeof ProductionConfigSchema>;
+
+type Environment = Record<string, string | undefined>;
+
+function parseEnvironment<Config>(schema: v.GenericSchema<unknown, Config>, environment: Environment): Config {
+  const assignedVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = v.safeParse(schema, assignedVariables, { abortPipeEarly: true });
+  if (result.success) return result.output;
+  const problems = result.issues.map(
+    (issue) => `  ${String(v.getDotPath(issue))}: ${issue.input === undefined ? 'not set' : issue.message}`,
+  );
+  throw new StartupError(['Invalid settings (see .env.example):', ...problems].join('\n'));
+}
+
+export function parseServerConfig(environment: Environment): ServerConfig {
+  return parseEnvironment(ServerConfigSchema, environment);
+}
+
+export function parseProductionConfig(environment: Environment): ProductionConfig {
+  return parseEnvironment(ProductionConfigSchema, environment);
+}

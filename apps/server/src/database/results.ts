@@ -1,0 +1,13 @@
+import pg from 'pg';
+
+/** Returns the row of a statement that always yields exactly one, such as `INSERT … RETURNING`. */
+export function getSingleRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) throw new Error(`Unexpected rowCount: expected 1, received ${rows.length}`);
+  return row;
+}
+
+/** Drizzle wraps the driver's error in `cause`. */
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.constraint === constraintName;
+}

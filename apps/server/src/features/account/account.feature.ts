@@ -1,0 +1,6 @@
+import type { ServerContext } from '../../server-context';
+import { registerAccountRoutes } from './account.routes';
+
+export function registerAccount({ httpServer, database }: ServerContext): void {
+  registerAccountRoutes(httpServer, database);
+}

@@ -1,0 +1,32 @@
+import type { User, UserUpdate } from '@family-safety/contract/account';
+import { eq } from 'drizzle-orm';
+import type { Queryable } from '../../database/database';
+import { getSingleRow } from '../../database/results';
+import { users, type UserRow } from './account.tables';
+
+function serializeUser(user: UserRow): User {
+  return { ...user, createdAt: user.createdAt.toISOString() };
+}
+
+export async function getUser(database: Queryable, userId: string): Promise<User> {
+  return serializeUser(getSingleRow(await database.select().from(users).where(eq(users.id, userId))));
+}
+
+export async function findEmailAddressByPhone(database: Queryable, phone: string): Promise<string | null> {
+  const [user] = await database.select({ authId: users.authId }).from(users).where(eq(users.phone, phone));
+  return user?.authId ?? null;
+}
+
+/** Returns the existing user, unchanged, if one has `newUser.authId`. */
+export async function findOrInsertUser(database: Queryable, newUser: typeof users.$inferInsert): Promise<User> {
+  const rows = await database
+    .insert(users)
+    .values(newUser)
+    .onConflictDoUpdate({ target: users.authId, set: { authId: newUser.authId } })
+    .returning();
+  return serializeUser(getSingleRow(rows));
+}
+
+export async function updateUserRow(database: Queryable, userId: string, update: UserUpdate): Promise<void> {
+  if (Object.keys(update).length > 0) await database.update(users).set(update).where(eq(users.id, userId));
+}

@@ -1,0 +1,37 @@
+import type { Coordinates } from '@family-safety/contract/geometry';
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
+import type { Address } from './address';
+
+const MAX_TOWN_DISTANCE_KM = 25;
+
+export interface Town extends Coordinates {
+  name: string;
+  regionName: string | null;
+}
+
+export interface TownIndex {
+  findAddress(coordinates: Coordinates): Address;
+}
+
+// The nearest town centre is not always the town that contains the point, hence "Near".
+function formatAddress(townName: string, regionName: string | null): string {
+  return regionName === null || regionName.includes(townName) ? `Near ${townName}` : `Near ${townName}, ${regionName}`;
+}
+
+export function createTownIndex(towns: Town[]): TownIndex {
+  const spatialIndex = new KDBush(towns.length);
+  for (const { lng, lat } of towns) spatialIndex.add(lng, lat);
+  spatialIndex.finish();
+  const townNames = towns.map((town) => town.name);
+  const regionNames = towns.map((town) => town.regionName);
+
+  return {
+    findAddress({ lat, lng }) {
+      const [nearestIndex = -1] = around(spatialIndex, lng, lat, 1, MAX_TOWN_DISTANCE_KM);
+      const townName = townNames[nearestIndex];
+      if (townName === undefined) return { address: null, placeName: null };
+      return { address: formatAddress(townName, regionNames[nearestIndex] ?? null), placeName: townName };
+    },
+  };
+}

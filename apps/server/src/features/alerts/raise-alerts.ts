@@ -1,0 +1,29 @@
+import type { Alert } from '@family-safety/contract/alerts';
+import type { Transaction } from '../../database/database';
+import { publishEvents } from '../../realtime/events';
+import { insertAlerts } from './alerts.queries';
+import type { AlertRow } from './alerts.tables';
+import { serializeAlert } from './serialize-alert';
+
+/** Distributes over the `Alert` union, so that `payload` has to match `type`. */
+type AlertContent<Variant = Alert> = Variant extends Alert ? Pick<Variant, 'type' | 'payload'> : never;
+
+export type NewAlert = AlertContent & Pick<AlertRow, 'familyId' | 'deviceId' | 'occurredAt'>;
+
+/** The one way to create alerts: stores them and delivers them to their families. */
+export async function raiseAlerts(transaction: Transaction, newAlerts: NewAlert[], now: Date): Promise<AlertRow[]> {
+  if (newAlerts.length === 0) return [];
+  const alerts = await insertAlerts(
+    transaction,
+    newAlerts.map((alert) => ({ ...alert, createdAt: now })),
+  );
+  await publishEvents(
+    transaction,
+    alerts.map((alert) => ({
+      type: 'family_event',
+      familyId: alert.familyId,
+      event: { type: 'alert_created', alert: serializeAlert(alert) },
+    })),
+  );
+  return alerts;
+}

@@ -1,0 +1,52 @@
+import { normalizeIP } from '@fastify/rate-limit';
+import { ChallengeInputSchema, ChallengeSchema, SessionInputSchema, SessionSchema } from '@family-safety/contract/auth';
+import { NoContentSchema } from '@family-safety/contract/primitives';
+import type { FastifyRequest } from 'fastify';
+import type { HttpServer } from '../../http/http-server';
+import { revokeSession } from './sessions.service';
+import { sendSignInCode, signIn, type SignInDependencies } from './sign-in.service';
+
+export function registerAuthRoutes(
+  server: HttpServer,
+  dependencies: SignInDependencies,
+  requestsPerMinute: number,
+): void {
+  const config = {
+    rateLimit: { max: requestsPerMinute, keyGenerator: (request: FastifyRequest) => normalizeIP(request.ip) },
+  };
+
+  server.post(
+    '/v1/auth/codes',
+    {
+      config,
+      schema: {
+        summary: 'Send a sign-in code by e-mail',
+        body: ChallengeInputSchema,
+        response: { 201: ChallengeSchema },
+      },
+    },
+    async ({ body, now }, reply) => reply.code(201).send(await sendSignInCode(dependencies, body.identifier, now)),
+  );
+
+  server.post(
+    '/v1/auth/sessions',
+    {
+      config,
+      schema: {
+        summary: 'Exchange a code for a session token',
+        body: SessionInputSchema,
+        response: { 201: SessionSchema },
+      },
+    },
+    async ({ body, now }, reply) => reply.code(201).send(await signIn(dependencies, body, now)),
+  );
+
+  server.delete(
+    '/v1/auth/sessions/current',
+    { schema: { summary: 'Sign out', response: { 204: NoContentSchema } } },
+    async ({ userId, sessionId }, reply) => {
+      await revokeSession(dependencies.database, { userId, sessionId });
+      return reply.code(204).send();
+    },
+  );
+}

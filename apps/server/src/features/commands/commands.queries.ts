@@ -1,0 +1,103 @@
+import { OPEN_COMMAND_STATES, type CommandState } from '@family-safety/contract/commands';
+import { and, desc, eq, getTableColumns, gt, inArray, isNull, lte, sql } from 'drizzle-orm';
+import type { Queryable, Transaction } from '../../database/database';
+import { getSingleRow } from '../../database/results';
+import { devices } from '../devices/devices.tables';
+import type { BoundWatch } from '../devices/watch-identity';
+import { commands, type CommandRow } from './commands.tables';
+
+const isOpen = inArray(commands.state, OPEN_COMMAND_STATES);
+
+export interface CommandKey {
+  deviceId: string;
+  commandId: string;
+}
+
+export async function insertCommand(database: Queryable, command: typeof commands.$inferInsert): Promise<CommandRow> {
+  return getSingleRow(await database.insert(commands).values(command).returning());
+}
+
+export async function findCommand(
+  database: Queryable,
+  { deviceId, commandId }: CommandKey,
+): Promise<CommandRow | undefined> {
+  const [command] = await database
+    .select()
+    .from(commands)
+    .where(and(eq(commands.id, commandId), eq(commands.deviceId, deviceId)));
+  return command;
+}
+
+export function listNewestCommands(database: Queryable, deviceId: string, maxCount: number): Promise<CommandRow[]> {
+  return database
+    .select()
+    .from(commands)
+    .where(eq(commands.deviceId, deviceId))
+    .orderBy(desc(commands.sequence))
+    .limit(maxCount);
+}
+
+export async function countOpenCommands(database: Queryable, deviceId: string): Promise<number> {
+  return database.$count(commands, and(eq(commands.deviceId, deviceId), isOpen));
+}
+
+export async function hasAutomaticLocateSince(database: Queryable, deviceId: string, since: Date): Promise<boolean> {
+  const isAutomaticLocate = and(eq(commands.type, 'locate'), isNull(commands.requestedBy));
+  return (
+    (await database.$count(
+      commands,
+      and(eq(commands.deviceId, deviceId), isAutomaticLocate, gt(commands.createdAt, since)),
+    )) > 0
+  );
+}
+
+/** Marks the unexpired open commands that `watch.connectionId` has not received as sent. Returns them oldest first. */
+export async function markCommandsSent(
+  database: Queryable,
+  { deviceId, connectionId }: BoundWatch,
+  now: Date,
+): Promise<CommandRow[]> {
+  const isUnsent = sql`${commands.sentConnectionId} IS DISTINCT FROM ${connectionId}`;
+  const sentCommands = await database
+    .update(commands)
+    .set({ state: 'sent', sentConnectionId: connectionId })
+    .where(and(eq(commands.deviceId, deviceId), isOpen, gt(commands.expiresAt, now), isUnsent))
+    .returning();
+  return sentCommands.toSorted((first, second) => first.sequence - second.sequence);
+}
+
+/** Returns the updated command, or undefined if it is unknown, already closed or past `expiresAt`. */
+export async function closeOpenCommand(
+  database: Queryable,
+  { deviceId, commandId }: CommandKey,
+  state: CommandState,
+  now: Date,
+): Promise<CommandRow | undefined> {
+  const [command] = await database
+    .update(commands)
+    .set({ state })
+    .where(and(eq(commands.id, commandId), eq(commands.deviceId, deviceId), isOpen, gt(commands.expiresAt, now)))
+    .returning();
+  return command;
+}
+
+export function markOverdueCommandsExpired(
+  transaction: Transaction,
+  now: Date,
+): Promise<(CommandRow & { familyId: string })[]> {
+  const overdueIds = transaction
+    .select({ id: commands.id })
+    .from(commands)
+    .where(and(isOpen, lte(commands.expiresAt, now)))
+    .for('update', { skipLocked: true });
+  return transaction
+    .update(commands)
+    .set({ state: 'expired' })
+    .from(devices)
+    .where(and(inArray(commands.id, overdueIds), eq(devices.id, commands.deviceId)))
+    .returning({ ...getTableColumns(commands), familyId: devices.familyId });
+}
+
+export async function deleteCommandsBefore(database: Queryable, cutoff: Date): Promise<void> {
+  await database.delete(commands).where(lte(commands.createdAt, cutoff));
+}

@@ -1,0 +1,66 @@
+import type { Command, CommandInput } from '@family-safety/contract/commands';
+import { addMilliseconds, MINUTE_MS } from '@family-safety/contract/time';
+import { AppError } from '../../app-error';
+import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
+import { runTransaction, type Database, type Transaction } from '../../database/database';
+import { lockDeviceRow } from '../devices/devices.queries';
+import { queueCommand, type CommandTarget } from './command-lifecycle.service';
+import {
+  countOpenCommands,
+  findCommand,
+  hasAutomaticLocateSince,
+  listNewestCommands,
+  type CommandKey,
+} from './commands.queries';
+import { serializeCommand } from './serialize-command';
+
+const MAX_OPEN_COMMANDS_PER_DEVICE = 20;
+const MAX_LISTED_COMMANDS = 50;
+const AUTOMATIC_LOCATE_INTERVAL_MS = 5 * MINUTE_MS;
+
+export function requestCommand(
+  database: Database,
+  request: DeviceRequest,
+  { type }: CommandInput,
+  now: Date,
+): Promise<Command> {
+  return runTransaction(database, async (transaction) => {
+    await requireDevicePermission(transaction, request, 'send_command');
+    const device = await lockDeviceRow(transaction, request.deviceId);
+    if (device.bindState !== 'bound') {
+      throw new AppError('device_not_bound', `Device not bound: deviceId=${device.id}, bindState=${device.bindState}`);
+    }
+    const openCommandCount = await countOpenCommands(transaction, device.id);
+    if (openCommandCount >= MAX_OPEN_COMMANDS_PER_DEVICE) {
+      throw new AppError(
+        'command_limit_reached',
+        `Command limit reached: deviceId=${device.id}, openCommandCount=${openCommandCount}`,
+      );
+    }
+    return serializeCommand(await queueCommand(transaction, device, { type, requestedBy: request.userId, now }));
+  });
+}
+
+/** Asks the watch for a location, at most once per `AUTOMATIC_LOCATE_INTERVAL_MS`. The caller holds the device lock. */
+export async function requestAutomaticLocate(
+  transaction: Transaction,
+  device: CommandTarget,
+  now: Date,
+): Promise<void> {
+  if (await hasAutomaticLocateSince(transaction, device.id, addMilliseconds(now, -AUTOMATIC_LOCATE_INTERVAL_MS)))
+    return;
+  await queueCommand(transaction, device, { type: 'locate', requestedBy: null, now });
+}
+
+export async function listCommands(database: Database, request: DeviceRequest): Promise<Command[]> {
+  await requireDevicePermission(database, request, 'view');
+  const newestCommands = await listNewestCommands(database, request.deviceId, MAX_LISTED_COMMANDS);
+  return newestCommands.map(serializeCommand);
+}
+
+export async function getCommand(database: Database, request: DeviceRequest & CommandKey): Promise<Command> {
+  await requireDevicePermission(database, request, 'view');
+  const command = await findCommand(database, request);
+  if (!command) throw new AppError('not_found', `Command not found: commandId=${request.commandId}`);
+  return serializeCommand(command);
+}

@@ -1,0 +1,39 @@
+import { createBatchQueue } from '../../batch-queue';
+import type { ServerContext } from '../../server-context';
+import { deleteFailedBindRequests, expireBindRequests } from './binding.service';
+import { registerDeviceRoutes } from './devices.routes';
+import { loadDevices } from './devices.service';
+import { deleteExpiredClaims } from './presence.queries';
+import { expirePresence } from './presence.service';
+
+const MAX_DEVICES_PER_LOAD = 200;
+
+/** Loads a changed device only if an app of its family is connected here. One queue keeps the updates in order. */
+function forwardDeviceChanges({
+  events,
+  appConnections,
+  database,
+  findAddress,
+  clock,
+  addShutdownStep,
+}: ServerContext): void {
+  const changeQueue = createBatchQueue<string>(MAX_DEVICES_PER_LOAD, async (deviceIds) => {
+    for (const device of await loadDevices({ database, findAddress }, deviceIds, clock.now())) {
+      appConnections.sendToFamily(device.familyId, { type: 'device_updated', device });
+    }
+  });
+  events.subscribe('device_changed', ({ familyId, deviceId }) =>
+    appConnections.hasFamily(familyId) ? changeQueue.enqueue(deviceId) : undefined,
+  );
+  addShutdownStep(() => changeQueue.drain());
+}
+
+export function registerDevices(context: ServerContext): void {
+  const { httpServer, database, fileStorage, findAddress, scheduler, retention } = context;
+  registerDeviceRoutes(httpServer, { database, fileStorage, findAddress });
+  forwardDeviceChanges(context);
+  scheduler.addTask('expireBindRequests', (now) => expireBindRequests(database, now));
+  scheduler.addTask('expirePresence', (now) => expirePresence(database, now));
+  retention.addTask('deleteFailedBindRequests', (now) => deleteFailedBindRequests(database, now));
+  retention.addTask('deleteExpiredClaims', (now) => deleteExpiredClaims(database, now));
+}

@@ -1,0 +1,32 @@
+import { eq } from 'drizzle-orm';
+import { AppError } from '../../app-error';
+import type { Queryable, Transaction } from '../../database/database';
+import { getSingleRow } from '../../database/results';
+import { devices, type DeviceRow } from './devices.tables';
+
+export async function insertDevice(database: Queryable, device: typeof devices.$inferInsert): Promise<DeviceRow> {
+  return getSingleRow(await database.insert(devices).values(device).returning());
+}
+
+/** Serializes the caller with the location writers and with other requests for the device, and returns its row. */
+export async function lockDeviceRow(transaction: Transaction, deviceId: string): Promise<DeviceRow> {
+  const [device] = await transaction.select().from(devices).where(eq(devices.id, deviceId)).for('no key update');
+  if (!device) throw new AppError('not_found', `Device not found: deviceId=${deviceId}`);
+  return device;
+}
+
+export function listFamilyDeviceRows(database: Queryable, familyId: string): Promise<DeviceRow[]> {
+  return database.select().from(devices).where(eq(devices.familyId, familyId));
+}
+
+export async function updateDeviceRow(
+  database: Queryable,
+  deviceId: string,
+  update: Partial<DeviceRow>,
+): Promise<void> {
+  if (Object.keys(update).length > 0) await database.update(devices).set(update).where(eq(devices.id, deviceId));
+}
+
+export async function deleteDeviceRow(database: Queryable, deviceId: string): Promise<void> {
+  await database.delete(devices).where(eq(devices.id, deviceId));
+}

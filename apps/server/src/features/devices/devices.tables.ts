@@ -1,0 +1,71 @@
+import type { BindFailureReason, BindState, WatchProtocol } from '@family-safety/contract/devices';
+import { sql } from 'drizzle-orm';
+import { date, index, integer, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { timestamptz } from '../../database/columns';
+import { families } from '../family/family.tables';
+
+/**
+ * Every location report updates its device row. The columns that it changes are in no index, and a migration sets
+ * `fillfactor` to 50, so that PostgreSQL can apply each of these updates within the row's page.
+ */
+export const devices = pgTable(
+  'devices',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    familyId: uuid()
+      .notNull()
+      .references(() => families.id, { onDelete: 'cascade' }),
+    imei: text().notNull(),
+    protocol: text().$type<WatchProtocol>().notNull().default('json'),
+    childName: text().notNull(),
+    birthDate: date().notNull(),
+    photoMediaId: uuid(),
+    colorIndex: smallint().notNull(),
+    timeZone: text().notNull(),
+    simNumber: text(),
+    reportIntervalMin: smallint().notNull().default(1),
+    createdAt: timestamptz().notNull(),
+
+    bindState: text().$type<BindState>().notNull(),
+    /** The `id` of the `bind` command. */
+    bindRequestId: uuid().notNull().defaultRandom(),
+    bindExpiresAt: timestamptz(),
+    bindFailureReason: text().$type<BindFailureReason>(),
+    secretHash: text(),
+
+    /** The watch's current connection. Null whenever `onlineUntil` is. */
+    connectionId: uuid(),
+    /** The heartbeat deadline. The watch is online until then. */
+    onlineUntil: timestamptz(),
+    lastSeenAt: timestamptz(),
+
+    batteryPct: smallint(),
+    /** The `recordedAt` of the newest location point. */
+    lastRecordedAt: timestamptz(),
+    /** Incremented at every change to the device's zones, including their state. It validates the zone cache. */
+    zoneVersion: integer().notNull().default(0),
+  },
+  (table) => [
+    index().on(table.familyId),
+    uniqueIndex('devices_active_imei_unique')
+      .on(table.imei)
+      .where(sql`bind_state IN ('pending', 'bound')`),
+    index()
+      .on(table.bindExpiresAt)
+      .where(sql`bind_expires_at IS NOT NULL`),
+    index().on(table.onlineUntil),
+  ],
+);
+export type DeviceRow = typeof devices.$inferSelect;
+
+/** The open connections of unbound watches, in every process. Binding fails if an IMEI's claims differ in secret. */
+export const imeiClaims = pgTable(
+  'imei_claims',
+  {
+    connectionId: uuid().primaryKey(),
+    imei: text().notNull(),
+    secretHash: text().notNull(),
+    expiresAt: timestamptz().notNull(),
+  },
+  (table) => [index().on(table.imei)],
+);

@@ -1,0 +1,96 @@
+import { addMilliseconds, SECOND_MS } from '@family-safety/contract/time';
+import { AppError } from '../../app-error';
+import { runTransaction, type Database, type Transaction } from '../../database/database';
+import { publishEvents } from '../../realtime/events';
+import { lockActiveDevice } from './binding.queries';
+import { publishDeviceChanges } from './device-events';
+import { updateDeviceRow } from './devices.queries';
+import type { DeviceRow } from './devices.tables';
+import {
+  clearOverduePresence,
+  deleteClaims,
+  insertClaim,
+  renewClaims,
+  updatePresence,
+  type PresenceUpdate,
+} from './presence.queries';
+import type { BoundWatch, WatchIdentity } from './watch-identity';
+
+export const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
+
+/** The time for which a watch stays online after the process that holds its connection has crashed. */
+export const PRESENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS;
+
+interface ConnectionState {
+  identity: WatchIdentity;
+  watch: BoundWatch | null;
+  lastSeenAt: Date;
+}
+
+function listPresenceUpdates(connections: ConnectionState[]): PresenceUpdate[] {
+  return connections.flatMap(({ watch, lastSeenAt }) =>
+    watch ? [{ deviceId: watch.deviceId, connectionId: watch.connectionId, lastSeenAt }] : [],
+  );
+}
+
+function listUnboundConnectionIds(connections: ConnectionState[]): string[] {
+  return connections.filter(({ watch }) => !watch).map(({ identity }) => identity.connectionId);
+}
+
+/** Makes `connectionId` the current connection of `device`, whose row the caller has locked. */
+export async function setWatchOnline(
+  transaction: Transaction,
+  device: DeviceRow,
+  connectionId: string,
+  now: Date,
+): Promise<BoundWatch> {
+  const { id: deviceId, familyId, imei } = device;
+  await updateDeviceRow(transaction, deviceId, {
+    connectionId,
+    onlineUntil: addMilliseconds(now, PRESENCE_TIMEOUT_MS),
+    lastSeenAt: now,
+  });
+  if (device.connectionId)
+    await publishEvents(transaction, [{ type: 'watch_superseded', imei, connectionId: device.connectionId }]);
+  await publishDeviceChanges(transaction, [device]);
+  return { connectionId, imei, deviceId, familyId };
+}
+
+/** Authenticates a new connection. Returns null if `identity.imei` is not bound. */
+export function connectWatch(database: Database, identity: WatchIdentity, now: Date): Promise<BoundWatch | null> {
+  return runTransaction(database, async (transaction) => {
+    const device = await lockActiveDevice(transaction, identity.imei);
+    if (device?.bindState !== 'bound') {
+      await insertClaim(transaction, identity, addMilliseconds(now, PRESENCE_TIMEOUT_MS));
+      return null;
+    }
+    if (device.secretHash !== identity.secretHash) {
+      throw new AppError('unauthenticated', `Secret does not match the binding: imei=${identity.imei}`);
+    }
+    return setWatchOnline(transaction, device, identity.connectionId, now);
+  });
+}
+
+/** Extends the deadline of each connection that is still current, and returns the ids of those connections. */
+export function renewPresence(database: Database, connections: ConnectionState[], now: Date): Promise<Set<string>> {
+  const deadline = addMilliseconds(now, PRESENCE_TIMEOUT_MS);
+  return runTransaction(database, async (transaction) => {
+    const renewedDevices = await updatePresence(transaction, listPresenceUpdates(connections), deadline);
+    const renewedClaims = await renewClaims(transaction, listUnboundConnectionIds(connections), deadline);
+    return new Set([...renewedDevices, ...renewedClaims].map(({ connectionId }) => connectionId));
+  });
+}
+
+export function disconnectWatches(database: Database, connections: ConnectionState[]): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    const disconnectedDevices = await updatePresence(transaction, listPresenceUpdates(connections), null);
+    await deleteClaims(transaction, listUnboundConnectionIds(connections));
+    await publishDeviceChanges(transaction, disconnectedDevices);
+  });
+}
+
+export function expirePresence(database: Database, now: Date): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    await publishDeviceChanges(transaction, await clearOverduePresence(transaction, now));
+  });
+}

@@ -1,0 +1,26 @@
+import { createHash, randomUUID } from 'node:crypto';
+import type { WatchCredentials } from '@family-safety/contract/watch-protocol';
+
+/** What a connection claims to be. */
+export interface WatchIdentity {
+  connectionId: string;
+  imei: string;
+  secretHash: string;
+}
+
+/** A connection whose secret matches a binding. */
+export interface BoundWatch {
+  connectionId: string;
+  imei: string;
+  deviceId: string;
+  familyId: string;
+}
+
+/** A secret has 256 random bits, so its hash needs neither a key nor a work factor. */
+export function hashWatchSecret(secret: string): string {
+  return createHash('sha256').update(secret).digest('hex');
+}
+
+export function createWatchIdentity({ imei, secret }: WatchCredentials): WatchIdentity {
+  return { connectionId: randomUUID(), imei, secretHash: hashWatchSecret(secret) };
+}

@@ -1,0 +1,47 @@
+import { normalizeIP } from '@fastify/rate-limit';
+import { FamilyInputSchema, FamilySchema, MembershipInputSchema } from '@family-safety/contract/family';
+import type { Database } from '../../database/database';
+import type { HttpServer } from '../../http/http-server';
+import type { JobQueue } from '../../scheduler/job-queue';
+import { createFamily, getFamily, joinFamily, renewInviteCode } from './family.service';
+
+export function registerFamilyRoutes(server: HttpServer, database: Database, jobs: JobQueue): void {
+  server.get(
+    '/v1/family',
+    { schema: { summary: "Get the user's family", response: { 200: FamilySchema } } },
+    ({ userId }) => getFamily(database, userId),
+  );
+
+  server.post(
+    '/v1/family',
+    { schema: { summary: 'Create a family', body: FamilyInputSchema, response: { 201: FamilySchema } } },
+    async ({ userId, body, now }, reply) =>
+      reply.code(201).send(await createFamily(database, { userId, name: body.name, now })),
+  );
+
+  server.post(
+    '/v1/family/members',
+    {
+      schema: {
+        summary: 'Join a family by its invite code',
+        body: MembershipInputSchema,
+        response: { 201: FamilySchema },
+      },
+    },
+    async ({ userId, ip, body, now }, reply) => {
+      const family = await joinFamily(database, jobs, {
+        userId,
+        clientAddress: normalizeIP(ip),
+        inviteCode: body.inviteCode,
+        now,
+      });
+      return reply.code(201).send(family);
+    },
+  );
+
+  server.post(
+    '/v1/family/invite-code',
+    { schema: { summary: 'Replace the invite code', response: { 200: FamilySchema } } },
+    ({ userId, now }) => renewInviteCode(database, userId, now),
+  );
+}

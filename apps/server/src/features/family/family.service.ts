@@ -1,0 +1,94 @@
+import { MAX_MEMBERS_PER_FAMILY, type Family } from '@family-safety/contract/family';
+import { hasPermission } from '@family-safety/contract/permissions';
+import { AppError } from '../../app-error';
+import { findMembership } from '../../authorization/authorization.queries';
+import { requireFamilyPermission } from '../../authorization/require-permission';
+import { lockKey, runTransaction, type Database, type Queryable, type Transaction } from '../../database/database';
+import { publishEvents, publishFamilyEvent } from '../../realtime/events';
+import type { JobQueue } from '../../scheduler/job-queue';
+import { getUser } from '../account/account.queries';
+import {
+  getFamilyRow,
+  insertFamily,
+  insertMembership,
+  listMembers,
+  lockFamilyRow,
+  updateFamilyRow,
+} from './family.queries';
+import type { MembershipRow } from './family.tables';
+import { generateInvite, resolveInviteCode, type InviteAttempt } from './invites.service';
+import { MEMBER_JOINED_MAIL_JOB } from './member-joined-mail';
+
+export async function getFamily(database: Queryable, userId: string): Promise<Family> {
+  const { familyId, role } = await requireFamilyPermission(database, userId, 'view');
+  const { inviteCode, inviteExpiresAt, ...family } = await getFamilyRow(database, familyId);
+  const invite = hasPermission(role, 'manage_members')
+    ? { inviteCode, inviteExpiresAt: inviteExpiresAt.toISOString() }
+    : {};
+  return { ...family, ...invite, role, members: await listMembers(database, familyId) };
+}
+
+async function requireNoMembership(transaction: Transaction, userId: string): Promise<void> {
+  await lockKey(transaction, `membership:${userId}`);
+  if (await findMembership(transaction, userId))
+    throw new AppError('already_in_family', `User already has a family: userId=${userId}`);
+}
+
+async function addMember(transaction: Transaction, membership: MembershipRow): Promise<void> {
+  const { userId, familyId } = membership;
+  await insertMembership(transaction, membership);
+  await publishEvents(transaction, [
+    { type: 'membership_changed', userId, familyId },
+    { type: 'family_event', familyId, event: { type: 'family_updated' } },
+  ]);
+}
+
+export function createFamily(
+  database: Database,
+  { userId, name, now }: { userId: string; name: string; now: Date },
+): Promise<Family> {
+  return runTransaction(database, async (transaction) => {
+    await requireNoMembership(transaction, userId);
+    const invite = await generateInvite(transaction, now);
+    const family = await insertFamily(transaction, { name, adminUserId: userId, ...invite });
+    await addMember(transaction, { userId, familyId: family.id, role: 'admin', joinedAt: now });
+    return getFamily(transaction, userId);
+  });
+}
+
+export async function joinFamily(database: Database, jobs: JobQueue, attempt: InviteAttempt): Promise<Family> {
+  const { userId, inviteCode, now } = attempt;
+  const joinedFamily = await runTransaction(database, async (transaction) => {
+    await requireNoMembership(transaction, userId);
+    const family = await resolveInviteCode(transaction, attempt);
+    // Throwing here would roll back the recorded failure.
+    if (!family) return null;
+
+    await lockFamilyRow(transaction, family.id);
+    const members = await listMembers(transaction, family.id);
+    if (members.length >= MAX_MEMBERS_PER_FAMILY) {
+      throw new AppError('member_limit_reached', `Member limit reached: memberCount=${members.length}`);
+    }
+    const { displayName } = await getUser(transaction, userId);
+    await publishFamilyEvent(transaction, family.id, { type: 'member_joined', userId, displayName });
+    await jobs.enqueue(
+      transaction,
+      MEMBER_JOINED_MAIL_JOB,
+      members.map((member) => ({ familyId: family.id, joinedUserId: userId, recipientUserId: member.userId })),
+    );
+    await addMember(transaction, { userId, familyId: family.id, role: 'member', joinedAt: now });
+    return getFamily(transaction, userId);
+  });
+  if (!joinedFamily)
+    throw new AppError('invite_code_invalid', `Invite code unknown or expired: inviteCode=${inviteCode}`);
+  return joinedFamily;
+}
+
+export function renewInviteCode(database: Database, userId: string, now: Date): Promise<Family> {
+  return runTransaction(database, async (transaction) => {
+    const { familyId } = await requireFamilyPermission(transaction, userId, 'manage_members');
+    await updateFamilyRow(transaction, familyId, await generateInvite(transaction, now));
+    await publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
+    return getFamily(transaction, userId);
+  });
+}

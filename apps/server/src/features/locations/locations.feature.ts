@@ -1,0 +1,29 @@
+import type { ServerContext } from '../../server-context';
+import { createLocationPipeline } from './location-pipeline';
+import { deletePointsBefore } from './locations.queries';
+import { registerLocationRoutes } from './locations.routes';
+import { parseLocationReport } from './parse-location-report';
+import { calculateRetentionCutoff } from './retention-cutoff';
+
+export function registerLocations({
+  httpServer,
+  database,
+  clock,
+  uplinks,
+  retention,
+  addShutdownStep,
+}: ServerContext): void {
+  const pipeline = createLocationPipeline(database, clock);
+  addShutdownStep(() => pipeline.drain());
+
+  registerLocationRoutes(httpServer, database);
+  // The pipeline keeps the order itself. Sequential handling would limit a backlog to one report per batch.
+  uplinks.addHandler(
+    'location',
+    (watch, report, now) => pipeline.enqueue(parseLocationReport(watch.deviceId, report, now)),
+    {
+      isSequential: false,
+    },
+  );
+  retention.addTask('deleteOldPoints', (now) => deletePointsBefore(database, calculateRetentionCutoff(now)));
+}

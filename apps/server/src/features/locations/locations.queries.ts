@@ -1,0 +1,47 @@
+import { and, desc, eq, gte, inArray, lt } from 'drizzle-orm';
+import type { Database, Queryable } from '../../database/database';
+import type { TimeRange } from '../../local-time';
+import { devices } from '../devices/devices.tables';
+import { locationPoints, type LocationPointRow } from './locations.tables';
+
+const DEVICES_PER_DELETE = 100;
+
+export async function findNewestPoint(database: Queryable, deviceId: string): Promise<LocationPointRow | undefined> {
+  const [point] = await database
+    .select()
+    .from(locationPoints)
+    .where(eq(locationPoints.deviceId, deviceId))
+    .orderBy(desc(locationPoints.recordedAt))
+    .limit(1);
+  return point;
+}
+
+/** Oldest point first. */
+export function listPoints(
+  database: Queryable,
+  deviceId: string,
+  { start, end }: TimeRange,
+): Promise<LocationPointRow[]> {
+  return database
+    .select()
+    .from(locationPoints)
+    .where(
+      and(
+        eq(locationPoints.deviceId, deviceId),
+        gte(locationPoints.recordedAt, start),
+        lt(locationPoints.recordedAt, end),
+      ),
+    )
+    .orderBy(locationPoints.recordedAt);
+}
+
+/** Deletes in chunks of devices: each statement is a short transaction that uses the primary key. */
+export async function deletePointsBefore(database: Database, cutoff: Date): Promise<void> {
+  const remainingDevices = await database.select({ id: devices.id }).from(devices);
+  while (remainingDevices.length > 0) {
+    const deviceIds = remainingDevices.splice(-DEVICES_PER_DELETE).map((device) => device.id);
+    await database
+      .delete(locationPoints)
+      .where(and(inArray(locationPoints.deviceId, deviceIds), lt(locationPoints.recordedAt, cutoff)));
+  }
+}

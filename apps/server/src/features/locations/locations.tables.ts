@@ -1,0 +1,21 @@
+import type { LocationSource } from '@family-safety/contract/locations';
+import { doublePrecision, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { timestamptz } from '../../database/columns';
+import { devices } from '../devices/devices.tables';
+
+export const locationPoints = pgTable(
+  'location_points',
+  {
+    deviceId: uuid()
+      .notNull()
+      .references(() => devices.id, { onDelete: 'cascade' }),
+    recordedAt: timestamptz().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    accuracyM: integer().notNull(),
+    batteryPct: smallint(),
+    source: text().$type<LocationSource>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.deviceId, table.recordedAt] })],
+);
+export type LocationPointRow = typeof locationPoints.$inferSelect;

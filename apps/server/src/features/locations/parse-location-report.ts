@@ -1,0 +1,26 @@
+import { MINUTE_MS } from '@family-safety/contract/time';
+import type { UplinkOfType } from '@family-safety/contract/watch-protocol';
+import { AppError } from '../../app-error';
+import type { LocationPointRow } from './locations.tables';
+import { calculateRetentionCutoff } from './retention-cutoff';
+
+const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;
+
+/** Converts a report to a row, or throws. An invalid row in a batch would fail the reports of every other watch. */
+export function parseLocationReport(deviceId: string, report: UplinkOfType<'location'>, now: Date): LocationPointRow {
+  const { t, lat, lng, acc, src, bat } = report;
+  const recordedAt = new Date(t);
+  if (recordedAt.getTime() > now.getTime() + MAX_CLOCK_SKEW_MS) {
+    throw new AppError(
+      'location_in_future',
+      `Location more than 2 minutes in the future: t=${t}, serverTime=${now.toISOString()}`,
+    );
+  }
+  if (recordedAt.getTime() < calculateRetentionCutoff(now).getTime()) {
+    throw new AppError('location_too_old', `Location older than 30 days: t=${t}, serverTime=${now.toISOString()}`);
+  }
+  if (lat === 0 && lng === 0) {
+    throw new AppError('invalid_input', 'Invalid position: lat=0, lng=0 is what a receiver without a fix reports');
+  }
+  return { deviceId, recordedAt, lat, lng, accuracyM: acc, batteryPct: bat ?? null, source: src };
+}

@@ -1,0 +1,3 @@
+export function buildMediaUrl(mediaId: string): string {
+  return `/v1/media/${mediaId}`;
+}

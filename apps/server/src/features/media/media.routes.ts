@@ -1,0 +1,13 @@
+import { MediaParamsSchema } from '@family-safety/contract/media';
+import type { HttpServer } from '../../http/http-server';
+import { getMemberMedia, type MediaDependencies } from './media.service';
+import { sendMedia } from './send-media';
+
+export function registerMediaRoutes(server: HttpServer, { database, fileStorage }: MediaDependencies): void {
+  server.get(
+    '/v1/media/:mediaId',
+    { schema: { summary: 'Download a file, or a byte range of it', params: MediaParamsSchema } },
+    async ({ userId, params }, reply) =>
+      sendMedia(reply, fileStorage, await getMemberMedia(database, userId, params.mediaId)),
+  );
+}

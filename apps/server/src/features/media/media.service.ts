@@ -1,0 +1,66 @@
+import { MAX_MEDIA_BYTES_PER_FAMILY, type Upload } from '@family-safety/contract/media';
+import { addMilliseconds, HOUR_MS } from '@family-safety/contract/time';
+import { AppError } from '../../app-error';
+import { findDeviceAccess } from '../../authorization/authorization.queries';
+import { lockKey, type Database, type Transaction } from '../../database/database';
+import type { FileStorage } from './file-storage';
+import {
+  attachMediaFile,
+  deleteMediaFileRow,
+  findMediaFile,
+  insertMediaFile,
+  listDetachedMediaFiles,
+  sumFamilyMediaBytes,
+} from './media.queries';
+import type { MediaFileRow } from './media.tables';
+
+// A new file is detached until `attachMedia` commits, so retention leaves recent files alone.
+const ATTACHMENT_TIMEOUT_MS = HOUR_MS;
+
+export interface MediaDependencies {
+  database: Database;
+  fileStorage: FileStorage;
+}
+
+/** Stores `upload` as a detached file. The row precedes the file, so that no failure leaves an untracked file. */
+export async function storeMedia(
+  { database, fileStorage }: MediaDependencies,
+  { contentType, bytes }: Upload,
+  now: Date,
+): Promise<MediaFileRow> {
+  const mediaFile = await insertMediaFile(database, { contentType, byteCount: bytes.byteLength, createdAt: now });
+  await fileStorage.write(mediaFile.id, bytes);
+  return mediaFile;
+}
+
+/** Makes a stored file available to the family of `deviceId`, within that family's quota. */
+export async function attachMedia(
+  transaction: Transaction,
+  mediaFile: MediaFileRow,
+  { deviceId, familyId }: { deviceId: string; familyId: string },
+): Promise<void> {
+  await lockKey(transaction, `media:${familyId}`);
+  const usedByteCount = await sumFamilyMediaBytes(transaction, familyId);
+  if (usedByteCount + mediaFile.byteCount > MAX_MEDIA_BYTES_PER_FAMILY) {
+    throw new AppError(
+      'media_quota_reached',
+      `Media quota reached: usedByteCount=${usedByteCount}, byteCount=${mediaFile.byteCount}`,
+    );
+  }
+  await attachMediaFile(transaction, mediaFile.id, deviceId);
+}
+
+export async function getMemberMedia(database: Database, userId: string, mediaId: string): Promise<MediaFileRow> {
+  const mediaFile = await findMediaFile(database, mediaId);
+  if (!mediaFile?.deviceId || !(await findDeviceAccess(database, userId, mediaFile.deviceId))) {
+    throw new AppError('not_found', `Media not found: mediaId=${mediaId}`);
+  }
+  return mediaFile;
+}
+
+export async function deleteDetachedMedia({ database, fileStorage }: MediaDependencies, now: Date): Promise<void> {
+  for (const { id } of await listDetachedMediaFiles(database, addMilliseconds(now, -ATTACHMENT_TIMEOUT_MS))) {
+    await fileStorage.delete(id);
+    await deleteMediaFileRow(database, id);
+  }
+}

@@ -1,0 +1,18 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { timestamptz } from '../../database/columns';
+import { devices } from '../devices/devices.tables';
+
+export const mediaFiles = pgTable(
+  'media_files',
+  {
+    /** Also the file's key in the file storage. */
+    id: uuid().primaryKey().defaultRandom(),
+    /** Null marks a detached file: nobody can download it, and retention deletes it. */
+    deviceId: uuid().references(() => devices.id, { onDelete: 'set null' }),
+    contentType: text().notNull(),
+    byteCount: integer().notNull(),
+    createdAt: timestamptz().notNull(),
+  },
+  (table) => [index().on(table.deviceId)],
+);
+export type MediaFileRow = typeof mediaFiles.$inferSelect;

@@ -1,0 +1,36 @@
+import { MAX_PHOTO_PIXELS, type Upload } from '@family-safety/contract/media';
+import { fileTypeFromBuffer } from 'file-type';
+import sharp from 'sharp';
+import { AppError } from '../../app-error';
+
+export const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+function throwDecodingError(cause: unknown): never {
+  throw new AppError('media_invalid', 'Invalid photo: the image data is truncated or corrupt', { cause });
+}
+
+/** Checks `upload` by its content, and re-encodes it as an upright JPEG without metadata, within `maxSidePx`. */
+export async function sanitizePhoto({ contentType, bytes }: Upload, maxSidePx: number): Promise<Upload> {
+  const detectedType = (await fileTypeFromBuffer(bytes))?.mime ?? 'unknown';
+  if (detectedType !== contentType || !PHOTO_CONTENT_TYPES.includes(detectedType)) {
+    throw new AppError(
+      'media_invalid',
+      `Invalid photo: expected JPEG, PNG or WebP with a matching Content-Type; contentType=${contentType}, detectedType=${detectedType}`,
+    );
+  }
+  // `metadata` reads only the header, so it needs no pixel limit.
+  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(throwDecodingError);
+  if (width * height > MAX_PHOTO_PIXELS) {
+    throw new AppError(
+      'payload_too_large',
+      `Photo too large: expected at most ${MAX_PHOTO_PIXELS} pixels, received ${width}x${height}`,
+    );
+  }
+  const jpegBytes = await sharp(bytes, { autoOrient: true, failOn: 'error' })
+    .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: '#ffffff' })
+    .jpeg({ quality: 82 })
+    .toBuffer()
+    .catch(throwDecodingError);
+  return { contentType: 'image/jpeg', bytes: new Uint8Array(jpegBytes) };
+}

@@ -1,0 +1,60 @@
+import type { Transaction } from '../../database/database';
+import { raiseAlerts, type NewAlert } from '../alerts/raise-alerts';
+import { requestAutomaticLocate } from '../commands/commands.service';
+import type { DeviceMovement } from '../locations/device-movement';
+import { serializeLocationPoint } from '../locations/serialize-location-point';
+import { invalidateZones } from './invalidate-zones';
+import { trackZones, type ZoneCrossing } from './track-zones';
+import type { ZoneCache } from './zone-cache';
+import { updateZoneStates } from './zones.queries';
+
+function buildZoneAlert(familyId: string, { zone, transition, point }: ZoneCrossing): NewAlert {
+  return {
+    familyId,
+    deviceId: zone.deviceId,
+    type: transition,
+    payload: {
+      zoneId: zone.id,
+      zoneName: zone.name,
+      location: serializeLocationPoint(point),
+      batteryPct: point.batteryPct,
+    },
+    occurredAt: point.recordedAt,
+  };
+}
+
+/** The zone stage of a location batch: stores the new zone states, raises their alerts, and requests better fixes. */
+export async function applyMovementsToZones(
+  transaction: Transaction,
+  zoneCache: ZoneCache,
+  movements: DeviceMovement[],
+  now: Date,
+): Promise<void> {
+  const zonesByDeviceId = await zoneCache.getZones(
+    transaction,
+    movements.map(({ device }) => device),
+  );
+  const results = movements.map(({ device, newPoints }) => ({
+    device,
+    ...trackZones(zonesByDeviceId.get(device.id) ?? [], newPoints, device.timeZone),
+  }));
+
+  const changes = results.filter(({ changedZones }) => changedZones.length > 0);
+  if (changes.length > 0) {
+    await updateZoneStates(
+      transaction,
+      changes.flatMap(({ changedZones }) => changedZones),
+    );
+    await invalidateZones(
+      transaction,
+      changes.map(({ device }) => device),
+    );
+    const alerts = changes.flatMap(({ device, crossings }) =>
+      crossings.map((crossing) => buildZoneAlert(device.familyId, crossing)),
+    );
+    await raiseAlerts(transaction, alerts, now);
+  }
+  for (const { device, hasUncertainZone } of results) {
+    if (hasUncertainZone) await requestAutomaticLocate(transaction, device, now);
+  }
+}

@@ -1,0 +1,109 @@
+import type { Uplink, UplinkOfType } from '@family-safety/contract/watch-protocol';
+import { AppError } from '../app-error';
+import type { Clock } from '../clock';
+import type { Database } from '../database/database';
+import { answerBindRequest, listBindCommands } from '../features/devices/binding.service';
+import { connectWatch } from '../features/devices/presence.service';
+import type { BoundWatch, WatchIdentity } from '../features/devices/watch-identity';
+import type { Logger } from '../logger';
+import { closeAfterError } from '../realtime/close-after-error';
+import type { DownlinkSources } from './downlink-sources';
+import type { UplinkRouter } from './uplink-router';
+import type { WatchTransport } from './watch-transport';
+
+export interface WatchConnectionDependencies {
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+  uplinks: UplinkRouter;
+  downlinks: DownlinkSources;
+}
+
+/** The protocol-independent state of one watch connection: authentication, binding and the order of its messages. */
+export class WatchConnection {
+  /** Null while the connection is unbound or not yet authenticated. */
+  watch: BoundWatch | null = null;
+  isAuthenticated = false;
+  lastSeenAt: Date;
+  lastPingAt: Date;
+  unansweredPingCount = 0;
+  /** Resolves when `watch` is up to date. Every uplink awaits it, which preserves their order across a binding. */
+  identityUpdated: Promise<void>;
+  private sequentialUplinksHandled: Promise<unknown> = Promise.resolve();
+  private downlinksSent: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly dependencies: WatchConnectionDependencies,
+    readonly identity: WatchIdentity,
+    readonly transport: WatchTransport,
+  ) {
+    this.lastSeenAt = dependencies.clock.now();
+    this.lastPingAt = this.lastSeenAt;
+    this.identityUpdated = this.authenticate().catch((error: unknown) => this.handleError(error));
+  }
+
+  recordActivity(): void {
+    this.lastSeenAt = this.dependencies.clock.now();
+    this.unansweredPingCount = 0;
+  }
+
+  /** Resolves when `uplink` has been committed. */
+  async receive(uplink: Uplink): Promise<void> {
+    if (uplink.type === 'ping') {
+      this.transport.send({ type: 'pong' });
+    } else if (uplink.type === 'ack' && this.isAuthenticated && !this.watch) {
+      this.identityUpdated = this.identityUpdated
+        .then(() => this.handleBindAnswer(uplink))
+        .catch((error: unknown) => this.handleError(error));
+      await this.identityUpdated;
+    } else {
+      await this.identityUpdated;
+      await this.routeUplink(uplink);
+    }
+  }
+
+  sendPendingDownlinks(): void {
+    if (!this.isAuthenticated) return;
+    const { database, downlinks, clock } = this.dependencies;
+    this.downlinksSent = this.downlinksSent
+      .then(async () => {
+        const pendingDownlinks = this.watch
+          ? await downlinks.takeDownlinks(this.watch, clock.now())
+          : await listBindCommands(database, this.identity.imei, clock.now());
+        for (const downlink of pendingDownlinks) this.transport.send(downlink);
+      })
+      .catch((error: unknown) => this.handleError(error));
+  }
+
+  private async authenticate(): Promise<void> {
+    const { database, clock } = this.dependencies;
+    this.watch = await connectWatch(database, this.identity, clock.now());
+    this.isAuthenticated = true;
+    this.transport.send({ type: 'authenticated', isBound: this.watch !== null, serverTime: clock.now().toISOString() });
+    this.sendPendingDownlinks();
+  }
+
+  private async handleBindAnswer(answer: UplinkOfType<'ack'>): Promise<void> {
+    if (this.watch) return;
+    const { database, clock } = this.dependencies;
+    this.watch = await answerBindRequest(database, { identity: this.identity, answer, now: clock.now() });
+    this.transport.send({ type: 'bind_result', isBound: this.watch !== null });
+    this.sendPendingDownlinks();
+  }
+
+  private routeUplink(uplink: Uplink): Promise<void> {
+    const { watch } = this;
+    if (!watch) throw new AppError('device_not_bound', `Watch not bound: type=${uplink.type} needs a binding`);
+    const { uplinks, clock } = this.dependencies;
+    const { handleUplink, isSequential } = uplinks.getRoute(uplink.type);
+    if (!isSequential) return handleUplink(watch, uplink, clock.now());
+
+    const result = this.sequentialUplinksHandled.then(() => handleUplink(watch, uplink, clock.now()));
+    this.sequentialUplinksHandled = Promise.allSettled([result]);
+    return result;
+  }
+
+  private handleError(error: unknown): void {
+    closeAfterError(this.transport, error, this.dependencies.logger);
+  }
+}

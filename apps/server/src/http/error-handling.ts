@@ -1,0 +1,34 @@
+import { ERROR_STATUSES, type ErrorResponse } from '@family-safety/contract/errors';
+import type { FastifyError, FastifyRequest } from 'fastify';
+import { AppError } from '../app-error';
+import type { HttpServer } from './http-server';
+
+function convertError(error: FastifyError, request: FastifyRequest): AppError {
+  if (error instanceof AppError) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) {
+    return new AppError(
+      'payload_too_large',
+      `Body too large: expected at most ${request.routeOptions.bodyLimit} bytes`,
+    );
+  }
+  if (statusCode === 429) return new AppError('rate_limited', error.message);
+  if (statusCode < 500) return new AppError('invalid_input', error.message);
+  return new AppError('internal_error', `Internal error: requestId=${request.id}`);
+}
+
+export function registerErrorHandling(server: HttpServer): void {
+  server.setErrorHandler((error: FastifyError, request, reply) => {
+    const { code, message } = convertError(error, request);
+    const status = ERROR_STATUSES[code];
+    if (status >= 500) request.log.error({ err: error }, 'Request failed');
+    return reply
+      .code(status)
+      .type('application/json')
+      .send({ error: { code, message } } satisfies ErrorResponse);
+  });
+
+  server.setNotFoundHandler((request) => {
+    throw new AppError('not_found', `Route not found: method=${request.method}, url=${request.url}`);
+  });
+}

@@ -1,0 +1,25 @@
+import { createDiskFileStorage } from './adapters/disk-file-storage';
+import { loadGeoNamesTowns } from './adapters/geonames-towns';
+import { createSmtpMailer } from './adapters/smtp-mailer';
+import { systemClock } from './adapters/system-clock';
+import { parseProductionConfig } from './config';
+import { createTownIndex } from './features/addresses/town-index';
+import { createLogger } from './logger';
+import { startServer } from './start-server';
+import { exitOnStartupError } from './startup-error';
+import { stopOnSignal } from './stop-on-signal';
+
+async function main(): Promise<void> {
+  const config = parseProductionConfig(process.env);
+  const server = await startServer({
+    config,
+    clock: systemClock,
+    logger: createLogger(config.LOG_LEVEL),
+    mailer: createSmtpMailer(config),
+    fileStorage: await createDiskFileStorage(config.MEDIA_DIRECTORY),
+    townIndex: createTownIndex(await loadGeoNamesTowns()),
+  });
+  stopOnSignal(() => server.stop());
+}
+
+await main().catch(exitOnStartupError);

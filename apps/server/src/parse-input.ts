@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+import { AppError } from './app-error';
+
+const MAX_DESCRIPTION_LENGTH = 300;
+
+function describeIssue(issue: v.BaseIssue<unknown>, inputName: string): string {
+  const fieldName = v.getDotPath(issue) ?? inputName;
+  const received = issue.message.includes('received') ? '' : `; received ${JSON.stringify(issue.input)}`;
+  return `Invalid ${fieldName}: ${issue.message}${received}`.slice(0, MAX_DESCRIPTION_LENGTH);
+}
+
+/** Returns the output of `schema`, or throws `invalid_input` naming the first invalid field and its value. */
+export function parseInput<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  input: unknown,
+  inputName: string,
+): Output {
+  const result = v.safeParse(schema, input, { abortEarly: true });
+  if (!result.success) throw new AppError('invalid_input', describeIssue(result.issues[0], inputName));
+  return result.output;
+}

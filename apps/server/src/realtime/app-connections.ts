@@ -1,0 +1,63 @@
+import type { AppEvent } from '@family-safety/contract/app-socket';
+import { CLOSE_CODES } from '@family-safety/contract/transport';
+import type { WebSocket } from '@fastify/websocket';
+import { SetMultimap } from '../set-multimap';
+import type { EventListener } from './event-listener';
+import { sendJsonFrame } from './json-socket';
+
+export interface AppConnection {
+  socket: WebSocket;
+  userId: string;
+  sessionId: string;
+  /** Undefined until the membership has been loaded; null for a user without a family. */
+  familyId?: string | null;
+  /** False until the session has been verified. Such a connection receives no events. */
+  isAuthenticated: boolean;
+}
+
+function sendToConnections(connections: AppConnection[], event: AppEvent): void {
+  for (const { socket, isAuthenticated } of connections) {
+    if (isAuthenticated) sendJsonFrame(socket, event);
+  }
+}
+
+/** The app sockets of this process. It forwards events to them, and follows membership and session changes. */
+export class AppConnections {
+  private readonly byUserId = new SetMultimap<string, AppConnection>();
+  private readonly byFamilyId = new SetMultimap<string, AppConnection>();
+
+  constructor(events: EventListener) {
+    events.subscribe('family_event', ({ familyId, event }) => this.sendToFamily(familyId, event));
+    events.subscribe('user_event', ({ userId, event }) => sendToConnections(this.byUserId.get(userId), event));
+    events.subscribe('membership_changed', ({ userId, familyId }) => {
+      for (const connection of this.byUserId.get(userId)) this.setFamilyId(connection, familyId);
+    });
+    events.subscribe('session_revoked', ({ userId, sessionId }) => {
+      for (const connection of this.byUserId.get(userId)) {
+        if (connection.sessionId === sessionId) connection.socket.close(CLOSE_CODES.unauthenticated);
+      }
+    });
+  }
+
+  add(connection: AppConnection): void {
+    this.byUserId.add(connection.userId, connection);
+    connection.socket.once('close', () => {
+      this.setFamilyId(connection, null);
+      this.byUserId.delete(connection.userId, connection);
+    });
+  }
+
+  setFamilyId(connection: AppConnection, familyId: string | null): void {
+    if (connection.familyId) this.byFamilyId.delete(connection.familyId, connection);
+    connection.familyId = familyId;
+    if (familyId) this.byFamilyId.add(familyId, connection);
+  }
+
+  hasFamily(familyId: string): boolean {
+    return this.byFamilyId.has(familyId);
+  }
+
+  sendToFamily(familyId: string, event: AppEvent): void {
+    sendToConnections(this.byFamilyId.get(familyId), event);
+  }
+}

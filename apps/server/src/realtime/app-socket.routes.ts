@@ -1,0 +1,45 @@
+import { APP_SOCKET_PATH, AppAuthenticateSchema, AppRequestSchema } from '@family-safety/contract/app-socket';
+import { parseJsonFrame } from '@family-safety/contract/transport';
+import type { WebSocket } from '@fastify/websocket';
+import { findMembership } from '../authorization/authorization.queries';
+import { verifySessionToken } from '../features/auth/session-token';
+import { requireActiveSession } from '../features/auth/sessions.service';
+import type { ServerContext } from '../server-context';
+import type { AppConnection } from './app-connections';
+import { closeAfterError } from './close-after-error';
+import { decodeFrameText, sendJsonFrame } from './json-socket';
+
+export function registerAppSocketRoute({
+  httpServer,
+  admitSocket,
+  appConnections,
+  database,
+  clock,
+  config,
+  logger,
+}: ServerContext): void {
+  async function authenticateSocket(socket: WebSocket, token: string): Promise<void> {
+    const claims = await verifySessionToken(config.SECRET_KEY, token);
+    if (socket.readyState !== socket.OPEN) return;
+
+    // The connection is registered before the queries, so that a concurrent revocation or removal reaches it.
+    const connection: AppConnection = { socket, ...claims, isAuthenticated: false };
+    appConnections.add(connection);
+    await requireActiveSession(database, claims, clock.now());
+    const membership = await findMembership(database, claims.userId);
+    if (connection.familyId === undefined) appConnections.setFamilyId(connection, membership?.familyId ?? null);
+    connection.isAuthenticated = true;
+
+    socket.on('message', (data) => {
+      const request = parseJsonFrame(AppRequestSchema, decodeFrameText(data));
+      if (request?.type === 'ping') sendJsonFrame(socket, { type: 'pong' });
+    });
+    sendJsonFrame(socket, { type: 'authenticated' });
+  }
+
+  httpServer.get(APP_SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
+    admitSocket(socket, AppAuthenticateSchema, ({ token }) => {
+      authenticateSocket(socket, token).catch((error: unknown) => closeAfterError(socket, error, logger));
+    });
+  });
+}

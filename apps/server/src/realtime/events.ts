@@ -1,0 +1,62 @@
+import type { AppEvent } from '@family-safety/contract/app-socket';
+import type { WatchEvent } from '@family-safety/contract/watch-protocol';
+import type { Transaction } from '../database/database';
+
+export const EVENT_CHANNEL = 'server_events';
+
+/** PostgreSQL aborts the transaction when a `NOTIFY` payload has 8,000 bytes or more. */
+export const MAX_PAYLOAD_BYTES = 7999;
+
+/** A notification from one server process to all of them, itself included. Events are not durable. */
+export type ServerEvent =
+  /** Forwarded to the app sockets of the family's members. */
+  | { type: 'family_event'; familyId: string; event: AppEvent }
+  /** Forwarded to the app sockets of one user. */
+  | { type: 'user_event'; userId: string; event: AppEvent }
+  /** Forwarded to the connection that is bound to `deviceId`, or to the unbound connections if that is null. */
+  | { type: 'watch_event'; imei: string; deviceId: string | null; event: WatchEvent }
+  /** A process that holds a socket of the family loads the device and sends `device_updated`. */
+  | { type: 'device_changed'; familyId: string; deviceId: string }
+  | { type: 'membership_changed'; userId: string; familyId: string | null }
+  | { type: 'session_revoked'; userId: string; sessionId: string }
+  /** The process that holds the watch's connection queries its downlink sources. */
+  | { type: 'downlink_pending'; imei: string }
+  | { type: 'watch_superseded'; imei: string; connectionId: string }
+  /** Every connection of `imei`, except `exceptConnectionId`, has to authenticate again. */
+  | { type: 'binding_changed'; imei: string; exceptConnectionId?: string };
+
+export type ServerEventOfType<Type extends ServerEvent['type']> = Extract<ServerEvent, { type: Type }>;
+
+/** Serializes `events`, in order, into JSON arrays of at most `MAX_PAYLOAD_BYTES` each. */
+export function serializeEvents(events: ServerEvent[]): string[] {
+  const groups: string[][] = [];
+  let groupByteCount = Infinity;
+  for (const event of events) {
+    const json = JSON.stringify(event);
+    // Each event is followed by "," or "]"; the opening "[" takes one more byte per payload.
+    const byteCount = Buffer.byteLength(json) + 1;
+    if (byteCount + 1 > MAX_PAYLOAD_BYTES)
+      throw new Error(`Event too large: type=${event.type}, byteCount=${byteCount}`);
+    if (groupByteCount + byteCount > MAX_PAYLOAD_BYTES) {
+      groups.push([]);
+      groupByteCount = 1;
+    }
+    groups.at(-1)?.push(json);
+    groupByteCount += byteCount;
+  }
+  return groups.map((group) => `[${group.join(',')}]`);
+}
+
+/** Delivers `events` to every process when `transaction` commits. */
+export async function publishEvents(transaction: Transaction, events: ServerEvent[]): Promise<void> {
+  if (events.length === 0) return;
+  await transaction.$client.query({
+    name: 'publish_events',
+    text: 'SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload',
+    values: [EVENT_CHANNEL, serializeEvents(events)],
+  });
+}
+
+export function publishFamilyEvent(transaction: Transaction, familyId: string, event: AppEvent): Promise<void> {
+  return publishEvents(transaction, [{ type: 'family_event', familyId, event }]);
+}

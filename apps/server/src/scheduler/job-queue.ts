@@ -1,0 +1,63 @@
+import { SECOND_MS } from '@family-safety/contract/time';
+import PgBoss from 'pg-boss';
+import * as v from 'valibot';
+import type { Transaction } from '../database/database';
+import type { Logger } from '../logger';
+
+const RETRY_OPTIONS = { retryLimit: 8, retryDelay: 1, retryBackoff: true, expireInSeconds: 60 };
+const WORK_OPTIONS = { batchSize: 50, pollingIntervalSeconds: 0.5 };
+
+export interface JobType<Data> {
+  name: string;
+  dataSchema: v.GenericSchema<unknown, Data>;
+}
+
+/** Durable background work. A job runs at least once, and is retried with backoff when its handler throws. */
+export interface JobQueue {
+  /** The jobs become visible when `transaction` commits. */
+  enqueue<Data extends object>(transaction: Transaction, jobType: JobType<Data>, dataItems: Data[]): Promise<void>;
+  addWorker<Data>(jobType: JobType<Data>, handleJob: (data: Data) => Promise<void>): Promise<void>;
+  /** Enqueues one job, with empty data, at each time that matches `cronExpression`. */
+  schedule(jobType: JobType<object>, cronExpression: string): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
+  const boss = new PgBoss({
+    connectionString: databaseUrl,
+    max: 2,
+    maintenanceIntervalSeconds: 5,
+    archiveCompletedAfterSeconds: 3600,
+    deleteAfterHours: 1,
+  });
+  boss.on('error', (error) => logger.error({ err: error }, 'Job queue failed'));
+  await boss.start();
+
+  return {
+    async enqueue(transaction, { name }, dataItems) {
+      if (dataItems.length === 0) return;
+      await boss.insert(
+        dataItems.map((data) => ({ name, data, ...RETRY_OPTIONS })),
+        { db: { executeSql: (text, values) => transaction.$client.query(text, values) } },
+      );
+    },
+
+    async addWorker({ name, dataSchema }, handleJob) {
+      async function runJob(job: PgBoss.Job<unknown>): Promise<void> {
+        try {
+          await handleJob(v.parse(dataSchema, job.data));
+        } catch (error) {
+          // Rethrowing would make pg-boss retry every job of the batch, including those that succeeded.
+          logger.error({ err: error, jobName: name }, 'Job failed');
+          await boss.fail(name, job.id);
+        }
+      }
+      await boss.createQueue(name);
+      await boss.work(name, WORK_OPTIONS, (jobs) => Promise.all(jobs.map(runJob)));
+    },
+
+    schedule: ({ name }, cronExpression) => boss.schedule(name, cronExpression, {}, { expireInMinutes: 50 }),
+
+    stop: () => boss.stop({ timeout: 10 * SECOND_MS }),
+  };
+}

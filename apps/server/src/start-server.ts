@@ -1,0 +1,87 @@
+import { openDatabase } from './database/database';
+import { registerFeatures } from './features/register-features';
+import { DownlinkSources } from './gateway/downlink-sources';
+import { registerGateway } from './gateway/register-gateway';
+import { UplinkRouter } from './gateway/uplink-router';
+import { createHttpServer, type HttpExtension } from './http/create-http-server';
+import { migrateDatabase } from './migrate-database';
+import { AppConnections } from './realtime/app-connections';
+import { registerAppSocketRoute } from './realtime/app-socket.routes';
+import { createEventListener } from './realtime/event-listener';
+import { createSocketAdmission } from './realtime/socket-admission';
+import { startJobQueue } from './scheduler/job-queue';
+import { startRetention } from './scheduler/retention';
+import { createScheduler } from './scheduler/scheduler';
+import type { ServerContext, ServerDependencies } from './server-context';
+
+const MAX_POOL_CONNECTIONS = 10;
+
+export interface RunningServer extends Pick<ServerContext, 'database' | 'jobs' | 'retention'> {
+  url: string;
+  /** Closes the sockets, finishes the work in progress, and releases the database connections. */
+  stop(): Promise<void>;
+}
+
+async function createContext(
+  dependencies: ServerDependencies,
+  extension: HttpExtension,
+  addShutdownStep: ServerContext['addShutdownStep'],
+): Promise<ServerContext> {
+  const { config, clock, logger, townIndex } = dependencies;
+  const database = openDatabase(config.DATABASE_URL, MAX_POOL_CONNECTIONS, logger);
+  addShutdownStep(() => database.$client.end());
+
+  const events = createEventListener(config.DATABASE_URL, logger);
+  await events.connect();
+  addShutdownStep(() => events.stop());
+
+  const jobs = await startJobQueue(config.DATABASE_URL, logger);
+  addShutdownStep(() => jobs.stop());
+
+  const scheduler = createScheduler(clock, logger);
+  addShutdownStep(() => scheduler.stop());
+  scheduler.addTask('reconnectEventListener', () => events.connect());
+
+  return {
+    ...dependencies,
+    database,
+    events,
+    jobs,
+    scheduler,
+    addShutdownStep,
+    retention: await startRetention(jobs, clock, logger),
+    httpServer: await createHttpServer({ config, database, events, clock, logger, extension }),
+    appConnections: new AppConnections(events),
+    admitSocket: createSocketAdmission(clock, scheduler, events),
+    uplinks: new UplinkRouter(),
+    downlinks: new DownlinkSources(),
+    findAddress: (location) => Promise.resolve(townIndex.findAddress(location)),
+  };
+}
+
+export async function startServer(
+  dependencies: ServerDependencies,
+  extension: HttpExtension = {},
+): Promise<RunningServer> {
+  await migrateDatabase(dependencies.config.DATABASE_URL);
+
+  const shutdownSteps: (() => Promise<void>)[] = [];
+  const context = await createContext(dependencies, extension, (step) => shutdownSteps.unshift(step));
+  registerAppSocketRoute(context);
+  registerGateway(context);
+  await registerFeatures(context);
+
+  const { httpServer, config, database, jobs, retention } = context;
+  const url = await httpServer.listen({ host: config.HOST, port: config.PORT });
+  context.addShutdownStep(() => httpServer.close());
+
+  return {
+    url,
+    database,
+    jobs,
+    retention,
+    async stop() {
+      for (const runStep of shutdownSteps.splice(0)) await runStep();
+    },
+  };
+}
