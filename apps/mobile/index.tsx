@@ -1,0 +1,36 @@
+import { registerRootComponent } from 'expo';
+import { File, Paths } from 'expo-file-system';
+import * as Localization from 'expo-localization';
+import * as Network from 'expo-network';
+import * as SecureStore from 'expo-secure-store';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { DateTimePicker } from './src/adapters/date-time-picker';
+import { externalApps } from './src/adapters/external-apps';
+import { foregroundMonitor } from './src/adapters/foreground-monitor';
+import { createLocaleSettingsGetter } from './src/adapters/locale-settings';
+import { createNetworkMonitor } from './src/adapters/network-monitor';
+import { photoPicker } from './src/adapters/photo-picker';
+import { qrScanner } from './src/adapters/qr-scanner';
+import { createSecureStorage } from './src/adapters/secure-storage';
+import { AppRoot } from './src/app-root';
+import type { PlatformServices } from './src/platform/platform-services';
+
+const services: PlatformServices = {
+  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null,
+  isCleartextAllowed: __DEV__,
+  fetch,
+  openSocket: (url) => new WebSocket(url),
+  secureStorage: createSecureStorage(SecureStore, (key) => new File(Paths.document, `${key}.marker`)),
+  networkMonitor: createNetworkMonitor(Network, foregroundMonitor),
+  foregroundMonitor,
+  getLocaleSettings: createLocaleSettingsGetter(Localization, foregroundMonitor),
+  externalApps,
+  MapView: null,
+  DateTimePicker,
+  qrScanner,
+  photoPicker,
+};
+
+// The root layout hides the splash screen once the session has been restored.
+void preventAutoHideAsync();
+registerRootComponent(() => <AppRoot services={services} />);

@@ -1,0 +1,1 @@
+export { HomeScreen as default } from '../../../features/devices/home-screen';

@@ -1,0 +1,40 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { Banner } from './banner';
+import { Button } from './button';
+import { ModalSheet } from './modal-sheet';
+import { Text } from './text';
+
+interface ConfirmSheetProps {
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isBusy?: boolean;
+  /** Why the last attempt failed. */
+  errorMessage?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before a destructive action. It is open while it is mounted. */
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isBusy,
+  errorMessage,
+  onConfirm,
+  onCancel,
+}: ConfirmSheetProps): ReactNode {
+  return (
+    <ModalSheet title={title} onClose={onCancel}>
+      <Text color="textMuted">{message}</Text>
+      {errorMessage !== undefined && <Banner tone="danger" icon={CircleAlert} message={errorMessage} />}
+      <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+      <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+    </ModalSheet>
+  );
+}

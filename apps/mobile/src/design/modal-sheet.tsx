@@ -1,0 +1,75 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './text';
+import { spacing } from './tokens';
+import { useBackButton } from './use-back-button';
+import { useSheetStyles } from './use-sheet-styles';
+
+const MAX_HEIGHT_FRACTION = 0.8;
+
+interface ModalSheetProps {
+  title: string;
+  /** Called when the user drags the handle down, taps outside the sheet or presses Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} accessibilityLabel="Close" appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+/**
+ * A sheet over the whole app, open while it is mounted. It is rendered outside the current screen, so its children
+ * navigate with `router`, not with navigation hooks. A form with text fields is a screen, not a sheet.
+ */
+export function ModalSheet({ title, onClose, children }: ModalSheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const sheetStyles = useSheetStyles();
+  useBackButton(onClose);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        exiting={FadeOut.duration(150)}
+        style={StyleSheet.absoluteFill}
+      >
+        {/* With `accessible`, screen readers would treat the sheet and its controls as one element. */}
+        <BottomSheet
+          accessible={false}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          topInset={insets.top}
+          backdropComponent={Backdrop}
+          onClose={onClose}
+          {...sheetStyles}
+        >
+          <BottomSheetView>
+            <ScrollView
+              bounces={false}
+              style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
+              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.large }]}
+            >
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
+          </BottomSheetView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.medium, paddingHorizontal: spacing.xlarge, paddingTop: spacing.small },
+});

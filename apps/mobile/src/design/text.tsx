@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from './theme';
+import { typography, type ColorName } from './tokens';
+
+/** Layouts hold up to 200% text. iOS offers larger sizes, which are limited to this. */
+export const MAX_FONT_SCALE = 2;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      {...textProps}
+    />
+  );
+}

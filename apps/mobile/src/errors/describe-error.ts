@@ -1,0 +1,53 @@
+import { MAX_DEVICES_PER_FAMILY } from '@family-safety/contract/devices';
+import { MAX_MEMBERS_PER_FAMILY } from '@family-safety/contract/family';
+import { MAX_ZONES_PER_DEVICE } from '@family-safety/contract/zones';
+import { getErrorCode, type ApiErrorCode } from './api-error';
+
+const GENERAL_MESSAGE = 'Something went wrong on our side. Please try again.';
+
+const USER_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
+  unreachable: "We can't reach the server. Check your connection and try again.",
+  unexpected_response:
+    "The server gave an answer that this app doesn't understand. Check its address, or update the app.",
+  invalid_input: "Something you entered wasn't accepted. Check it and try again.",
+  unauthenticated: 'You have been signed out. Sign in again to continue.',
+  forbidden: 'Only a family admin can do this.',
+  not_found: 'This is no longer here. Someone in the family may have removed it.',
+  payload_too_large: 'That file is too large. Choose a smaller one.',
+  rate_limited: 'That was too many tries in a short time. Wait a minute and try again.',
+  internal_error: GENERAL_MESSAGE,
+
+  sign_in_code_incorrect: "That code isn't right. Check the newest e-mail and try again.",
+  sign_in_code_expired: 'That code has expired. Ask for a new one.',
+  sign_in_attempts_exhausted: 'That was too many wrong tries. Ask for a new code.',
+  sign_in_code_limit_reached: "You've asked for 5 codes in the last hour. Use the newest one, or try again later.",
+  sign_in_locked: 'Sign-in is paused for this account after too many wrong codes. Try again tomorrow.',
+  mail_unavailable: "We couldn't send the e-mail. Check the address, or try again in a few minutes.",
+  phone_in_use: 'Another account already signs in with this number.',
+
+  already_in_family: "You're already in a family.",
+  invite_code_invalid: "That code isn't right, or it has expired. Ask your family's admin for a new one.",
+  invite_attempts_exhausted: 'That was too many wrong codes. Try again in an hour.',
+  member_limit_reached: `This family already has ${MAX_MEMBERS_PER_FAMILY} members.`,
+
+  imei_already_bound: 'This watch already belongs to a family. Its admin has to unbind it first.',
+  bind_in_progress: 'This watch is already being added. Try again in 2 minutes.',
+  device_limit_reached: `A family can have up to ${MAX_DEVICES_PER_FAMILY} watches.`,
+  device_not_bound: "This watch hasn't joined your family yet.",
+  command_limit_reached: 'Many requests are already waiting for this watch. Try again in a few minutes.',
+  zone_limit_reached: `This watch already has ${MAX_ZONES_PER_DEVICE} safe zones. Remove one to add another.`,
+
+  media_invalid: "We couldn't read that file. Try another one.",
+  media_quota_reached: "Your family's storage is full. Delete some photos to make room.",
+
+  // Only a watch or a media player causes these.
+  imei_mismatch: GENERAL_MESSAGE,
+  location_in_future: GENERAL_MESSAGE,
+  location_too_old: GENERAL_MESSAGE,
+  range_not_satisfiable: GENERAL_MESSAGE,
+};
+
+/** Describes any error in the parent's words. */
+export function describeError(error: unknown): string {
+  return USER_ERROR_MESSAGES[getErrorCode(error)];
+}

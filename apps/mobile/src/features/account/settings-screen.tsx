@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { LargeHeader } from '../../design/headers';
+import { ScrollScreen } from '../../design/screen';
+import { StaleDataBanner } from '../../errors/stale-data-banner';
+
+export function SettingsScreen(): ReactNode {
+  return (
+    <ScrollScreen header={<LargeHeader title="Settings" />}>
+      <StaleDataBanner />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Device } from '@family-safety/contract/devices';
+import { router, useLocalSearchParams } from 'expo-router';
+import Watch from 'lucide-react-native/icons/watch';
+import type { ComponentType, ReactNode } from 'react';
+import { Button } from '../../design/button';
+import { EmptyState } from '../../design/empty-state';
+import { StackHeader } from '../../design/headers';
+import { IconIllustration } from '../../design/illustrations/icon-illustration';
+import { ScrollScreen } from '../../design/screen';
+import { ListSkeleton } from '../../design/skeleton';
+import { ErrorState } from '../../errors/error-state';
+import { useListDevicesQuery } from './devices.api';
+
+export interface DeviceProps {
+  device: Device;
+}
+
+/** Renders `screen` with the device that the route's `deviceId` names, or the reason why there is none. */
+export function DeviceRoute({ screen: DeviceScreen }: { screen: ComponentType<DeviceProps> }): ReactNode {
+  const { deviceId } = useLocalSearchParams<{ deviceId: string }>();
+  const { device } = useListDevicesQuery(undefined, {
+    selectFromResult: ({ data }) => ({ device: data?.find(({ id }) => id === deviceId) }),
+  });
+  if (device) return <DeviceScreen device={device} />;
+  return (
+    <ScrollScreen header={<StackHeader title="Watch" />}>
+      <MissingDevice />
+    </ScrollScreen>
+  );
+}
+
+function MissingDevice(): ReactNode {
+  const query = useListDevicesQuery();
+  if (query.error) return <ErrorState title="We couldn't load this watch" query={query} />;
+  if (query.isFetching) return <ListSkeleton label="Loading the watch" />;
+  return (
+    <EmptyState
+      illustration={<IconIllustration icon={Watch} tone="primary" />}
+      title="This watch isn't in your family"
+      message="An admin may have removed it."
+    >
+      <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
+    </EmptyState>
+  );
+}

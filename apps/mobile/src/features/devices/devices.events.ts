@@ -1,0 +1,23 @@
+import type { AppEvent } from '@family-safety/contract/app-socket';
+import type { Device } from '@family-safety/contract/devices';
+import type { AppThunk } from '../../store/store';
+import { upsertById } from '../../store/upsert-by-id';
+import { devicesApi } from './devices.api';
+
+function updateCachedDevices(updateDevices: (devices: Device[]) => Device[]): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(devicesApi.util.updateQueryData('listDevices', undefined, updateDevices));
+    // A response in flight may predate the event and would overwrite it, so one more fetch follows that response.
+    const { isLoading } = devicesApi.endpoints.listDevices.select()(getState());
+    if (isLoading) dispatch(devicesApi.util.invalidateTags(['Devices']));
+  };
+}
+
+export function applyDeviceEvent(event: AppEvent): AppThunk {
+  return (dispatch) => {
+    if (event.type === 'device_updated') dispatch(updateCachedDevices((devices) => upsertById(devices, event.device)));
+    if (event.type === 'device_removed') {
+      dispatch(updateCachedDevices((devices) => devices.filter((device) => device.id !== event.deviceId)));
+    }
+  };
+}

@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useGetFamilyQuery } from '../features/family/family.api';
+import { useAppSelector } from '../store/hooks';
+import { selectToken } from '../store/session.slice';
+
+/** Offers exactly one group of routes: sign-in, family setup, or the family's screens. */
+export function RootStack(): ReactNode {
+  const isSignedIn = useAppSelector(selectToken) !== null;
+  const { currentData: family } = useGetFamilyQuery(undefined, { skip: !isSignedIn });
+  // While `family` is unknown, the family's screens show their own loading or error state, and a deep link is kept.
+  const needsFamily = family === null;
+
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={isSignedIn && !needsFamily}>
+        <Stack.Screen name="(family)" />
+      </Stack.Protected>
+      <Stack.Protected guard={isSignedIn && needsFamily}>
+        <Stack.Screen name="family-setup" />
+      </Stack.Protected>
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

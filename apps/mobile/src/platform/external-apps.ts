@@ -1,0 +1,9 @@
+import type { Coordinates } from '@family-safety/contract/geometry';
+
+/** Hands a task to another app of the phone. Each method rejects if no app can take it. */
+export interface ExternalApps {
+  /** Opens this app's page in the phone's settings. */
+  openSettings(): Promise<void>;
+  openDirections(destination: Coordinates): Promise<void>;
+  shareText(text: string): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { Coordinates } from '@family-safety/contract/geometry';
+
+export interface MapViewProps {
+  center: Coordinates;
+}

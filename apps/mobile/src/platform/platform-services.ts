@@ -1,0 +1,39 @@
+import type { OpenSocket } from '@family-safety/socket-client/reconnecting-socket';
+import { createContext, use, type ComponentType } from 'react';
+import type { DateTimePickerProps } from './date-time-picker';
+import type { ExternalApps } from './external-apps';
+import type { LocaleSettings } from './locale-settings';
+import type { MapViewProps } from './map-view';
+import type { ForegroundMonitor, NetworkMonitor } from './monitors';
+import type { PhotoPicker } from './photo-picker';
+import type { QrScanner } from './qr-scanner';
+import type { SecureStorage } from './secure-storage';
+
+/** Everything that the app needs from its platform. Each entry point hands in its own implementations. */
+export interface PlatformServices {
+  /** The server that the sign-in screen offers. Null makes the user enter one. */
+  defaultServerUrl: string | null;
+  /** Whether an http:// server address is accepted. Release builds require https://. */
+  isCleartextAllowed: boolean;
+  fetch: (input: RequestInfo, init?: RequestInit) => Promise<Response>;
+  openSocket: OpenSocket;
+  secureStorage: SecureStorage;
+  networkMonitor: NetworkMonitor;
+  foregroundMonitor: ForegroundMonitor;
+  /** Returns the same object until the app returns to the foreground. */
+  getLocaleSettings: () => LocaleSettings;
+  externalApps: ExternalApps;
+  /** Null when no map can be shown, as on Android without a Google Maps key. */
+  MapView: ComponentType<MapViewProps> | null;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  qrScanner: QrScanner;
+  photoPicker: PhotoPicker;
+}
+
+export const PlatformServicesContext = createContext<PlatformServices | null>(null);
+
+export function usePlatformServices(): PlatformServices {
+  const services = use(PlatformServicesContext);
+  if (!services) throw new Error('usePlatformServices requires a PlatformServicesContext ancestor');
+  return services;
+}

@@ -1,0 +1,75 @@
+import {
+  APP_HEARTBEAT_INTERVAL_MS,
+  APP_SOCKET_PATH,
+  AppEventSchema,
+  type AppEvent,
+  type AppRequest,
+} from '@family-safety/contract/app-socket';
+import { CLOSE_CODES } from '@family-safety/contract/transport';
+import { ReconnectingSocket, type OpenSocket } from '@family-safety/socket-client/reconnecting-socket';
+import type { Unsubscribe } from '../platform/monitors';
+import { api, TAG_TYPES } from '../store/api';
+import { connectionFailed, serverResponded } from '../store/connectivity.slice';
+import { signedOut } from '../store/session.slice';
+import type { AppDispatch } from '../store/store';
+
+type AppEventListener = (event: AppEvent) => void;
+
+/** The app's one socket. It keeps the connectivity state current, and passes each event to its listeners. */
+export class AppSocket {
+  private readonly listeners = new Set<AppEventListener>();
+  private socket: ReconnectingSocket<AppEvent> | null = null;
+  private isAuthenticated = false;
+
+  constructor(
+    private readonly openSocket: OpenSocket,
+    private readonly dispatch: AppDispatch,
+  ) {}
+
+  connect(serverUrl: string, token: string): void {
+    this.socket = new ReconnectingSocket({
+      serverUrl,
+      path: APP_SOCKET_PATH,
+      openSocket: this.openSocket,
+      authenticateFrame: { type: 'authenticate', token },
+      heartbeatIntervalMs: APP_HEARTBEAT_INTERVAL_MS,
+      frameSchema: AppEventSchema,
+      onFrame: (event) => this.handleEvent(event),
+      onClose: (closeCode) => this.handleClose(closeCode),
+    });
+    this.socket.start();
+  }
+
+  disconnect(): void {
+    this.socket?.stop();
+    this.socket = null;
+    this.isAuthenticated = false;
+  }
+
+  /** Returns false, and drops `request`, unless the socket is authenticated. */
+  send(request: AppRequest): boolean {
+    return this.isAuthenticated && this.socket !== null && this.socket.send(request);
+  }
+
+  subscribe(listener: AppEventListener): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  private handleEvent(event: AppEvent): void {
+    this.dispatch(serverResponded(Date.now()));
+    if (event.type === 'authenticated') {
+      this.isAuthenticated = true;
+      // The server does not replay the events that occurred while the socket was closed.
+      this.dispatch(api.util.invalidateTags([...TAG_TYPES]));
+    }
+    for (const listener of this.listeners) listener(event);
+  }
+
+  private handleClose(closeCode: number): void {
+    if (closeCode === CLOSE_CODES.unauthenticated) this.dispatch(signedOut());
+    // Only a failed attempt means "Offline". A dropped connection usually recovers within a second.
+    else if (!this.isAuthenticated) this.dispatch(connectionFailed());
+    this.isAuthenticated = false;
+  }
+}

@@ -1,0 +1,14 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import type { ApiError } from '../errors/api-error';
+import { sendApiRequest } from './base-query';
+
+/** Every query provides at least one of these tags. Invalidating all of them refetches everything on screen. */
+export const TAG_TYPES = ['Me', 'Family', 'Devices', 'Zones', 'Commands', 'Alerts'] as const;
+
+/** Each feature adds its endpoints in its `<name>.api.ts`. */
+export const api = createApi({
+  baseQuery: sendApiRequest,
+  tagTypes: TAG_TYPES,
+  catchSchemaFailure: (): ApiError => ({ code: 'unexpected_response' }),
+  endpoints: () => ({}),
+});

@@ -1,0 +1,26 @@
+import * as v from 'valibot';
+import type { SecureStorage } from '../platform/secure-storage';
+import type { StoredSession } from './session.slice';
+
+const SESSION_KEY = 'session';
+
+const StoredSessionSchema = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({
+    serverUrl: v.nullable(v.string()),
+    credentials: v.nullable(v.object({ token: v.string(), userId: v.string() })),
+  }),
+);
+
+export async function readStoredSession(secureStorage: SecureStorage): Promise<StoredSession | null> {
+  const result = v.safeParse(StoredSessionSchema, await secureStorage.getItem(SESSION_KEY));
+  return result.success ? result.output : null;
+}
+
+export function writeStoredSession(
+  secureStorage: SecureStorage,
+  { serverUrl, credentials }: StoredSession,
+): Promise<void> {
+  return secureStorage.setItem(SESSION_KEY, JSON.stringify({ serverUrl, credentials }));
+}

@@ -1,0 +1,15 @@
+import { buildDevice, buildFamily, buildUser } from './factories';
+import type { FakeResponse } from './fake-server';
+
+/** An admin whose family has one watch and no other data. */
+export function buildDefaultResponses(): Record<string, FakeResponse> {
+  return {
+    'GET /v1/me': buildUser(),
+    'GET /v1/family': buildFamily(),
+    'GET /v1/devices': { items: [buildDevice()] },
+    'GET /v1/devices/*/zones': { items: [] },
+    'GET /v1/devices/*/commands': { items: [] },
+    'GET /v1/alerts': { items: [], nextCursor: null },
+    'GET /v1/alerts/unread-count': { unreadCount: 0 },
+  };
+}

@@ -1,0 +1,58 @@
+import { TextInput } from 'react-native';
+import type { DateTimePickerProps } from '../src/platform/date-time-picker';
+import type { LocaleSettings } from '../src/platform/locale-settings';
+import type { PlatformServices } from '../src/platform/platform-services';
+import type { QrScannerViewProps } from '../src/platform/qr-scanner';
+import { createFakeMonitor } from './fake-monitor';
+import { createFakePermission } from './fake-permission';
+import type { FakeServer } from './fake-server';
+
+export const SERVER_URL = 'https://family.example.org';
+
+export const LOCALE_SETTINGS: LocaleSettings = {
+  languageTag: 'en-GB',
+  regionCode: 'VN',
+  timeZone: 'Asia/Ho_Chi_Minh',
+  uses24HourClock: true,
+  firstWeekday: 1,
+};
+
+/** A test confirms a value by changing the text of the element labelled "<title> picker". */
+function FakeDateTimePicker({ title, initialValue, onConfirm }: DateTimePickerProps) {
+  return <TextInput aria-label={`${title} picker`} value={initialValue} onChangeText={onConfirm} />;
+}
+
+/** A test scans a code by changing the text of the element labelled "Camera". */
+function FakeQrScannerView({ onScan }: QrScannerViewProps) {
+  return <TextInput aria-label="Camera" onChangeText={onScan} />;
+}
+
+function createFakeSecureStorage() {
+  const items = new Map<string, string>();
+  return {
+    getItem: jest.fn(async (key: string) => items.get(key) ?? null),
+    setItem: async (key: string, value: string) => void items.set(key, value),
+  };
+}
+
+export function createFakeServices(server: FakeServer) {
+  return {
+    defaultServerUrl: SERVER_URL,
+    isCleartextAllowed: false,
+    fetch: server.fetch,
+    openSocket: server.openSocket,
+    secureStorage: createFakeSecureStorage(),
+    networkMonitor: createFakeMonitor(),
+    foregroundMonitor: createFakeMonitor(),
+    getLocaleSettings: () => LOCALE_SETTINGS,
+    externalApps: {
+      openSettings: jest.fn().mockResolvedValue(undefined),
+      openDirections: jest.fn().mockResolvedValue(undefined),
+      shareText: jest.fn().mockResolvedValue(undefined),
+    },
+    MapView: null,
+    DateTimePicker: FakeDateTimePicker,
+    qrScanner: { permission: createFakePermission(), View: FakeQrScannerView },
+    photoPicker: { pickPhoto: jest.fn().mockResolvedValue(null) },
+  } satisfies PlatformServices;
+}

@@ -1,0 +1,1 @@
+module.exports = require('@family-safety/mobile/babel.config');

@@ -1,0 +1,30 @@
+import '@expo/metro-runtime';
+import './phone-frame.css';
+import { AppRoot } from '@family-safety/mobile/src/app-root';
+import type { PlatformServices } from '@family-safety/mobile/src/platform/platform-services';
+import { registerRootComponent } from 'expo';
+import { DateTimePicker } from './stand-ins/date-time-picker';
+import { externalApps } from './stand-ins/external-apps';
+import { localeSettings } from './stand-ins/locale-settings';
+import { foregroundMonitor, networkMonitor } from './stand-ins/monitors';
+import { photoPicker } from './stand-ins/photo-picker';
+import { qrScanner } from './stand-ins/qr-scanner';
+import { secureStorage } from './stand-ins/secure-storage';
+
+const services: PlatformServices = {
+  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null,
+  isCleartextAllowed: true,
+  fetch: (input, init) => fetch(input, init),
+  openSocket: (url) => new WebSocket(url),
+  secureStorage,
+  networkMonitor,
+  foregroundMonitor,
+  getLocaleSettings: () => localeSettings,
+  externalApps,
+  MapView: null,
+  DateTimePicker,
+  qrScanner,
+  photoPicker,
+};
+
+registerRootComponent(() => <AppRoot services={services} />);

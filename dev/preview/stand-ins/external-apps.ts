@@ -1,0 +1,9 @@
+import type { ExternalApps } from '@family-safety/mobile/src/platform/external-apps';
+import { showSystemNotice } from './system-notice';
+
+export const externalApps: ExternalApps = {
+  openSettings: () => showSystemNotice("A phone opens this app's settings."),
+  openDirections: ({ lat, lng }) =>
+    showSystemNotice(`A phone opens directions to ${lat.toFixed(5)}, ${lng.toFixed(5)}.`),
+  shareText: (text) => showSystemNotice(`A phone opens its share sheet with: ${text}`),
+};
