@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './fixtures/find-chromium';
+
+export default defineConfig({
+  globalSetup: ['@family-safety/server/test/prepare-template-database', './fixtures/build-sites.ts'],
+  projects: [
+    { name: 'acceptance', testDir: 'acceptance' },
+    { name: 'screens', testDir: 'screens', testMatch: '*.screens.ts' },
+  ],
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 1.5,
+    locale: 'en-GB',
+    timezoneId: 'Asia/Ho_Chi_Minh',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: {
+      executablePath: findChromium(),
+      // The map needs WebGL, which SwiftShader provides without a GPU. Phones draw text without hinting.
+      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--font-render-hinting=none'],
+    },
+  },
+});
