@@ -1,13 +1,16 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { File, Paths } from 'expo-file-system';
 import * as Localization from 'expo-localization';
 import * as Network from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import * as Maps from 'react-native-maps';
 import { DateTimePicker } from './src/adapters/date-time-picker';
 import { externalApps } from './src/adapters/external-apps';
 import { foregroundMonitor } from './src/adapters/foreground-monitor';
 import { createLocaleSettingsGetter } from './src/adapters/locale-settings';
+import { createMap } from './src/adapters/map-view';
 import { createNetworkMonitor } from './src/adapters/network-monitor';
 import { photoPicker } from './src/adapters/photo-picker';
 import { qrScanner } from './src/adapters/qr-scanner';
@@ -25,7 +28,7 @@ const services: PlatformServices = {
   foregroundMonitor,
   getLocaleSettings: createLocaleSettingsGetter(Localization, foregroundMonitor),
   externalApps,
-  MapView: null,
+  map: createMap(Maps, { hasGoogleMapsKey: Constants.expoConfig?.extra?.hasGoogleMapsKey === true }),
   DateTimePicker,
   qrScanner,
   photoPicker,

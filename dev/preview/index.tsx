@@ -6,6 +6,9 @@ import { registerRootComponent } from 'expo';
 import { DateTimePicker } from './stand-ins/date-time-picker';
 import { externalApps } from './stand-ins/external-apps';
 import { localeSettings } from './stand-ins/locale-settings';
+import { MapCircle } from './stand-ins/map-circle';
+import { MapMarker } from './stand-ins/map-marker';
+import { MapView } from './stand-ins/map-view';
 import { foregroundMonitor, networkMonitor } from './stand-ins/monitors';
 import { photoPicker } from './stand-ins/photo-picker';
 import { qrScanner } from './stand-ins/qr-scanner';
@@ -21,7 +24,7 @@ const services: PlatformServices = {
   foregroundMonitor,
   getLocaleSettings: () => localeSettings,
   externalApps,
-  MapView: null,
+  map: { View: MapView, Marker: MapMarker, Circle: MapCircle },
   DateTimePicker,
   qrScanner,
   photoPicker,

@@ -3,6 +3,7 @@ import type { DateTimePickerProps } from '../src/platform/date-time-picker';
 import type { LocaleSettings } from '../src/platform/locale-settings';
 import type { PlatformServices } from '../src/platform/platform-services';
 import type { QrScannerViewProps } from '../src/platform/qr-scanner';
+import { fakeMap } from './fake-map';
 import { createFakeMonitor } from './fake-monitor';
 import { createFakePermission } from './fake-permission';
 import type { FakeServer } from './fake-server';
@@ -50,7 +51,7 @@ export function createFakeServices(server: FakeServer) {
       openDirections: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
     },
-    MapView: null,
+    map: fakeMap,
     DateTimePicker: FakeDateTimePicker,
     qrScanner: { permission: createFakePermission(), View: FakeQrScannerView },
     photoPicker: { pickPhoto: jest.fn().mockResolvedValue(null) },

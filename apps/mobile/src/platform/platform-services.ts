@@ -3,7 +3,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { ExternalApps } from './external-apps';
 import type { LocaleSettings } from './locale-settings';
-import type { MapViewProps } from './map-view';
+import type { MapComponents } from './map-view';
 import type { ForegroundMonitor, NetworkMonitor } from './monitors';
 import type { PhotoPicker } from './photo-picker';
 import type { QrScanner } from './qr-scanner';
@@ -24,7 +24,7 @@ export interface PlatformServices {
   getLocaleSettings: () => LocaleSettings;
   externalApps: ExternalApps;
   /** Null when no map can be shown, as on Android without a Google Maps key. */
-  MapView: ComponentType<MapViewProps> | null;
+  map: MapComponents | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   qrScanner: QrScanner;
   photoPicker: PhotoPicker;

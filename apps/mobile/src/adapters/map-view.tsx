@@ -1,0 +1,147 @@
+import type { Coordinates } from '@family-safety/contract/geometry';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import type * as ReactNativeMaps from 'react-native-maps';
+import { useTheme } from '../design/theme';
+import { calculateBoundsCenter } from '../platform/map-geometry';
+import {
+  RedrawMarkerContext,
+  type MapBounds,
+  type MapCircleProps,
+  type MapComponents,
+  type MapMarkerProps,
+  type MapViewProps,
+} from '../platform/map-view';
+import { useMapCamera } from '../platform/use-map-camera';
+import { useMarkerCoordinates } from '../platform/use-marker-coordinates';
+
+const CAMERA_ANIMATION_DURATION_MS = 600;
+
+type MapsModule = Pick<typeof ReactNativeMaps, 'default' | 'Marker' | 'Circle'>;
+
+interface ModuleProps {
+  Maps: MapsModule;
+}
+
+function convertToLatLng({ lat, lng }: Coordinates): ReactNativeMaps.LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+function convertToCoordinates({ latitude, longitude }: ReactNativeMaps.LatLng): Coordinates {
+  return { lat: latitude, lng: longitude };
+}
+
+function convertToRegion(bounds: MapBounds): ReactNativeMaps.Region {
+  return {
+    ...convertToLatLng(calculateBoundsCenter(bounds)),
+    latitudeDelta: bounds.north - bounds.south,
+    longitudeDelta: bounds.east - bounds.west,
+  };
+}
+
+function NativeMap({ Maps, ...props }: MapViewProps & ModuleProps): ReactNode {
+  const { label, bounds, isInteractive = true, onPan, onPress, children } = props;
+  const { isDark } = useTheme();
+  const mapRef = useRef<ReactNativeMaps.default>(null);
+  const [isMapReady, setIsMapReady] = useState(false);
+  const { padding, handleLayout } = useMapCamera(props, {
+    isMapReady,
+    // Both providers fit a region inside `mapPadding`.
+    moveCamera: (move) =>
+      mapRef.current?.animateToRegion(convertToRegion(move.bounds), move.isAnimated ? CAMERA_ANIMATION_DURATION_MS : 0),
+  });
+
+  return (
+    <View style={[StyleSheet.absoluteFill, !isInteractive && styles.untouchable]} onLayout={handleLayout}>
+      <Maps.default
+        ref={mapRef}
+        accessibilityLabel={label}
+        style={StyleSheet.absoluteFill}
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
+        initialRegion={convertToRegion(bounds)}
+        // Android dereferences a null GoogleMap if `mapPadding` changes between layout and `onMapReady`.
+        mapPadding={isMapReady ? { ...padding, left: 0, right: 0 } : undefined}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        zoomControlEnabled={false}
+        showsIndoors={false}
+        moveOnMarkerPress={false}
+        onMapReady={() => setIsMapReady(true)}
+        // Only Google Maps reports `isGesture`, so Apple Maps needs the two gesture events.
+        onRegionChangeStart={(_region, { isGesture }) => isGesture && onPan?.()}
+        onPanDrag={() => onPan?.()}
+        onDoublePress={() => onPan?.()}
+        onPress={({ nativeEvent }) => onPress?.(convertToCoordinates(nativeEvent.coordinate))}
+        // Google Maps reports a press on a labeled place, such as a school, only as `onPoiClick`.
+        onPoiClick={({ nativeEvent }) => onPress?.(convertToCoordinates(nativeEvent.coordinate))}
+      >
+        {children}
+      </Maps.default>
+    </View>
+  );
+}
+
+/** Android reads `userInterfaceStyle` only at mount, so a change of theme remounts the map. */
+function ThemedMap(props: MapViewProps & ModuleProps): ReactNode {
+  const { isDark } = useTheme();
+  return <NativeMap key={Platform.OS === 'android' && isDark ? 'dark' : 'default'} {...props} />;
+}
+
+function NativeMarker({ Maps, ...props }: MapMarkerProps & ModuleProps): ReactNode {
+  const { label, size, anchor, zIndex, onPress, onDragEnd, children } = props;
+  const markerRef = useRef<ReactNativeMaps.MapMarker>(null);
+  const coordinates = useMarkerCoordinates(props);
+  const redrawMarker = useCallback(() => markerRef.current?.redraw(), []);
+  useEffect(() => redrawMarker(), [children, redrawMarker]);
+
+  return (
+    <Maps.Marker
+      // Apple Maps never shrinks the frame of a mounted marker.
+      key={`${size.width}x${size.height}`}
+      ref={markerRef}
+      coordinate={convertToLatLng(coordinates)}
+      // Google Maps reads `anchor`. Apple Maps reads `centerOffset`, in points.
+      anchor={anchor}
+      centerOffset={{ x: (0.5 - anchor.x) * size.width, y: (0.5 - anchor.y) * size.height }}
+      zIndex={zIndex}
+      tracksViewChanges={false}
+      stopPropagation
+      draggable={onDragEnd !== undefined}
+      onPress={() => onPress?.()}
+      onDragEnd={({ nativeEvent }) => onDragEnd?.(convertToCoordinates(nativeEvent.coordinate))}
+    >
+      {/* Both providers take the marker's size from its first native child, so this view must not be flattened. */}
+      <View
+        collapsable={false}
+        accessible
+        role={onPress ? 'button' : 'img'}
+        aria-label={label}
+        style={size}
+        onLayout={redrawMarker}
+      >
+        <RedrawMarkerContext value={redrawMarker}>{children}</RedrawMarkerContext>
+      </View>
+    </Maps.Marker>
+  );
+}
+
+function NativeCircle({ Maps, center, radiusM, ...styleProps }: MapCircleProps & ModuleProps): ReactNode {
+  return <Maps.Circle center={convertToLatLng(center)} radius={radiusM} {...styleProps} />;
+}
+
+/** Apple Maps on iOS and Google Maps on Android. Null on Android without a key, where mounting a map would crash. */
+export function createMap(Maps: MapsModule, { hasGoogleMapsKey }: { hasGoogleMapsKey: boolean }): MapComponents | null {
+  if (Platform.OS === 'android' && !hasGoogleMapsKey) return null;
+  return {
+    View: (props) => <ThemedMap Maps={Maps} {...props} />,
+    Marker: (props) => <NativeMarker Maps={Maps} {...props} />,
+    Circle: (props) => <NativeCircle Maps={Maps} {...props} />,
+  };
+}
+
+const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
+});

@@ -1,0 +1,40 @@
+import type { LocationPoint } from '@family-safety/contract/locations';
+import type { ReactNode } from 'react';
+import { useTheme } from '../../design/theme';
+import type { CircularArea } from '../../platform/map-geometry';
+import { useMap } from './use-map';
+
+/** 14% opacity, as the suffix of a #RRGGBB color. */
+const FILL_ALPHA_HEX = '24';
+
+export function ZoneCircle({ zone }: { zone: CircularArea }): ReactNode {
+  const map = useMap();
+  const { colors } = useTheme();
+  return (
+    <map.Circle
+      center={zone}
+      radiusM={zone.radiusM}
+      fillColor={colors.success + FILL_ALPHA_HEX}
+      strokeColor={colors.success}
+      strokeWidth={2}
+    />
+  );
+}
+
+export function AccuracyCircle({
+  location,
+}: {
+  location: Pick<LocationPoint, 'lat' | 'lng' | 'accuracyM'>;
+}): ReactNode {
+  const map = useMap();
+  const { colors } = useTheme();
+  return (
+    <map.Circle
+      center={location}
+      radiusM={location.accuracyM}
+      fillColor={colors.primary + FILL_ALPHA_HEX}
+      strokeColor={colors.primary}
+      strokeWidth={1.5}
+    />
+  );
+}
