@@ -3,9 +3,15 @@ import { AppError } from './app-error';
 
 const MAX_DESCRIPTION_LENGTH = 300;
 
+// Serializing an object from the input could overflow the stack, because its depth is the sender's choice.
+function describeValue(value: unknown): string {
+  if (Array.isArray(value)) return `an array of length ${value.length}`;
+  return typeof value === 'object' && value !== null ? 'an object' : JSON.stringify(value);
+}
+
 function describeIssue(issue: v.BaseIssue<unknown>, inputName: string): string {
   const fieldName = v.getDotPath(issue) ?? inputName;
-  const received = issue.message.includes('received') ? '' : `; received ${JSON.stringify(issue.input)}`;
+  const received = issue.message.includes('received') ? '' : `; received ${describeValue(issue.input)}`;
   return `Invalid ${fieldName}: ${issue.message}${received}`.slice(0, MAX_DESCRIPTION_LENGTH);
 }
 

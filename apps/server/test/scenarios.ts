@@ -61,3 +61,11 @@ export function createZone(
 export function getDevice({ admin, devicePath }: FamilyWithWatch): Promise<Device> {
   return admin.get<Device>(devicePath);
 }
+
+/** Closes the watch's connection, and waits until the server reports it as offline. */
+export async function disconnectWatch({ admin, watch, deviceId }: FamilyWithWatch): Promise<void> {
+  const appSocket = await admin.openSocket();
+  watch.client.disconnect();
+  await appSocket.takeEvent('device_updated', ({ device }) => device.id === deviceId && !device.online);
+  appSocket.socket.close();
+}

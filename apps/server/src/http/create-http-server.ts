@@ -11,7 +11,7 @@ import type { Logger } from '../logger';
 import type { EventListener } from '../realtime/event-listener';
 import { PUBLIC_ROUTES, registerAuthentication } from './authentication';
 import { registerBodyParsers } from './body-parsers';
-import { registerErrorHandling } from './error-handling';
+import { registerErrorHandling, sendErrorResponse } from './error-handling';
 import type { HttpServer, ValibotTypeProvider } from './http-server';
 import { registerOpenApi } from './openapi';
 import { registerSchemaCompilers } from './schema-compilers';
@@ -53,6 +53,7 @@ export async function createHttpServer({
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 2 * MINUTE_MS,
     trustProxy: config.TRUSTED_PROXIES,
+    frameworkErrors: sendErrorResponse,
     exposeHeadRoutes: false,
     // TCP keep-alive releases the socket of a phone that disappeared without closing it.
     http: { keepAlive: true, keepAliveInitialDelay: MINUTE_MS },

@@ -1,5 +1,5 @@
 import { ERROR_STATUSES, type ErrorResponse } from '@family-safety/contract/errors';
-import type { FastifyError, FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { AppError } from '../app-error';
 import type { HttpServer } from './http-server';
 
@@ -17,17 +17,18 @@ function convertError(error: FastifyError, request: FastifyRequest): AppError {
   return new AppError('internal_error', `Internal error: requestId=${request.id}`);
 }
 
-export function registerErrorHandling(server: HttpServer): void {
-  server.setErrorHandler((error: FastifyError, request, reply) => {
-    const { code, message } = convertError(error, request);
-    const status = ERROR_STATUSES[code];
-    if (status >= 500) request.log.error({ err: error }, 'Request failed');
-    return reply
-      .code(status)
-      .type('application/json')
-      .send({ error: { code, message } } satisfies ErrorResponse);
-  });
+export function sendErrorResponse(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message } = convertError(error, request);
+  const status = ERROR_STATUSES[code];
+  if (status >= 500) request.log.error({ err: error }, 'Request failed');
+  reply
+    .code(status)
+    .type('application/json')
+    .send({ error: { code, message } } satisfies ErrorResponse);
+}
 
+export function registerErrorHandling(server: HttpServer): void {
+  server.setErrorHandler(sendErrorResponse);
   server.setNotFoundHandler((request) => {
     throw new AppError('not_found', `Route not found: method=${request.method}, url=${request.url}`);
   });

@@ -1,0 +1,159 @@
+import { APP_SOCKET_PATH } from '@family-safety/contract/app-socket';
+import { DAY_MS } from '@family-safety/contract/time';
+import { CLOSE_CODES } from '@family-safety/contract/transport';
+import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
+import { afterAll, describe, expect, test } from 'vitest';
+import type { AccessRule, AccessRules } from '../../test/access-rule';
+import { ApiClient } from '../../test/api-client';
+import { DEFAULT_START_TIME } from '../../test/fake-clock';
+import { openRawSocket } from '../../test/raw-socket';
+import { addFamilyMember, createFamilyWithWatch, type FamilyWithWatch } from '../../test/scenarios';
+import { startTestServer } from '../../test/test-server';
+import { signIn } from '../../test/test-user';
+import { deriveKey } from '../features/auth/derive-key';
+import { PUBLIC_ROUTES } from '../http/authentication';
+
+type RouteRule = AccessRule & { route: string };
+
+const SECRET_KEY = 'the-secret-key-of-the-route-access-tests';
+const YEAR_MS = 365 * DAY_MS;
+
+const ruleFiles = import.meta.glob<AccessRules>('../../test/access-rules/*.ts', { eager: true, import: 'default' });
+const rules: RouteRule[] = Object.values(ruleFiles).flatMap((file) =>
+  Object.entries(file).map(([route, rule]) => ({ route, ...rule })),
+);
+
+const registeredRoutes: string[] = [];
+const server = await startTestServer({
+  startTime: new Date(DEFAULT_START_TIME.getTime() - YEAR_MS),
+  environment: { SECRET_KEY },
+  extension: {
+    register(httpServer) {
+      httpServer.addHook('onRoute', ({ method, url }) => void registeredRoutes.push(`${method} ${url}`));
+    },
+  },
+});
+afterAll(() => server.stop());
+
+const invalidTokens = await createInvalidTokens();
+
+async function createInvalidTokens() {
+  const expiredUser = await signIn(server);
+  await server.clock.advance(YEAR_MS);
+  const revokedUser = await signIn(server);
+  await revokedUser.delete('/v1/auth/sessions/current');
+  const validClaims = decodeJwt((await signIn(server)).token);
+  const signToken = (claims: object, secretKey: string) =>
+    new SignJWT({ ...claims }).setProtectedHeader({ alg: 'HS256' }).sign(deriveKey(secretKey, 'session'));
+
+  return {
+    missing: undefined,
+    expired: expiredUser.token,
+    revoked: revokedUser.token,
+    unsigned: new UnsecuredJWT(validClaims).encode(),
+    'signed with another key': await signToken(validClaims, 'another-secret-key'),
+    'issued for another purpose': await signToken({ ...validClaims, aud: 'download' }, SECRET_KEY),
+  };
+}
+
+function selectRules(isSelected: (rule: RouteRule) => boolean) {
+  return rules.filter(isSelected).map((rule) => [rule.route, rule] as const);
+}
+
+async function createPathParams(rule: RouteRule, family: FamilyWithWatch) {
+  return { deviceId: family.deviceId, ...(await rule.createParams?.(family, server)) };
+}
+
+function buildBody({ body }: RouteRule) {
+  return typeof body === 'function' ? body() : body;
+}
+
+function callRoute(client: ApiClient, rule: RouteRule, pathParams: Record<string, string>, body = buildBody(rule)) {
+  const [method, pathPattern] = rule.route.split(' ');
+  const path = pathPattern.replace(/:(\w+)/g, (_match, name) => pathParams[name]);
+  return client.request(method, `${path}?${new URLSearchParams(rule.query)}`, body);
+}
+
+test('every registered route is public or has an access rule', () => {
+  expect(registeredRoutes.sort()).toEqual([...PUBLIC_ROUTES, ...rules.map((rule) => rule.route)].sort());
+});
+
+describe.for(Object.entries(invalidTokens))('a token that is %s', ([, token]) => {
+  test('gets 401 from every route that is not public', async () => {
+    const privateRoutes = registeredRoutes
+      .filter((route) => !PUBLIC_ROUTES.includes(route))
+      .map((route) => route.split(' '));
+
+    const responses = await Promise.all(
+      privateRoutes.map(([method, path]) => new ApiClient(server.url, token).request(method, path)),
+    );
+
+    expect(responses.map((response) => response.status)).toEqual(privateRoutes.map(() => 401));
+  });
+
+  test("closes the app's socket with 4401", async () => {
+    const rawSocket = await openRawSocket(server.url + APP_SOCKET_PATH);
+
+    rawSocket.sendFrame({ type: 'authenticate', token });
+
+    expect(await rawSocket.closed).toBe(CLOSE_CODES.unauthenticated);
+  });
+});
+
+test.for(selectRules(({ role }) => role !== 'user'))('%s succeeds for the role in its rule', async ([, rule]) => {
+  const family = await createFamilyWithWatch(server);
+  const caller = rule.role === 'admin' ? family.admin : await addFamilyMember(server, family.admin);
+
+  const response = await callRoute(caller, rule, await createPathParams(rule, family));
+
+  expect(response.errorCode).toBeUndefined();
+});
+
+test.for(selectRules(({ role }) => role === 'admin'))('%s gives a member 403', async ([, rule]) => {
+  const family = await createFamilyWithWatch(server);
+  const member = await addFamilyMember(server, family.admin);
+
+  const response = await callRoute(member, rule, await createPathParams(rule, family));
+
+  expect(response.status).toBe(403);
+});
+
+test.for(selectRules(({ route }) => route.includes('/:')))(
+  "%s gives 404 for another family's ids",
+  async ([, rule]) => {
+    const [ownFamily, otherFamily] = await Promise.all([createFamilyWithWatch(server), createFamilyWithWatch(server)]);
+
+    const response = await callRoute(ownFamily.admin, rule, await createPathParams(rule, otherFamily));
+
+    expect(response.errorCode).toBe('not_found');
+  },
+);
+
+// A PUT creates the resource that its nested id names.
+test.for(selectRules(({ route }) => /^(?!PUT).*:deviceId.*:\w+Id/.test(route)))(
+  "%s gives 404 for an own deviceId with another family's nested id",
+  async ([, rule]) => {
+    const [ownFamily, otherFamily] = await Promise.all([createFamilyWithWatch(server), createFamilyWithWatch(server)]);
+    const pathParams = { ...(await createPathParams(rule, otherFamily)), deviceId: ownFamily.deviceId };
+
+    const response = await callRoute(ownFamily.admin, rule, pathParams);
+
+    expect(response.errorCode).toBe('not_found');
+  },
+);
+
+test.for(selectRules(({ body }) => body !== undefined && !(body instanceof Blob)))(
+  '%s refuses a body with a field that the server owns',
+  async ([, rule]) => {
+    const family = await createFamilyWithWatch(server);
+    const pathParams = await createPathParams(rule, family);
+    const body = buildBody(rule);
+    const serverFields = ['role', 'familyId', 'pointsBalance', 'bindState'].filter((field) => !(field in body));
+
+    const responses = await Promise.all(
+      serverFields.map((field) => callRoute(family.admin, rule, pathParams, { ...body, [field]: 'admin' })),
+    );
+
+    expect(responses.map((response) => response.errorCode)).toEqual(serverFields.map(() => 'invalid_input'));
+  },
+);

@@ -1,0 +1,31 @@
+import { expect, test, vi } from 'vitest';
+import { createBatchQueue } from './batch-queue';
+
+test('items that arrive during a batch form the next batch', async () => {
+  const processBatch = vi.fn().mockImplementationOnce(async () => {
+    for (const item of [2, 3]) void queue.enqueue(item);
+  });
+  const queue = createBatchQueue<number>(10, processBatch);
+
+  await queue.enqueue(1);
+  await queue.drain();
+
+  expect(processBatch.mock.calls).toEqual([[[1]], [[2, 3]]]);
+});
+
+test('no batch exceeds maxBatchSize', async () => {
+  const processBatch = vi.fn();
+  const queue = createBatchQueue<number>(2, processBatch);
+
+  await Promise.all([1, 2, 3].map((item) => queue.enqueue(item)));
+
+  expect(processBatch.mock.calls).toEqual([[[1, 2]], [[3]]]);
+});
+
+test('a failed batch rejects its own items only', async () => {
+  const queue = createBatchQueue<number>(2, vi.fn().mockRejectedValueOnce(new Error('Connection lost')));
+
+  const results = await Promise.allSettled([1, 2, 3].map((item) => queue.enqueue(item)));
+
+  expect(results.map((result) => result.status)).toEqual(['rejected', 'rejected', 'fulfilled']);
+});

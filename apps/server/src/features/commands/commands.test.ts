@@ -1,0 +1,98 @@
+import { COMMAND_TIMEOUT_MS, type Command } from '@family-safety/contract/commands';
+import type { Device } from '@family-safety/contract/devices';
+import { expect } from 'vitest';
+import { buildDeviceInput } from '../../../test/factories';
+import { createFamilyWithWatch, disconnectWatch, type FamilyWithWatch } from '../../../test/scenarios';
+import { test } from '../../../test/server-test';
+
+function requestLocate({ admin, devicePath }: FamilyWithWatch) {
+  return admin.post<Command>(`${devicePath}/commands`, { type: 'locate' });
+}
+
+async function getCommandState({ admin, devicePath }: FamilyWithWatch, { id }: Command) {
+  return (await admin.get<Command>(`${devicePath}/commands/${id}`)).state;
+}
+
+test("an answered command passes through queued, sent and done on the family's socket", async ({ family }) => {
+  const socket = await family.admin.openSocket();
+  const { id } = await requestLocate(family);
+
+  family.watch.client.answerCommand((await family.watch.takeCommand('locate')).id, true);
+  await socket.takeEvent('command_updated', ({ command }) => command.state === 'done');
+
+  const states = socket.received.frames.flatMap((event) =>
+    event.type === 'command_updated' && event.command.id === id ? event.command.state : [],
+  );
+  expect(states).toEqual(['queued', 'sent', 'done']);
+});
+
+test('a negative answer fails the command', async ({ family }) => {
+  const command = await requestLocate(family);
+
+  await family.watch.client.send({ type: 'ack', ack: command.id, ok: false });
+
+  expect(await getCommandState(family, command)).toBe('failed');
+});
+
+test.for([
+  [COMMAND_TIMEOUT_MS - 1, 'queued'],
+  [COMMAND_TIMEOUT_MS, 'expired'],
+] as const)(
+  'after %d ms, a command for an offline watch is %s',
+  async ([elapsedMs, expectedState], { server, family }) => {
+    await disconnectWatch(family);
+    const command = await requestLocate(family);
+
+    await server.clock.advance(elapsedMs);
+
+    expect(await getCommandState(family, command)).toBe(expectedState);
+  },
+);
+
+test('a reconnecting watch receives its open command and not the expired one', async ({ server, family }) => {
+  await disconnectWatch(family);
+  await requestLocate(family);
+  await server.clock.advance(COMMAND_TIMEOUT_MS);
+  const openCommand = await requestLocate(family);
+
+  await family.watch.connect();
+
+  expect(await family.watch.takeCommand('locate')).toEqual({ cmd: 'locate', id: openCommand.id });
+});
+
+test('an unanswered command is sent again on the next connection', async ({ family }) => {
+  await requestLocate(family);
+  const firstDelivery = await family.watch.takeCommand('locate');
+
+  await disconnectWatch(family);
+  await family.watch.connect();
+
+  expect(await family.watch.takeCommand('locate')).toEqual(firstDelivery);
+});
+
+test('a command is sent once per connection', async ({ family }) => {
+  await requestLocate(family);
+  await family.watch.takeCommand('locate');
+
+  const secondCommand = await requestLocate(family);
+
+  expect(await family.watch.takeCommand('locate')).toMatchObject({ id: secondCommand.id });
+});
+
+test("a watch cannot answer another watch's command", async ({ server, family }) => {
+  const command = await requestLocate(family);
+  await family.watch.takeCommand('locate');
+  const otherFamily = await createFamilyWithWatch(server);
+
+  await otherFamily.watch.client.send({ type: 'ack', ack: command.id, ok: true });
+
+  expect(await getCommandState(family, command)).toBe('sent');
+});
+
+test('a pending device accepts no command', async ({ family }) => {
+  const device = await family.admin.post<Device>('/v1/devices', buildDeviceInput());
+
+  const response = await family.admin.request('POST', `/v1/devices/${device.id}/commands`, { type: 'locate' });
+
+  expect(response.errorCode).toBe('device_not_bound');
+});

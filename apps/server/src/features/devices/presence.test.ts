@@ -1,0 +1,67 @@
+import { CLOSE_CODES } from '@family-safety/contract/transport';
+import { expect } from 'vitest';
+import { openRawWatch } from '../../../test/raw-watch';
+import { getDevice } from '../../../test/scenarios';
+import { test } from '../../../test/server-test';
+import { TestWatch } from '../../../test/test-watch';
+import { connectWatch, disconnectWatches, HEARTBEAT_INTERVAL_MS, PRESENCE_TIMEOUT_MS } from './presence.service';
+import { createWatchIdentity } from './watch-identity';
+
+test('a disconnection reaches the family as offline', async ({ family }) => {
+  const socket = await family.admin.openSocket();
+
+  family.watch.client.disconnect();
+
+  expect(await socket.takeEvent('device_updated', ({ device }) => !device.online)).toMatchObject({
+    device: { id: family.deviceId },
+  });
+});
+
+test('a watch that answers heartbeats stays online without reporting', async ({ server, family }) => {
+  for (let heartbeatCount = 0; heartbeatCount < 5; heartbeatCount += 1) {
+    await server.clock.advance(HEARTBEAT_INTERVAL_MS);
+    await family.watch.client.send({ type: 'ping' });
+  }
+
+  expect(await getDevice(family)).toMatchObject({ online: true });
+});
+
+test('a connection that misses two heartbeats is closed', async ({ server, family }) => {
+  const silentWatch = await openRawWatch(server, family.watch.client.credentials, { autoPong: false });
+  await silentWatch.takeFrame('authenticated');
+
+  for (let heartbeatCount = 0; heartbeatCount < 3; heartbeatCount += 1)
+    await server.clock.advance(HEARTBEAT_INTERVAL_MS);
+
+  expect(await silentWatch.closed).toBe(CLOSE_CODES.reconnect);
+});
+
+test('a newer connection of the same watch supersedes the older one', async ({ server, family }) => {
+  const olderConnection = await openRawWatch(server, family.watch.client.credentials);
+  await olderConnection.takeFrame('authenticated');
+
+  await new TestWatch(server, family.watch.client.credentials).connect();
+
+  expect(await olderConnection.closed).toBe(CLOSE_CODES.superseded);
+});
+
+test('the close of a connection that is no longer current leaves the watch online', async ({ server, family }) => {
+  const identity = createWatchIdentity(family.watch.client.credentials);
+  const watch = await connectWatch(server.database, identity, server.clock.now());
+  await new TestWatch(server, family.watch.client.credentials).connect();
+
+  await disconnectWatches(server.database, [{ identity, watch, lastSeenAt: server.clock.now() }]);
+
+  expect(await getDevice(family)).toMatchObject({ online: true });
+});
+
+test('a watch whose connection no process renews reaches the family as offline', async ({ server, family }) => {
+  await connectWatch(server.database, createWatchIdentity(family.watch.client.credentials), server.clock.now());
+  const socket = await family.admin.openSocket();
+
+  await server.clock.advance(PRESENCE_TIMEOUT_MS);
+
+  expect(await socket.takeEvent('device_updated', ({ device }) => !device.online)).toMatchObject({
+    device: { id: family.deviceId },
+  });
+});

@@ -1,0 +1,43 @@
+import { DAY_MS } from '@family-safety/contract/time';
+import { eq } from 'drizzle-orm';
+import { expect } from 'vitest';
+import { buildPosition } from '../../../test/factories';
+import { createZone, getDevice } from '../../../test/scenarios';
+import { test } from '../../../test/server-test';
+import { alerts } from '../alerts/alerts.tables';
+import { locationPoints } from './locations.tables';
+
+test('a location older than 30 days is no longer the live location', async ({ server, family }) => {
+  await family.watch.reportLocation();
+
+  await server.clock.advance(30 * DAY_MS + 1);
+
+  expect(await getDevice(family)).toMatchObject({ lastLocation: null });
+});
+
+test('retention deletes the points of day 31 and keeps those of day 30', async ({ server, family }) => {
+  await family.watch.reportLocation({ lat: 10.31 });
+  await server.clock.advance(DAY_MS);
+  await family.watch.reportLocation({ lat: 10.3 });
+  await server.clock.advance(30 * DAY_MS);
+
+  await server.retention.runTasks();
+
+  expect(
+    await server.database.select().from(locationPoints).where(eq(locationPoints.deviceId, family.deviceId)),
+  ).toMatchObject([{ lat: 10.3 }]);
+});
+
+test('retention deletes the alerts of day 31 and keeps those of day 30', async ({ server, family }) => {
+  await createZone(family);
+  for (const distanceM of [1000, 0]) await family.watch.reportLocation(buildPosition(distanceM));
+  await server.clock.advance(DAY_MS);
+  await family.watch.reportLocation(buildPosition(1000));
+  await server.clock.advance(30 * DAY_MS);
+
+  await server.retention.runTasks();
+
+  expect(await server.database.select().from(alerts).where(eq(alerts.deviceId, family.deviceId))).toMatchObject([
+    { type: 'zone_exit' },
+  ]);
+});

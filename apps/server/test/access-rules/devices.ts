@@ -1,0 +1,23 @@
+import path from 'node:path';
+import type { Device } from '@family-safety/contract/devices';
+import type { AccessRules } from '../access-rule';
+import { buildDeviceInput } from '../factories';
+import type { FamilyWithWatch } from '../scenarios';
+import { createTestPhoto } from '../test-photo';
+
+async function createMediaParams({ admin, devicePath }: FamilyWithWatch) {
+  const device = await admin.put<Device>(`${devicePath}/photo`, await createTestPhoto());
+  return { mediaId: path.basename(device.photoUrl!) };
+}
+
+export default {
+  'GET /v1/devices': { role: 'member' },
+  'POST /v1/devices': { role: 'admin', body: buildDeviceInput },
+  'GET /v1/devices/:deviceId': { role: 'member' },
+  'PATCH /v1/devices/:deviceId': { role: 'admin', body: { childName: 'Bảo' } },
+  'DELETE /v1/devices/:deviceId': { role: 'admin' },
+  'PUT /v1/devices/:deviceId/photo': { role: 'admin', body: await createTestPhoto() },
+  'DELETE /v1/devices/:deviceId/photo': { role: 'admin' },
+  'GET /v1/devices/:deviceId/locations': { role: 'member', query: { date: '2027-01-12' } },
+  'GET /v1/media/:mediaId': { role: 'member', createParams: createMediaParams },
+} satisfies AccessRules;
