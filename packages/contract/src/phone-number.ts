@@ -21,3 +21,8 @@ export function createPhoneNumberSchema(regionCode: string | null): v.GenericSch
     v.string('Enter a full phone number with its country code, such as +84 90 123 4567'),
   );
 }
+
+/** Formats an E.164 `phoneNumber` for display, such as "+84 90 123 4567". */
+export function formatPhoneNumber(phoneNumber: string): string {
+  return parsePhoneNumberFromString(phoneNumber)?.formatInternational() ?? phoneNumber;
+}

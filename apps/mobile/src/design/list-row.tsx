@@ -12,10 +12,14 @@ interface ListRowProps {
   subtitle?: string;
   /** An `IconTile` or an `Avatar`. */
   leading?: ReactNode;
+  /** A time or a `Chip` beside the texts. It moves below them when both do not fit on one line. */
+  annotation?: ReactNode;
   /** A value. On a row with `onPress` it defaults to a chevron; pass null for none. */
   trailing?: ReactNode;
   /** A control of its own, such as a `Toggle`. It is outside the row's pressable area. */
   control?: ReactNode;
+  /** What a screen reader announces for a row with `onPress`. The default is `title` and `subtitle`. */
+  label?: string;
   onPress?: () => void;
   isDisabled?: boolean;
 }
@@ -25,8 +29,10 @@ export function ListRow({
   titleColor,
   subtitle,
   leading,
+  annotation,
   trailing,
   control,
+  label = subtitle ? `${title}, ${subtitle}` : title,
   onPress,
   isDisabled,
 }: ListRowProps): ReactNode {
@@ -34,15 +40,18 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" color={titleColor}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="label" color="textMuted">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
           </Text>
-        )}
+          {subtitle !== undefined && (
+            <Text variant="label" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {annotation}
       </View>
       {trailing === undefined && onPress ? <ChevronRight size={20} color={colors.textMuted} /> : trailing}
     </>
@@ -51,12 +60,7 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable
-          label={subtitle ? `${title}, ${subtitle}` : title}
-          onPress={onPress}
-          isDisabled={isDisabled}
-          style={styles.content}
-        >
+        <Touchable label={label} onPress={onPress} isDisabled={isDisabled} style={styles.content}>
           {content}
         </Touchable>
       ) : (
@@ -77,5 +81,13 @@ const styles = StyleSheet.create({
     gap: spacing.medium,
     paddingVertical: spacing.medium,
   },
-  texts: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.small,
+    rowGap: spacing.tiny,
+  },
+  texts: { flexGrow: 1, maxWidth: '100%' },
 });
