@@ -40,7 +40,7 @@ const IMPORT_ZONES = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/test-results/', '**/migrations/']),
+  globalIgnores(['**/dist*/', '**/.expo/', '**/test-results/', '**/migrations/']),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
