@@ -5,7 +5,7 @@ export default defineConfig({
   globalSetup: ['@family-safety/server/test/prepare-template-database', './fixtures/build-sites.ts'],
   projects: [
     { name: 'acceptance', testDir: 'acceptance' },
-    { name: 'screens', testDir: 'screens', testMatch: '*.screens.ts' },
+    { name: 'screens', testDir: 'screens', testMatch: '*.screens.ts', use: { deviceScaleFactor: 1.5 } },
   ],
   fullyParallel: true,
   forbidOnly: true,
@@ -15,7 +15,6 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     viewport: { width: 390, height: 844 },
-    deviceScaleFactor: 1.5,
     locale: 'en-GB',
     timezoneId: 'Asia/Ho_Chi_Minh',
     actionTimeout: 20_000,
@@ -24,7 +23,7 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // The map needs WebGL, which SwiftShader provides without a GPU. Phones draw text without hinting.
-      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--font-render-hinting=none'],
+      args: ['--use-angle=swiftshader-webgl', '--enable-unsafe-swiftshader', '--font-render-hinting=none'],
     },
   },
 });
