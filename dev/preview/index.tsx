@@ -14,6 +14,9 @@ import { photoPicker } from './stand-ins/photo-picker';
 import { qrScanner } from './stand-ins/qr-scanner';
 import { secureStorage } from './stand-ins/secure-storage';
 
+// The `withoutMap` search parameter previews an Android build that has no Google Maps key.
+const hasMap = !new URLSearchParams(location.search).has('withoutMap');
+
 const services: PlatformServices = {
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null,
   isCleartextAllowed: true,
@@ -24,7 +27,7 @@ const services: PlatformServices = {
   foregroundMonitor,
   getLocaleSettings: () => localeSettings,
   externalApps,
-  map: { View: MapView, Marker: MapMarker, Circle: MapCircle },
+  map: hasMap ? { View: MapView, Marker: MapMarker, Circle: MapCircle } : null,
   DateTimePicker,
   qrScanner,
   photoPicker,

@@ -3,11 +3,14 @@ import { useTheme } from '@family-safety/mobile/src/design/theme';
 import type { MapViewProps } from '@family-safety/mobile/src/platform/map-view';
 import { useMapCamera } from '@family-safety/mobile/src/platform/use-map-camera';
 import { Map as MapLibreMap, type MapMouseEvent, type StyleSpecification } from 'maplibre-gl';
-import { createContext, use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { createContext, Suspense, use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import darkStyle from '../../demo-town/style-dark.json';
 import lightStyle from '../../demo-town/style-light.json';
 import townUrl from '../../demo-town/town.geojson';
+
+// Fetched once, so that a map which mounts while the browser is offline still has its data, as a phone's cache would.
+const townBlobUrlPromise = fetch(townUrl).then(async (response) => URL.createObjectURL(await response.blob()));
 
 const LoadedMapContext = createContext<MapLibreMap | null>(null);
 
@@ -17,12 +20,12 @@ export function useLoadedMap(): MapLibreMap {
   return map;
 }
 
-function createTownMap(container: HTMLElement, isDark: boolean): MapLibreMap {
+function createTownMap(container: HTMLElement, townBlobUrl: string, isDark: boolean): MapLibreMap {
   const map = new MapLibreMap({
     container,
     style: {
       ...((isDark ? darkStyle : lightStyle) as StyleSpecification),
-      sources: { town: { type: 'geojson', data: new URL(townUrl, location.origin).href } },
+      sources: { town: { type: 'geojson', data: townBlobUrl } },
     },
     attributionControl: false,
     dragRotate: false,
@@ -37,6 +40,7 @@ function createTownMap(container: HTMLElement, isDark: boolean): MapLibreMap {
 
 function TownMap({ isDark, ...props }: MapViewProps & { isDark: boolean }): ReactNode {
   const { label, isInteractive = true, onPan, onPress, children } = props;
+  const townBlobUrl = use(townBlobUrlPromise);
   const containerRef = useRef<HTMLDivElement>(null);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
   const { handleLayout } = useMapCamera(props, {
@@ -55,13 +59,13 @@ function TownMap({ isDark, ...props }: MapViewProps & { isDark: boolean }): Reac
 
   useEffect(() => {
     if (!containerRef.current) return;
-    const map = createTownMap(containerRef.current, isDark);
+    const map = createTownMap(containerRef.current, townBlobUrl, isDark);
     map.on('style.load', () => setLoadedMap(map));
     map.on('click', (event) => handleClick(event));
     for (const eventName of ['dragstart', 'wheel', 'dblclick']) map.on(eventName, () => handleGesture());
     // React runs this cleanup before those of the circles, which need the map to remove their layers.
     return () => queueMicrotask(() => map.remove());
-  }, [isDark]);
+  }, [townBlobUrl, isDark]);
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
@@ -74,5 +78,9 @@ function TownMap({ isDark, ...props }: MapViewProps & { isDark: boolean }): Reac
 /** Draws the demo town with MapLibre. The map is blank outside the town. */
 export function MapView(props: MapViewProps): ReactNode {
   const { isDark } = useTheme();
-  return <TownMap key={isDark ? 'dark' : 'light'} isDark={isDark} {...props} />;
+  return (
+    <Suspense fallback={<div data-map-state="rendering" style={{ position: 'absolute', inset: 0 }} />}>
+      <TownMap key={isDark ? 'dark' : 'light'} isDark={isDark} {...props} />
+    </Suspense>
+  );
 }

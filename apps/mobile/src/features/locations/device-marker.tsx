@@ -1,8 +1,8 @@
 import type { Device } from '@family-safety/contract/devices';
-import { isLocationCurrent } from '@family-safety/contract/locations';
 import { memo, type ReactNode } from 'react';
 import { formatAge } from '../../formatting/durations';
 import { useNow } from '../../formatting/use-now';
+import { hasCurrentLocation } from '../devices/describe-location';
 import { ChildPin } from './map-pin';
 
 interface DeviceMarkerProps {
@@ -22,14 +22,13 @@ export const DeviceMarker = memo(function DeviceMarker({
   if (!location) return null;
 
   const age = formatAge(location.recordedAt, now);
-  const isCurrent = isLocationCurrent(new Date(location.recordedAt), device.reportIntervalMin, now);
   return (
     <ChildPin
       device={device}
       label={`${device.childName}'s location, ${age}`}
       coordinates={location}
       size={isSelected ? 'large' : 'small'}
-      tag={isCurrent ? undefined : age}
+      tag={hasCurrentLocation(device, now) ? undefined : age}
       zIndex={isSelected ? 1 : 0}
       onPress={onSelect && (() => onSelect(device.id))}
     />

@@ -1,5 +1,5 @@
 import type { LocationPoint } from '@family-safety/contract/locations';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTheme } from '../../design/theme';
 import type { CircularArea } from '../../platform/map-geometry';
 import { useMap } from './use-map';
@@ -7,7 +7,7 @@ import { useMap } from './use-map';
 /** 14% opacity, as the suffix of a #RRGGBB color. */
 const FILL_ALPHA_HEX = '24';
 
-export function ZoneCircle({ zone }: { zone: CircularArea }): ReactNode {
+export const ZoneCircle = memo(function ZoneCircle({ zone }: { zone: CircularArea }): ReactNode {
   const map = useMap();
   const { colors } = useTheme();
   return (
@@ -19,9 +19,9 @@ export function ZoneCircle({ zone }: { zone: CircularArea }): ReactNode {
       strokeWidth={2}
     />
   );
-}
+});
 
-export function AccuracyCircle({
+export const AccuracyCircle = memo(function AccuracyCircle({
   location,
 }: {
   location: Pick<LocationPoint, 'lat' | 'lng' | 'accuracyM'>;
@@ -37,4 +37,4 @@ export function AccuracyCircle({
       strokeWidth={1.5}
     />
   );
-}
+});

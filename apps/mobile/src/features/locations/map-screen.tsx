@@ -1,12 +1,67 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { playSelectionHaptic } from '../../design/haptics';
 import { LargeHeader } from '../../design/headers';
 import { ScrollScreen } from '../../design/screen';
+import { ErrorState } from '../../errors/error-state';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { usePlatformServices } from '../../platform/platform-services';
+import { NoWatchState } from '../devices/no-watch-state';
+import { useBoundDevices } from '../devices/use-bound-devices';
+import type { ChildSelection } from './child-selector';
+import { LiveMap } from './live-map';
+import { LocationActions } from './location-actions';
+import { LocationDetails } from './location-details';
+import { LocationWithoutMap } from './location-without-map';
+import { MapSkeleton } from './map-skeleton';
+import { useLocationRefresh } from './use-location-refresh';
 
+function selectDevice(deviceId: string): void {
+  playSelectionHaptic();
+  router.setParams({ deviceId });
+}
+
+/** Shows the child that the `deviceId` search parameter names, or else the first child. */
 export function MapScreen(): ReactNode {
+  const { deviceId } = useLocalSearchParams<{ deviceId?: string }>();
+  const { devices, query } = useBoundDevices();
+  const selectedDevice = devices?.find(({ id }) => id === deviceId) ?? devices?.[0];
+  const banner = <StaleDataBanner query={query} />;
+
+  if (!devices && query.error) {
+    return (
+      <ScrollScreen header={<LargeHeader title="Map" />}>
+        <ErrorState title="We couldn't load the map" query={query} />
+      </ScrollScreen>
+    );
+  }
+  if (!devices) return <MapSkeleton />;
+  if (!selectedDevice) {
+    return (
+      <ScrollScreen header={<LargeHeader title="Map" />}>
+        {banner}
+        <NoWatchState message="Bind your child's watch to see them live on the map." />
+      </ScrollScreen>
+    );
+  }
+  return <ChildLocation devices={devices} selectedDevice={selectedDevice} onSelect={selectDevice} banner={banner} />;
+}
+
+function ChildLocation(props: ChildSelection & { banner: ReactNode }): ReactNode {
+  const { map } = usePlatformServices();
+  const device = props.selectedDevice;
+  const refresh = useLocationRefresh(device);
+  const content = (
+    <>
+      <LocationDetails device={device} />
+      <LocationActions refresh={refresh} location={device.lastLocation} />
+    </>
+  );
+
+  if (!map || !device.lastLocation) return <LocationWithoutMap {...props}>{content}</LocationWithoutMap>;
   return (
-    <ScrollScreen header={<LargeHeader title="Map" />}>
-      <StaleDataBanner />
-    </ScrollScreen>
+    <LiveMap {...props} location={device.lastLocation}>
+      {content}
+    </LiveMap>
   );
 }

@@ -1,0 +1,123 @@
+import type { LocationPoint } from '@family-safety/contract/locations';
+import { router, useFocusEffect } from 'expo-router';
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../design/icon-button';
+import { Screen } from '../../design/screen';
+import type { DeviceProps } from '../devices/device-route';
+import { useListZonesQuery } from '../zones/zones.api';
+import { ChildSelector, type ChildSelection } from './child-selector';
+import { DeviceMarker } from './device-marker';
+import { calculateLocationBounds } from './location-bounds';
+import { LocationSummary } from './location-summary';
+import { AccuracyCircle, ZoneCircle } from './map-circles';
+import { MapSheet } from './map-sheet';
+import { useMap } from './use-map';
+
+const MIN_VISIBLE_RADIUS_M = 300;
+const MAX_SHEET_HEIGHT_FRACTION = 0.48;
+
+/** Keeps the selected pin, which extends upwards from its location, below the header. */
+const PIN_CLEARANCE = 48;
+
+interface LiveMapProps extends ChildSelection {
+  /** The last location of `selectedDevice`. */
+  location: LocationPoint;
+  banner: ReactNode;
+  /** The sheet's content below the summary. */
+  children: ReactNode;
+}
+
+export function LiveMap({ devices, selectedDevice, onSelect, location, banner, children }: LiveMapProps): ReactNode {
+  const map = useMap();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const { currentData: zones } = useListZonesQuery(selectedDevice.id);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  const [pannedDeviceId, setPannedDeviceId] = useState<string | null>(null);
+  const isFollowing = pannedDeviceId !== selectedDevice.id;
+  const resumeFollowing = useCallback(() => setPannedDeviceId(null), []);
+  useFocusEffect(resumeFollowing);
+
+  const followDevice = useCallback(
+    (deviceId: string) => {
+      resumeFollowing();
+      onSelect(deviceId);
+    },
+    [resumeFollowing, onSelect],
+  );
+
+  return (
+    <Screen>
+      <map.View
+        label="Live map"
+        bounds={calculateLocationBounds(location, selectedDevice.currentZone, MIN_VISIBLE_RADIUS_M)}
+        padding={{ top: headerHeight + PIN_CLEARANCE, bottom: sheetHeight }}
+        isFramed={isFollowing}
+        onPan={() => setPannedDeviceId(selectedDevice.id)}
+      >
+        {zones?.map((zone) => (
+          <ZoneCircle key={zone.id} zone={zone} />
+        ))}
+        <AccuracyCircle location={location} />
+        {devices.map((device) => (
+          <DeviceMarker
+            key={device.id}
+            device={device}
+            isSelected={device.id === selectedDevice.id}
+            onSelect={followDevice}
+          />
+        ))}
+      </map.View>
+      <View
+        style={[styles.header, { paddingTop: insets.top }]}
+        onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+      >
+        {devices.length > 1 && (
+          <ChildSelector devices={devices} selectedDevice={selectedDevice} onSelect={followDevice} />
+        )}
+      </View>
+      <MapSheet
+        maxHeight={windowHeight * MAX_SHEET_HEIGHT_FRACTION}
+        onHeightChange={setSheetHeight}
+        floatingButtons={<MapButtons device={selectedDevice} isFollowing={isFollowing} onRecenter={resumeFollowing} />}
+        summary={
+          <>
+            {banner}
+            <LocationSummary device={selectedDevice} />
+          </>
+        }
+      >
+        {children}
+      </MapSheet>
+    </Screen>
+  );
+}
+
+interface MapButtonsProps extends DeviceProps {
+  isFollowing: boolean;
+  onRecenter: () => void;
+}
+
+function MapButtons({ device, isFollowing, onRecenter }: MapButtonsProps): ReactNode {
+  return (
+    <>
+      <IconButton label="Safe zones" icon={ShieldCheck} onPress={() => router.push(`/devices/${device.id}/zones`)} />
+      <IconButton
+        label={`Centre on ${device.childName}`}
+        icon={isFollowing ? LocateFixed : Locate}
+        onPress={onRecenter}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,53 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Radar from 'lucide-react-native/icons/radar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../design/card';
+import { LargeHeader } from '../../design/headers';
+import { IconIllustration } from '../../design/illustrations/icon-illustration';
+import { ScrollScreen } from '../../design/screen';
+import { Text } from '../../design/text';
+import { spacing } from '../../design/tokens';
+import { ChildSelector, type ChildSelection } from './child-selector';
+import { LocationSummary } from './location-summary';
+
+const NO_LOCATION_NOTICE = {
+  icon: Radar,
+  message: 'The map appears as soon as the watch finds its location. That is quickest outdoors.',
+};
+
+const NO_MAP_NOTICE = {
+  icon: MapPinOff,
+  message: "This version of the app can't show a map. Directions opens the location in your maps app.",
+};
+
+interface LocationWithoutMapProps extends ChildSelection {
+  banner: ReactNode;
+  /** The card's content below the summary. */
+  children: ReactNode;
+}
+
+/** The Map tab when the selected child has no location, or the platform has no map. */
+export function LocationWithoutMap({ banner, children, ...selection }: LocationWithoutMapProps): ReactNode {
+  const { devices, selectedDevice } = selection;
+  const notice = selectedDevice.lastLocation ? NO_MAP_NOTICE : NO_LOCATION_NOTICE;
+  return (
+    <ScrollScreen header={devices.length > 1 ? <ChildSelector {...selection} /> : <LargeHeader title="Map" />}>
+      {banner}
+      <View style={styles.notice}>
+        <IconIllustration icon={notice.icon} tone="primary" />
+        <Text color="textMuted" isCentered>
+          {notice.message}
+        </Text>
+      </View>
+      <Card>
+        <LocationSummary device={selectedDevice} />
+        {children}
+      </Card>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xlarge, padding: spacing.large },
+});
