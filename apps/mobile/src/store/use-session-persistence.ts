@@ -24,7 +24,12 @@ export function useSessionPersistence(): SessionPersistence {
   const restoreSession = useCallback(() => {
     readStoredSession(secureStorage)
       .then((storedSession) =>
-        dispatch(sessionRestored(storedSession ?? { serverUrl: defaultServerUrl, credentials: null })),
+        dispatch(
+          sessionRestored({
+            serverUrl: storedSession?.serverUrl ?? defaultServerUrl,
+            credentials: storedSession?.credentials ?? null,
+          }),
+        ),
       )
       .catch(setRestoreError);
   }, [secureStorage, defaultServerUrl, dispatch]);

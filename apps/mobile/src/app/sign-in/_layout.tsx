@@ -1,3 +1,3 @@
-export { ScreenStack as default } from '../../navigation/screen-stack';
+export { SignInLayout as default } from '../../features/auth/sign-in-layout';
 
 export const unstable_settings = { anchor: 'index' };

@@ -1,12 +1,31 @@
+import { SIGN_IN_CODE_LENGTH } from '@family-safety/contract/auth';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { LargeHeader } from '../../design/headers';
-import { ScrollScreen } from '../../design/screen';
-import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { Button } from '../../design/button';
+import { FootnoteLink } from '../../design/footnote-link';
+import { useAppSelector } from '../../store/hooks';
+import { selectServerUrl } from '../../store/session.slice';
+import { IdentifierForm } from './identifier-form';
+import { formatServerUrl } from './server-address';
+import { WelcomeLayout } from './welcome-layout';
+
+function openServerAddress(): void {
+  router.navigate('/sign-in/server');
+}
 
 export function SignInScreen(): ReactNode {
+  const serverUrl = useAppSelector(selectServerUrl);
+  if (serverUrl === null) {
+    return (
+      <WelcomeLayout message="First, connect to your family's server.">
+        <Button label="Enter server address" onPress={openServerAddress} />
+      </WelcomeLayout>
+    );
+  }
   return (
-    <ScrollScreen header={<LargeHeader title="Sign in" />}>
-      <StaleDataBanner />
-    </ScrollScreen>
+    <WelcomeLayout message={`We'll e-mail you a ${SIGN_IN_CODE_LENGTH}-digit code.`}>
+      <IdentifierForm />
+      <FootnoteLink text={`Server: ${formatServerUrl(serverUrl)}`} actionLabel="Change" onPress={openServerAddress} />
+    </WelcomeLayout>
   );
 }

@@ -1,12 +1,79 @@
-import type { ReactNode } from 'react';
+import type { User } from '@family-safety/contract/account';
+import HouseHeart from 'lucide-react-native/icons/house-heart';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../design/button';
+import { FootnoteLink } from '../../design/footnote-link';
 import { LargeHeader } from '../../design/headers';
+import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { ScrollScreen } from '../../design/screen';
+import { SegmentedControl } from '../../design/segmented-control';
+import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { ProfileLoader } from '../account/profile-loader';
+import { SignOutSheet } from '../auth/sign-out-sheet';
+import { FamilySetupFields } from './family-setup-fields';
+import { useFamilySetupForm } from './use-family-setup-form';
+
+const MODE_OPTIONS = [
+  { value: 'create', label: 'Create' },
+  { value: 'join', label: 'Join' },
+] as const;
+
+const header = <LargeHeader title="Create or join a family" />;
 
 export function FamilySetupScreen(): ReactNode {
   return (
-    <ScrollScreen header={<LargeHeader title="Your family" />}>
+    <ProfileLoader header={header} footer={<SignOutLink text="Signed in" />}>
+      {(user) => <FamilySetupContent user={user} />}
+    </ProfileLoader>
+  );
+}
+
+function FamilySetupContent({ user }: { user: User }): ReactNode {
+  const form = useFamilySetupForm(user);
+  const mode = useWatch({ control: form.control, name: 'mode' });
+  const isJoining = mode === 'join';
+  const footer = (
+    <>
+      <ErrorBanner error={form.submitError} />
+      <Button
+        label={isJoining ? 'Join family' : 'Create family'}
+        isBusy={form.formState.isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+
+  return (
+    <ScrollScreen header={header} footer={footer}>
       <StaleDataBanner />
+      <View style={styles.illustration}>
+        <IconIllustration icon={isJoining ? Users : HouseHeart} tone="primary" />
+      </View>
+      <SegmentedControl
+        options={MODE_OPTIONS}
+        selectedValue={mode}
+        onChange={(newMode) => form.setValue('mode', newMode)}
+      />
+      <FamilySetupFields form={form} isJoining={isJoining} />
+      <SignOutLink text={user.authId} />
     </ScrollScreen>
   );
 }
+
+function SignOutLink({ text }: { text: string }): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <FootnoteLink text={text} actionLabel="Sign out" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <SignOutSheet message="You'll need a new code to sign in again." onCancel={() => setIsConfirming(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ illustration: { alignItems: 'center' } });

@@ -1,6 +1,7 @@
-import { FamilySchema, type Family } from '@family-safety/contract/family';
+import { FamilySchema, type Family, type FamilyInput, type MembershipInput } from '@family-safety/contract/family';
 import * as v from 'valibot';
 import { api } from '../../store/api';
+import type { AppDispatch } from '../../store/store';
 
 const familyApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -14,7 +15,32 @@ const familyApi = api.injectEndpoints({
       responseSchema: v.nullable(FamilySchema),
       providesTags: ['Family'],
     }),
+    createFamily: build.mutation<Family, FamilyInput>({
+      query: (body) => ({ method: 'POST', url: '/v1/family', body }),
+      responseSchema: FamilySchema,
+      onQueryStarted: cacheReturnedFamily,
+    }),
+    joinFamily: build.mutation<Family, MembershipInput>({
+      query: (body) => ({ method: 'POST', url: '/v1/family/members', body }),
+      responseSchema: FamilySchema,
+      onQueryStarted: cacheReturnedFamily,
+    }),
+    renewInviteCode: build.mutation<Family, void>({
+      query: () => ({ method: 'POST', url: '/v1/family/invite-code' }),
+      responseSchema: FamilySchema,
+      onQueryStarted: cacheReturnedFamily,
+    }),
   }),
 });
 
-export const { useGetFamilyQuery } = familyApi;
+async function cacheReturnedFamily(
+  _argument: unknown,
+  { dispatch, queryFulfilled }: { dispatch: AppDispatch; queryFulfilled: Promise<{ data: Family }> },
+): Promise<void> {
+  // The caller of the mutation shows its error.
+  const result = await queryFulfilled.catch(() => null);
+  if (result) dispatch(familyApi.util.updateQueryData('getFamily', undefined, () => result.data));
+}
+
+export const { useGetFamilyQuery, useCreateFamilyMutation, useJoinFamilyMutation, useRenewInviteCodeMutation } =
+  familyApi;

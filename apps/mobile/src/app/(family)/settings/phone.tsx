@@ -1,0 +1,1 @@
+export { PhoneAliasScreen as default } from '../../../features/account/phone-alias-screen';

@@ -1,0 +1,1 @@
+export { SignInCodeScreen as default } from '../../features/auth/sign-in-code-screen';

@@ -1,0 +1,1 @@
+export { ServerAddressScreen as default } from '../../features/auth/server-address-screen';

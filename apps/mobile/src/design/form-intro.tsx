@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from './icon-tile';
+import { Text } from './text';
+import { spacing } from './tokens';
+
+interface FormIntroProps {
+  icon: LucideIcon;
+  title: string;
+  /** The text under the title. */
+  children: ReactNode;
+}
+
+/** Explains a short form. It is compact, so that the field below it stays visible above the keyboard. */
+export function FormIntro({ icon, title, children }: FormIntroProps): ReactNode {
+  return (
+    <View style={styles.intro}>
+      <View style={styles.heading}>
+        <IconTile icon={icon} tone="primary" />
+        <Text role="heading" variant="headline" maxFontSizeMultiplier={1.2} style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <Text color="textMuted">{children}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: spacing.medium, paddingVertical: spacing.medium },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  title: { flex: 1 },
+});

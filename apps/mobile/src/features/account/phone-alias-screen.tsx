@@ -1,0 +1,76 @@
+import type { User } from '@family-safety/contract/account';
+import { createPhoneNumberSchema, formatPhoneNumber } from '@family-safety/contract/phone-number';
+import { router } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactNode } from 'react';
+import * as v from 'valibot';
+import { Button } from '../../design/button';
+import { FormIntro } from '../../design/form-intro';
+import { StackHeader } from '../../design/headers';
+import { ScrollScreen } from '../../design/screen';
+import { Text } from '../../design/text';
+import { ErrorBanner } from '../../errors/error-banner';
+import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { useLocaleSettings } from '../../formatting/use-locale-settings';
+import { DiscardGuard } from '../../forms/discard-guard';
+import { FormTextField } from '../../forms/form-text-field';
+import { useValidatedForm } from '../../forms/use-validated-form';
+import { useUpdateProfileMutation } from './account.api';
+import { ProfileLoader } from './profile-loader';
+import { RemovePhoneAliasSheet } from './remove-phone-alias-sheet';
+
+const header = <StackHeader title="Phone number" />;
+
+export function PhoneAliasScreen(): ReactNode {
+  return <ProfileLoader header={header}>{(user) => <PhoneAliasForm user={user} />}</ProfileLoader>;
+}
+
+function returnToSettings(): void {
+  router.dismissTo('/settings');
+}
+
+function PhoneAliasForm({ user }: { user: User }): ReactNode {
+  const { regionCode } = useLocaleSettings();
+  const [updateProfile] = useUpdateProfileMutation();
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const { control, formState, submit, submitError } = useValidatedForm({
+    schema: v.object({ phone: createPhoneNumberSchema(regionCode) }),
+    defaultValues: { phone: user.phone === null ? '' : formatPhoneNumber(user.phone) },
+    errorFields: { phone_in_use: 'phone' },
+    async onSubmit(update) {
+      await updateProfile(update).unwrap();
+      returnToSettings();
+    },
+  });
+
+  return (
+    <ScrollScreen header={header} footer={<Button label="Save" isBusy={formState.isSubmitting} onPress={submit} />}>
+      <StaleDataBanner />
+      <FormIntro icon={Smartphone} title="Sign in by number">
+        Type your number instead of your e-mail when you sign in. The code still goes to{' '}
+        <Text variant="bodyStrong">{user.authId}</Text>.
+      </FormIntro>
+      <ErrorBanner error={submitError} />
+      <FormTextField
+        control={control}
+        name="phone"
+        label="Your number"
+        icon={Phone}
+        inputMode="tel"
+        autoComplete="tel"
+        autoFocus={user.phone === null}
+        onSubmitEditing={submit}
+      />
+      {user.phone !== null && (
+        <Button variant="danger" label="Remove number" onPress={() => setIsConfirmingRemoval(true)} />
+      )}
+      {/* A removal also discards any edit, so it leaves the screen without a second confirmation. */}
+      {isConfirmingRemoval ? (
+        <RemovePhoneAliasSheet onRemove={returnToSettings} onCancel={() => setIsConfirmingRemoval(false)} />
+      ) : (
+        <DiscardGuard formState={formState} />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { User } from '@family-safety/contract/account';
+import type { ReactNode } from 'react';
+import { ScrollScreen } from '../../design/screen';
+import { Skeleton, SkeletonBlock } from '../../design/skeleton';
+import { CONTROL_HEIGHT, radius } from '../../design/tokens';
+import { ErrorState } from '../../errors/error-state';
+import { useGetProfileQuery } from './account.api';
+
+interface ProfileLoaderProps {
+  /** The header and footer of the loading and error states. */
+  header: ReactNode;
+  footer?: ReactNode;
+  children: (user: User) => ReactNode;
+}
+
+/** Renders a form screen once the signed-in user, who supplies its default values, has loaded. */
+export function ProfileLoader({ header, footer, children }: ProfileLoaderProps): ReactNode {
+  const profileQuery = useGetProfileQuery();
+  if (profileQuery.data) return children(profileQuery.data);
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      {profileQuery.error ? (
+        <ErrorState title="We couldn't load your account" query={profileQuery} />
+      ) : (
+        <Skeleton label="Loading your account">
+          <SkeletonBlock height={120} borderRadius={radius.card} />
+          <SkeletonBlock width="30%" height={16} />
+          <SkeletonBlock height={CONTROL_HEIGHT} borderRadius={radius.control} />
+          <SkeletonBlock width="60%" height={16} />
+        </Skeleton>
+      )}
+    </ScrollScreen>
+  );
+}

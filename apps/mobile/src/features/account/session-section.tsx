@@ -1,0 +1,43 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Server from 'lucide-react-native/icons/server';
+import { useState, type ReactNode } from 'react';
+import { IconTile } from '../../design/icon-tile';
+import { ListCard } from '../../design/list-card';
+import { ListRow } from '../../design/list-row';
+import { SectionHeader } from '../../design/section-header';
+import { useAppSelector } from '../../store/hooks';
+import { selectServerUrl } from '../../store/session.slice';
+import { formatServerUrl } from '../auth/server-address';
+import { SignOutSheet } from '../auth/sign-out-sheet';
+
+export function SessionSection(): ReactNode {
+  const serverUrl = useAppSelector(selectServerUrl);
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  return (
+    <>
+      <SectionHeader title="This phone" />
+      <ListCard>
+        {serverUrl !== null && (
+          <ListRow
+            leading={<IconTile icon={Server} tone="neutral" />}
+            title="Server"
+            subtitle={formatServerUrl(serverUrl)}
+          />
+        )}
+        <ListRow
+          leading={<IconTile icon={LogOut} tone="danger" />}
+          title="Sign out"
+          titleColor="danger"
+          trailing={null}
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
+      </ListCard>
+      {isConfirmingSignOut && (
+        <SignOutSheet
+          message="This phone won't show your children's locations or alerts until you sign in again."
+          onCancel={() => setIsConfirmingSignOut(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { SIGN_IN_CODE_LENGTH } from '@family-safety/contract/auth';
+
+function extractDigits(text: string): string {
+  return text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+}
+
+/** Returns the code after the input has changed to `text`. A complete code pasted after `previousCode` replaces it. */
+export function parseCodeInput(text: string, previousCode: string): string {
+  const appendedDigits = text.startsWith(previousCode) ? extractDigits(text.slice(previousCode.length)) : '';
+  return appendedDigits.length === SIGN_IN_CODE_LENGTH ? appendedDigits : extractDigits(text);
+}

@@ -1,0 +1,100 @@
+import {
+  isEmailIdentifier,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MS,
+  SignInCodeSchema,
+} from '@family-safety/contract/auth';
+import { formatPhoneNumber } from '@family-safety/contract/phone-number';
+import { MINUTE_MS } from '@family-safety/contract/time';
+import { Redirect } from 'expo-router';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { Button } from '../../design/button';
+import { FormIntro } from '../../design/form-intro';
+import { playSuccessHaptic } from '../../design/haptics';
+import { StackHeader } from '../../design/headers';
+import { ScrollScreen } from '../../design/screen';
+import { Text } from '../../design/text';
+import { getErrorCode } from '../../errors/api-error';
+import { ErrorBanner } from '../../errors/error-banner';
+import { useValidatedForm } from '../../forms/use-validated-form';
+import { useAppDispatch } from '../../store/hooks';
+import { signedIn } from '../../store/session.slice';
+import { useCreateSessionMutation } from './auth.api';
+import { CodeField } from './code-field';
+import { NoNetworkBanner } from './no-network-banner';
+import { usePendingChallenge, type PendingChallenge } from './pending-challenge';
+import { ResendCodeButton } from './resend-code-button';
+
+const CodeFormSchema = v.object({ code: SignInCodeSchema });
+
+export function SignInCodeScreen(): ReactNode {
+  const { challenge } = usePendingChallenge();
+  if (!challenge) return <Redirect href="/sign-in" />;
+  // A new `challengeId` resets the digits, the errors and the cooldown.
+  return <CodeForm key={challenge.challengeId} challenge={challenge} />;
+}
+
+function CodeForm({ challenge }: { challenge: PendingChallenge }): ReactNode {
+  const dispatch = useAppDispatch();
+  const [createSession] = useCreateSessionMutation();
+  const { control, formState, setValue, clearErrors, submit, submitError } = useValidatedForm({
+    schema: CodeFormSchema,
+    defaultValues: { code: '' },
+    errorFields: { sign_in_code_incorrect: 'code', sign_in_code_expired: 'code', sign_in_attempts_exhausted: 'code' },
+    onSubmit: signIn,
+  });
+  const enteredCode = useWatch({ control, name: 'code' });
+
+  async function signIn({ code }: { code: string }): Promise<void> {
+    try {
+      const { token, user } = await createSession({ challengeId: challenge.challengeId, code }).unwrap();
+      playSuccessHaptic();
+      dispatch(signedIn({ token, userId: user.id }));
+    } catch (error) {
+      if (getErrorCode(error) === 'sign_in_code_incorrect') setValue('code', '');
+      throw error;
+    }
+  }
+
+  function changeCode(code: string): void {
+    if (code === enteredCode) return;
+    clearErrors();
+    setValue('code', code);
+    if (code.length === SIGN_IN_CODE_LENGTH) submit();
+  }
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title="Enter your code" />}
+      footer={<Button label="Sign in" isBusy={formState.isSubmitting} onPress={submit} />}
+    >
+      <NoNetworkBanner />
+      <FormIntro icon={MailOpen} title="Check your e-mail">
+        <DeliveryNote identifier={challenge.identifier} />
+      </FormIntro>
+      <CodeField code={enteredCode} error={formState.errors.code?.message} onChange={changeCode} />
+      <ErrorBanner error={submitError} />
+      <ResendCodeButton challenge={challenge} />
+    </ScrollScreen>
+  );
+}
+
+function DeliveryNote({ identifier }: { identifier: string }): ReactNode {
+  if (isEmailIdentifier(identifier)) {
+    return (
+      <>
+        We sent a code to <Text variant="bodyStrong">{identifier}</Text>. It works for{' '}
+        {SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes.
+      </>
+    );
+  }
+  return (
+    <>
+      If <Text variant="bodyStrong">{formatPhoneNumber(identifier)}</Text> belongs to an account, we sent a code to that
+      account&apos;s e-mail address, not by text. New here? Go back and use your e-mail.
+    </>
+  );
+}
