@@ -1,0 +1,6 @@
+module.exports = {
+  rootDir: '..',
+  roots: ['<rootDir>/phone-build'],
+  // With an empty Metro cache, exporting both bundles takes minutes.
+  testTimeout: 900_000,
+};
