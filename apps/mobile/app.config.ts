@@ -62,7 +62,10 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND_COLOR },
       },
     ],
-    ['expo-camera', { cameraPermission: CAMERA_PERMISSION_TEXT, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PERMISSION_TEXT, microphonePermission: false, recordAudioAndroid: false },
+    ],
     [
       'expo-image-picker',
       {

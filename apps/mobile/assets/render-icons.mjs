@@ -16,11 +16,19 @@ function renderSource(sourceName, sizePx = ICON_SIZE_PX) {
 /** Android's launcher masks an adaptive icon, and only the central 61% of each layer is always visible. */
 function renderAdaptiveLayer(sourceName, sizePx) {
   const margin = (ICON_SIZE_PX - sizePx) / 2;
-  return renderSource(sourceName, sizePx).extend({ top: margin, right: margin, bottom: margin, left: margin, background: 'transparent' });
+  return renderSource(sourceName, sizePx).extend({
+    top: margin,
+    right: margin,
+    bottom: margin,
+    left: margin,
+    background: 'transparent',
+  });
 }
 
 async function renderAppIcon() {
-  const layers = await renderSource('background').composite([{ input: resolvePath('source/mark.svg') }]).toBuffer();
+  const layers = await renderSource('background')
+    .composite([{ input: resolvePath('source/mark.svg') }])
+    .toBuffer();
   // The App Store rejects an icon that has an alpha channel.
   return sharp(layers).removeAlpha();
 }

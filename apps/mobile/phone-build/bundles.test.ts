@@ -7,7 +7,18 @@ let outputDirectory: string;
 
 beforeAll(async () => {
   outputDirectory = await mkdtemp(path.join(tmpdir(), 'family-safety-bundles-'));
-  await runExpoTool(['expo', 'export', '--platform', 'ios', '--platform', 'android', '--source-maps', '--no-bytecode', '--output-dir', outputDirectory]);
+  await runExpoTool([
+    'expo',
+    'export',
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--source-maps',
+    '--no-bytecode',
+    '--output-dir',
+    outputDirectory,
+  ]);
 });
 
 afterAll(() => rm(outputDirectory, { recursive: true }));
@@ -36,7 +47,9 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   test('contains no stand-in, test or server code', () => {
     const projectPaths = sourcePaths.filter((sourcePath) => !sourcePath.includes('/node_modules/'));
 
-    expect(projectPaths.filter((sourcePath) => /^\/(dev|e2e|apps\/server)\/|\/test\/|\.test\./.test(sourcePath))).toEqual([]);
+    expect(
+      projectPaths.filter((sourcePath) => /^\/(dev|e2e|apps\/server)\/|\/test\/|\.test\./.test(sourcePath)),
+    ).toEqual([]);
   });
 
   test('contains no browser module', () => {

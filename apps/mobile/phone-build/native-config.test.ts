@@ -34,7 +34,9 @@ async function listLibraryPermissions() {
   return projects
     .map((project) => path.join(project.sourceDir, 'src/main/AndroidManifest.xml'))
     .filter(existsSync)
-    .flatMap((manifestPath) => [...readFileSync(manifestPath, 'utf8').matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g)])
+    .flatMap((manifestPath) => [
+      ...readFileSync(manifestPath, 'utf8').matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g),
+    ])
     .map(([, permissionName]) => permissionName);
 }
 
@@ -78,7 +80,10 @@ test('iOS describes only the permissions that the app uses, each with its purpos
 });
 
 test('iOS allows cleartext traffic on the local network only', () => {
-  expect(config.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true });
+  expect(config.infoPlist.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
 });
 
 test('Android does not opt in to cleartext traffic', () => {
@@ -97,7 +102,10 @@ test.each([
   ['colors', lightColors.background],
   ['colorsNight', darkColors.background],
 ])("the splash screen in %s has the theme's background color", (resourceName, expectedColor) => {
-  expect(config.android[resourceName].resources.color).toContainEqual({ $: { name: 'splashscreen_background' }, _: expectedColor });
+  expect(config.android[resourceName].resources.color).toContainEqual({
+    $: { name: 'splashscreen_background' },
+    _: expectedColor,
+  });
 });
 
 test('GOOGLE_MAPS_ANDROID_KEY enables the map on Android', () => {

@@ -8,7 +8,14 @@ const APP_DIRECTORY = path.join(__dirname, '../..');
 export async function runExpoTool(command: string[], environment: Record<string, string> = {}) {
   const { stdout } = await promisify(execFile)('npx', ['--no', '--', ...command], {
     cwd: APP_DIRECTORY,
-    env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1', ...environment },
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+      ...environment,
+    },
   });
   return stdout;
 }

@@ -12,13 +12,22 @@ function createGetter(calendar: Partial<Calendar>) {
     getCalendars: jest.fn().mockReturnValue([calendar]),
   };
   const foregroundMonitor = createFakeMonitor();
-  return { localization, foregroundMonitor, getLocaleSettings: createLocaleSettingsGetter(localization, foregroundMonitor) };
+  return {
+    localization,
+    foregroundMonitor,
+    getLocaleSettings: createLocaleSettingsGetter(localization, foregroundMonitor),
+  };
 }
 
 test("the settings come from the user's first locale and calendar", () => {
   const { getLocaleSettings } = createGetter({ timeZone: 'Asia/Ho_Chi_Minh', uses24hourClock: false });
 
-  expect(getLocaleSettings()).toMatchObject({ languageTag: 'vi-VN', regionCode: 'VN', timeZone: 'Asia/Ho_Chi_Minh', uses24HourClock: false });
+  expect(getLocaleSettings()).toMatchObject({
+    languageTag: 'vi-VN',
+    regionCode: 'VN',
+    timeZone: 'Asia/Ho_Chi_Minh',
+    uses24HourClock: false,
+  });
 });
 
 test('firstWeekday is converted to a zero-based index', () => {

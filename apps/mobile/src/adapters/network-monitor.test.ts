@@ -50,7 +50,9 @@ test('a change that was missed in the background is reported on return to the fo
 });
 
 test('nothing is reported after unsubscribing', async () => {
-  const { network, foregroundMonitor, listener, unsubscribe } = await subscribeToNetwork({ type: NetworkStateType.WIFI });
+  const { network, foregroundMonitor, listener, unsubscribe } = await subscribeToNetwork({
+    type: NetworkStateType.WIFI,
+  });
   listener.mockClear();
 
   unsubscribe();

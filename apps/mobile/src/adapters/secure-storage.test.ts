@@ -14,7 +14,10 @@ function createFakeSecureStore() {
 /** Each call represents a new installation, which has no marker files. */
 function installStorage(secureStore: ReturnType<typeof createFakeSecureStore>) {
   const markedKeys = new Set<string>();
-  return createSecureStorage(secureStore, (key) => ({ exists: markedKeys.has(key), create: () => markedKeys.add(key) }));
+  return createSecureStorage(secureStore, (key) => ({
+    exists: markedKeys.has(key),
+    create: () => markedKeys.add(key),
+  }));
 }
 
 test('a written value can be read', async () => {
@@ -40,7 +43,9 @@ test('a value is written as readable after the first unlock, on this device only
 
   await installStorage(secureStore).setItem('session', 'token');
 
-  expect(secureStore.setItemAsync).toHaveBeenCalledWith('session', 'token', { keychainAccessible: secureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
+  expect(secureStore.setItemAsync).toHaveBeenCalledWith('session', 'token', {
+    keychainAccessible: secureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
 });
 
 test('a failed read rejects instead of returning null', async () => {

@@ -35,7 +35,11 @@ test('getCalendarDate returns a Gregorian date in ASCII digits in any locale', (
 test('the calendar date in Asia/Ho_Chi_Minh is the UTC date 7 hours later', () => {
   const instants = fc.date({ min: new Date('2000-01-01'), max: new Date('2100-01-01'), noInvalidDate: true });
   const property = fc.property(instants, (instant) => {
-    expect(formatter.getCalendarDate(instant)).toBe(addMilliseconds(instant, 7 * HOUR_MS).toISOString().slice(0, 10));
+    expect(formatter.getCalendarDate(instant)).toBe(
+      addMilliseconds(instant, 7 * HOUR_MS)
+        .toISOString()
+        .slice(0, 10),
+    );
   });
 
   fc.assert(property, { seed: 1 });

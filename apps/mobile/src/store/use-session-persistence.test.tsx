@@ -6,7 +6,10 @@ import { renderApp, SESSION_TOKEN } from '../../test/render-app';
 import { fillField, pressButton } from '../../test/user-actions';
 import { readStoredSession } from './session-storage';
 
-const STORED_SESSION = JSON.stringify({ serverUrl: 'https://tran.example.org', credentials: { token: 'stored-token', userId: buildId(1) } });
+const STORED_SESSION = JSON.stringify({
+  serverUrl: 'https://tran.example.org',
+  credentials: { token: 'stored-token', userId: buildId(1) },
+});
 
 function createStorage(storedValue: string) {
   return { getItem: jest.fn().mockResolvedValue(storedValue), setItem: jest.fn().mockResolvedValue(undefined) };

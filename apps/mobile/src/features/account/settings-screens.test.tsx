@@ -77,7 +77,10 @@ describe('phone alias', () => {
   });
 
   test("a change to another account's number is explained", async () => {
-    await renderSettings({ 'GET /v1/me': buildUser({ phone: '+84901234567' }), 'PATCH /v1/me': respondWithError('phone_in_use') });
+    await renderSettings({
+      'GET /v1/me': buildUser({ phone: '+84901234567' }),
+      'PATCH /v1/me': respondWithError('phone_in_use'),
+    });
     await pressButton(/^Phone number/);
 
     await fillField('Your number', '0907654321');
@@ -87,7 +90,10 @@ describe('phone alias', () => {
   });
 
   test('a number is removed after one confirmation, even with an unsaved edit', async () => {
-    const { server } = await renderSettings({ 'GET /v1/me': buildUser({ phone: '+84901234567' }), 'PATCH /v1/me': buildUser({ phone: null }) });
+    const { server } = await renderSettings({
+      'GET /v1/me': buildUser({ phone: '+84901234567' }),
+      'PATCH /v1/me': buildUser({ phone: null }),
+    });
     await pressButton(/^Phone number/);
     await fillField('Your number', '');
 
@@ -155,7 +161,10 @@ describe('invite code', () => {
   });
 
   test('an expired code is renewed without confirmation', async () => {
-    await renderSettings({ 'GET /v1/family': buildFamily({ inviteExpiresAt: buildInstant(-MINUTE_MS) }), [RENEW_ROUTE]: buildFamily({ inviteCode: 'W3HT9A' }) });
+    await renderSettings({
+      'GET /v1/family': buildFamily({ inviteExpiresAt: buildInstant(-MINUTE_MS) }),
+      [RENEW_ROUTE]: buildFamily({ inviteCode: 'W3HT9A' }),
+    });
 
     await pressButton('Renew');
 

@@ -16,9 +16,12 @@ test.each([
   expect(v.parse(HttpsUrlSchema, text)).toBe(expectedUrl);
 });
 
-test.each(['', 'https://', 'linh@example.org', 'ftp://example.org', 'example.org:port'])('"%s" is rejected with an example', (text) => {
-  expect(() => v.parse(AnyUrlSchema, text)).toThrow('Enter an address such as family.example.org');
-});
+test.each(['', 'https://', 'linh@example.org', 'ftp://example.org', 'example.org:port'])(
+  '"%s" is rejected with an example',
+  (text) => {
+    expect(() => v.parse(AnyUrlSchema, text)).toThrow('Enter an address such as family.example.org');
+  },
+);
 
 test('http:// is rejected while isCleartextAllowed is false', () => {
   expect(() => v.parse(HttpsUrlSchema, 'http://family.example.org')).toThrow('Use an https:// address');

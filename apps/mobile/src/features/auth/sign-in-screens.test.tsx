@@ -150,7 +150,10 @@ describe('code', () => {
 
     await fillField('6-digit code', '123456');
 
-    expect(await readStoredSession(services.secureStorage)).toEqual({ serverUrl: SERVER_URL, credentials: { token: 'new-token', userId: USER_ID } });
+    expect(await readStoredSession(services.secureStorage)).toEqual({
+      serverUrl: SERVER_URL,
+      credentials: { token: 'new-token', userId: USER_ID },
+    });
   });
 
   test.each([
@@ -230,7 +233,10 @@ describe('server address', () => {
     await changeServer(' tran.example.org/ ');
     await requestCode();
 
-    expect(server.requests.map(({ url }) => url.href)).toEqual(['https://tran.example.org/readiness', 'https://tran.example.org/v1/auth/codes']);
+    expect(server.requests.map(({ url }) => url.href)).toEqual([
+      'https://tran.example.org/readiness',
+      'https://tran.example.org/v1/auth/codes',
+    ]);
   });
 
   test("the previous server's challenge is not reused", async () => {
