@@ -32,6 +32,8 @@ export async function hasDatabase(client: pg.Client, databaseName: string): Prom
 export function createDevelopmentDatabaseIfMissing(): Promise<void> {
   const databaseName = decodeURIComponent(new URL(getDevelopmentDatabaseUrl()).pathname.slice(1));
   return runAdministration(async (client) => {
+    // Without the lock, two dev servers that start together both run CREATE DATABASE, and one fails.
+    await client.query('SELECT pg_advisory_lock(hashtext($1))', [databaseName]);
     if (!(await hasDatabase(client, databaseName)))
       await client.query(`CREATE DATABASE ${pg.escapeIdentifier(databaseName)}`);
   });

@@ -1,0 +1,37 @@
+import { ALL_WEEKDAYS } from '@family-safety/contract/time';
+import type { ZoneInput } from '@family-safety/contract/zones';
+import { createZone, listZones } from '@family-safety/server/features/zones/zones.service';
+import { getPlacePosition, PLACE_NAMES, type PlaceId } from '@family-safety/simulated-watch/town';
+import { DEMO_TOWN } from '../demo-town';
+import type { SeedContext } from '../seed-context';
+
+function buildZone(placeId: PlaceId, { icon, radiusM }: Pick<ZoneInput, 'icon' | 'radiusM'>): ZoneInput {
+  return {
+    name: PLACE_NAMES[placeId],
+    ...getPlacePosition(DEMO_TOWN, placeId),
+    icon,
+    radiusM,
+    alertEnter: true,
+    alertExit: true,
+    days: [...ALL_WEEKDAYS],
+    startTime: null,
+    endTime: null,
+  };
+}
+
+const DEMO_ZONES = [
+  buildZone('home', { icon: 'home', radiusM: 100 }),
+  buildZone('school', { icon: 'school', radiusM: 120 }),
+  buildZone('park', { icon: 'park', radiusM: 120 }),
+  buildZone('grandparent', { icon: 'family', radiusM: 100 }),
+];
+
+/** Skips a watch that has already reported, so that a restart keeps the zones as they were edited. */
+export async function seedZones({ server: { database }, adminUserId, children, now }: SeedContext): Promise<void> {
+  for (const { deviceId } of children.filter((child) => child.lastRecordedAt === null)) {
+    const request = { userId: adminUserId, deviceId };
+    const existingNames = (await listZones(database, request)).map((zone) => zone.name);
+    const missingZones = DEMO_ZONES.filter((zone) => !existingNames.includes(zone.name));
+    for (const zone of missingZones) await createZone(database, request, zone, now);
+  }
+}
