@@ -34,6 +34,7 @@ function fetchWhenAvailable(url: string): Promise<string> {
 async function prebuildPreviewBundle(previewUrl: string): Promise<void> {
   const bundlePath = /<script src="([^"]+)"/.exec(await fetchWhenAvailable(previewUrl))?.[1];
   if (bundlePath === undefined) throw new Error(`No script element in the preview: previewUrl=${previewUrl}`);
+  console.log('Building the app. The first build takes about a minute.');
   const response = await fetch(previewUrl + bundlePath);
   await response.arrayBuffer();
 }

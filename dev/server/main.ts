@@ -42,14 +42,12 @@ async function main(): Promise<void> {
       });
     },
   });
-  const demoStarted = runWithDemoLock(config.DATABASE_URL, () => demo.start(server, dependencies));
-  stopOnSignal(async () => {
-    await demoStarted;
+  stopOnSignal(() => {
     demo.stop();
-    await server.stop();
+    return server.stop();
   });
 
-  await demoStarted;
+  await runWithDemoLock(config.DATABASE_URL, () => demo.start(server, dependencies));
   isReady = true;
   console.log(`Listening at ${server.url}; sign-in codes are at ${server.url}/dev/mail`);
 }

@@ -22,6 +22,7 @@
   --warning: light-dark(#8f5200, #ffc25e);
 
   color-scheme: light dark;
+  word-spacing: 1px;
   background: var(--background);
   color: var(--text);
   font:

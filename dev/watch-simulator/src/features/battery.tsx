@@ -1,14 +1,19 @@
-import { BatteryCharging, BatteryMedium } from 'lucide-react';
+import { BatteryCharging, BatteryFull, BatteryLow, BatteryMedium } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { FaceFeature, WatchProps } from '../face/face-feature';
 
+function BatteryLevelIcon({ batteryPct }: { batteryPct: number }): ReactNode {
+  if (batteryPct > 70) return <BatteryFull size={18} />;
+  return batteryPct > 30 ? <BatteryMedium size={18} /> : <BatteryLow size={18} />;
+}
+
 function BatteryStatus({ watch }: WatchProps): ReactNode {
   const { batteryPct, isCharging } = useStore(watch.battery.store);
-  const Icon = isCharging ? BatteryCharging : BatteryMedium;
   return (
     <span className="row">
-      {Math.round(batteryPct)}% <Icon size={18} />
+      {Math.round(batteryPct)}%{' '}
+      {isCharging ? <BatteryCharging size={18} /> : <BatteryLevelIcon batteryPct={batteryPct} />}
     </span>
   );
 }
