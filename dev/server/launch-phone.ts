@@ -2,7 +2,7 @@ import { lanNetwork } from 'lan-network';
 import { METRO_PORT, SERVER_PORT } from './development-ports';
 import { launchProcesses } from './launch-processes';
 
-const { address } = await lanNetwork();
+const { address } = await lanNetwork({ noDhcp: true });
 
 launchProcesses({
   serverHost: '0.0.0.0',
