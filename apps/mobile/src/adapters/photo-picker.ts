@@ -12,8 +12,12 @@ export const photoPicker: PhotoPicker = {
     if (!asset) return null;
 
     // The library can return HEIC, which the server does not read. Re-encoding also removes the photo's location.
-    const image = await ImageManipulator.manipulate(asset.uri).resize({ width: UPLOAD_WIDTH_PX }).renderAsync();
+    const context = ImageManipulator.manipulate(asset.uri);
+    const image = await context.resize({ width: UPLOAD_WIDTH_PX }).renderAsync();
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+    // Each holds a decoded bitmap in native memory until it is released or garbage-collected.
+    context.release();
+    image.release();
     return { uri, contentType: 'image/jpeg', bytes: await new File(uri).bytes() };
   },
 };

@@ -14,7 +14,7 @@ export function hasCurrentLocation({ lastLocation, reportIntervalMin }: Device, 
   return lastLocation !== null && isLocationCurrent(new Date(lastLocation.recordedAt), reportIntervalMin, now);
 }
 
-function formatCoordinates({ lat, lng }: Coordinates): string {
+export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 

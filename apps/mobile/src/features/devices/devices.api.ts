@@ -1,6 +1,8 @@
-import { DeviceSchema, type Device } from '@family-safety/contract/devices';
+import { DeviceSchema, type Device, type DeviceInput, type DeviceUpdate } from '@family-safety/contract/devices';
+import type { Upload } from '@family-safety/contract/media';
 import { createListSchema, type List } from '@family-safety/contract/primitives';
 import { api } from '../../store/api';
+import { buildUploadRequest } from '../media/build-upload-request';
 
 export const devicesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -11,7 +13,37 @@ export const devicesApi = api.injectEndpoints({
       transformResponse: ({ items }: List<Device>) => items,
       providesTags: ['Devices'],
     }),
+    requestBinding: build.mutation<Device, DeviceInput>({
+      query: (body) => ({ url: '/v1/devices', method: 'POST', body }),
+      responseSchema: DeviceSchema,
+    }),
+    updateDevice: build.mutation<Device, { deviceId: string; update: DeviceUpdate }>({
+      query: ({ deviceId, update }) => ({ url: `/v1/devices/${deviceId}`, method: 'PATCH', body: update }),
+      responseSchema: DeviceSchema,
+      invalidatesTags: ['Devices'],
+    }),
+    /** Unbinds a bound watch, cancels a pending request, or dismisses a failed one. */
+    deleteDevice: build.mutation<void, string>({
+      query: (deviceId) => ({ url: `/v1/devices/${deviceId}`, method: 'DELETE' }),
+      invalidatesTags: ['Devices'],
+    }),
+    setChildPhoto: build.mutation<Device, { deviceId: string; upload: Upload }>({
+      query: ({ deviceId, upload }) => buildUploadRequest(`/v1/devices/${deviceId}/photo`, upload),
+      responseSchema: DeviceSchema,
+      invalidatesTags: ['Devices'],
+    }),
+    deleteChildPhoto: build.mutation<void, string>({
+      query: (deviceId) => ({ url: `/v1/devices/${deviceId}/photo`, method: 'DELETE' }),
+      invalidatesTags: ['Devices'],
+    }),
   }),
 });
 
-export const { useListDevicesQuery } = devicesApi;
+export const {
+  useListDevicesQuery,
+  useRequestBindingMutation,
+  useUpdateDeviceMutation,
+  useDeleteDeviceMutation,
+  useSetChildPhotoMutation,
+  useDeleteChildPhotoMutation,
+} = devicesApi;

@@ -13,6 +13,13 @@ function updateCachedDevices(updateDevices: (devices: Device[]) => Device[]): Ap
   };
 }
 
+/** Keeps a cached device with the same id: it came from an event, which can be newer than `device`. */
+export function addCachedDevice(device: Device): AppThunk {
+  return updateCachedDevices((devices) =>
+    devices.some(({ id }) => id === device.id) ? devices : [...devices, device],
+  );
+}
+
 export function applyDeviceEvent(event: AppEvent): AppThunk {
   return (dispatch) => {
     if (event.type === 'device_updated') dispatch(updateCachedDevices((devices) => upsertById(devices, event.device)));

@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '../../../features/devices/home-screen';
+export { HomeScreen as default } from '../../../features/home/home-screen';

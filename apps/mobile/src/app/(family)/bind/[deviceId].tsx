@@ -1,0 +1,1 @@
+export { BindStatusScreen as default } from '../../../features/binding/bind-status-screen';

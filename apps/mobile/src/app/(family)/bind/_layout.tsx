@@ -1,0 +1,1 @@
+export { BindLayout as default } from '../../../features/binding/bind-layout';

@@ -1,0 +1,1 @@
+export { EnterChildScreen as default } from '../../../features/binding/enter-child-screen';

@@ -1,0 +1,1 @@
+export { ScanImeiScreen as default } from '../../../features/binding/scan-imei-screen';

@@ -1,0 +1,1 @@
+export { EditChildScreen as default } from '../../../../features/devices/edit-child-screen';

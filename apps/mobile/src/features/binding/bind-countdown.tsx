@@ -1,0 +1,23 @@
+import { BIND_TIMEOUT_MS } from '@family-safety/contract/devices';
+import { SECOND_MS } from '@family-safety/contract/time';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '../../design/text';
+import { formatTimer } from '../../formatting/durations';
+import { useNow } from '../../formatting/use-now';
+import type { DeviceProps } from '../devices/device-route';
+
+/** The time that the watch has left to confirm. The server, not this countdown, ends the request. */
+export function BindCountdown({ device: { bindExpiresAt } }: DeviceProps): ReactNode {
+  const now = useNow(SECOND_MS);
+  if (bindExpiresAt === null) return null;
+  // A phone whose clock is behind the server's would otherwise show more than BIND_TIMEOUT_MS.
+  const remainingMs = Math.min(Date.parse(bindExpiresAt) - now.getTime(), BIND_TIMEOUT_MS);
+  return (
+    <Text role="timer" variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.4} style={styles.timer}>
+      {formatTimer(remainingMs)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ timer: { fontVariant: ['tabular-nums'] } });

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { IconTile } from '../../design/icon-tile';
+import { ListCard } from '../../design/list-card';
+import { ListRow } from '../../design/list-row';
+import type { DeviceProps } from '../devices/device-route';
+import { BindCountdown } from './bind-countdown';
+import { describeBindFailure } from './describe-bind-request';
+
+/** Summarizes a pending or failed bind request, and opens its status. */
+export function BindRequestCard({ device }: DeviceProps): ReactNode {
+  const openStatus = (): void => router.push(`/bind/${device.id}`);
+  return (
+    <ListCard>
+      {device.bindState === 'pending' ? (
+        <ListRow
+          leading={<IconTile icon={Hourglass} tone="primary" />}
+          title={`Adding ${device.childName}'s watch`}
+          subtitle="Confirm on the watch"
+          trailing={<BindCountdown device={device} />}
+          onPress={openStatus}
+        />
+      ) : (
+        <ListRow
+          leading={<IconTile icon={CircleAlert} tone="warning" />}
+          title={`${device.childName}'s watch wasn't added`}
+          subtitle={describeBindFailure(device).title}
+          onPress={openStatus}
+        />
+      )}
+    </ListCard>
+  );
+}

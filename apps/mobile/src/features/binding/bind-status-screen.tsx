@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { WatchIllustration } from '../../design/illustrations/watch-illustration';
+import { useTheme } from '../../design/theme';
+import { DeviceRoute, type DeviceProps } from '../devices/device-route';
+import { useBindFlow } from './bind-flow';
+import { BindStep } from './bind-step';
+import { BoundStep } from './bound-step';
+import { FailedStep } from './failed-step';
+import { PendingStep } from './pending-step';
+
+export function BindStatusScreen(): ReactNode {
+  const { form, requestDeletion } = useBindFlow();
+  // Both actions delete the route's device on the server, which `DeviceRoute` would report as a missing watch.
+  if (form.formState.isSubmitting) return <BusyStep title="Asking the watch" />;
+  if (requestDeletion.isLoading || requestDeletion.isSuccess) return <BusyStep title="Cancelling" />;
+  return <DeviceRoute screen={BindStatus} />;
+}
+
+function BindStatus({ device }: DeviceProps): ReactNode {
+  if (device.bindState === 'pending') return <PendingStep device={device} />;
+  if (device.bindState === 'bound') return <BoundStep device={device} />;
+  return <FailedStep device={device} />;
+}
+
+function BusyStep({ title }: { title: string }): ReactNode {
+  const { colors } = useTheme();
+  const illustration = (
+    <WatchIllustration>
+      <ActivityIndicator size="large" color={colors.onAccent} />
+    </WatchIllustration>
+  );
+  return <BindStep stepNumber={3} illustration={illustration} title={title} message="This only takes a moment." />;
+}

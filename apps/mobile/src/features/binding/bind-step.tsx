@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StackHeader } from '../../design/headers';
+import { ScrollScreen } from '../../design/screen';
+import { StepProgress } from '../../design/step-progress';
+import { Text } from '../../design/text';
+import { spacing } from '../../design/tokens';
+import { StaleDataBanner } from '../../errors/stale-data-banner';
+
+const STEP_COUNT = 3;
+const ILLUSTRATION_HEIGHT = 240;
+
+/** The window height that a step with a full-size illustration needs at the default text size. */
+const FULL_SIZE_WINDOW_HEIGHT = 760;
+
+interface BindStepProps {
+  stepNumber: number;
+  illustration?: ReactNode;
+  title: string;
+  message: string;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function BindStep({ stepNumber, illustration, title, message, footer, children }: BindStepProps): ReactNode {
+  const header = (
+    <>
+      <StackHeader title="Bind watch" />
+      <StepProgress stepNumber={stepNumber} stepCount={STEP_COUNT} />
+    </>
+  );
+  return (
+    <ScrollScreen header={header} footer={footer}>
+      <StaleDataBanner />
+      {illustration && <ScaledIllustration>{illustration}</ScaledIllustration>}
+      <View aria-live="polite" style={styles.texts}>
+        <Text role="heading" variant="headline" isCentered maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        <Text color="textMuted" isCentered>
+          {message}
+        </Text>
+      </View>
+      {children}
+    </ScrollScreen>
+  );
+}
+
+/** Halves the illustration on a short screen or with large text, where it would push the content out of view. */
+function ScaledIllustration({ children }: { children: ReactNode }): ReactNode {
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const scale = windowHeight < FULL_SIZE_WINDOW_HEIGHT * fontScale ? 0.5 : 1;
+  return (
+    <View style={[styles.illustration, { height: ILLUSTRATION_HEIGHT * scale }]}>
+      <View style={{ transform: [{ scale }] }}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center', justifyContent: 'center', marginTop: spacing.xlarge },
+  texts: { gap: spacing.small, padding: spacing.small, paddingTop: spacing.medium },
+});

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { Button } from '../../design/button';
+import { playSuccessHaptic } from '../../design/haptics';
+import { Confetti } from '../../design/illustrations/confetti';
+import { WatchIllustration } from '../../design/illustrations/watch-illustration';
+import { ChildAvatar } from '../devices/child-avatar';
+import type { DeviceProps } from '../devices/device-route';
+import { useBindFlow } from './bind-flow';
+import { BindStep } from './bind-step';
+import { PhotoUploadStatus } from './photo-upload-status';
+
+export function BoundStep({ device }: DeviceProps): ReactNode {
+  const { photoUpload } = useBindFlow();
+  useEffect(() => playSuccessHaptic(), []);
+
+  return (
+    <BindStep
+      stepNumber={3}
+      illustration={
+        <Confetti>
+          <WatchIllustration tone="success">
+            <ChildAvatar device={device} size={72} />
+          </WatchIllustration>
+        </Confetti>
+      }
+      title={`${device.childName}'s watch is ready`}
+      message={`Everyone in your family can now see where ${device.childName} is.`}
+      footer={<Button label="Go to Home" isBusy={photoUpload.isLoading} onPress={() => router.dismissTo('/')} />}
+    >
+      <PhotoUploadStatus device={device} />
+    </BindStep>
+  );
+}

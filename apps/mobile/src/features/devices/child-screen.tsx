@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChipRow } from '../../design/chip';
+import { BackButton } from '../../design/headers';
+import { IconButton } from '../../design/icon-button';
+import { IconTile } from '../../design/icon-tile';
+import { ListCard } from '../../design/list-card';
+import { ScrollScreen } from '../../design/screen';
+import { Text } from '../../design/text';
+import { spacing } from '../../design/tokens';
+import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { TimeZoneNote } from '../../formatting/time-zone-note';
+import { useDateFormatter } from '../../formatting/use-date-formatter';
+import { useNow } from '../../formatting/use-now';
+import { useHasPermission } from '../family/use-has-permission';
+import { ZonesRow } from '../zones/zones-row';
+import { ChildAvatar } from './child-avatar';
+import { describeChildAge } from './describe-child-age';
+import { BatteryChip, PresenceChips } from './device-chips';
+import { DeviceRoute, type DeviceProps } from './device-route';
+import { useListDevicesQuery } from './devices.api';
+import { LocationCard } from './location-card';
+import { openDeviceMap } from './open-device-map';
+import { WatchDetails } from './watch-details';
+
+export function ChildScreen(): ReactNode {
+  return <DeviceRoute screen={ChildOverview} />;
+}
+
+function ChildOverview({ device }: DeviceProps): ReactNode {
+  const devicesQuery = useListDevicesQuery();
+  return (
+    <ScrollScreen header={<ChildHeader device={device} />} onRefresh={devicesQuery.refetch}>
+      <StaleDataBanner query={devicesQuery} />
+      <ChildProfile device={device} />
+      <LocationCard
+        device={device}
+        mapFallback={<IconTile icon={MapPin} tone="primary" />}
+        onPress={() => openDeviceMap(device.id)}
+      />
+      <TimeZoneNote device={device} />
+      <ListCard>
+        <ZonesRow device={device} />
+      </ListCard>
+      <WatchDetails device={device} />
+    </ScrollScreen>
+  );
+}
+
+function ChildHeader({ device }: DeviceProps): ReactNode {
+  const canEdit = useHasPermission('manage_devices');
+  return (
+    <View style={styles.header}>
+      <BackButton />
+      {canEdit && (
+        <IconButton label="Edit child" icon={Pencil} onPress={() => router.push(`/devices/${device.id}/edit`)} />
+      )}
+    </View>
+  );
+}
+
+function ChildProfile({ device }: DeviceProps): ReactNode {
+  const today = useDateFormatter(device.timeZone).getCalendarDate(useNow());
+  return (
+    <View style={styles.profile}>
+      <ChildAvatar device={device} size={84} />
+      <View style={styles.names}>
+        <Text role="heading" variant="headline" isCentered>
+          {device.childName}
+        </Text>
+        <Text variant="label" color="textMuted" isCentered>
+          {describeChildAge(device.birthDate, today)}
+        </Text>
+      </View>
+      <ChipRow isCentered>
+        <PresenceChips device={device} />
+        <BatteryChip device={device} />
+      </ChipRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.large,
+    paddingVertical: spacing.small,
+  },
+  profile: { alignItems: 'center', gap: spacing.small, paddingBottom: spacing.tiny },
+  names: { alignSelf: 'stretch' },
+});

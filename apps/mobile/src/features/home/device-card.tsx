@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Watch from 'lucide-react-native/icons/watch';
+import { memo, type ReactNode } from 'react';
+import { ActionTile, ActionTileRow } from '../../design/action-tile';
+import { ChipRow } from '../../design/chip';
+import { StatusLine } from '../../design/status-line';
+import { TimeZoneNote } from '../../formatting/time-zone-note';
+import { useDateFormatter } from '../../formatting/use-date-formatter';
+import { useNow } from '../../formatting/use-now';
+import { ChildAvatar } from '../devices/child-avatar';
+import { BatteryChip, PresenceChips } from '../devices/device-chips';
+import type { DeviceProps } from '../devices/device-route';
+import { LocationCard } from '../devices/location-card';
+import { openDeviceMap } from '../devices/open-device-map';
+
+/** Memoized: an event replaces one `device` in the cached list, so the other cards and their maps do not render again. */
+export const DeviceCard = memo(function DeviceCard({ device }: DeviceProps): ReactNode {
+  return (
+    <LocationCard
+      device={device}
+      mapFallback={<ChildAvatar device={device} />}
+      onPress={() => router.push(`/devices/${device.id}`)}
+    >
+      <ChipRow>
+        <PresenceChips device={device} />
+        <BatteryChip device={device} />
+      </ChipRow>
+      {!device.online && <LastSeenLine device={device} />}
+      <TimeZoneNote device={device} />
+      <ActionTileRow>
+        <ActionTile icon={MapPin} label="Map" onPress={() => openDeviceMap(device.id)} />
+        <ActionTile icon={ShieldCheck} label="Safe zones" onPress={() => router.push(`/devices/${device.id}/zones`)} />
+      </ActionTileRow>
+    </LocationCard>
+  );
+});
+
+function LastSeenLine({ device }: DeviceProps): ReactNode {
+  const { formatMoment } = useDateFormatter(device.timeZone);
+  const now = useNow();
+  if (device.lastSeenAt === null) return null;
+  return <StatusLine icon={Watch} tone="warning" text={`Watch last seen ${formatMoment(device.lastSeenAt, now)}`} />;
+}

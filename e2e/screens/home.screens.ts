@@ -1,0 +1,86 @@
+import { BIND_TIMEOUT_MS, MAX_DEVICES_PER_FAMILY } from '@family-safety/contract/devices';
+import { MINUTE_MS } from '@family-safety/contract/time';
+import { buildDeviceInput } from '@family-safety/server/test/factories';
+import {
+  addFamilyMember,
+  bindWatch,
+  createFamilyAdmin,
+  createFamilyWithWatch,
+} from '@family-safety/server/test/scenarios';
+import { expect } from '@playwright/test';
+import { failRequests, stallRequests } from '../fixtures/api-faults';
+import { test } from '../fixtures/app-test';
+import { captureScreen } from '../fixtures/capture-screen';
+import { createFamilyInTown } from '../fixtures/family-in-town';
+
+test('two children, online and offline', async ({ server, openApp, advanceTime }) => {
+  const { admin } = await createFamilyInTown(server);
+  const page = await openApp({ user: admin });
+  await expect(page.getByText('Mai is at School')).toBeVisible();
+  await captureScreen(page, 'home');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Offline · last updated')).toBeVisible();
+  await advanceTime(18 * MINUTE_MS);
+  await expect(page.getByText('Mai was at School')).toBeVisible();
+  await captureScreen(page, 'home-phone-offline');
+});
+
+test('an offline watch', async ({ server, openApp }) => {
+  const { admin, mai } = await createFamilyInTown(server);
+  mai.watch.client.disconnect();
+  await server.clock.advance(18 * MINUTE_MS);
+  const page = await openApp({ user: admin });
+  await expect(page.getByText('Watch last seen').first()).toBeVisible();
+  await captureScreen(page, 'home-watch-offline');
+});
+
+test('no map available', async ({ server, openApp }) => {
+  const { admin } = await createFamilyInTown(server);
+  const page = await openApp({ user: admin, path: '/?withoutMap' });
+  await expect(page.getByText('Mai is at School')).toBeVisible();
+  await captureScreen(page, 'home-without-map');
+});
+
+test('no watch', async ({ server, openApp }) => {
+  const admin = await createFamilyAdmin(server);
+  const adminPage = await openApp({ user: admin });
+  await expect(adminPage.getByText('No watch yet')).toBeVisible();
+  await captureScreen(adminPage, 'home-empty');
+
+  const memberPage = await openApp({ user: await addFamilyMember(server, admin) });
+  await expect(memberPage.getByText('No watch yet')).toBeVisible();
+  await captureScreen(memberPage, 'home-empty-member');
+});
+
+test('bind requests and a long name', async ({ server, openApp }) => {
+  const { admin } = await createFamilyWithWatch(server, { childName: 'Nguyễn Hoàng Bảo Ngọc Alexandria' });
+  for (const childName of ['Bảo', 'Mai']) {
+    await admin.post('/v1/devices', buildDeviceInput({ childName }));
+    await server.clock.advance(BIND_TIMEOUT_MS / 2);
+  }
+  const page = await openApp({ user: admin });
+  await expect(page.getByText("Bảo's watch wasn't added")).toBeVisible();
+  await captureScreen(page, 'home-bind-requests');
+});
+
+test('the watch limit', async ({ server, openApp }) => {
+  const admin = await createFamilyAdmin(server);
+  for (let childNumber = 1; childNumber <= MAX_DEVICES_PER_FAMILY; childNumber += 1) {
+    await bindWatch(server, admin, { childName: `Child ${childNumber}` });
+  }
+  const page = await openApp({ user: admin });
+  await expect(page.getByText('10 of 10 watches')).toBeVisible();
+  await captureScreen(page, 'home-limit');
+});
+
+test('loading and error', async ({ server, openApp }) => {
+  const user = await createFamilyAdmin(server);
+  const loadingPage = await openApp({ user, preparePage: (page) => stallRequests(page, '**/v1/devices') });
+  await expect(loadingPage.getByText('Tran home')).toBeVisible();
+  await captureScreen(loadingPage, 'home-loading');
+
+  const errorPage = await openApp({ user, preparePage: (page) => failRequests(page, '**/v1/devices') });
+  await expect(errorPage.getByText("We couldn't load your family")).toBeVisible();
+  await captureScreen(errorPage, 'home-error');
+});
