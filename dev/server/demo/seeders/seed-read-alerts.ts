@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@family-safety/contract/time';
 import { addAlertReader, listAlertRows } from '@family-safety/server/features/alerts/alerts.queries';
 import { calculateRetentionCutoff } from '@family-safety/server/features/locations/retention-cutoff';
 import type { SeedContext } from '../seed-context';
@@ -5,7 +6,7 @@ import type { SeedContext } from '../seed-context';
 const UNREAD_ALERT_COUNT = 2;
 const MAX_ALERT_COUNT = 1000;
 
-/** Marks the alerts that this run has raised as read by both members, except the newest `UNREAD_ALERT_COUNT`. */
+/** Marks the alerts of uploaded history as read by both members, except the newest `UNREAD_ALERT_COUNT`. */
 export async function seedReadAlerts({
   server: { database },
   familyId,
@@ -15,8 +16,10 @@ export async function seedReadAlerts({
 }: SeedContext): Promise<void> {
   const scope = { familyId, since: calculateRetentionCutoff(now) };
   const alerts = await listAlertRows(database, scope, undefined, MAX_ALERT_COUNT);
-  const seededAlerts = alerts.filter((alert) => alert.createdAt >= now);
-  for (const { id: alertId } of seededAlerts.slice(UNREAD_ALERT_COUNT)) {
+  const historyAlerts = alerts
+    .slice(UNREAD_ALERT_COUNT)
+    .filter(({ createdAt, occurredAt }) => createdAt.getTime() - occurredAt.getTime() >= MINUTE_MS);
+  for (const { id: alertId } of historyAlerts) {
     await addAlertReader(database, { ...scope, alertId }, adminUserId);
     await addAlertReader(database, { ...scope, alertId }, memberUserId);
   }
