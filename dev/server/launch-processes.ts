@@ -2,7 +2,7 @@ import path from 'node:path';
 import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
 import pRetry from 'p-retry';
 import { DEMO_ADMIN, DEMO_MEMBER } from './demo/demo-profiles';
-import { buildLoopbackUrl, LOOPBACK_HOST, SERVER_PORT, SIMULATOR_PORT } from './development-ports';
+import { buildLoopbackUrl, LOOPBACK_HOST, METRO_PORT, SERVER_PORT, SIMULATOR_PORT } from './development-ports';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
 const SERVER_URL = buildLoopbackUrl(SERVER_PORT);
@@ -40,6 +40,7 @@ async function prebuildPreviewBundle(previewUrl: string): Promise<void> {
 }
 
 async function printInstructionsWhenReady({ publicUrl, previewUrl }: LaunchOptions): Promise<void> {
+  await fetchWhenAvailable(`${buildLoopbackUrl(METRO_PORT)}/status`);
   if (previewUrl) await prebuildPreviewBundle(previewUrl);
   await fetchWhenAvailable(`${SERVER_URL}/readiness`);
   await fetchWhenAvailable(SIMULATOR_URL);
