@@ -97,7 +97,7 @@
 }
 
 .clock {
-  font-size: 66px;
+  font-size: 60px;
   font-weight: 700;
   line-height: 1.1;
   letter-spacing: -2px;
