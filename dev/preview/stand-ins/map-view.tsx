@@ -32,8 +32,9 @@ function createTownMap(container: HTMLElement, townBlobUrl: string, isDark: bool
     fadeDuration: 0,
   });
   // Screenshots wait until `data-map-state` is no longer "rendering".
-  container.dataset.mapState = 'rendering';
-  map.on('render', () => (container.dataset.mapState = 'rendering'));
+  for (const eventName of ['move', 'dataloading', 'render']) {
+    map.on(eventName, () => (container.dataset.mapState = 'rendering'));
+  }
   map.on('idle', () => (container.dataset.mapState = 'idle'));
   return map;
 }
@@ -69,7 +70,14 @@ function TownMap({ isDark, ...props }: MapViewProps & { isDark: boolean }): Reac
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={handleLayout}>
-      <div ref={containerRef} role="group" aria-label={label} inert={!isInteractive} style={{ height: '100%' }} />
+      <div
+        ref={containerRef}
+        data-map-state="rendering"
+        role="group"
+        aria-label={label}
+        inert={!isInteractive}
+        style={{ height: '100%' }}
+      />
       {loadedMap && <LoadedMapContext value={loadedMap}>{children}</LoadedMapContext>}
     </View>
   );
