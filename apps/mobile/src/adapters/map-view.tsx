@@ -59,8 +59,7 @@ function NativeMap({ Maps, ...props }: MapViewProps & ModuleProps): ReactNode {
         style={StyleSheet.absoluteFill}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
         initialRegion={convertToRegion(bounds)}
-        // Android dereferences a null GoogleMap if `mapPadding` changes between layout and `onMapReady`.
-        mapPadding={isMapReady ? { ...padding, left: 0, right: 0 } : undefined}
+        mapPadding={{ ...padding, left: 0, right: 0 }}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
         rotateEnabled={false}
@@ -132,7 +131,12 @@ function NativeCircle({ Maps, center, radiusM, ...styleProps }: MapCircleProps &
   return <Maps.Circle center={convertToLatLng(center)} radius={radiusM} {...styleProps} />;
 }
 
-/** Apple Maps on iOS and Google Maps on Android. Null on Android without a key, where mounting a map would crash. */
+/**
+ * Apple Maps on iOS and Google Maps on Android. Null on Android without a key, where mounting a map would crash.
+ *
+ * react-native-maps is newer than the Expo SDK's 1.27.2, whose Android map overwrites a child when another is inserted
+ * before it, and does not load the images of markers.
+ */
 export function createMap(Maps: MapsModule, { hasGoogleMapsKey }: { hasGoogleMapsKey: boolean }): MapComponents | null {
   if (Platform.OS === 'android' && !hasGoogleMapsKey) return null;
   return {

@@ -13,12 +13,12 @@ import { LocationSummary } from './location-summary';
 
 const NO_LOCATION_NOTICE = {
   icon: Radar,
-  message: 'The map appears as soon as the watch finds its location. That is quickest outdoors.',
+  message: 'The map appears once the watch finds its location, which is quickest outdoors.',
 };
 
 const NO_MAP_NOTICE = {
   icon: MapPinOff,
-  message: "This version of the app can't show a map. Directions opens the location in your maps app.",
+  message: "This version of the app can't show a map. Directions opens your maps app.",
 };
 
 interface LocationWithoutMapProps extends ChildSelection {
@@ -34,16 +34,16 @@ export function LocationWithoutMap({ banner, children, ...selection }: LocationW
   return (
     <ScrollScreen header={devices.length > 1 ? <ChildSelector {...selection} /> : <LargeHeader title="Map" />}>
       {banner}
+      <Card>
+        <LocationSummary device={selectedDevice} />
+        {children}
+      </Card>
       <View style={styles.notice}>
         <IconIllustration icon={notice.icon} tone="primary" />
         <Text color="textMuted" isCentered>
           {notice.message}
         </Text>
       </View>
-      <Card>
-        <LocationSummary device={selectedDevice} />
-        {children}
-      </Card>
     </ScrollScreen>
   );
 }

@@ -15,6 +15,7 @@ const TIP_HEIGHT = 8;
 const TIP_SIDE = 14;
 const SHADOW_MARGIN = 8;
 const PIN_SHADOW = '0 2px 6px rgba(13, 16, 27, 0.32)';
+const TIP_SHADOW = '2px 2px 2px rgba(13, 16, 27, 0.28)';
 const TAG_BOX = { width: 104, height: 24 };
 
 type PinMarkerProps = Omit<MapMarkerProps, 'size' | 'anchor' | 'children'>;
@@ -110,6 +111,7 @@ const styles = StyleSheet.create({
     height: TIP_SIDE,
     borderRadius: 2,
     backgroundColor: lightColors.surface,
+    boxShadow: TIP_SHADOW,
     transform: [{ rotate: '45deg' }],
   },
   faceBackground: { borderRadius: radius.pill, backgroundColor: lightColors.controlMuted },

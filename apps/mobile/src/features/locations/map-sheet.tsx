@@ -9,6 +9,7 @@ import { useSheetStyles } from '../../design/use-sheet-styles';
 const HANDLE_HEIGHT = 24;
 const COLLAPSED_INDEX = 0;
 const EXPANDED_INDEX = 1;
+const MAX_COLLAPSED_FRACTION = 0.75;
 const ESTIMATED_SUMMARY_HEIGHT = 60;
 const ESTIMATED_CONTENT_HEIGHT = 171;
 
@@ -33,7 +34,7 @@ export function MapSheet({ summary, floatingButtons, maxHeight, onHeightChange, 
   const sheetTop = useSharedValue(0);
   const topEdgeStyle = useAnimatedStyle(() => ({ height: sheetTop.get() }));
 
-  const collapsedHeight = Math.min(HANDLE_HEIGHT + summaryHeight, maxHeight / 2);
+  const collapsedHeight = Math.min(HANDLE_HEIGHT + summaryHeight, maxHeight * MAX_COLLAPSED_FRACTION);
   const expandedHeight = Math.min(HANDLE_HEIGHT + contentHeight, maxHeight);
   const snapPoints = useMemo(() => [collapsedHeight, expandedHeight], [collapsedHeight, expandedHeight]);
   const height = isExpanded ? expandedHeight : collapsedHeight;
