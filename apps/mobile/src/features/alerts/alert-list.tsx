@@ -1,0 +1,111 @@
+import type { AlertFilter } from '@family-safety/contract/alerts';
+import type { Device } from '@family-safety/contract/devices';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { CardSegment } from '../../design/card-segment';
+import { SectionHeader } from '../../design/section-header';
+import { spacing } from '../../design/tokens';
+import { useRefreshControl } from '../../design/use-refresh-control';
+import { ErrorState } from '../../errors/error-state';
+import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { TimeZoneNote } from '../../formatting/time-zone-note';
+import { useDateFormatter } from '../../formatting/use-date-formatter';
+import { useLocaleSettings } from '../../formatting/use-locale-settings';
+import { useNow } from '../../formatting/use-now';
+import { AlertListFooter } from './alert-list-footer';
+import { buildAlertListItems, type AlertListItem } from './alert-list-items';
+import { AlertRow } from './alert-row';
+import { AlertsEmptyState } from './alerts-empty-state';
+import { AlertsSkeleton } from './alerts-skeleton';
+import { useCountUnreadAlertsQuery, useListAlertsInfiniteQuery } from './alerts.api';
+
+/** Within this distance of the top, the list scrolls to a new alert. Further down, the visible rows do not move. */
+const AUTOSCROLL_THRESHOLD = 100;
+
+interface AlertListProps {
+  filter: AlertFilter;
+  /** The watches that `filter` includes. */
+  devices: Device[];
+}
+
+export function AlertList({ filter, devices }: AlertListProps): ReactNode {
+  const localeSettings = useLocaleSettings();
+  const query = useListAlertsInfiniteQuery(filter);
+  const unreadCountQuery = useCountUnreadAlertsQuery(filter);
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), unreadCountQuery.refetch()]));
+  const pages = query.currentData?.pages;
+  const items = useMemo(
+    () => buildAlertListItems(pages?.flatMap((page) => page.items) ?? [], devices, localeSettings),
+    [pages, devices, localeSettings],
+  );
+
+  function loadNextPage(): void {
+    if (query.hasNextPage) void query.fetchNextPage();
+  }
+
+  if (!pages) {
+    return (
+      <ScrollView contentContainerStyle={styles.state}>
+        {query.error ? <ErrorState title="We couldn't load your alerts" query={query} /> : <AlertsSkeleton />}
+      </ScrollView>
+    );
+  }
+  if (items.length === 0) {
+    return (
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.state}>
+        <StaleDataBanner query={query} />
+        <AlertsEmptyState devices={devices} />
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <View style={styles.notices}>
+        <StaleDataBanner query={query.isFetchNextPageError ? undefined : query} />
+        {devices.map((device) => (
+          <TimeZoneNote key={device.id} device={device} />
+        ))}
+      </View>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD }}
+        refreshControl={refreshControl}
+        onEndReached={loadNextPage}
+        ListFooterComponent={
+          <AlertListFooter
+            hasNextPage={query.hasNextPage}
+            isLoading={query.isFetchingNextPage}
+            error={query.isFetchNextPageError ? query.error : undefined}
+            onLoad={loadNextPage}
+          />
+        }
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+function renderItem({ item }: ListRenderItemInfo<AlertListItem>): ReactElement {
+  if (item.type === 'day') return <DayHeader calendarDate={item.calendarDate} timeZone={item.timeZone} />;
+  return (
+    <CardSegment isFirst={item.isFirstOfDay} isLast={item.isLastOfDay}>
+      <AlertRow {...item.localizedAlert} />
+    </CardSegment>
+  );
+}
+
+function DayHeader({ calendarDate, timeZone }: { calendarDate: string; timeZone: string }): ReactNode {
+  const { formatRelativeDay } = useDateFormatter(timeZone);
+  const now = useNow();
+  return <SectionHeader title={formatRelativeDay(calendarDate, now)} />;
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, paddingHorizontal: spacing.large, paddingTop: spacing.tiny },
+  notices: { gap: spacing.small, paddingHorizontal: spacing.large, paddingVertical: spacing.tiny },
+  list: { paddingHorizontal: spacing.large },
+});

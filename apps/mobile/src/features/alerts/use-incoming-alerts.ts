@@ -1,0 +1,40 @@
+import type { Alert } from '@family-safety/contract/alerts';
+import { usePathname } from 'expo-router';
+import { useShowToast } from '../../design/toast';
+import { formatAge } from '../../formatting/durations';
+import { api } from '../../store/api';
+import { useAppDispatch } from '../../store/hooks';
+import { useListDevicesQuery } from '../devices/devices.api';
+import { describeAlert } from './describe-alert';
+import { ALERTS_TAB_PATH, openAlertsTab } from './open-alerts-tab';
+import { useAlertBatches } from './use-alert-batches';
+import { useOpenAlert } from './use-open-alert';
+
+/** For each batch of new alerts, refetches once and, unless the Alerts tab is open, shows one toast. */
+export function useIncomingAlerts(): void {
+  const dispatch = useAppDispatch();
+  const showToast = useShowToast();
+  const openAlert = useOpenAlert();
+  const isAlertsTabOpen = usePathname() === ALERTS_TAB_PATH;
+  const { data: devices } = useListDevicesQuery();
+
+  function showAlertsToast(alerts: Alert[]): void {
+    const newestAlert = alerts.reduce((newest, alert) => (alert.occurredAt >= newest.occurredAt ? alert : newest));
+    const childName = devices?.find(({ id }) => id === newestAlert.deviceId)?.childName ?? 'Your child';
+    const { icon, tone, title } = describeAlert(newestAlert, childName);
+    const isSingleAlert = alerts.length === 1;
+    const countText = isSingleAlert ? 'New alert' : `${alerts.length} new alerts`;
+    showToast({
+      icon,
+      tone,
+      title,
+      message: `${countText} · ${formatAge(newestAlert.occurredAt, new Date())}`,
+      onPress: isSingleAlert ? () => openAlert(newestAlert) : openAlertsTab,
+    });
+  }
+
+  useAlertBatches((alerts) => {
+    dispatch(api.util.invalidateTags(['Alerts']));
+    if (!isAlertsTabOpen) showAlertsToast(alerts);
+  });
+}
