@@ -4,9 +4,11 @@ import House from 'lucide-react-native/icons/house';
 import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
+import { useCountUnreadAlertsQuery } from '../features/alerts/alerts.api';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactNode {
+  const { data: unreadAlertCount } = useCountUnreadAlertsQuery({});
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen
@@ -19,7 +21,7 @@ export function TabsLayout(): ReactNode {
       />
       <Tabs.Screen
         name="alerts"
-        options={{ title: 'Alerts', tabBarIcon: ({ color, size }) => <Bell color={color} size={size} /> }}
+        options={{ title: 'Alerts', tabBarBadge: unreadAlertCount, tabBarIcon: ({ color, size }) => <Bell color={color} size={size} /> }}
       />
       <Tabs.Screen
         name="settings"

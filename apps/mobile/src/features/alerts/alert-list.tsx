@@ -7,7 +7,6 @@ import { CardSegment } from '../../design/card-segment';
 import { SectionHeader } from '../../design/section-header';
 import { spacing } from '../../design/tokens';
 import { useRefreshControl } from '../../design/use-refresh-control';
-import { ErrorState } from '../../errors/error-state';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
@@ -17,7 +16,7 @@ import { AlertListFooter } from './alert-list-footer';
 import { buildAlertListItems, type AlertListItem } from './alert-list-items';
 import { AlertRow } from './alert-row';
 import { AlertsEmptyState } from './alerts-empty-state';
-import { AlertsSkeleton } from './alerts-skeleton';
+import { AlertsFallback } from './alerts-fallback';
 import { useCountUnreadAlertsQuery, useListAlertsInfiniteQuery } from './alerts.api';
 
 /** Within this distance of the top, the list scrolls to a new alert. Further down, the visible rows do not move. */
@@ -47,7 +46,7 @@ export function AlertList({ filter, devices }: AlertListProps): ReactNode {
   if (!pages) {
     return (
       <ScrollView contentContainerStyle={styles.state}>
-        {query.error ? <ErrorState title="We couldn't load your alerts" query={query} /> : <AlertsSkeleton />}
+        <AlertsFallback query={query} />
       </ScrollView>
     );
   }

@@ -1,3 +1,8 @@
+import type { SafeZone } from '@family-safety/contract/zones';
+import type { DateFormatter } from '../../formatting/date-formatter';
+import { formatWeekdays } from '../../formatting/weekdays';
+import type { LocaleSettings } from '../../platform/locale-settings';
+
 const LISTED_NAME_COUNT = 2;
 
 /** "None yet", "Home and School" or "Home, School and 2 more" */
@@ -5,4 +10,16 @@ export function summarizeZoneNames(names: string[]): string {
   if (names.length === 0) return 'None yet';
   if (names.length <= LISTED_NAME_COUNT) return names.join(' and ');
   return `${names.slice(0, LISTED_NAME_COUNT).join(', ')} and ${names.length - LISTED_NAME_COUNT} more`;
+}
+
+/** "150 m · Weekdays, 6:30–17:30", "1,500 m · Every day · Arrivals only" or "150 m · Alerts off" */
+export function describeZone(zone: SafeZone, localeSettings: LocaleSettings, { formatTimeOfDay }: DateFormatter): string {
+  const { radiusM, alertEnter, alertExit, days, startTime, endTime } = zone;
+  const radiusText = `${radiusM.toLocaleString(localeSettings.languageTag)} m`;
+  if (!alertEnter && !alertExit) return `${radiusText} · Alerts off`;
+
+  const hoursText = startTime && endTime ? `, ${formatTimeOfDay(startTime)}–${formatTimeOfDay(endTime)}` : '';
+  const description = `${radiusText} · ${formatWeekdays(days, localeSettings)}${hoursText}`;
+  if (alertEnter && alertExit) return description;
+  return `${description} · ${alertEnter ? 'Arrivals' : 'Departures'} only`;
 }

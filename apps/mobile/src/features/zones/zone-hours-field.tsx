@@ -1,0 +1,58 @@
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Field } from '../../design/field';
+import { ListRow } from '../../design/list-row';
+import { StatusLine } from '../../design/status-line';
+import { Text } from '../../design/text';
+import { Toggle } from '../../design/toggle';
+import { spacing } from '../../design/tokens';
+import { TimeZoneNote } from '../../formatting/time-zone-note';
+import { TimeButton } from '../../forms/time-button';
+import type { DeviceProps } from '../devices/device-route';
+import type { ZoneControlProps } from './zone-form';
+
+const DEFAULT_START_TIME = '07:00';
+const DEFAULT_END_TIME = '18:00';
+
+export function ZoneHoursField({ device, control }: DeviceProps & ZoneControlProps): ReactNode {
+  // The error for equal times belongs to `endTime`, so a change of `startTime` has to validate that field too.
+  const { field: startField } = useController({ control, name: 'startTime', rules: { deps: 'endTime' } });
+  const { field: endField, fieldState: endState } = useController({ control, name: 'endTime' });
+  const startTime = startField.value;
+  const endTime = endField.value;
+  const hasHours = startTime !== null && endTime !== null;
+
+  function toggleHours(isOn: boolean): void {
+    startField.onChange(isOn ? DEFAULT_START_TIME : null);
+    endField.onChange(isOn ? DEFAULT_END_TIME : null);
+  }
+
+  return (
+    <>
+      <ListRow title="Only during set hours" control={<Toggle label="Only during set hours" isOn={hasHours} onChange={toggleHours} />} />
+      {hasHours && (
+        <View style={styles.hours}>
+          <Field error={endState.error?.message}>
+            <View style={styles.times}>
+              <Text color="textMuted">From</Text>
+              <TimeButton label="Start time" timeOfDay={startTime} onChange={startField.onChange} />
+              <Text color="textMuted">until</Text>
+              <TimeButton label="End time" timeOfDay={endTime} onChange={endField.onChange} />
+            </View>
+            {endTime < startTime && (
+              <StatusLine icon={Moon} tone="sleep" text="Overnight: starts on the days below, ends the next day." />
+            )}
+            <TimeZoneNote device={device} />
+          </Field>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hours: { paddingBottom: spacing.small },
+  times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.small },
+});

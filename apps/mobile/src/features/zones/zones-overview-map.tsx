@@ -1,0 +1,46 @@
+import type { SafeZone } from '@family-safety/contract/zones';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius } from '../../design/tokens';
+import { calculateBounds } from '../../platform/map-geometry';
+import { usePlatformServices } from '../../platform/platform-services';
+import type { DeviceProps } from '../devices/device-route';
+import { DeviceMarker } from '../locations/device-marker';
+import { ZoneCircle } from '../locations/map-circles';
+import { ZonePin } from '../locations/map-pin';
+import { ZONE_ICONS } from './zone-icons';
+
+export const OVERVIEW_MAP_HEIGHT = 260;
+
+/** Leaves room for the northernmost pin, which extends upwards from its zone. */
+const PADDING = { top: 40, bottom: 0 };
+
+/** Every zone and the child. It renders nothing without a map or a zone. */
+export function ZonesOverviewMap({ device, zones }: DeviceProps & { zones: SafeZone[] }): ReactNode {
+  const { map } = usePlatformServices();
+  const [firstZone, ...otherZones] = zones;
+  if (!map || !firstZone) return null;
+
+  return (
+    <View style={styles.map}>
+      <map.View
+        label={`Map of ${device.childName}'s safe zones`}
+        bounds={calculateBounds([firstZone, ...otherZones])}
+        padding={PADDING}
+        isInteractive={false}
+      >
+        {zones.map((zone) => (
+          <Fragment key={zone.id}>
+            <ZoneCircle zone={zone} />
+            <ZonePin icon={ZONE_ICONS[zone.icon]} label={zone.name} coordinates={zone} />
+          </Fragment>
+        ))}
+        <DeviceMarker device={device} />
+      </map.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: OVERVIEW_MAP_HEIGHT, borderRadius: radius.card, overflow: 'hidden' },
+});
