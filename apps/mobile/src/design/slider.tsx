@@ -29,7 +29,10 @@ export function Slider({ label, steps, value, valueText, onChange }: SliderProps
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const stepWidth = Math.max(width - THUMB_SIZE, 1) / (steps.length - 1);
-  const stepIndex = Math.max(0, steps.findLastIndex((step) => step <= value));
+  const stepIndex = Math.max(
+    0,
+    steps.findLastIndex((step) => step <= value),
+  );
   const thumbOffset = stepIndex * stepWidth;
 
   function selectStep(step: number | undefined): void {
@@ -67,7 +70,9 @@ export function Slider({ label, steps, value, valueText, onChange }: SliderProps
         <View style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
           <View style={[styles.track, { width: thumbOffset + THUMB_SIZE / 2, backgroundColor: colors.primary }]} />
         </View>
-        <View style={[styles.thumb, { left: thumbOffset, backgroundColor: colors.onAccent, borderColor: colors.border }]} />
+        <View
+          style={[styles.thumb, { left: thumbOffset, backgroundColor: colors.onAccent, borderColor: colors.border }]}
+        />
       </View>
     </GestureDetector>
   );

@@ -21,7 +21,11 @@ export function TabsLayout(): ReactNode {
       />
       <Tabs.Screen
         name="alerts"
-        options={{ title: 'Alerts', tabBarBadge: unreadAlertCount, tabBarIcon: ({ color, size }) => <Bell color={color} size={size} /> }}
+        options={{
+          title: 'Alerts',
+          tabBarBadge: unreadAlertCount,
+          tabBarIcon: ({ color, size }) => <Bell color={color} size={size} />,
+        }}
       />
       <Tabs.Screen
         name="settings"

@@ -39,7 +39,10 @@ export function AlertDetails({ alert, device }: { alert: Alert; device: Device }
   useMarkReadWhenShown(alert);
 
   return (
-    <ScrollScreen header={<StackHeader title="Alert" />} footer={<DirectionsButton variant="primary" destination={location} />}>
+    <ScrollScreen
+      header={<StackHeader title="Alert" />}
+      footer={<DirectionsButton variant="primary" destination={location} />}
+    >
       <StaleDataBanner />
       <Card>
         <View style={styles.heading}>

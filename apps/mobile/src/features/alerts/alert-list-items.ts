@@ -33,7 +33,11 @@ function localizeAlerts(alerts: Alert[], devices: Device[], localeSettings: Loca
 }
 
 /** Puts a day item before each day's `alerts`, which are newest first. Omits alerts of a watch not in `devices`. */
-export function buildAlertListItems(alerts: Alert[], devices: Device[], localeSettings: LocaleSettings): AlertListItem[] {
+export function buildAlertListItems(
+  alerts: Alert[],
+  devices: Device[],
+  localeSettings: LocaleSettings,
+): AlertListItem[] {
   // The dates of children in different time zones can interleave. The sort is stable, so each day keeps its order.
   const localizedAlerts = localizeAlerts(alerts, devices, localeSettings).sort(
     (first, second) => Date.parse(second.calendarDate) - Date.parse(first.calendarDate),

@@ -38,7 +38,11 @@ export function AlertLocationCard({ device, location, zoneId }: AlertLocationCar
         </View>
       )}
       <View style={styles.caption}>
-        <ListRow leading={<IconTile icon={MapPin} tone="neutral" />} title={title} subtitle={formatCoordinates(location)} />
+        <ListRow
+          leading={<IconTile icon={MapPin} tone="neutral" />}
+          title={title}
+          subtitle={formatCoordinates(location)}
+        />
       </View>
     </Card>
   );

@@ -23,7 +23,12 @@ export function MarkAllReadButton({ filter }: { filter: AlertFilter }): ReactNod
   async function handlePress(): Promise<void> {
     const { error } = await markAllAlertsRead(filter);
     if (!error) return;
-    showToast({ icon: CircleAlert, tone: 'danger', title: "We couldn't mark them read", message: describeError(error) });
+    showToast({
+      icon: CircleAlert,
+      tone: 'danger',
+      title: "We couldn't mark them read",
+      message: describeError(error),
+    });
   }
 
   if (unreadCount === 0) return null;

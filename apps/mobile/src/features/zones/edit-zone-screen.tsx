@@ -16,7 +16,9 @@ export function EditZoneScreen({ device }: DeviceProps): ReactNode {
   const { zoneId } = useLocalSearchParams<{ zoneId: string }>();
   return (
     <ZoneEditorGuard device={device}>
-      {(zones) => <ExistingZoneEditor key={zoneId} device={device} initialZone={zones.find(({ id }) => id === zoneId)} />}
+      {(zones) => (
+        <ExistingZoneEditor key={zoneId} device={device} initialZone={zones.find(({ id }) => id === zoneId)} />
+      )}
     </ZoneEditorGuard>
   );
 }

@@ -25,7 +25,11 @@ function normalizeCoordinatesText(text: string): string {
 }
 
 function parseAngle(angleText: string): number {
-  const [degrees = 0, minutes = 0, seconds = 0] = angleText.replace(/,/g, '.').match(/[\d.]+/g)?.map(Number) ?? [];
+  const [degrees = 0, minutes = 0, seconds = 0] =
+    angleText
+      .replace(/,/g, '.')
+      .match(/[\d.]+/g)
+      ?.map(Number) ?? [];
   const sign = /[-SW]/.test(angleText) ? -1 : 1;
   return sign * (degrees + minutes / 60 + seconds / 3600);
 }

@@ -14,7 +14,11 @@ interface ZoneCenterFieldProps extends DeviceProps, ZoneControlProps {
 }
 
 /** Sets the zone's center without a gesture. Beside a map, it stays collapsed until it is requested or has an error. */
-export function ZoneCenterField({ device: { childName, lastLocation }, control, onCenterChange }: ZoneCenterFieldProps): ReactNode {
+export function ZoneCenterField({
+  device: { childName, lastLocation },
+  control,
+  onCenterChange,
+}: ZoneCenterFieldProps): ReactNode {
   const { map } = usePlatformServices();
   const { errors } = useFormState({ control, name: 'centerText' });
   const [isExpanded, setIsExpanded] = useState(map === null);

@@ -13,7 +13,11 @@ export function summarizeZoneNames(names: string[]): string {
 }
 
 /** "150 m · Weekdays, 6:30–17:30", "1,500 m · Every day · Arrivals only" or "150 m · Alerts off" */
-export function describeZone(zone: SafeZone, localeSettings: LocaleSettings, { formatTimeOfDay }: DateFormatter): string {
+export function describeZone(
+  zone: SafeZone,
+  localeSettings: LocaleSettings,
+  { formatTimeOfDay }: DateFormatter,
+): string {
   const { radiusM, alertEnter, alertExit, days, startTime, endTime } = zone;
   const radiusText = `${radiusM.toLocaleString(localeSettings.languageTag)} m`;
   if (!alertEnter && !alertExit) return `${radiusText} · Alerts off`;

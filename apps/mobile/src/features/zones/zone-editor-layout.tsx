@@ -22,7 +22,14 @@ interface ZoneEditorLayoutProps {
 }
 
 /** A map above a panel with a scrolling form, whose `footer` stays above the keyboard. */
-export function ZoneEditorLayout({ title, headerAction, renderMap, footer, scrollViewRef, children }: ZoneEditorLayoutProps): ReactNode {
+export function ZoneEditorLayout({
+  title,
+  headerAction,
+  renderMap,
+  footer,
+  scrollViewRef,
+  children,
+}: ZoneEditorLayoutProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -66,7 +73,9 @@ function MapHeader({ renderMap, action }: MapHeaderProps): ReactNode {
         <BackButton />
         {action}
       </View>
-      <View style={{ height: expandedHeight + radius.sheet }}>{renderMap({ top: insets.top, bottom: radius.sheet })}</View>
+      <View style={{ height: expandedHeight + radius.sheet }}>
+        {renderMap({ top: insets.top, bottom: radius.sheet })}
+      </View>
     </Animated.View>
   );
 }

@@ -34,7 +34,14 @@ interface ZoneEditorProps extends DeviceProps {
   onSave: (input: ZoneInput) => Promise<unknown>;
 }
 
-export function ZoneEditor({ device, title, defaultValues, headerAction, isDiscardGuarded = true, onSave }: ZoneEditorProps): ReactNode {
+export function ZoneEditor({
+  device,
+  title,
+  defaultValues,
+  headerAction,
+  isDiscardGuarded = true,
+  onSave,
+}: ZoneEditorProps): ReactNode {
   const { map } = usePlatformServices();
   const closeScreen = useCloseScreen();
   const { control, formState, setValue, submit, submitError } = useValidatedForm({

@@ -31,7 +31,10 @@ export function ZoneHoursField({ device, control }: DeviceProps & ZoneControlPro
 
   return (
     <>
-      <ListRow title="Only during set hours" control={<Toggle label="Only during set hours" isOn={hasHours} onChange={toggleHours} />} />
+      <ListRow
+        title="Only during set hours"
+        control={<Toggle label="Only during set hours" isOn={hasHours} onChange={toggleHours} />}
+      />
       {hasHours && (
         <View style={styles.hours}>
           <Field error={endState.error?.message}>

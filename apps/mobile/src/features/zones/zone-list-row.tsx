@@ -29,7 +29,9 @@ export function ZoneListRow({ device, zone, onPress }: ZoneListRowProps): ReactN
   return (
     <ListRow
       label={[zone.name, isChildInside && presenceText, description].filter(Boolean).join(', ')}
-      leading={<IconTile icon={ZONE_ICONS[zone.icon]} tone={zone.alertEnter || zone.alertExit ? 'success' : 'neutral'} />}
+      leading={
+        <IconTile icon={ZONE_ICONS[zone.icon]} tone={zone.alertEnter || zone.alertExit ? 'success' : 'neutral'} />
+      }
       title={zone.name}
       subtitle={description}
       annotation={isChildInside && <Chip tone={isLocationCurrent ? 'success' : 'neutral'} hasDot text={presenceText} />}

@@ -7,12 +7,17 @@ import { ValueButton } from '../../design/value-button';
 import type { ZoneControlProps } from './zone-form';
 
 /** Explains the map's gestures, and offers the alternative to them. */
-export function ZoneMapHint({ control, onTypeCoordinates }: ZoneControlProps & { onTypeCoordinates: () => void }): ReactNode {
+export function ZoneMapHint({
+  control,
+  onTypeCoordinates,
+}: ZoneControlProps & { onTypeCoordinates: () => void }): ReactNode {
   const hasCenter = useWatch({ control, name: 'centerText' }) !== '';
   return (
     <View style={styles.row}>
       <Text variant="label" color="textMuted" style={styles.hint}>
-        {hasCenter ? 'To move the zone, tap the map or hold and drag the pin.' : 'Find the place on the map, then tap it.'}
+        {hasCenter
+          ? 'To move the zone, tap the map or hold and drag the pin.'
+          : 'Find the place on the map, then tap it.'}
       </Text>
       <ValueButton label="Type the centre" text="Coordinates" onPress={onTypeCoordinates} />
     </View>

@@ -88,7 +88,13 @@ function IconOptions({ selectedIcon, onSelect }: IconOptionsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.tiny, marginRight: -spacing.tiny },
+  button: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
+    marginRight: -spacing.tiny,
+  },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   option: {
     flexGrow: 1,

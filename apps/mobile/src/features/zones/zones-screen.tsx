@@ -34,7 +34,9 @@ export function ZonesScreen({ device }: DeviceProps): ReactNode {
     <ScrollScreen
       header={<StackHeader title={`${device.childName}'s safe zones`} />}
       footer={
-        canAddZone && <Button label="Add a zone" icon={Plus} onPress={() => router.push(`/devices/${device.id}/zones/new`)} />
+        canAddZone && (
+          <Button label="Add a zone" icon={Plus} onPress={() => router.push(`/devices/${device.id}/zones/new`)} />
+        )
       }
       onRefresh={query.refetch}
     >
@@ -87,7 +89,9 @@ function ZoneList({ device, zones, canManageZones }: ZoneListProps): ReactNode {
         ))}
       </ListCard>
       {zones.some((zone) => zone.startTime !== null) && <TimeZoneNote device={device} />}
-      {!canManageZones && <StatusLine icon={Lock} tone="neutral" text="Only a family admin can change safe zones." isCentered />}
+      {!canManageZones && (
+        <StatusLine icon={Lock} tone="neutral" text="Only a family admin can change safe zones." isCentered />
+      )}
     </>
   );
 }
