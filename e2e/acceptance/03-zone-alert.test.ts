@@ -17,7 +17,9 @@ test('every member is told within 30 s that the child entered a zone', async ({ 
   await family.watch.reportLocation(INSIDE);
 
   await Promise.all(
-    pages.map((page) => expect(page.getByRole('button', { name: 'Unread, Mai entered School' })).toBeVisible({ timeout: 30_000 })),
+    pages.map((page) =>
+      expect(page.getByRole('button', { name: 'Unread, Mai entered School' })).toBeVisible({ timeout: 30_000 }),
+    ),
   );
 });
 

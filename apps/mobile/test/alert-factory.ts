@@ -4,7 +4,11 @@ import { buildId, buildInstant, buildLocation, DEVICE_ID, ZONE_ID } from './fact
 export const ALERT_ID = buildId(9100);
 
 /** By default an unread "Mai entered School" at `NOW`. */
-export function buildZoneAlert({ zoneName = 'School', occurredAt = buildInstant(), ...overrides }: Partial<Alert> & { zoneName?: string } = {}): Alert {
+export function buildZoneAlert({
+  zoneName = 'School',
+  occurredAt = buildInstant(),
+  ...overrides
+}: Partial<Alert> & { zoneName?: string } = {}): Alert {
   return {
     id: ALERT_ID,
     deviceId: DEVICE_ID,

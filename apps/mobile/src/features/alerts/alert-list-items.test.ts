@@ -25,7 +25,13 @@ test('each date has one day item when the dates of two time zones interleave', (
     buildZoneAlert({ deviceId: LONDON_DEVICE.id, occurredAt: '2027-01-11T23:30:00Z' }),
   ];
 
-  expect(listDatesAndTimes(alerts)).toEqual(['2027-01-12', expect.stringMatching(/^0?6:40$/), '2027-01-11', '23:50', '23:30']);
+  expect(listDatesAndTimes(alerts)).toEqual([
+    '2027-01-12',
+    expect.stringMatching(/^0?6:40$/),
+    '2027-01-11',
+    '23:50',
+    '23:30',
+  ]);
 });
 
 test('an alert of a removed watch is omitted', () => {

@@ -27,7 +27,9 @@ test("a deep link shows the alert's title, time, source and accuracy", async () 
 });
 
 test("the map shows the alert's location and zone", async () => {
-  await openAlertLink({ responses: { 'GET /v1/devices/*/zones': { items: [buildZone({ ...POSITION, radiusM: 300 })] } } });
+  await openAlertLink({
+    responses: { 'GET /v1/devices/*/zones': { items: [buildZone({ ...POSITION, radiusM: 300 })] } },
+  });
 
   expect(getMarkerCoordinates('Where Mai was at 10:24')).toEqual(POSITION);
   expect(getCircles()).toContainEqual({ ...POSITION, radiusM: 300 });

@@ -10,7 +10,12 @@ import { renderApp, type RenderAppOptions } from '../../../test/render-app';
 import { ALERT_BATCH_WINDOW_MS } from './use-alert-batches';
 
 const SCHOOL_ENTRY = buildZoneAlert();
-const HOME_EXIT = buildZoneAlert({ id: buildId(1), type: 'zone_exit', zoneName: 'Home', occurredAt: buildInstant(-DAY_MS) });
+const HOME_EXIT = buildZoneAlert({
+  id: buildId(1),
+  type: 'zone_exit',
+  zoneName: 'Home',
+  occurredAt: buildInstant(-DAY_MS),
+});
 const SIBLING_DEVICE = buildDevice({ id: buildId(2), childName: 'Bảo' });
 const TWO_WATCH_RESPONSES = { 'GET /v1/devices': { items: [buildDevice(), SIBLING_DEVICE] } };
 const OTHER_SCREEN_URL = `/devices/${DEVICE_ID}/zones`;
@@ -44,7 +49,7 @@ describe('the list', () => {
     expect(getDaysAndTitles()).toEqual(['Today', 'Mai entered School', 'Yesterday', 'Mai left Home']);
   });
 
-  test("a note explains the times of a child in another time zone", async () => {
+  test('a note explains the times of a child in another time zone', async () => {
     await renderAlerts([SCHOOL_ENTRY], { 'GET /v1/devices': { items: [buildDevice({ timeZone: 'Asia/Tokyo' })] } });
 
     expect(screen.getByText("Times are Mai's local time, now 12:24")).toBeOnTheScreen();
@@ -77,9 +82,14 @@ describe('the list', () => {
   });
 
   test('a page that failed to load can be requested again', async () => {
-    const { server, user } = await renderAlerts([], { 'GET /v1/alerts': respondWithTwoPages(respondWithError('internal_error')) });
+    const { server, user } = await renderAlerts([], {
+      'GET /v1/alerts': respondWithTwoPages(respondWithError('internal_error')),
+    });
     await screen.findByText(/Something went wrong/);
-    server.setResponse('GET /v1/alerts', respondWithTwoPages(() => buildPage([HOME_EXIT])));
+    server.setResponse(
+      'GET /v1/alerts',
+      respondWithTwoPages(() => buildPage([HOME_EXIT])),
+    );
 
     await user.press(screen.getByRole('button', { name: 'Show earlier alerts' }));
 
@@ -154,7 +164,11 @@ describe('read state', () => {
 
 describe('incoming alerts', () => {
   const backlog = Array.from({ length: 20 }, (_, index) =>
-    buildZoneAlert({ id: buildId(100 + index), zoneName: `Zone${index}`, occurredAt: buildInstant(index * MINUTE_MS - HOUR_MS) }),
+    buildZoneAlert({
+      id: buildId(100 + index),
+      zoneName: `Zone${index}`,
+      occurredAt: buildInstant(index * MINUTE_MS - HOUR_MS),
+    }),
   );
 
   test('a new alert appears in the list, without a toast', async () => {

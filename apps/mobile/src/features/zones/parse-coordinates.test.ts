@@ -22,12 +22,20 @@ test('an arcsecond is 1/3600 of a degree', () => {
   expect(parseCoordinates(`0°0'36"S 0°0'18"E`)).toEqual({ lat: -0.01, lng: 0.005 });
 });
 
-test.each(['', 'School', '10.5', '10,76', '10,5,106', '106.7, 10.7', '10, 181', '1, 2, 3', '-10 S, 20 E', `10°75'N 20°E`])(
-  '%j is rejected',
-  (text) => {
-    expect(parseCoordinates(text)).toBeNull();
-  },
-);
+test.each([
+  '',
+  'School',
+  '10.5',
+  '10,76',
+  '10,5,106',
+  '106.7, 10.7',
+  '10, 181',
+  '1, 2, 3',
+  '-10 S, 20 E',
+  `10°75'N 20°E`,
+])('%j is rejected', (text) => {
+  expect(parseCoordinates(text)).toBeNull();
+});
 
 test('formatted coordinates are parsed back to the same position', () => {
   const coordinatesArbitrary = fc.record({
@@ -37,7 +45,10 @@ test('formatted coordinates are parsed back to the same position', () => {
 
   fc.assert(
     fc.property(coordinatesArbitrary, ({ lat, lng }) => {
-      expect(parseCoordinates(formatCoordinates({ lat, lng }))).toEqual({ lat: expect.closeTo(lat, 4), lng: expect.closeTo(lng, 4) });
+      expect(parseCoordinates(formatCoordinates({ lat, lng }))).toEqual({
+        lat: expect.closeTo(lat, 4),
+        lng: expect.closeTo(lng, 4),
+      });
     }),
     { seed: 1 },
   );

@@ -30,7 +30,13 @@ async function fillField(label: string, text: string) {
 async function openEditor(buttonName: 'Add a zone' | 'School', { responses, services }: RenderAppOptions = {}) {
   const app = await renderApp({
     url: ZONES_URL,
-    responses: { [LIST_ROUTE]: { items: [SCHOOL] }, [CREATE_ROUTE]: SCHOOL, [UPDATE_ROUTE]: SCHOOL, [DELETE_ROUTE]: null, ...responses },
+    responses: {
+      [LIST_ROUTE]: { items: [SCHOOL] },
+      [CREATE_ROUTE]: SCHOOL,
+      [UPDATE_ROUTE]: SCHOOL,
+      [DELETE_ROUTE]: null,
+      ...responses,
+    },
     services,
   });
   await pressButton(app.user, buttonName);
@@ -52,7 +58,10 @@ describe('a new zone', () => {
   test('the pin does not follow a child who moves', async () => {
     const { server } = await openEditor('Add a zone');
 
-    await server.emitEvent({ type: 'device_updated', device: buildDevice({ lastLocation: buildLocation(PARK_POSITION) }) });
+    await server.emitEvent({
+      type: 'device_updated',
+      device: buildDevice({ lastLocation: buildLocation(PARK_POSITION) }),
+    });
 
     expect(getMarkerCoordinates('Zone pin')).toEqual(CHILD_POSITION);
   });
@@ -146,7 +155,9 @@ describe('the radius', () => {
   ])("a screen reader's %s action moves the slider from 150 to %s", async (actionName, expectedText) => {
     await openEditor('School');
 
-    fireEvent(screen.getByRole('adjustable', { name: 'Radius' }), 'accessibilityAction', { nativeEvent: { actionName } });
+    fireEvent(screen.getByRole('adjustable', { name: 'Radius' }), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    });
     await advanceTime();
 
     expect(screen.getByLabelText('Radius in metres')).toHaveDisplayValue(expectedText);
@@ -184,7 +195,9 @@ describe('alerts and schedule', () => {
   });
 
   test('hours across midnight are explained', async () => {
-    await openEditor('School', { responses: { [LIST_ROUTE]: { items: [buildZone({ startTime: '21:00', endTime: '06:00' })] } } });
+    await openEditor('School', {
+      responses: { [LIST_ROUTE]: { items: [buildZone({ startTime: '21:00', endTime: '06:00' })] } },
+    });
 
     expect(screen.getByText(/ends the next day/)).toBeOnTheScreen();
   });
@@ -202,7 +215,9 @@ describe('leaving the editor', () => {
   });
 
   test('a failed save shows its reason and keeps the input', async () => {
-    const { user } = await openEditor('Add a zone', { responses: { [CREATE_ROUTE]: respondWithError('zone_limit_reached') } });
+    const { user } = await openEditor('Add a zone', {
+      responses: { [CREATE_ROUTE]: respondWithError('zone_limit_reached') },
+    });
 
     await fillField('Zone name', 'Pool');
     await pressButton(user, 'Save zone');

@@ -7,9 +7,12 @@ function parseForm(overrides: Partial<ZoneFormValues>) {
   return v.parse(ZoneFormSchema, { ...convertZoneToValues(buildZone()), ...overrides });
 }
 
-test.each(['50', '99', '2001', '', '1.5', '150.5', '-150', '1 km', 'wide'])('the radius %j is refused', (radiusText) => {
-  expect(() => parseForm({ radiusText })).toThrow('Choose a radius of 100–2,000 m');
-});
+test.each(['50', '99', '2001', '', '1.5', '150.5', '-150', '1 km', 'wide'])(
+  'the radius %j is refused',
+  (radiusText) => {
+    expect(() => parseForm({ radiusText })).toThrow('Choose a radius of 100–2,000 m');
+  },
+);
 
 test('a valid radius is accepted with any group separator and unit', () => {
   fc.assert(

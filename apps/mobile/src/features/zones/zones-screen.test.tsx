@@ -1,7 +1,15 @@
 import { HOUR_MS } from '@family-safety/contract/time';
 import type { SafeZone } from '@family-safety/contract/zones';
 import { screen } from '@testing-library/react-native';
-import { buildDevice, buildFamily, buildId, buildInstant, buildLocation, buildZone, DEVICE_ID } from '../../../test/factories';
+import {
+  buildDevice,
+  buildFamily,
+  buildId,
+  buildInstant,
+  buildLocation,
+  buildZone,
+  DEVICE_ID,
+} from '../../../test/factories';
 import { getCircles } from '../../../test/fake-map';
 import { respondWithError, withholdResponse } from '../../../test/fake-server';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
@@ -14,7 +22,10 @@ function buildZones(zoneCount: number) {
 }
 
 function renderZones(zones: SafeZone[], responses: RenderAppOptions['responses'] = {}) {
-  return renderApp({ url: `/devices/${DEVICE_ID}/zones`, responses: { [ZONES_ROUTE]: { items: zones }, ...responses } });
+  return renderApp({
+    url: `/devices/${DEVICE_ID}/zones`,
+    responses: { [ZONES_ROUTE]: { items: zones }, ...responses },
+  });
 }
 
 test('the zones are counted against the limit', async () => {
@@ -32,16 +43,19 @@ test('the map outlines every zone', async () => {
 test.each([
   { locationAgeMs: 0, expectedText: 'Mai is here' },
   { locationAgeMs: HOUR_MS, expectedText: 'Mai was here' },
-])('the zone around a location aged $locationAgeMs ms reads "$expectedText"', async ({ locationAgeMs, expectedText }) => {
-  const device = buildDevice({
-    lastLocation: buildLocation({ recordedAt: buildInstant(-locationAgeMs) }),
-    currentZone: { ...OCCUPIED_ZONE, enteredAt: null },
-  });
+])(
+  'the zone around a location aged $locationAgeMs ms reads "$expectedText"',
+  async ({ locationAgeMs, expectedText }) => {
+    const device = buildDevice({
+      lastLocation: buildLocation({ recordedAt: buildInstant(-locationAgeMs) }),
+      currentZone: { ...OCCUPIED_ZONE, enteredAt: null },
+    });
 
-  await renderZones([OCCUPIED_ZONE], { 'GET /v1/devices': { items: [device] } });
+    await renderZones([OCCUPIED_ZONE], { 'GET /v1/devices': { items: [device] } });
 
-  expect(screen.getByText(expectedText)).toBeOnTheScreen();
-});
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
 
 test('no zone names a child whose currentZone is null', async () => {
   await renderZones([OCCUPIED_ZONE], { 'GET /v1/devices': { items: [buildDevice({ currentZone: null })] } });
