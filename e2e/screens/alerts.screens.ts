@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@family-safety/contract/time';
-import { bindWatch, createFamilyAdmin, createFamilyWithWatch, type FamilyWithWatch } from '@family-safety/server/test/scenarios';
+import {
+  bindWatch,
+  createFamilyAdmin,
+  createFamilyWithWatch,
+  type FamilyWithWatch,
+} from '@family-safety/server/test/scenarios';
 import type { TestServer } from '@family-safety/server/test/test-server';
 import { expect } from '@playwright/test';
 import { failRequests, stallRequests } from '../fixtures/api-faults';
@@ -11,8 +16,17 @@ import { createDemoZones, DEMO_POSITIONS } from '../fixtures/demo-zones';
 const ALERTS_GLOB = '**/v1/alerts{*,/*}';
 
 /** `localTime` is in the watch's time zone. The server's clock starts at 2027-01-12T10:24 there. */
-async function reportPosition({ watch }: FamilyWithWatch, localTime: string, positionName: keyof typeof DEMO_POSITIONS, batteryPct: number) {
-  await watch.reportLocation({ t: new Date(`${localTime}+07:00`).toISOString(), ...DEMO_POSITIONS[positionName], bat: batteryPct });
+async function reportPosition(
+  { watch }: FamilyWithWatch,
+  localTime: string,
+  positionName: keyof typeof DEMO_POSITIONS,
+  batteryPct: number,
+) {
+  await watch.reportLocation({
+    t: new Date(`${localTime}+07:00`).toISOString(),
+    ...DEMO_POSITIONS[positionName],
+    bat: batteryPct,
+  });
 }
 
 async function createFamilyWithAlerts(server: TestServer) {
@@ -58,6 +72,7 @@ test('alert on a phone without a map', async ({ server, openApp }) => {
   const { admin } = await createFamilyWithAlerts(server);
   const page = await openApp({ user: admin, path: '/alerts?withoutMap' });
   await page.getByText('Mai entered School').click();
+  await expect(page.getByRole('button', { name: 'Directions' })).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'alert-without-map');
 });
 

@@ -2,7 +2,9 @@ import type { Coordinates } from '@family-safety/contract/geometry';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../design/button';
+import { spacing } from '../../design/tokens';
 import { FormTextField } from '../../forms/form-text-field';
 import { usePlatformServices } from '../../platform/platform-services';
 import type { DeviceProps } from '../devices/device-route';
@@ -26,7 +28,7 @@ export function ZoneCenterField({
 
   if (!isExpanded) return <ZoneMapHint control={control} onTypeCoordinates={() => setIsExpanded(true)} />;
   return (
-    <>
+    <View style={styles.field}>
       <FormTextField
         control={control}
         name="centerText"
@@ -46,6 +48,8 @@ export function ZoneCenterField({
           onPress={() => onCenterChange(lastLocation)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: spacing.medium, paddingVertical: spacing.small } });

@@ -9,7 +9,7 @@ import { useTheme } from '../../design/theme';
 import { MIN_TOUCH_TARGET, radius, shadows, spacing } from '../../design/tokens';
 import type { MapPadding } from '../../platform/map-view';
 
-const MAP_HEIGHT_FRACTION = 0.4;
+const MAP_HEIGHT_FRACTION = 0.35;
 
 interface ZoneEditorLayoutProps {
   /** Shown when there is no map. */
@@ -98,6 +98,6 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
     overflow: 'hidden',
   },
-  form: { gap: spacing.small, padding: spacing.large },
+  form: { gap: spacing.tiny, padding: spacing.large },
   footer: { gap: spacing.small, paddingHorizontal: spacing.large, paddingVertical: spacing.medium, borderTopWidth: 1 },
 });

@@ -45,7 +45,7 @@ export function ZoneHoursField({ device, control }: DeviceProps & ZoneControlPro
               <TimeButton label="End time" timeOfDay={endTime} onChange={endField.onChange} />
             </View>
             {endTime < startTime && (
-              <StatusLine icon={Moon} tone="sleep" text="Overnight: starts on the days below, ends the next day." />
+              <StatusLine icon={Moon} tone="sleep" text="Starts on each chosen day, ends the next day." />
             )}
             <TimeZoneNote device={device} />
           </Field>

@@ -15,9 +15,7 @@ export function ZoneMapHint({
   return (
     <View style={styles.row}>
       <Text variant="label" color="textMuted" style={styles.hint}>
-        {hasCenter
-          ? 'To move the zone, tap the map or hold and drag the pin.'
-          : 'Find the place on the map, then tap it.'}
+        {hasCenter ? 'To move the zone, tap the map or hold and drag the pin.' : 'Tap the place on the map.'}
       </Text>
       <ValueButton label="Type the centre" text="Coordinates" onPress={onTypeCoordinates} />
     </View>

@@ -42,7 +42,7 @@ export function ZoneNameField({ control }: ZoneControlProps): ReactNode {
         name="name"
         label="Zone name"
         isLabelHidden
-        placeholder="Name, such as School"
+        placeholder="Zone name"
         autoCapitalize="words"
         returnKeyType="done"
         trailing={

@@ -32,7 +32,10 @@ export function ZonesOverviewMap({ device, zones }: DeviceProps & { zones: SafeZ
         {zones.map((zone) => (
           <Fragment key={zone.id}>
             <ZoneCircle zone={zone} />
-            <ZonePin icon={ZONE_ICONS[zone.icon]} label={zone.name} coordinates={zone} />
+            {/* The child's pin would overlap the pin of `currentZone`. */}
+            {zone.id !== device.currentZone?.id && (
+              <ZonePin icon={ZONE_ICONS[zone.icon]} label={zone.name} coordinates={zone} />
+            )}
           </Fragment>
         ))}
         <DeviceMarker device={device} />
