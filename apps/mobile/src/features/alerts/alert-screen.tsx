@@ -11,11 +11,11 @@ import { radius } from '../../design/tokens';
 import { getErrorCode, type ApiErrorCode } from '../../errors/api-error';
 import { ErrorState } from '../../errors/error-state';
 import type { QueryStatus } from '../../errors/query-status';
+import { openTab } from '../../navigation/open-tab';
 import { useBoundDevices } from '../devices/use-bound-devices';
 import { AlertDetails } from './alert-details';
 import { RETENTION_NOTE } from './alert-list-footer';
 import { useGetAlertQuery } from './alerts.api';
-import { openAlertsTab } from './open-alerts-tab';
 
 /** `invalid_input` is the answer to a link whose `alertId` is not a UUID. */
 const MISSING_ALERT_CODES: ApiErrorCode[] = ['not_found', 'invalid_input'];
@@ -53,7 +53,7 @@ function MissingAlert({ query }: { query: QueryStatus }): ReactNode {
       title="This alert is no longer here"
       message={RETENTION_NOTE}
     >
-      <Button label="See all alerts" onPress={openAlertsTab} />
+      <Button label="See all alerts" onPress={() => openTab('/alerts')} />
     </EmptyState>
   );
 }

@@ -2,13 +2,15 @@ import type { Alert } from '@family-safety/contract/alerts';
 import { usePathname } from 'expo-router';
 import { useShowToast } from '../../design/toast';
 import { formatAge } from '../../formatting/durations';
+import { openTab } from '../../navigation/open-tab';
 import { api } from '../../store/api';
 import { useAppDispatch } from '../../store/hooks';
 import { useListDevicesQuery } from '../devices/devices.api';
 import { describeAlert } from './describe-alert';
-import { ALERTS_TAB_PATH, openAlertsTab } from './open-alerts-tab';
 import { useAlertBatches } from './use-alert-batches';
 import { useOpenAlert } from './use-open-alert';
+
+const ALERTS_TAB_PATH = '/alerts';
 
 /** For each batch of new alerts, refetches once and, unless the Alerts tab is open, shows one toast. */
 export function useIncomingAlerts(): void {
@@ -29,7 +31,7 @@ export function useIncomingAlerts(): void {
       tone,
       title,
       message: `${countText} · ${formatAge(newestAlert.occurredAt, new Date())}`,
-      onPress: isSingleAlert ? () => openAlert(newestAlert) : openAlertsTab,
+      onPress: () => (isSingleAlert ? openAlert(newestAlert) : openTab(ALERTS_TAB_PATH)),
     });
   }
 

@@ -1,11 +1,9 @@
 import type { SafeZone } from '@family-safety/contract/zones';
-import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StackHeader } from '../../design/headers';
 import { ScrollScreen } from '../../design/screen';
 import type { DeviceProps } from '../devices/device-route';
-import { useGetFamilyQuery } from '../family/family.api';
-import { useHasPermission } from '../family/use-has-permission';
+import { PermissionGuard } from '../family/permission-guard';
 import { ZonesFallback } from './zones-fallback';
 import { useListZonesQuery } from './zones.api';
 
@@ -13,17 +11,18 @@ interface ZoneEditorGuardProps extends DeviceProps {
   children: (zones: SafeZone[]) => ReactNode;
 }
 
-/** Renders an editor once the zones and the user's role are known. A member who follows a link gets the list. */
+/** Renders an editor for a user who may manage zones, once the zones have loaded. */
 export function ZoneEditorGuard({ device, children }: ZoneEditorGuardProps): ReactNode {
-  const familyQuery = useGetFamilyQuery();
-  const zonesQuery = useListZonesQuery(device.id);
-  const canManageZones = useHasPermission('manage_zones');
-
-  if (familyQuery.data && !canManageZones) return <Redirect href={`/devices/${device.id}/zones`} />;
-  if (familyQuery.data && zonesQuery.currentData) return children(zonesQuery.currentData);
+  const query = useListZonesQuery(device.id);
   return (
-    <ScrollScreen header={<StackHeader title="Safe zone" />}>
-      <ZonesFallback query={familyQuery.data ? zonesQuery : familyQuery} />
-    </ScrollScreen>
+    <PermissionGuard permission="manage_zones">
+      {query.currentData ? (
+        children(query.currentData)
+      ) : (
+        <ScrollScreen header={<StackHeader title="Safe zone" />}>
+          <ZonesFallback query={query} />
+        </ScrollScreen>
+      )}
+    </PermissionGuard>
   );
 }

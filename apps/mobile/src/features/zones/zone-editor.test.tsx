@@ -256,10 +256,10 @@ describe('leaving the editor', () => {
     expect(screen.getByText('No safe zones yet')).toBeOnTheScreen();
   });
 
-  test("a member's link to the editor leads to the list", async () => {
+  test("a member's link to the editor leads to Home", async () => {
     await renderApp({ url: `${ZONES_URL}/new`, responses: { 'GET /v1/family': buildFamily({ role: 'member' }) } });
 
-    expect(screen.getByRole('heading', { name: "Mai's safe zones" })).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
   test('a link to a deleted zone leads to the list', async () => {
