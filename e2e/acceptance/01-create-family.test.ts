@@ -8,7 +8,7 @@ test('a new user signs in, creates "Tran home" and sees "No watch yet"', async (
   await requestSignInCode(page, 'linh@example.org');
   await enterSignInCode(page, server.mailer.getLatestCode('linh@example.org'));
 
-  await expect(page.getByRole('heading', { name: 'Create or join a family' })).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveText(['Create', 'Join']);
 
   await page.getByRole('textbox', { name: 'Family name' }).fill('Tran home');
   await page.getByRole('button', { name: 'Create family' }).click();

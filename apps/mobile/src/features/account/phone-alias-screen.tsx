@@ -49,13 +49,14 @@ function PhoneAliasForm({ user }: { user: User }): ReactNode {
       <StaleDataBanner />
       <FormIntro icon={Smartphone} title="Sign in by number">
         Type your number instead of your e-mail when you sign in. The code still goes to{' '}
-        <Text variant="bodyStrong">{user.authId}</Text>.
+        <Text variant="bodyStrong">{user.authId}</Text>
       </FormIntro>
       <ErrorBanner error={submitError} />
       <FormTextField
         control={control}
         name="phone"
         label="Your number"
+        hint="Add the country code for a number from abroad."
         icon={Phone}
         inputMode="tel"
         autoComplete="tel"

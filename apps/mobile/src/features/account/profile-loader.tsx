@@ -1,8 +1,9 @@
 import type { User } from '@family-safety/contract/account';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ScrollScreen } from '../../design/screen';
 import { Skeleton, SkeletonBlock } from '../../design/skeleton';
-import { CONTROL_HEIGHT, radius } from '../../design/tokens';
+import { CONTROL_HEIGHT, radius, spacing } from '../../design/tokens';
 import { ErrorState } from '../../errors/error-state';
 import { useGetProfileQuery } from './account.api';
 
@@ -23,12 +24,24 @@ export function ProfileLoader({ header, footer, children }: ProfileLoaderProps):
         <ErrorState title="We couldn't load your account" query={profileQuery} />
       ) : (
         <Skeleton label="Loading your account">
-          <SkeletonBlock height={120} borderRadius={radius.card} />
-          <SkeletonBlock width="30%" height={16} />
-          <SkeletonBlock height={CONTROL_HEIGHT} borderRadius={radius.control} />
-          <SkeletonBlock width="60%" height={16} />
+          <View style={styles.illustration}>
+            <SkeletonBlock width={160} height={160} borderRadius={radius.pill} />
+          </View>
+          <FieldSkeleton />
+          <FieldSkeleton />
         </Skeleton>
       )}
     </ScrollScreen>
   );
 }
+
+function FieldSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonBlock width="30%" height={16} />
+      <SkeletonBlock height={CONTROL_HEIGHT} borderRadius={radius.control} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ illustration: { alignItems: 'center', paddingVertical: spacing.small } });

@@ -68,11 +68,11 @@ function CodeForm({ challenge }: { challenge: PendingChallenge }): ReactNode {
 
   return (
     <ScrollScreen
-      header={<StackHeader title="Enter your code" />}
+      header={<StackHeader title="Your code" />}
       footer={<Button label="Sign in" isBusy={formState.isSubmitting} onPress={submit} />}
     >
       <NoNetworkBanner />
-      <FormIntro icon={MailOpen} title="Check your e-mail">
+      <FormIntro icon={MailOpen} title="Check your inbox">
         <DeliveryNote identifier={challenge.identifier} />
       </FormIntro>
       <CodeField code={enteredCode} error={formState.errors.code?.message} onChange={changeCode} />
@@ -86,15 +86,15 @@ function DeliveryNote({ identifier }: { identifier: string }): ReactNode {
   if (isEmailIdentifier(identifier)) {
     return (
       <>
-        We sent a code to <Text variant="bodyStrong">{identifier}</Text>. It works for{' '}
-        {SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes.
+        Your code works for {SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes. We sent it to{' '}
+        <Text variant="bodyStrong">{identifier}</Text>
       </>
     );
   }
   return (
     <>
       If <Text variant="bodyStrong">{formatPhoneNumber(identifier)}</Text> belongs to an account, we sent a code to that
-      account&apos;s e-mail address, not by text. New here? Go back and use your e-mail.
+      account&apos;s e-mail address, not by text. New here? Sign in with your e-mail address first.
     </>
   );
 }

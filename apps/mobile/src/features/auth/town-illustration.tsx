@@ -92,7 +92,7 @@ export function TownIllustration(): ReactNode {
         strokeWidth={2}
       />
       <Path
-        d="M0 378C80 400 150 420 226 444L250 366L322 386"
+        d="M0 378C80 400 150 420 226 444L243 404L302 422L319 390"
         stroke={getPersonColor(0)}
         strokeWidth={5}
         strokeLinecap="round"

@@ -57,7 +57,12 @@ function ChildPin({ name, colorIndex, position }: ChildPinProps): ReactNode {
     <View style={[styles.pin, { left: position.x - PIN_WIDTH / 2, top: position.y - PIN_TIP_Y }]}>
       <Svg width={PIN_WIDTH} height={80} style={styles.pinTip}>
         <Ellipse cx={32} cy={PIN_TIP_Y + 1} rx={10} ry={4} fill="#000000" opacity={0.16} />
-        <Path d={`M19 57L32 ${PIN_TIP_Y}L45 57Z`} fill={colors.onAccent} />
+        <Path
+          d={`M19 57L32 ${PIN_TIP_Y}L45 57Z`}
+          fill={colors.onAccent}
+          stroke={colors.controlMuted}
+          strokeLinejoin="round"
+        />
       </Svg>
       <View style={[styles.pinHead, { backgroundColor: colors.onAccent }]}>
         <Avatar name={name} colorIndex={colorIndex} size={PIN_WIDTH - 2 * spacing.tiny} />

@@ -29,7 +29,7 @@ export function WelcomeLayout({ message, children }: { message: string; children
         <View style={styles.form}>
           <View style={styles.texts}>
             <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
-              {'Close to your child,\nwherever they are'}
+              Close to your child, wherever they are
             </Text>
             <Text color="textMuted">{message}</Text>
           </View>

@@ -10,6 +10,8 @@ import { LargeHeader } from '../../design/headers';
 import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { ScrollScreen } from '../../design/screen';
 import { SegmentedControl } from '../../design/segmented-control';
+import { Text } from '../../design/text';
+import { spacing } from '../../design/tokens';
 import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { ProfileLoader } from '../account/profile-loader';
@@ -22,7 +24,7 @@ const MODE_OPTIONS = [
   { value: 'join', label: 'Join' },
 ] as const;
 
-const header = <LargeHeader title="Create or join a family" />;
+const header = <LargeHeader title="Your family" />;
 
 export function FamilySetupScreen(): ReactNode {
   return (
@@ -52,6 +54,9 @@ function FamilySetupContent({ user }: { user: User }): ReactNode {
       <StaleDataBanner />
       <View style={styles.illustration}>
         <IconIllustration icon={isJoining ? Users : HouseHeart} tone="primary" />
+        <Text color="textMuted" isCentered>
+          Create your family, or join with a code.
+        </Text>
       </View>
       <SegmentedControl
         options={MODE_OPTIONS}
@@ -76,4 +81,4 @@ function SignOutLink({ text }: { text: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ illustration: { alignItems: 'center' } });
+const styles = StyleSheet.create({ illustration: { alignItems: 'center', gap: spacing.medium } });
