@@ -2,6 +2,7 @@ import { createIdentifierSchema, SIGN_IN_CODE_LIFETIME_MS } from '@family-safety
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import * as v from 'valibot';
 import { Button } from '../../design/button';
 import { ErrorBanner } from '../../errors/error-banner';
@@ -17,6 +18,8 @@ function isChallengeReusable(challenge: PendingChallenge | null, identifier: str
 
 export function IdentifierForm(): ReactNode {
   const { regionCode } = useLocaleSettings();
+  // Enlarged text truncates the placeholder, so the field then also shows its label.
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
   const { challenge } = usePendingChallenge();
   const { sendCode } = useSendCode();
   const { control, formState, submit, submitError } = useValidatedForm({
@@ -37,7 +40,7 @@ export function IdentifierForm(): ReactNode {
         control={control}
         name="identifier"
         label="E-mail or phone number"
-        isLabelHidden
+        isLabelHidden={!isTextEnlarged}
         placeholder="E-mail or phone number"
         icon={Mail}
         inputMode="email"

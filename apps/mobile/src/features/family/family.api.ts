@@ -1,7 +1,10 @@
 import { FamilySchema, type Family, type FamilyInput, type MembershipInput } from '@family-safety/contract/family';
 import * as v from 'valibot';
-import { api } from '../../store/api';
+import { api, TAG_TYPES } from '../../store/api';
 import type { AppDispatch } from '../../store/store';
+
+/** A query with one of these tags has cached an error if it ran before the user had a family. */
+const FAMILY_DATA_TAGS = TAG_TYPES.filter((tag) => tag !== 'Me' && tag !== 'Family');
 
 const familyApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -18,11 +21,13 @@ const familyApi = api.injectEndpoints({
     createFamily: build.mutation<Family, FamilyInput>({
       query: (body) => ({ method: 'POST', url: '/v1/family', body }),
       responseSchema: FamilySchema,
+      invalidatesTags: FAMILY_DATA_TAGS,
       onQueryStarted: cacheReturnedFamily,
     }),
     joinFamily: build.mutation<Family, MembershipInput>({
       query: (body) => ({ method: 'POST', url: '/v1/family/members', body }),
       responseSchema: FamilySchema,
+      invalidatesTags: FAMILY_DATA_TAGS,
       onQueryStarted: cacheReturnedFamily,
     }),
     renewInviteCode: build.mutation<Family, void>({
