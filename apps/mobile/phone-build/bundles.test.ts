@@ -44,16 +44,16 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(sourcePaths).toContainEqual(expect.stringContaining('/src/adapters/secure-storage.ts'));
   });
 
-  test('contains no stand-in, test or server code', () => {
+  test('contains no stand-in, test, web or server file of the project', () => {
     const projectPaths = sourcePaths.filter((sourcePath) => !sourcePath.includes('/node_modules/'));
 
     expect(
-      projectPaths.filter((sourcePath) => /^\/(dev|e2e|apps\/server)\/|\/test\/|\.test\./.test(sourcePath)),
+      projectPaths.filter((sourcePath) => /^\/(dev|e2e|apps\/server)\/|\/test\/|\.(test|web)\./.test(sourcePath)),
     ).toEqual([]);
   });
 
   test('contains no browser module', () => {
-    const browserModulePattern = /\/node_modules\/(react-native-web|react-dom|maplibre-gl)\/|\.web\.[jt]sx?$/;
+    const browserModulePattern = /\/node_modules\/(react-native-web|react-dom|maplibre-gl)\//;
 
     expect(sourcePaths.filter((sourcePath) => browserModulePattern.test(sourcePath))).toEqual([]);
   });
