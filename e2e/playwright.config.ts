@@ -23,7 +23,14 @@ export default defineConfig({
     launchOptions: {
       executablePath: findChromium(),
       // The map needs WebGL, which SwiftShader provides without a GPU. Phones draw text without hinting.
-      args: ['--use-angle=swiftshader-webgl', '--enable-unsafe-swiftshader', '--font-render-hinting=none'],
+      args: [
+        '--use-angle=swiftshader-webgl',
+        '--enable-unsafe-swiftshader',
+        '--font-render-hinting=none',
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+        '--autoplay-policy=no-user-gesture-required',
+      ],
     },
   },
 });

@@ -1,20 +1,27 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import * as Localization from 'expo-localization';
 import * as Network from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import * as Maps from 'react-native-maps';
+import { callTransport } from './src/adapters/call-transport';
+import { chartRenderer } from './src/adapters/chart-renderer';
 import { DateTimePicker } from './src/adapters/date-time-picker';
 import { externalApps } from './src/adapters/external-apps';
 import { foregroundMonitor } from './src/adapters/foreground-monitor';
+import { localDatabase } from './src/adapters/local-database';
 import { createLocaleSettingsGetter } from './src/adapters/locale-settings';
 import { createMap } from './src/adapters/map-view';
 import { createNetworkMonitor } from './src/adapters/network-monitor';
 import { photoPicker } from './src/adapters/photo-picker';
+import { pushNotifications } from './src/adapters/push-notifications';
 import { qrScanner } from './src/adapters/qr-scanner';
 import { createSecureStorage } from './src/adapters/secure-storage';
+import { siren } from './src/adapters/siren';
+import { voiceAudio } from './src/adapters/voice-audio';
 import { AppRoot } from './src/app-root';
 import type { PlatformServices } from './src/platform/platform-services';
 
@@ -23,6 +30,7 @@ const services: PlatformServices = {
   isCleartextAllowed: __DEV__,
   fetch,
   openSocket: (url) => new WebSocket(url),
+  generateId: randomUUID,
   secureStorage: createSecureStorage(SecureStore, (key) => new File(Paths.document, `${key}.marker`)),
   networkMonitor: createNetworkMonitor(Network, foregroundMonitor),
   foregroundMonitor,
@@ -32,6 +40,12 @@ const services: PlatformServices = {
   DateTimePicker,
   qrScanner,
   photoPicker,
+  callTransport,
+  chartRenderer,
+  localDatabase,
+  voiceAudio,
+  siren,
+  pushNotifications,
 };
 
 // The root layout hides the splash screen once the session has been restored.

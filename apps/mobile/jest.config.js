@@ -14,6 +14,11 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'react-redux',
   '@reduxjs',
+  '@wuba',
+  'echarts',
+  'zrender',
+  'supercluster',
+  'kdbush',
 ];
 
 function buildProject({ watchPlugins: _watchPlugins, ...preset }) {

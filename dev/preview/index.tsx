@@ -3,16 +3,22 @@ import './phone-frame.css';
 import { AppRoot } from '@family-safety/mobile/src/app-root';
 import type { PlatformServices } from '@family-safety/mobile/src/platform/platform-services';
 import { registerRootComponent } from 'expo';
+import { callTransport } from './stand-ins/call-transport';
+import { chartRenderer } from './stand-ins/chart-renderer';
 import { DateTimePicker } from './stand-ins/date-time-picker';
 import { externalApps } from './stand-ins/external-apps';
+import { localDatabase } from './stand-ins/local-database';
 import { localeSettings } from './stand-ins/locale-settings';
 import { MapCircle } from './stand-ins/map-circle';
 import { MapMarker } from './stand-ins/map-marker';
 import { MapView } from './stand-ins/map-view';
 import { foregroundMonitor, networkMonitor } from './stand-ins/monitors';
 import { photoPicker } from './stand-ins/photo-picker';
+import { pushNotifications } from './stand-ins/push-notifications';
 import { qrScanner } from './stand-ins/qr-scanner';
 import { secureStorage } from './stand-ins/secure-storage';
+import { siren } from './stand-ins/siren';
+import { voiceAudio } from './stand-ins/voice-audio';
 
 // The `withoutMap` search parameter previews an Android build that has no Google Maps key.
 const hasMap = !new URLSearchParams(location.search).has('withoutMap');
@@ -22,6 +28,7 @@ const services: PlatformServices = {
   isCleartextAllowed: true,
   fetch: (input, init) => fetch(input, init),
   openSocket: (url) => new WebSocket(url),
+  generateId: () => crypto.randomUUID(),
   secureStorage,
   networkMonitor,
   foregroundMonitor,
@@ -31,6 +38,12 @@ const services: PlatformServices = {
   DateTimePicker,
   qrScanner,
   photoPicker,
+  callTransport,
+  chartRenderer,
+  localDatabase,
+  voiceAudio,
+  siren,
+  pushNotifications,
 };
 
 registerRootComponent(() => <AppRoot services={services} />);

@@ -1,13 +1,17 @@
 import { AppError } from '@family-safety/server/app-error';
 import type { HttpServer } from '@family-safety/server/http/http-server';
 import type { FakeMailer } from './fake-mailer';
+import type { FakePushSender } from './fake-push-sender';
 
-export const DEV_ROUTES = ['GET /dev/mail'];
+export const DEV_ROUTES = ['GET /dev/mail', 'GET /dev/push'];
 
 const LOOPBACK_ADDRESS_PATTERN = /^(::1$|(::ffff:)?127\.)/;
 
 /** Adds the routes that expose the stand-ins, and restricts every route under /dev/ to loopback clients. */
-export function registerDevRoutes(server: HttpServer, { mailer }: { mailer: FakeMailer }): void {
+export function registerDevRoutes(
+  server: HttpServer,
+  { mailer, pushSender }: { mailer: FakeMailer; pushSender: FakePushSender },
+): void {
   server.addHook('onRequest', (request, _reply, done) => {
     // `request.ip` would follow X-Forwarded-For.
     const { remoteAddress = '' } = request.socket;
@@ -18,4 +22,5 @@ export function registerDevRoutes(server: HttpServer, { mailer }: { mailer: Fake
   });
 
   server.get('/dev/mail', { schema: { hide: true } }, () => ({ items: mailer.sentMails }));
+  server.get('/dev/push', { schema: { hide: true } }, () => ({ items: pushSender.sentMessages }));
 }

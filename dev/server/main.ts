@@ -15,6 +15,7 @@ import { DATA_DIRECTORY, loadDevelopmentConfig } from './development-config';
 import { createDevelopmentDatabaseIfMissing } from './development-database';
 import { BROWSER_ORIGINS } from './development-ports';
 import { createFakeMailer } from './fake-mailer';
+import { createFakePushSender } from './fake-push-sender';
 
 async function main(): Promise<void> {
   const config = await loadDevelopmentConfig();
@@ -24,6 +25,7 @@ async function main(): Promise<void> {
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),
     mailer: createFakeMailer(),
+    pushSender: createFakePushSender(),
     fileStorage: await createDiskFileStorage(path.join(DATA_DIRECTORY, 'media')),
     townIndex: createTownIndex(await loadGeoNamesTowns()),
   };

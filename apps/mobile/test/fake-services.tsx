@@ -3,10 +3,16 @@ import type { DateTimePickerProps } from '../src/platform/date-time-picker';
 import type { LocaleSettings } from '../src/platform/locale-settings';
 import type { PlatformServices } from '../src/platform/platform-services';
 import type { QrScannerViewProps } from '../src/platform/qr-scanner';
+import { createFakeCallTransport } from './fake-call-transport';
+import { createFakeChartRenderer } from './fake-chart-renderer';
+import { createFakeLocalDatabase } from './fake-local-database';
 import { fakeMap } from './fake-map';
 import { createFakeMonitor } from './fake-monitor';
 import { createFakePermission } from './fake-permission';
+import { createFakePushNotifications } from './fake-push-notifications';
 import type { FakeServer } from './fake-server';
+import { createFakeSiren } from './fake-siren';
+import { createFakeVoiceAudio } from './fake-voice-audio';
 
 export const SERVER_URL = 'https://family.example.org';
 
@@ -42,6 +48,7 @@ export function createFakeServices(server: FakeServer) {
     isCleartextAllowed: false,
     fetch: server.fetch,
     openSocket: server.openSocket,
+    generateId: () => crypto.randomUUID(),
     secureStorage: createFakeSecureStorage(),
     networkMonitor: createFakeMonitor(),
     foregroundMonitor: createFakeMonitor(),
@@ -49,11 +56,18 @@ export function createFakeServices(server: FakeServer) {
     externalApps: {
       openSettings: jest.fn().mockResolvedValue(undefined),
       openDirections: jest.fn().mockResolvedValue(undefined),
+      dialNumber: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
     },
     map: fakeMap,
     DateTimePicker: FakeDateTimePicker,
     qrScanner: { permission: createFakePermission(), View: FakeQrScannerView },
     photoPicker: { pickPhoto: jest.fn().mockResolvedValue(null) },
+    pushNotifications: createFakePushNotifications(),
+    siren: createFakeSiren(),
+    voiceAudio: createFakeVoiceAudio(),
+    localDatabase: createFakeLocalDatabase(),
+    chartRenderer: createFakeChartRenderer(),
+    callTransport: createFakeCallTransport(),
   } satisfies PlatformServices;
 }

@@ -61,6 +61,8 @@ CREATE TABLE "devices" (
 	"time_zone" text NOT NULL,
 	"sim_number" text,
 	"report_interval_min" smallint DEFAULT 1 NOT NULL,
+	"step_goal" integer DEFAULT 6000 NOT NULL,
+	"points_balance" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"bind_state" text NOT NULL,
 	"bind_request_id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -70,9 +72,12 @@ CREATE TABLE "devices" (
 	"connection_id" uuid,
 	"online_until" timestamp (3) with time zone,
 	"last_seen_at" timestamp (3) with time zone,
+	"powered_off_at" timestamp (3) with time zone,
+	"powered_off_by" uuid,
 	"battery_pct" smallint,
 	"last_recorded_at" timestamp (3) with time zone,
-	"zone_version" integer DEFAULT 0 NOT NULL
+	"zone_version" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "devices_points_balance_not_negative" CHECK (points_balance >= 0)
 );
 --> statement-breakpoint
 CREATE TABLE "imei_claims" (
@@ -150,6 +155,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "commands" ADD CONSTRAINT "commands_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commands" ADD CONSTRAINT "commands_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_powered_off_by_users_id_fk" FOREIGN KEY ("powered_off_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "families" ADD CONSTRAINT "families_admin_user_id_users_id_fk" FOREIGN KEY ("admin_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_failures" ADD CONSTRAINT "invite_failures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

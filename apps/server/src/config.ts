@@ -40,6 +40,7 @@ const ProductionConfigSchema = v.object({
   SMTP_USER: v.optional(TextSchema),
   SMTP_PASSWORD: v.optional(TextSchema),
   SMTP_CA_CERTIFICATE: v.optional(TextSchema),
+  EXPO_ACCESS_TOKEN: v.optional(TextSchema),
 });
 
 /** `ServerConfig` and the settings of the production adapters. */

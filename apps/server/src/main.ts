@@ -1,4 +1,5 @@
 import { createDiskFileStorage } from './adapters/disk-file-storage';
+import { createExpoPushSender } from './adapters/expo-push-sender';
 import { loadGeoNamesTowns } from './adapters/geonames-towns';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
@@ -16,6 +17,7 @@ async function main(): Promise<void> {
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config),
+    pushSender: createExpoPushSender(config.EXPO_ACCESS_TOKEN),
     fileStorage: await createDiskFileStorage(config.MEDIA_DIRECTORY),
     townIndex: createTownIndex(await loadGeoNamesTowns()),
   });

@@ -4,6 +4,7 @@ import type { Database } from './database/database';
 import type { FindAddress } from './features/addresses/address';
 import type { TownIndex } from './features/addresses/town-index';
 import type { FileStorage } from './features/media/file-storage';
+import type { PushSender } from './features/notifications/push-sender';
 import type { DownlinkSources } from './gateway/downlink-sources';
 import type { UplinkRouter } from './gateway/uplink-router';
 import type { HttpServer } from './http/http-server';
@@ -22,6 +23,7 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  pushSender: PushSender;
   fileStorage: FileStorage;
   townIndex: TownIndex;
 }

@@ -1,4 +1,5 @@
 import { openDatabase } from './database/database';
+import { createAddressFinder } from './features/addresses/address-finder';
 import { registerFeatures } from './features/register-features';
 import { DownlinkSources } from './gateway/downlink-sources';
 import { registerGateway } from './gateway/register-gateway';
@@ -55,7 +56,7 @@ async function createContext(
     admitSocket: createSocketAdmission(clock, scheduler, events),
     uplinks: new UplinkRouter(),
     downlinks: new DownlinkSources(),
-    findAddress: (location) => Promise.resolve(townIndex.findAddress(location)),
+    findAddress: createAddressFinder(database, townIndex),
   };
 }
 

@@ -4,7 +4,7 @@ import type { TestServer } from './test-server';
 /** Who may call a route, and how to call it validly. Each file in access-rules/ exports the rules of one feature. */
 export interface AccessRule {
   /** `user`: any signed-in user, acting on that user's own data. */
-  role: 'user' | 'member' | 'admin';
+  role: 'user' | 'member' | 'admin' | 'watch';
   /** A valid body: JSON, a `Blob`, or a function that returns either. */
   body?: unknown;
   query?: Record<string, string>;

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createFakeMailer, type FakeMailer } from '@family-safety/dev-server/fake-mailer';
+import { createFakePushSender, type FakePushSender } from '@family-safety/dev-server/fake-push-sender';
 import { createDiskFileStorage } from '../src/adapters/disk-file-storage';
 import { parseServerConfig } from '../src/config';
 import { createTownIndex } from '../src/features/addresses/town-index';
@@ -24,6 +25,7 @@ export interface TestServer extends RunningServer {
   mediaDirectory: string;
   clock: FakeClock;
   mailer: FakeMailer;
+  pushSender: FakePushSender;
   logLines: string[];
   /** Registers a step that `stop` runs first, such as disconnecting a client. */
   onStop(cleanUp: () => void): void;
@@ -40,7 +42,11 @@ export async function startTestServer({
   const testDatabase = await createTestDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'family-safety-media-'));
   const logLines: string[] = [];
-  const standIns = { clock: createFakeClock(startTime), mailer: createFakeMailer() };
+  const standIns = {
+    clock: createFakeClock(startTime),
+    mailer: createFakeMailer(),
+    pushSender: createFakePushSender(),
+  };
   const cleanUpSteps: (() => void)[] = [];
 
   async function startOnPort(port: string): Promise<RunningServer> {

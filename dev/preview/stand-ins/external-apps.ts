@@ -5,5 +5,6 @@ export const externalApps: ExternalApps = {
   openSettings: () => showSystemNotice("A phone opens this app's settings."),
   openDirections: ({ lat, lng }) =>
     showSystemNotice(`A phone opens directions to ${lat.toFixed(5)}, ${lng.toFixed(5)}.`),
+  dialNumber: (phoneNumber) => showSystemNotice(`A phone dials ${phoneNumber}.`),
   shareText: (text) => showSystemNotice(`A phone opens its share sheet with: ${text}`),
 };

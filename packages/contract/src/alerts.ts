@@ -1,18 +1,10 @@
 import * as v from 'valibot';
+import { BaseAlertSchema } from './base-alert';
 import { LocationPointSchema } from './locations';
-import { IdSchema, InstantSchema } from './primitives';
+import { IdSchema } from './primitives';
+import { SosAlertSchema } from './sos';
 
 export const ALERT_PAGE_SIZE = 50;
-
-const BaseAlertSchema = v.object({
-  id: IdSchema,
-  deviceId: IdSchema,
-  /** The ids of the members who have read the alert. */
-  readBy: v.array(IdSchema),
-  /** The time of the event on the watch. It precedes `createdAt` when the watch uploads a backlog. */
-  occurredAt: InstantSchema,
-  createdAt: InstantSchema,
-});
 
 const ZoneAlertSchema = v.object({
   ...BaseAlertSchema.entries,
@@ -25,7 +17,7 @@ const ZoneAlertSchema = v.object({
   }),
 });
 
-export const AlertSchema = v.variant('type', [ZoneAlertSchema]);
+export const AlertSchema = v.variant('type', [ZoneAlertSchema, SosAlertSchema]);
 export type Alert = v.InferOutput<typeof AlertSchema>;
 
 /** Without `deviceId`, a request applies to every watch of the family. */

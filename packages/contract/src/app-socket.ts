@@ -1,9 +1,15 @@
 import * as v from 'valibot';
 import { AlertSchema } from './alerts';
+import { CALL_APP_EVENTS, CALL_APP_REQUESTS } from './calls';
+import { CHAT_APP_EVENTS } from './chat';
 import { CommandSchema } from './commands';
 import { DeviceSchema } from './devices';
+import { HealthUpdatedEventSchema } from './health';
+import { PhotosUpdatedEventSchema } from './photos';
 import { IdSchema } from './primitives';
+import { RewardsUpdatedEventSchema } from './rewards';
 import { SECOND_MS } from './time';
+import { SettingsUpdatedEventSchema } from './watch-settings';
 
 export const APP_SOCKET_PATH = '/v1/socket';
 
@@ -14,7 +20,7 @@ export const AppAuthenticateSchema = v.object({ type: v.literal('authenticate'),
 export type AppAuthenticate = v.InferOutput<typeof AppAuthenticateSchema>;
 
 /** App to server, after `authenticate`. */
-export const AppRequestSchema = v.variant('type', [v.object({ type: v.literal('ping') })]);
+export const AppRequestSchema = v.variant('type', [v.object({ type: v.literal('ping') }), ...CALL_APP_REQUESTS]);
 export type AppRequest = v.InferOutput<typeof AppRequestSchema>;
 
 /** Server to app. Events are not durable: the app refetches its data after every `authenticated`. */
@@ -28,7 +34,14 @@ export const AppEventSchema = v.variant('type', [
   v.object({ type: v.literal('zones_updated'), deviceId: IdSchema }),
   v.object({ type: v.literal('command_updated'), command: CommandSchema }),
   v.object({ type: v.literal('alert_created'), alert: AlertSchema }),
+  v.object({ type: v.literal('alert_updated'), alert: AlertSchema }),
   v.object({ type: v.literal('alerts_read') }),
+  SettingsUpdatedEventSchema,
+  PhotosUpdatedEventSchema,
+  HealthUpdatedEventSchema,
+  RewardsUpdatedEventSchema,
+  ...CHAT_APP_EVENTS,
+  ...CALL_APP_EVENTS,
 ]);
 export type AppEvent = v.InferOutput<typeof AppEventSchema>;
 export type AppEventOfType<Type> = Extract<AppEvent, { type: Type }>;

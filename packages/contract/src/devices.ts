@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { AddressedLocationSchema } from './locations';
 import { createPhoneNumberSchema } from './phone-number';
-import { IdSchema, InstantSchema } from './primitives';
+import { createIntegerSchema, IdSchema, InstantSchema } from './primitives';
 import { NameSchema, removeSeparators } from './text';
 import { CalendarDateSchema, SECOND_MS, TimeZoneSchema } from './time';
 import { ZoneIconSchema } from './zones';
@@ -61,7 +61,11 @@ export const DeviceSchema = v.object({
   /** The time of the last message of any type. The age of the location is `lastLocation.recordedAt`. */
   lastSeenAt: v.nullable(InstantSchema),
   batteryPct: v.nullable(v.number()),
+  /** Set from the watch's acknowledgement of `power_off` until its next connection. `userId` requested it. */
+  poweredOff: v.nullable(v.object({ at: InstantSchema, userId: v.nullable(IdSchema) })),
   reportIntervalMin: v.number(),
+  stepGoal: v.number(),
+  pointsBalance: v.number(),
   lastLocation: v.nullable(AddressedLocationSchema),
   /** The smallest zone that the child is known to be in. */
   currentZone: v.nullable(CurrentZoneSchema),
@@ -82,7 +86,17 @@ export const DeviceInputSchema = v.strictObject({
 });
 export type DeviceInput = v.InferOutput<typeof DeviceInputSchema>;
 
-export const DeviceUpdateSchema = v.partial(ChildFieldsSchema);
+export const REPORT_INTERVALS_MIN = [1, 5, 15] as const;
+
+export const StepGoalSchema = createIntegerSchema(1000, 50_000, 'Choose a goal of 1,000–50,000 steps');
+
+export const DeviceUpdateSchema = v.partial(
+  v.strictObject({
+    ...ChildFieldsSchema.entries,
+    reportIntervalMin: v.picklist(REPORT_INTERVALS_MIN),
+    stepGoal: StepGoalSchema,
+  }),
+);
 export type DeviceUpdate = v.InferOutput<typeof DeviceUpdateSchema>;
 
 export const DeviceParamsSchema = v.object({ deviceId: IdSchema });

@@ -38,6 +38,22 @@ export const ERROR_STATUSES = {
   media_invalid: 400,
   media_quota_reached: 409,
   range_not_satisfiable: 416,
+
+  sos_already_resolved: 409,
+  push_token_missing: 409,
+  watch_powered_off: 409,
+  watch_offline: 409,
+  sos_unresolved: 409,
+  command_not_open: 409,
+  id_conflict: 409,
+  call_busy: 409,
+  call_not_ringing: 409,
+  contact_limit_reached: 409,
+  sos_contact_limit_reached: 409,
+  alarm_limit_reached: 409,
+  quiet_block_limit_reached: 409,
+  daily_points_limit_reached: 409,
+  points_insufficient: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

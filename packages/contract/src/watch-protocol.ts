@@ -1,10 +1,20 @@
 import * as v from 'valibot';
+import { CALL_UPLINKS, CALL_WATCH_EVENTS } from './calls';
+import { CHAT_UPLINKS, CHAT_WATCH_EVENTS } from './chat';
 import { CommandFrameSchema } from './commands';
+import { StatusUplinkSchema } from './device-status';
 import { ImeiSchema } from './devices';
+import { HealthUplinkSchema } from './health';
 import { InstantSchema } from './primitives';
+import { PointsEventSchema } from './rewards';
+import { SosUplinkSchema } from './sos';
 import { BaseUplinkSchema, BatteryPctSchema, WatchPositionSchema } from './watch-frame';
+import { SyncSettingsCommandSchema } from './watch-settings';
 
 export const WATCH_SOCKET_PATH = '/v1/watch';
+
+/** The HTTP routes under this prefix take a bound watch's `imei` and `secret` as Basic credentials. */
+export const WATCH_ROUTE_PREFIX = '/v1/watch/';
 
 /** A watch keeps at most this many reports unacknowledged, so that its SOS never waits behind its backlog. */
 export const MAX_UNACKNOWLEDGED_REPORTS = 100;
@@ -30,6 +40,11 @@ export const UplinkSchema = v.variant('type', [
   }),
   v.object({ ...BaseUplinkSchema.entries, type: v.literal('ack'), ack: v.string(), ok: v.boolean() }),
   v.object({ ...BaseUplinkSchema.entries, type: v.literal('ping') }),
+  SosUplinkSchema,
+  StatusUplinkSchema,
+  HealthUplinkSchema,
+  ...CHAT_UPLINKS,
+  ...CALL_UPLINKS,
 ]);
 export type Uplink = v.InferOutput<typeof UplinkSchema>;
 export type UplinkOfType<Type extends Uplink['type']> = Extract<Uplink, { type: Type }>;
@@ -38,6 +53,7 @@ export type UplinkOfType<Type extends Uplink['type']> = Extract<Uplink, { type: 
 const WatchCommandSchema = v.variant('cmd', [
   v.object({ cmd: v.literal('bind'), id: v.string(), familyName: v.string() }),
   CommandFrameSchema,
+  SyncSettingsCommandSchema,
 ]);
 export type WatchCommand = v.InferOutput<typeof WatchCommandSchema>;
 
@@ -46,6 +62,9 @@ const WatchEventSchema = v.variant('type', [
   v.object({ type: v.literal('authenticated'), isBound: v.boolean(), serverTime: InstantSchema }),
   v.object({ type: v.literal('bind_result'), isBound: v.boolean() }),
   v.object({ type: v.literal('pong') }),
+  PointsEventSchema,
+  ...CHAT_WATCH_EVENTS,
+  ...CALL_WATCH_EVENTS,
 ]);
 export type WatchEvent = v.InferOutput<typeof WatchEventSchema>;
 

@@ -78,6 +78,12 @@ export class WatchClient extends EventEmitter<WatchClientEvents> {
     this.socket.send({ ack: commandId, ok });
   }
 
+  /** Downloads the file at `path`, or uploads `file` to it. `path` starts with `WATCH_ROUTE_PREFIX`. */
+  transferFile(path: string, file?: Blob): Promise<Response> {
+    const headers = { Authorization: `Basic ${btoa(`${this.credentials.imei}:${this.credentials.secret}`)}` };
+    return fetch(this.serverUrl + path, { method: file ? 'PUT' : 'GET', headers, body: file });
+  }
+
   private handleDownlink(downlink: Downlink): void {
     if ('cmd' in downlink) this.emit('command', downlink);
     else if ('type' in downlink) this.handleEvent(downlink);

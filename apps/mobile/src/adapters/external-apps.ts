@@ -15,6 +15,9 @@ export const externalApps: ExternalApps = {
   async openDirections(destination) {
     await Linking.openURL(buildDirectionsUrl(destination));
   },
+  async dialNumber(phoneNumber) {
+    await Linking.openURL(`tel:${phoneNumber}`);
+  },
   async shareText(text) {
     await Share.share({ message: text });
   },

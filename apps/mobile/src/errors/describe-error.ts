@@ -40,7 +40,23 @@ const USER_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   media_invalid: "We couldn't read that file. Try another one.",
   media_quota_reached: "Your family's storage is full. Delete some photos to make room.",
 
-  // Only a watch or a media player causes these.
+  sos_already_resolved: 'Someone in the family has already resolved this SOS.',
+  push_token_missing: "This phone isn't set up for notifications yet. Turn them on and try again.",
+  watch_powered_off: 'This watch is switched off. It has to be switched on by hand.',
+  watch_offline: 'The watch is offline. Try again when it is back online.',
+  sos_unresolved: "The watch can't be switched off during an SOS. Resolve the SOS first.",
+  call_busy: 'The watch is on another call.',
+  call_not_ringing: 'This call has ended, or someone else has answered it.',
+  contact_limit_reached: 'A watch can have up to 20 contacts. Remove one to add another.',
+  sos_contact_limit_reached: 'Up to 3 SOS contacts',
+  alarm_limit_reached: 'A watch can have up to 5 alarms. Remove one to add another.',
+  quiet_block_limit_reached: 'A watch can have up to 4 quiet times. Remove one to add another.',
+  daily_points_limit_reached: 'You can send up to 50 points a day to each watch.',
+  points_insufficient: "There aren't enough points for that yet.",
+
+  // Nothing that a parent does causes these.
+  command_not_open: GENERAL_MESSAGE,
+  id_conflict: GENERAL_MESSAGE,
   imei_mismatch: GENERAL_MESSAGE,
   location_in_future: GENERAL_MESSAGE,
   location_too_old: GENERAL_MESSAGE,

@@ -15,3 +15,12 @@ export function formatTimer(durationMs: number): string {
   const secondCount = Math.max(0, Math.round(durationMs / SECOND_MS));
   return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
 }
+
+/** Rounded to minutes: "48 min", "2 h" or "9 h 24 min". */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.round(durationMs / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}

@@ -1,11 +1,23 @@
 import type { ReactNode } from 'react';
 import { useIncomingAlerts } from '../features/alerts/use-incoming-alerts';
+import { CallLayer } from '../features/calls/call-layer';
+import { useOutboxDelivery } from '../features/chat/use-outbox-delivery';
 import { useMemberJoinedToast } from '../features/family/use-member-joined-toast';
+import { useNotifications } from '../features/notifications/use-notifications';
+import { SosLayer } from '../features/sos/sos-layer';
 import { ScreenStack } from './screen-stack';
 
 /** Surrounds every screen of a signed-in family member. */
 export function FamilyLayout(): ReactNode {
   useIncomingAlerts();
   useMemberJoinedToast();
-  return <ScreenStack />;
+  useNotifications();
+  useOutboxDelivery();
+  return (
+    <>
+      <ScreenStack />
+      <SosLayer />
+      <CallLayer />
+    </>
+  );
 }

@@ -5,5 +5,7 @@ export interface ExternalApps {
   /** Opens this app's page in the phone's settings. */
   openSettings(): Promise<void>;
   openDirections(destination: Coordinates): Promise<void>;
+  /** Opens the phone's dialler with `phoneNumber`, which is in E.164 format. */
+  dialNumber(phoneNumber: string): Promise<void>;
   shareText(text: string): Promise<void>;
 }

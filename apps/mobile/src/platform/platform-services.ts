@@ -1,13 +1,19 @@
 import type { OpenSocket } from '@family-safety/socket-client/reconnecting-socket';
 import { createContext, use, type ComponentType } from 'react';
+import type { CallTransport } from './call-transport';
+import type { ChartRenderer } from './chart-renderer';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { ExternalApps } from './external-apps';
+import type { LocalDatabase } from './local-database';
 import type { LocaleSettings } from './locale-settings';
 import type { MapComponents } from './map-view';
 import type { ForegroundMonitor, NetworkMonitor } from './monitors';
 import type { PhotoPicker } from './photo-picker';
+import type { PushNotifications } from './push-notifications';
 import type { QrScanner } from './qr-scanner';
 import type { SecureStorage } from './secure-storage';
+import type { Siren } from './siren';
+import type { VoiceAudio } from './voice-audio';
 
 /** Everything that the app needs from its platform. Each entry point hands in its own implementations. */
 export interface PlatformServices {
@@ -17,6 +23,8 @@ export interface PlatformServices {
   isCleartextAllowed: boolean;
   fetch: (input: RequestInfo, init?: RequestInit) => Promise<Response>;
   openSocket: OpenSocket;
+  /** Returns a random UUID. */
+  generateId: () => string;
   secureStorage: SecureStorage;
   networkMonitor: NetworkMonitor;
   foregroundMonitor: ForegroundMonitor;
@@ -28,6 +36,12 @@ export interface PlatformServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   qrScanner: QrScanner;
   photoPicker: PhotoPicker;
+  callTransport: CallTransport;
+  chartRenderer: ChartRenderer;
+  localDatabase: LocalDatabase;
+  voiceAudio: VoiceAudio;
+  siren: Siren;
+  pushNotifications: PushNotifications;
 }
 
 export const PlatformServicesContext = createContext<PlatformServices | null>(null);

@@ -3,7 +3,24 @@ import type { ApiError } from '../errors/api-error';
 import { sendApiRequest } from './base-query';
 
 /** Every query provides at least one of these tags. Invalidating all of them refetches everything on screen. */
-export const TAG_TYPES = ['Me', 'Family', 'Devices', 'Zones', 'Commands', 'Alerts'] as const;
+export const TAG_TYPES = [
+  'Me',
+  'Family',
+  'Devices',
+  'Zones',
+  'Commands',
+  'Alerts',
+  'Sos',
+  'Notifications',
+  'Messages',
+  'Threads',
+  'Calls',
+  'WatchSettings',
+  'Photos',
+  'Health',
+  'Rewards',
+  'History',
+] as const;
 
 /** Each feature adds its endpoints in its `<name>.api.ts`. */
 export const api = createApi({

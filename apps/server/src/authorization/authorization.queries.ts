@@ -1,7 +1,9 @@
 import type { Role } from '@family-safety/contract/permissions';
+import type { WatchCredentials } from '@family-safety/contract/watch-protocol';
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../database/database';
 import { devices, type DeviceRow } from '../features/devices/devices.tables';
+import { hashWatchSecret, type WatchBinding } from '../features/devices/watch-identity';
 import { memberships, type MembershipRow } from '../features/family/family.tables';
 
 export async function findMembership(database: Queryable, userId: string): Promise<MembershipRow | undefined> {
@@ -21,4 +23,17 @@ export async function findDeviceAccess(
     .innerJoin(memberships, eq(memberships.familyId, devices.familyId))
     .where(and(eq(devices.id, deviceId), eq(memberships.userId, userId)));
   return access;
+}
+
+export async function findWatchBinding(
+  database: Queryable,
+  { imei, secret }: WatchCredentials,
+): Promise<WatchBinding | undefined> {
+  const [binding] = await database
+    .select({ imei: devices.imei, deviceId: devices.id, familyId: devices.familyId })
+    .from(devices)
+    .where(
+      and(eq(devices.imei, imei), eq(devices.bindState, 'bound'), eq(devices.secretHash, hashWatchSecret(secret))),
+    );
+  return binding;
 }

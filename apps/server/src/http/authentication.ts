@@ -1,12 +1,13 @@
 import { APP_SOCKET_PATH } from '@family-safety/contract/app-socket';
-import { WATCH_SOCKET_PATH } from '@family-safety/contract/watch-protocol';
+import { WATCH_ROUTE_PREFIX, WATCH_SOCKET_PATH } from '@family-safety/contract/watch-protocol';
 import { AppError } from '../app-error';
 import type { Database } from '../database/database';
 import { verifySessionToken } from '../features/auth/session-token';
 import { requireActiveSession } from '../features/auth/sessions.service';
 import type { HttpServer } from './http-server';
+import { authenticateWatch } from './watch-authentication';
 
-/** The routes that need no session token. The sockets authenticate with their first frame. */
+/** The routes that need no credentials. The sockets authenticate with their first frame. */
 export const PUBLIC_ROUTES: readonly string[] = [
   'GET /readiness',
   'GET /openapi.json',
@@ -28,10 +29,15 @@ export function registerAuthentication(
 ): void {
   server.decorateRequest('userId', '');
   server.decorateRequest('sessionId', '');
+  server.decorateRequest('watch');
 
   server.addHook('onRequest', async (request) => {
     const routePath = request.routeOptions.url;
     if (routePath === undefined || publicRoutes.includes(`${request.method} ${routePath}`)) return;
+    if (routePath.startsWith(WATCH_ROUTE_PREFIX)) {
+      request.watch = await authenticateWatch(database, request.headers.authorization);
+      return;
+    }
 
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (token === undefined)

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { WATCH_ROUTE_PREFIX } from '@family-safety/contract/watch-protocol';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import { MINUTE_MS } from '@family-safety/contract/time';
@@ -88,7 +89,8 @@ export async function createHttpServer({
   await server.register(rateLimit, {
     max: config.USER_REQUESTS_PER_MINUTE,
     timeWindow: MINUTE_MS,
-    keyGenerator: (request) => request.userId,
+    keyGenerator: (request) =>
+      request.routeOptions.url?.startsWith(WATCH_ROUTE_PREFIX) ? request.watch.deviceId : request.userId,
     // Thousands of watches can share one carrier address, so a public route opts in to a limit per address.
     allowList: (_request, key) => key === '',
   });

@@ -7,6 +7,7 @@ import type {
   RawServerDefault,
 } from 'fastify';
 import type { GenericSchema, InferOutput } from 'valibot';
+import type { WatchBinding } from '../features/devices/watch-identity';
 
 export interface ValibotTypeProvider extends FastifyTypeProvider {
   validator: this['schema'] extends GenericSchema ? InferOutput<this['schema']> : unknown;
@@ -26,6 +27,8 @@ declare module 'fastify' {
     /** `userId` and `sessionId` come from the verified session. Both are empty on a public route. */
     userId: string;
     sessionId: string;
+    /** The authenticated watch, on the routes under `WATCH_ROUTE_PREFIX` only. */
+    watch: WatchBinding;
     /** The injected clock's current time. */
     readonly now: Date;
   }

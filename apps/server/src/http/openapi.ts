@@ -1,3 +1,4 @@
+import { WATCH_ROUTE_PREFIX } from '@family-safety/contract/watch-protocol';
 import swagger from '@fastify/swagger';
 import { ErrorResponseSchema } from '@family-safety/contract/errors';
 import { UploadSchema } from '@family-safety/contract/media';
@@ -33,13 +34,16 @@ export async function registerOpenApi(server: HttpServer): Promise<void> {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Family Safety Tracker API', version: '1' },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' }, watch: { type: 'http', scheme: 'basic' } },
+      },
     },
     transform: ({ url, route }) => {
       const isPublic = PUBLIC_ROUTES.includes(`${String(route.method)} ${url}`);
+      const schemeName = url.startsWith(WATCH_ROUTE_PREFIX) ? 'watch' : 'session';
       return {
         url,
-        schema: { ...convertRouteSchema(route.schema ?? {}), security: isPublic ? [] : [{ session: [] }] },
+        schema: { ...convertRouteSchema(route.schema ?? {}), security: isPublic ? [] : [{ [schemeName]: [] }] },
       };
     },
   });

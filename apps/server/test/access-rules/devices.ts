@@ -20,4 +20,5 @@ export default {
   'DELETE /v1/devices/:deviceId/photo': { role: 'admin' },
   'GET /v1/devices/:deviceId/locations': { role: 'member', query: { date: '2027-01-12' } },
   'GET /v1/media/:mediaId': { role: 'member', createParams: createMediaParams },
+  'GET /v1/watch/media/:mediaId': { role: 'watch', createParams: createMediaParams },
 } satisfies AccessRules;

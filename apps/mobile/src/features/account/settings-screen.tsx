@@ -10,6 +10,7 @@ import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { useGetFamilyQuery } from '../family/family.api';
 import { InviteSection } from '../family/invite-section';
 import { MembersSection } from '../family/members-section';
+import { NotificationsSection } from '../notifications/notifications-section';
 import { useGetProfileQuery } from './account.api';
 import { ProfileSection } from './profile-section';
 import { SessionSection } from './session-section';
@@ -46,6 +47,7 @@ function SettingsSections({ user, family, query }: SettingsSectionsProps): React
         <ProfileSection user={user} />
         <MembersSection family={family} />
         <InviteSection family={family} />
+        <NotificationsSection />
       </>
     );
   }

@@ -41,7 +41,7 @@ export function AlertDetails({ alert, device }: { alert: Alert; device: Device }
   return (
     <ScrollScreen
       header={<StackHeader title="Alert" />}
-      footer={<DirectionsButton variant="primary" destination={location} />}
+      footer={location && <DirectionsButton variant="primary" destination={location} />}
     >
       <StaleDataBanner />
       <Card>
@@ -57,12 +57,12 @@ export function AlertDetails({ alert, device }: { alert: Alert; device: Device }
           </View>
         </View>
         <ChipRow>
-          <AccuracyChip location={location} />
+          {location && <AccuracyChip location={location} />}
           {detail !== undefined && <Chip text={detail} />}
         </ChipRow>
         <TimeZoneNote device={device} />
       </Card>
-      <AlertLocationCard device={device} location={location} zoneId={zoneId} />
+      {location && <AlertLocationCard device={device} location={location} zoneId={zoneId} />}
     </ScrollScreen>
   );
 }

@@ -15,7 +15,15 @@ import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
+import { AlarmsRow } from '../alarms/alarms-row';
+import { ContactsRow } from '../contacts/contacts-row';
 import { useHasPermission } from '../family/use-has-permission';
+import { HealthTile } from '../health/health-tile';
+import { QuietChip } from '../quiet-hours/quiet-chip';
+import { RemoteControlRow } from '../remote-control/remote-control-row';
+import { RewardsTile } from '../rewards/rewards-tile';
+import { ReportIntervalRow } from '../watch-settings/report-interval-row';
+import { SettingsSyncLine } from '../watch-settings/settings-sync-line';
 import { ZonesRow } from '../zones/zones-row';
 import { ChildAvatar } from './child-avatar';
 import { describeChildAge } from './describe-child-age';
@@ -42,9 +50,18 @@ function ChildOverview({ device }: DeviceProps): ReactNode {
         onPress={() => openDeviceMap(device.id)}
       />
       <TimeZoneNote device={device} />
+      <View style={styles.tiles}>
+        <HealthTile device={device} />
+        <RewardsTile device={device} />
+      </View>
       <ListCard>
         <ZonesRow device={device} />
+        <ContactsRow device={device} />
+        <AlarmsRow device={device} />
+        <ReportIntervalRow device={device} />
+        <RemoteControlRow device={device} />
       </ListCard>
+      <SettingsSyncLine device={device} />
       <WatchDetails device={device} />
     </ScrollScreen>
   );
@@ -78,6 +95,7 @@ function ChildProfile({ device }: DeviceProps): ReactNode {
       <ChipRow isCentered>
         <PresenceChips device={device} />
         <BatteryChip device={device} />
+        <QuietChip device={device} />
       </ChipRow>
     </View>
   );
@@ -91,5 +109,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
   },
   profile: { alignItems: 'center', gap: spacing.small, paddingBottom: spacing.tiny },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
   names: { alignSelf: 'stretch' },
 });

@@ -2,7 +2,7 @@ import { DeviceInputSchema, type DeviceUpdate } from '@family-safety/contract/de
 import { createPhoneNumberSchema } from '@family-safety/contract/phone-number';
 import * as v from 'valibot';
 
-type EditChildValues = Record<keyof DeviceUpdate, string>;
+type EditChildValues = Record<'childName' | 'birthDate' | 'timeZone' | 'simNumber', string>;
 
 /** A national `simNumber` is read in `regionCode`, and a blank one becomes null. */
 export function createEditChildSchema(regionCode: string | null): v.GenericSchema<EditChildValues, DeviceUpdate> {

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Watch from 'lucide-react-native/icons/watch';
 import { memo, type ReactNode } from 'react';
 import { ActionTile, ActionTileRow } from '../../design/action-tile';
@@ -9,11 +8,15 @@ import { StatusLine } from '../../design/status-line';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
+import { CallTile } from '../calls/call-tile';
+import { ChatTile } from '../chat/chat-tile';
 import { ChildAvatar } from '../devices/child-avatar';
 import { BatteryChip, PresenceChips } from '../devices/device-chips';
 import type { DeviceProps } from '../devices/device-route';
 import { LocationCard } from '../devices/location-card';
 import { openDeviceMap } from '../devices/open-device-map';
+import { StepsChip } from '../health/steps-chip';
+import { FindTile } from '../remote-control/find-tile';
 
 /** Memoized: an event replaces one `device` in the cached list, so the other cards and their maps do not render again. */
 export const DeviceCard = memo(function DeviceCard({ device }: DeviceProps): ReactNode {
@@ -26,12 +29,15 @@ export const DeviceCard = memo(function DeviceCard({ device }: DeviceProps): Rea
       <ChipRow>
         <PresenceChips device={device} />
         <BatteryChip device={device} />
+        <StepsChip device={device} />
       </ChipRow>
       {!device.online && <LastSeenLine device={device} />}
       <TimeZoneNote device={device} />
       <ActionTileRow>
         <ActionTile icon={MapPin} label="Map" onPress={() => openDeviceMap(device.id)} />
-        <ActionTile icon={ShieldCheck} label="Safe zones" onPress={() => router.push(`/devices/${device.id}/zones`)} />
+        <ChatTile device={device} />
+        <CallTile device={device} />
+        <FindTile device={device} />
       </ActionTileRow>
     </LocationCard>
   );

@@ -14,6 +14,7 @@ import { useNow } from '../../formatting/use-now';
 import { BindRequestCard } from '../binding/bind-request-card';
 import { NoWatchState } from '../devices/no-watch-state';
 import { useHasPermission } from '../family/use-has-permission';
+import { NotificationsOffBanner } from '../notifications/notifications-off-banner';
 import { DeviceCard } from './device-card';
 import { HomeSkeleton } from './home-skeleton';
 import { useHomeQuery, type HomeQuery } from './use-home-query';
@@ -55,6 +56,7 @@ function HomeContent({ query }: { query: HomeQuery }): ReactNode {
     return (
       <>
         <StaleDataBanner query={query} />
+        <NotificationsOffBanner />
         <DeviceList devices={query.devices} />
       </>
     );

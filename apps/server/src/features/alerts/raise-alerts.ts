@@ -1,6 +1,7 @@
 import type { Alert } from '@family-safety/contract/alerts';
 import type { Transaction } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
+import type { JobQueue } from '../../scheduler/job-queue';
 import { insertAlerts } from './alerts.queries';
 import type { AlertRow } from './alerts.tables';
 import { serializeAlert } from './serialize-alert';
@@ -11,7 +12,12 @@ type AlertContent<Variant = Alert> = Variant extends Alert ? Pick<Variant, 'type
 export type NewAlert = AlertContent & Pick<AlertRow, 'familyId' | 'deviceId' | 'occurredAt'>;
 
 /** The one way to create alerts: stores them and delivers them to their families. */
-export async function raiseAlerts(transaction: Transaction, newAlerts: NewAlert[], now: Date): Promise<AlertRow[]> {
+export async function raiseAlerts(
+  transaction: Transaction,
+  _jobs: JobQueue,
+  newAlerts: NewAlert[],
+  now: Date,
+): Promise<AlertRow[]> {
   if (newAlerts.length === 0) return [];
   const alerts = await insertAlerts(
     transaction,

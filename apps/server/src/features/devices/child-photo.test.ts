@@ -5,7 +5,7 @@ import { MAX_MEDIA_BYTES_PER_FAMILY } from '@family-safety/contract/media';
 import { HOUR_MS } from '@family-safety/contract/time';
 import sharp from 'sharp';
 import { expect } from 'vitest';
-import { addFamilyMember, type FamilyWithWatch } from '../../../test/scenarios';
+import { addFamilyMember, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import { createTestPhoto } from '../../../test/test-photo';
 import { insertMediaFile } from '../media/media.queries';
@@ -22,6 +22,15 @@ test('a member downloads the photo as a JPEG without metadata', async ({ server,
   const { format, exif } = await sharp(await member.get<Buffer>(photoUrl)).metadata();
 
   expect({ format, exif }).toEqual({ format: 'jpeg', exif: undefined });
+});
+
+test("another family's watch cannot download the photo", async ({ server, family }) => {
+  const photoUrl = await uploadPhoto(family);
+  const otherFamily = await createFamilyWithWatch(server);
+
+  const response = await otherFamily.watch.client.transferFile(`/v1/watch/media/${path.basename(photoUrl)}`);
+
+  expect(response.status).toBe(404);
 });
 
 test('a Range request gets that part of the file', async ({ family }) => {

@@ -1,7 +1,8 @@
 import type { BindFailureReason, BindState, WatchProtocol } from '@family-safety/contract/devices';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { check, date, index, integer, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
+import { users } from '../account/account.tables';
 import { families } from '../family/family.tables';
 
 /**
@@ -24,6 +25,8 @@ export const devices = pgTable(
     timeZone: text().notNull(),
     simNumber: text(),
     reportIntervalMin: smallint().notNull().default(1),
+    stepGoal: integer().notNull().default(6000),
+    pointsBalance: integer().notNull().default(0),
     createdAt: timestamptz().notNull(),
 
     bindState: text().$type<BindState>().notNull(),
@@ -38,6 +41,8 @@ export const devices = pgTable(
     /** The heartbeat deadline. The watch is online until then. */
     onlineUntil: timestamptz(),
     lastSeenAt: timestamptz(),
+    poweredOffAt: timestamptz(),
+    poweredOffBy: uuid().references(() => users.id, { onDelete: 'set null' }),
 
     batteryPct: smallint(),
     /** The `recordedAt` of the newest location point. */
@@ -54,6 +59,7 @@ export const devices = pgTable(
       .on(table.bindExpiresAt)
       .where(sql`bind_expires_at IS NOT NULL`),
     index().on(table.onlineUntil),
+    check('devices_points_balance_not_negative', sql`points_balance >= 0`),
   ],
 );
 export type DeviceRow = typeof devices.$inferSelect;

@@ -49,6 +49,8 @@ export async function setWatchOnline(
     connectionId,
     onlineUntil: addMilliseconds(now, PRESENCE_TIMEOUT_MS),
     lastSeenAt: now,
+    poweredOffAt: null,
+    poweredOffBy: null,
   });
   if (device.connectionId)
     await publishEvents(transaction, [{ type: 'watch_superseded', imei, connectionId: device.connectionId }]);

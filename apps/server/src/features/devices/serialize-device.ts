@@ -46,7 +46,10 @@ export async function serializeDevice(details: DeviceDetails, findAddress: FindA
     online: isDeviceOnline(device, now),
     lastSeenAt: device.lastSeenAt?.toISOString() ?? null,
     batteryPct: device.batteryPct,
+    poweredOff: device.poweredOffAt && { at: device.poweredOffAt.toISOString(), userId: device.poweredOffBy },
     reportIntervalMin: device.reportIntervalMin,
+    stepGoal: device.stepGoal,
+    pointsBalance: device.pointsBalance,
     ...(await serializeLocation(details, findAddress, now)),
   };
 }

@@ -8,12 +8,16 @@ export interface WatchIdentity {
   secretHash: string;
 }
 
-/** A connection whose secret matches a binding. */
-export interface BoundWatch {
-  connectionId: string;
+/** The binding that a watch's credentials match. */
+export interface WatchBinding {
   imei: string;
   deviceId: string;
   familyId: string;
+}
+
+/** A connection whose secret matches a binding. */
+export interface BoundWatch extends WatchBinding {
+  connectionId: string;
 }
 
 /** A secret has 256 random bits, so its hash needs neither a key nor a work factor. */

@@ -1,6 +1,7 @@
 import { createBatchQueue, type BatchQueue } from '../../batch-queue';
 import type { Clock } from '../../clock';
 import { runTransaction, type Database } from '../../database/database';
+import type { JobQueue } from '../../scheduler/job-queue';
 import { publishDeviceChanges } from '../devices/device-events';
 import { ZoneCache } from '../zones/zone-cache';
 import { applyMovementsToZones } from '../zones/zone-tracking.service';
@@ -10,7 +11,17 @@ import type { LocationPointRow } from './locations.tables';
 
 const MAX_BATCH_SIZE = 500;
 
-function storeBatch(database: Database, zoneCache: ZoneCache, points: LocationPointRow[], now: Date): Promise<void> {
+interface BatchDependencies {
+  database: Database;
+  jobs: JobQueue;
+  zoneCache: ZoneCache;
+}
+
+function storeBatch(
+  { database, jobs, zoneCache }: BatchDependencies,
+  points: LocationPointRow[],
+  now: Date,
+): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const devices = await lockBoundDevices(
       transaction,
@@ -24,7 +35,7 @@ function storeBatch(database: Database, zoneCache: ZoneCache, points: LocationPo
 
     const movements = collectMovements(devices, points);
     await updateMovedDevices(transaction, movements, now);
-    await applyMovementsToZones(transaction, zoneCache, movements, now);
+    await applyMovementsToZones(transaction, { zoneCache, jobs }, movements, now);
     await publishDeviceChanges(
       transaction,
       movements.map(({ device }) => device),
@@ -36,10 +47,10 @@ function storeBatch(database: Database, zoneCache: ZoneCache, points: LocationPo
  * Stores points in one transaction per batch. Two writers let Node prepare one batch while PostgreSQL executes the
  * other. A device always uses the same writer, which preserves the order of its points.
  */
-export function createLocationPipeline(database: Database, clock: Clock): BatchQueue<LocationPointRow> {
+export function createLocationPipeline(database: Database, jobs: JobQueue, clock: Clock): BatchQueue<LocationPointRow> {
   const zoneCache = new ZoneCache();
   const createWriter = (): BatchQueue<LocationPointRow> =>
-    createBatchQueue(MAX_BATCH_SIZE, (points) => storeBatch(database, zoneCache, points, clock.now()));
+    createBatchQueue(MAX_BATCH_SIZE, (points) => storeBatch({ database, jobs, zoneCache }, points, clock.now()));
   const lowIdWriter = createWriter();
   const highIdWriter = createWriter();
 

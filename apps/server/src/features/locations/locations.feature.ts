@@ -8,12 +8,13 @@ import { calculateRetentionCutoff } from './retention-cutoff';
 export function registerLocations({
   httpServer,
   database,
+  jobs,
   clock,
   uplinks,
   retention,
   addShutdownStep,
 }: ServerContext): void {
-  const pipeline = createLocationPipeline(database, clock);
+  const pipeline = createLocationPipeline(database, jobs, clock);
   addShutdownStep(() => pipeline.drain());
 
   registerLocationRoutes(httpServer, database);

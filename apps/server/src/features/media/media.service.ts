@@ -58,6 +58,12 @@ export async function getMemberMedia(database: Database, userId: string, mediaId
   return mediaFile;
 }
 
+export async function getWatchMedia(database: Database, deviceId: string, mediaId: string): Promise<MediaFileRow> {
+  const mediaFile = await findMediaFile(database, mediaId);
+  if (mediaFile?.deviceId !== deviceId) throw new AppError('not_found', `Media not found: mediaId=${mediaId}`);
+  return mediaFile;
+}
+
 export async function deleteDetachedMedia({ database, fileStorage }: MediaDependencies, now: Date): Promise<void> {
   for (const { id } of await listDetachedMediaFiles(database, addMilliseconds(now, -ATTACHMENT_TIMEOUT_MS))) {
     await fileStorage.delete(id);

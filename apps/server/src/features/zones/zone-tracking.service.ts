@@ -1,4 +1,5 @@
 import type { Transaction } from '../../database/database';
+import type { JobQueue } from '../../scheduler/job-queue';
 import { raiseAlerts, type NewAlert } from '../alerts/raise-alerts';
 import { requestAutomaticLocate } from '../commands/commands.service';
 import type { DeviceMovement } from '../locations/device-movement';
@@ -26,7 +27,7 @@ function buildZoneAlert(familyId: string, { zone, transition, point }: ZoneCross
 /** The zone stage of a location batch: stores the new zone states, raises their alerts, and requests better fixes. */
 export async function applyMovementsToZones(
   transaction: Transaction,
-  zoneCache: ZoneCache,
+  { zoneCache, jobs }: { zoneCache: ZoneCache; jobs: JobQueue },
   movements: DeviceMovement[],
   now: Date,
 ): Promise<void> {
@@ -52,7 +53,7 @@ export async function applyMovementsToZones(
     const alerts = changes.flatMap(({ device, crossings }) =>
       crossings.map((crossing) => buildZoneAlert(device.familyId, crossing)),
     );
-    await raiseAlerts(transaction, alerts, now);
+    await raiseAlerts(transaction, jobs, alerts, now);
   }
   for (const { device, hasUncertainZone } of results) {
     if (hasUncertainZone) await requestAutomaticLocate(transaction, device, now);

@@ -1,0 +1,3 @@
+import type { CallTransport } from '../platform/call-transport';
+
+export const callTransport: CallTransport = {};

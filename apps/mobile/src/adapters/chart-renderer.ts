@@ -1,0 +1,3 @@
+import type { ChartRenderer } from '../platform/chart-renderer';
+
+export const chartRenderer: ChartRenderer = {};

@@ -1,0 +1,3 @@
+import type { LocalDatabase } from '../platform/local-database';
+
+export const localDatabase: LocalDatabase = {};

@@ -1,0 +1,3 @@
+import type { PushNotifications } from '../platform/push-notifications';
+
+export const pushNotifications: PushNotifications = {};

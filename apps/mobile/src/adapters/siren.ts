@@ -1,0 +1,3 @@
+import type { Siren } from '../platform/siren';
+
+export const siren: Siren = {};

@@ -1,0 +1,3 @@
+import type { VoiceAudio } from '../platform/voice-audio';
+
+export const voiceAudio: VoiceAudio = {};

@@ -1,0 +1,3 @@
+export function useOutboxDelivery(): void {
+  return;
+}

@@ -1,0 +1,3 @@
+export function useNotifications(): void {
+  return;
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { DeviceProps } from '../devices/device-route';
+
+export function FindTile(_props: DeviceProps): ReactNode {
+  return null;
+}

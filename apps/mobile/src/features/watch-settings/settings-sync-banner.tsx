@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { DeviceProps } from '../devices/device-route';
+
+export function SettingsSyncBanner(_props: DeviceProps): ReactNode {
+  return null;
+}

@@ -1,0 +1,1 @@
+export type LocalDatabase = object;

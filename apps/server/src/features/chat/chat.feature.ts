@@ -1,0 +1,3 @@
+export function registerChat(): void {
+  return;
+}

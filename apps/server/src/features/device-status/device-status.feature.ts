@@ -1,0 +1,3 @@
+export function registerDeviceStatus(): void {
+  return;
+}

@@ -1,0 +1,3 @@
+export function registerHealth(): void {
+  return;
+}

@@ -1,0 +1,3 @@
+export function registerPhotos(): void {
+  return;
+}

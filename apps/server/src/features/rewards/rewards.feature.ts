@@ -1,0 +1,3 @@
+export function registerRewards(): void {
+  return;
+}

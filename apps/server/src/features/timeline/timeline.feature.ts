@@ -1,0 +1,3 @@
+export function registerTimeline(): void {
+  return;
+}

@@ -1,0 +1,3 @@
+import type { CallTransport } from '@family-safety/mobile/src/platform/call-transport';
+
+export const callTransport: CallTransport = {};

@@ -1,0 +1,3 @@
+import type { Siren } from '@family-safety/mobile/src/platform/siren';
+
+export const siren: Siren = {};

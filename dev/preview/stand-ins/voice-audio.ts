@@ -1,0 +1,3 @@
+import type { VoiceAudio } from '@family-safety/mobile/src/platform/voice-audio';
+
+export const voiceAudio: VoiceAudio = {};

@@ -1,0 +1,7 @@
+import type { WatchCore } from '../watch-core';
+
+export type Calls = object;
+
+export function attachCalls(_core: WatchCore): Calls {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { WatchCore } from '../watch-core';
+
+export type Health = object;
+
+export function attachHealth(_core: WatchCore, _features: object): Health {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { WatchCore } from '../watch-core';
+
+export type Status = object;
+
+export function attachStatus(_core: WatchCore, _features: object): Status {
+  return {};
+}

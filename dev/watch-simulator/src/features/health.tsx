@@ -1,0 +1,3 @@
+import type { FaceFeature } from '../face/face-feature';
+
+export const healthFeature: FaceFeature = { name: 'health' };

@@ -1,0 +1,3 @@
+export const CHAT_APP_EVENTS = [] as const;
+export const CHAT_UPLINKS = [] as const;
+export const CHAT_WATCH_EVENTS = [] as const;
