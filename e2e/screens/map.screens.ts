@@ -1,31 +1,17 @@
 import { LOCATE_TIMEOUT_MS } from '@family-safety/contract/commands';
 import { MINUTE_MS } from '@family-safety/contract/time';
-import { bindWatch, createFamilyAdmin, createFamilyWithWatch, createZone } from '@family-safety/server/test/scenarios';
-import type { TestServer } from '@family-safety/server/test/test-server';
+import { bindWatch, createFamilyAdmin, createFamilyWithWatch } from '@family-safety/server/test/scenarios';
 import { expect } from '@playwright/test';
 import { failRequests, stallRequests } from '../fixtures/api-faults';
 import { test } from '../fixtures/app-test';
 import { captureScreen } from '../fixtures/capture-screen';
+import { createFamilyInTown } from '../fixtures/family-in-town';
 
-const HOME = { lat: 10.76804, lng: 106.69972 };
-const SCHOOL = { lat: 10.76341, lng: 106.70023 };
 const STREET_NEAR_SCHOOL = { lat: 10.7657, lng: 106.6981 };
 
-/** Mai has arrived at School, and Bảo is in a street nearby. */
-async function createFamilyInTown(server: TestServer) {
-  const mai = await createFamilyWithWatch(server);
-  const bao = await bindWatch(server, mai.admin, { childName: 'Bảo' });
-  await createZone(mai, { name: 'Home', icon: 'home', ...HOME, radiusM: 100 });
-  await createZone(mai, { name: 'School', icon: 'school', ...SCHOOL });
-  await mai.watch.reportLocation(HOME);
-  await mai.watch.reportLocation(SCHOOL);
-  await mai.watch.reportLocation({ lat: SCHOOL.lat - 0.0003, lng: SCHOOL.lng - 0.0002, acc: 35 });
-  await bao.watch.reportLocation({ ...STREET_NEAR_SCHOOL, src: 'cell', acc: 450, bat: 14 });
-  return { admin: mai.admin, mai, bao };
-}
-
 test('live map', async ({ server, openApp }) => {
-  const { admin } = await createFamilyInTown(server);
+  const { admin, bao } = await createFamilyInTown(server);
+  await bao.watch.reportLocation({ ...STREET_NEAR_SCHOOL, src: 'cell', acc: 450, bat: 14 });
   const page = await openApp({ user: admin, path: '/map' });
   await expect(page.getByLabel("Mai's location")).toBeVisible();
   await captureScreen(page, 'map-live');
@@ -34,7 +20,9 @@ test('live map', async ({ server, openApp }) => {
   await expect(page.getByText('Mobile network · within 450 m')).toBeVisible();
   await captureScreen(page, 'map-low-accuracy');
 
-  await page.getByRole('button', { name: 'Location details' }).click();
+  await page
+    .getByRole('heading', { name: 'Bảo is near' })
+    .dragTo(page.getByRole('tab', { name: 'Map' }), { steps: 10 });
   await expect(page.getByRole('button', { name: 'Refresh location' })).not.toBeInViewport();
   await captureScreen(page, 'map-collapsed');
 });
@@ -54,7 +42,7 @@ test('refreshing the location', async ({ server, openApp }) => {
 
   await refreshButton.click();
   mai.watch.client.answerCommand((await mai.watch.takeCommand('locate')).id, true);
-  await mai.watch.reportLocation(SCHOOL);
+  await mai.watch.reportLocation(STREET_NEAR_SCHOOL);
   await expect(page.getByText('Location updated')).toBeVisible();
   await captureScreen(page, 'map-refresh-done');
 });
@@ -78,7 +66,7 @@ test('an offline watch', async ({ server, openApp, advanceTime }) => {
 
 test('an offline phone', async ({ server, openApp }) => {
   const { admin, watch } = await createFamilyWithWatch(server, { childName: 'Alexandria-Josephine' });
-  await watch.reportLocation(HOME);
+  await watch.reportLocation();
   const page = await openApp({ user: admin, path: '/map' });
   await expect(page.getByLabel('Live map')).toHaveAttribute('data-map-state', 'idle');
 
@@ -97,7 +85,7 @@ test('no location yet', async ({ server, openApp }) => {
 
 test('no map available', async ({ server, openApp }) => {
   const { admin, watch } = await createFamilyWithWatch(server);
-  await watch.reportLocation(HOME);
+  await watch.reportLocation();
   const page = await openApp({ user: admin, path: '/map?withoutMap' });
   await expect(page.getByText("can't show a map")).toBeVisible();
   await captureScreen(page, 'map-unavailable');

@@ -1,6 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
@@ -40,6 +41,12 @@ export function MapSheet({ summary, floatingButtons, maxHeight, onHeightChange, 
   const height = isExpanded ? expandedHeight : collapsedHeight;
   useEffect(() => onHeightChange(height), [height, onHeightChange]);
 
+  const isScrollable = isExpanded && HANDLE_HEIGHT + contentHeight > maxHeight;
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (!isExpanded) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isExpanded]);
+
   return (
     <>
       <Animated.View style={[styles.floatingButtons, topEdgeStyle]}>{floatingButtons}</Animated.View>
@@ -63,14 +70,15 @@ export function MapSheet({ summary, floatingButtons, maxHeight, onHeightChange, 
         >
           <View style={[styles.handleIndicator, handleIndicatorStyle]} />
         </Touchable>
-        <BottomSheetScrollView bounces={false}>
+        {/* While the content fits, its gesture handler is not `enabled`, so a drag on it moves the sheet. */}
+        <ScrollView ref={scrollViewRef} bounces={false} enabled={isScrollable} scrollEnabled={isScrollable}>
           <View style={styles.content} onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}>
             <View style={styles.section} onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}>
               {summary}
             </View>
             <View style={styles.section}>{children}</View>
           </View>
-        </BottomSheetScrollView>
+        </ScrollView>
       </BottomSheet>
     </>
   );
