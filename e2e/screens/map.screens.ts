@@ -31,6 +31,8 @@ test('refreshing the location', async ({ server, openApp }) => {
   const { admin, mai } = await createFamilyInTown(server);
   const page = await openApp({ user: admin, path: '/map' });
   const refreshButton = page.getByRole('button', { name: 'Refresh location' });
+  // A click before the sheet is in position would scroll its `overflow: hidden` container.
+  await expect(refreshButton).toBeInViewport({ ratio: 1 });
 
   await refreshButton.click();
   await expect(page.getByText('The watch is finding its location')).toBeVisible();
