@@ -116,6 +116,7 @@ describe('entering the details', () => {
 
   test('a failed photo upload is shown, and Retry sends the same photo', async () => {
     const { server } = await renderFlow({ responses: { [PHOTO_ROUTE]: respondWithError('internal_error') } });
+    server.setResponse('GET /v1/devices', { items: [PENDING_DEVICE] });
     await enterDetails();
     await pressButton('Add a photo');
     await pressButton('Send to watch');

@@ -25,7 +25,7 @@ export function BoundStep({ device }: DeviceProps): ReactNode {
         </Confetti>
       }
       title={`${device.childName}'s watch is ready`}
-      message={`Everyone in your family can now see where ${device.childName} is.`}
+      message={`Your family can now see where ${device.childName} is.`}
       footer={<Button label="Go to Home" isBusy={photoUpload.isLoading} onPress={() => router.dismissTo('/')} />}
     >
       <PhotoUploadStatus device={device} />

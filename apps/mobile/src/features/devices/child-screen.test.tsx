@@ -23,7 +23,7 @@ describe("the child's page", () => {
   });
 
   test("the location opens the existing Map tab at the child's watch", async () => {
-    await renderApp({ url: CHILD_URL });
+    await renderApp({ url: CHILD_URL, services: { map: null } });
 
     await pressButton(/Mai is near Lotus Town/);
 

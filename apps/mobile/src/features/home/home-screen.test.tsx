@@ -84,7 +84,7 @@ describe('a card', () => {
     { tileLabel: 'Map', expectedUrl: `/map?deviceId=${DEVICE_ID}` },
     { tileLabel: 'Safe zones', expectedUrl: `/devices/${DEVICE_ID}/zones` },
   ])('opens $tileLabel for its watch', async ({ tileLabel, expectedUrl }) => {
-    await renderApp();
+    await renderApp({ services: { map: null } });
 
     await pressButton(tileLabel);
 
