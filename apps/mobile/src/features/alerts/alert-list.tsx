@@ -60,11 +60,8 @@ export function AlertList({ filter, devices }: AlertListProps): ReactNode {
   }
   return (
     <>
-      <View style={styles.notices}>
+      <View style={styles.banner}>
         <StaleDataBanner query={query.isFetchNextPageError ? undefined : query} />
-        {devices.map((device) => (
-          <TimeZoneNote key={device.id} device={device} />
-        ))}
       </View>
       <FlashList
         data={items}
@@ -74,6 +71,13 @@ export function AlertList({ filter, devices }: AlertListProps): ReactNode {
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD }}
         refreshControl={refreshControl}
         onEndReached={loadNextPage}
+        ListHeaderComponent={
+          <View style={styles.notes}>
+            {devices.map((device) => (
+              <TimeZoneNote key={device.id} device={device} />
+            ))}
+          </View>
+        }
         ListFooterComponent={
           <AlertListFooter
             hasNextPage={query.hasNextPage}
@@ -105,6 +109,7 @@ function DayHeader({ calendarDate, timeZone }: { calendarDate: string; timeZone:
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingHorizontal: spacing.large, paddingTop: spacing.tiny },
-  notices: { gap: spacing.small, paddingHorizontal: spacing.large, paddingVertical: spacing.tiny },
+  notes: { gap: spacing.small },
+  banner: { paddingHorizontal: spacing.large, paddingVertical: spacing.tiny },
   list: { paddingHorizontal: spacing.large },
 });

@@ -9,7 +9,7 @@ import { useTheme } from '../../design/theme';
 import { MIN_TOUCH_TARGET, radius, shadows, spacing } from '../../design/tokens';
 import type { MapPadding } from '../../platform/map-view';
 
-const MAP_HEIGHT_FRACTION = 0.35;
+const MAP_HEIGHT_FRACTION = 0.33;
 
 interface ZoneEditorLayoutProps {
   /** Shown when there is no map. */
