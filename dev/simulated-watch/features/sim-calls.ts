@@ -1,0 +1,36 @@
+import type { Contact } from '@family-safety/contract/contacts';
+import type { StoreApi } from 'zustand/vanilla';
+import type { WatchCore } from '../watch-core';
+
+interface SimCallsState {
+  /** `contactName` is null for a caller who is not a contact. */
+  ringingCall: { phone: string; contactName: string | null } | null;
+  mutedCallCount: number;
+}
+
+/** Ordinary phone calls to the watch's SIM card. They do not pass through the server. */
+export interface SimCalls {
+  store: StoreApi<SimCallsState>;
+  receiveCall(phone: string): void;
+  endCall(): void;
+}
+
+export function attachSimCalls(
+  core: WatchCore,
+  getSettings: () => { contacts: Contact[]; isQuiet: boolean },
+): SimCalls {
+  const store = core.featureStores.createFamilyStore<SimCallsState>('simCalls', {
+    ringingCall: null,
+    mutedCallCount: 0,
+  });
+  return {
+    store,
+    receiveCall(phone) {
+      const { contacts, isQuiet } = getSettings();
+      const caller = contacts.find((contact) => contact.phone === phone);
+      if (isQuiet && !caller) store.setState(({ mutedCallCount }) => ({ mutedCallCount: mutedCallCount + 1 }));
+      else store.setState({ ringingCall: { phone, contactName: caller?.name ?? null } });
+    },
+    endCall: () => store.setState({ ringingCall: null }),
+  };
+}
