@@ -6,6 +6,22 @@ const MIN_SECRET_LENGTH = 32;
 const TextSchema = v.string('expected a value');
 const IntegerSchema = v.pipe(TextSchema, v.digits('expected a non-negative integer'), v.transform(Number));
 const PortSchema = v.pipe(IntegerSchema, v.maxValue(65_535, 'expected a port from 0 to 65535'));
+const BooleanSchema = v.pipe(
+  v.picklist(['true', 'false'], 'expected true or false'),
+  v.transform((value) => value === 'true'),
+);
+const SecretSchema = v.pipe(
+  TextSchema,
+  v.minLength(MIN_SECRET_LENGTH, `expected at least ${MIN_SECRET_LENGTH} characters`),
+);
+const TurnUrlsSchema = v.pipe(
+  TextSchema,
+  v.transform((text) => text.split(',').map((url) => url.trim())),
+  v.everyItem(
+    (url) => /^turns?:[^\s/?]+(\?transport=(udp|tcp))?$/.test(url),
+    'expected turn:host:port or turns:host:port, separated by commas',
+  ),
+);
 
 function createUrlSchema(protocolPattern: RegExp, message: string): v.GenericSchema<string> {
   return v.pipe(TextSchema, v.url(message), v.regex(protocolPattern, message));
@@ -16,11 +32,14 @@ const ServerConfigSchema = v.object({
   HOST: v.optional(TextSchema, '127.0.0.1'),
   PORT: v.optional(PortSchema, '3000'),
   PUBLIC_URL: createUrlSchema(/^https?:/, 'expected an http:// or https:// URL'),
-  SECRET_KEY: v.pipe(TextSchema, v.minLength(MIN_SECRET_LENGTH, `expected at least ${MIN_SECRET_LENGTH} characters`)),
+  SECRET_KEY: SecretSchema,
   TRUSTED_PROXIES: v.optional(TextSchema, 'loopback'),
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info', 'debug']), 'info'),
   USER_REQUESTS_PER_MINUTE: v.optional(IntegerSchema, '600'),
   SIGN_IN_REQUESTS_PER_MINUTE: v.optional(IntegerSchema, '20'),
+  IOS_CRITICAL_ALERTS: v.optional(BooleanSchema, 'false'),
+  TURN_URLS: v.optional(TurnUrlsSchema),
+  TURN_SECRET: v.optional(SecretSchema),
 });
 
 /** The settings of `startServer`. `.env.example` describes each one. */
@@ -51,10 +70,12 @@ type Environment = Record<string, string | undefined>;
 function parseEnvironment<Config>(schema: v.GenericSchema<unknown, Config>, environment: Environment): Config {
   const assignedVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = v.safeParse(schema, assignedVariables, { abortPipeEarly: true });
-  if (result.success) return result.output;
-  const problems = result.issues.map(
+  const problems = (result.issues ?? []).map(
     (issue) => `  ${String(v.getDotPath(issue))}: ${issue.input === undefined ? 'not set' : issue.message}`,
   );
+  if (Boolean(environment.TURN_URLS) !== Boolean(environment.TURN_SECRET))
+    problems.push('  TURN_URLS, TURN_SECRET: expected both or neither');
+  if (result.success && problems.length === 0) return result.output;
   throw new StartupError(['Invalid settings (see .env.example):', ...problems].join('\n'));
 }
 
