@@ -1,3 +1,3 @@
 import { bundleServer } from './bundle-server';
 
-await bundleServer(['src/main.ts'], 'dist');
+await bundleServer(['src/main.ts', 'src/cli.ts'], 'dist');

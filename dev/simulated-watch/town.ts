@@ -1,6 +1,6 @@
-import { calculateHaversineDistanceM, type Coordinates } from '@family-safety/contract/geometry';
+import { calculateHaversineDistanceM, calculatePathLengthM, type Coordinates } from '@family-safety/contract/geometry';
 import * as v from 'valibot';
-import { calculatePathLengthM, type Path } from './path';
+import type { Path } from './path';
 
 export const PLACE_IDS = ['home', 'school', 'park', 'grandparent'] as const;
 export type PlaceId = (typeof PLACE_IDS)[number];

@@ -6,6 +6,7 @@ import { seedDevice } from './seeders/seed-device';
 import { seedFamily } from './seeders/seed-family';
 import { seedHealth } from './seeders/seed-health';
 import { seedLocations } from './seeders/seed-locations';
+import { seedMapData } from './seeders/seed-map-data';
 import { seedPhotos } from './seeders/seed-photos';
 import { seedReadAlerts } from './seeders/seed-read-alerts';
 import { seedRewards } from './seeders/seed-rewards';
@@ -15,6 +16,7 @@ import { seedZones } from './seeders/seed-zones';
 
 /** One function per feature. Each runs at every start, so it adds only what is missing. */
 async function seedFeatures(context: SeedContext): Promise<void> {
+  await seedMapData(context);
   await seedZones(context);
   await seedLocations(context);
   await seedSettings(context);

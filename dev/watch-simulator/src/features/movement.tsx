@@ -1,4 +1,4 @@
-import { calculatePathLengthM } from '@family-safety/simulated-watch/path';
+import { calculatePathLengthM } from '@family-safety/contract/geometry';
 import { findPlaceAt, PLACE_IDS, PLACE_NAMES, type PlaceId } from '@family-safety/simulated-watch/town';
 import { Car, GraduationCap, Heart, House, Trees, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';

@@ -1,0 +1,28 @@
+import { calculateHaversineDistanceM, type Coordinates } from '@family-safety/contract/geometry';
+
+/** The size of one place, such as a house with its yard. Movement within it is not a trip. */
+const PLACE_RADIUS_M = 60;
+
+/** A receiver's `accuracyM` contains the true position two times in three; this multiple of it nearly always does. */
+const ACCURACY_FACTOR = 2;
+
+export interface PositionEstimate extends Coordinates {
+  accuracyM: number;
+}
+
+export interface TrackPoint extends PositionEstimate {
+  recordedAt: Date;
+}
+
+/** The part of the distance between two positions that their errors cannot explain. It can be negative. */
+export function calculateCertainDistanceM(first: PositionEstimate, second: PositionEstimate): number {
+  return calculateHaversineDistanceM(first, second) - ACCURACY_FACTOR * Math.hypot(first.accuracyM, second.accuracyM);
+}
+
+export function isSamePlace(first: PositionEstimate, second: PositionEstimate): boolean {
+  return calculateCertainDistanceM(first, second) <= PLACE_RADIUS_M;
+}
+
+export function calculateElapsedMs(earlier: TrackPoint, later: TrackPoint): number {
+  return later.recordedAt.getTime() - earlier.recordedAt.getTime();
+}
