@@ -1,4 +1,8 @@
-import { calculateHaversineDistanceM, interpolateCoordinates, type Coordinates } from '@family-safety/contract/geometry';
+import {
+  calculateHaversineDistanceM,
+  interpolateCoordinates,
+  type Coordinates,
+} from '@family-safety/contract/geometry';
 
 /** A position, followed by the waypoints that are still ahead of it. */
 export type Path = [Coordinates, ...Coordinates[]];

@@ -8,6 +8,21 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "places" (
+	"name" text NOT NULL,
+	"search_words" "tsvector" NOT NULL,
+	"kind" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"position" "point" NOT NULL,
+	"outline" "polygon"
+);
+--> statement-breakpoint
+CREATE TABLE "street_points" (
+	"name" text NOT NULL,
+	"position" "point" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "alerts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigserial NOT NULL,
@@ -163,6 +178,9 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_family_id_families_id_fk" 
 ALTER TABLE "location_points" ADD CONSTRAINT "location_points_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "safe_zones" ADD CONSTRAINT "safe_zones_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "places_outline_index" ON "places" USING gist ("outline");--> statement-breakpoint
+CREATE INDEX "places_search_words_index" ON "places" USING gin ("search_words");--> statement-breakpoint
+CREATE INDEX "street_points_position_index" ON "street_points" USING gist ("position");--> statement-breakpoint
 CREATE INDEX "alerts_family_id_occurred_at_sequence_index" ON "alerts" USING btree ("family_id","occurred_at","sequence");--> statement-breakpoint
 CREATE INDEX "alerts_device_id_index" ON "alerts" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "alerts_occurred_at_index" ON "alerts" USING btree ("occurred_at");--> statement-breakpoint

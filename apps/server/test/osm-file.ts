@@ -26,13 +26,21 @@ function encodeFileBlock(type: string, content: Buffer) {
 /** Encodes a .osm.pbf file. The field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto. */
 export function encodeOsmFile(objects: OsmObject[]) {
   const strings = ['', ...objects.flatMap(({ tags }) => Object.entries(tags).flat())];
-  const nodes = objects.flatMap(({ tags, positions }) => positions.map((position) => ({ position, tags: positions.length === 1 ? tags : {} })));
+  const nodes = objects.flatMap(({ tags, positions }) =>
+    positions.map((position) => ({ position, tags: positions.length === 1 ? tags : {} })),
+  );
   const getNodeId = (position: Coordinates) => nodes.findIndex((node) => node.position === position) + 1;
 
   function writeIdAndTags(pbf: Pbf, id: number, tags: OsmObject['tags']) {
     pbf.writeSVarintField(1, id);
-    pbf.writePackedVarint(2, Object.keys(tags).map((key) => strings.indexOf(key)));
-    pbf.writePackedVarint(3, Object.values(tags).map((value) => strings.indexOf(value)));
+    pbf.writePackedVarint(
+      2,
+      Object.keys(tags).map((key) => strings.indexOf(key)),
+    );
+    pbf.writePackedVarint(
+      3,
+      Object.values(tags).map((value) => strings.indexOf(value)),
+    );
   }
 
   function writeNode({ position, tags }: (typeof nodes)[number], pbf: Pbf) {
@@ -44,13 +52,18 @@ export function encodeOsmFile(objects: OsmObject[]) {
   function writeWay({ tags, positions }: OsmObject, pbf: Pbf) {
     const nodeIds = positions.map(getNodeId);
     writeIdAndTags(pbf, nodeIds[0], tags);
-    pbf.writePackedSVarint(8, nodeIds.map((nodeId, index) => nodeId - (nodeIds[index - 1] ?? 0)));
+    pbf.writePackedSVarint(
+      8,
+      nodeIds.map((nodeId, index) => nodeId - (nodeIds[index - 1] ?? 0)),
+    );
   }
 
   const block = encodeMessage((pbf) => {
     pbf.writeMessage(1, () => strings.forEach((text) => pbf.writeStringField(1, text)));
     pbf.writeMessage(2, () => nodes.forEach((node) => pbf.writeMessage(1, writeNode, node)));
-    pbf.writeMessage(2, () => objects.filter(({ positions }) => positions.length > 1).forEach((way) => pbf.writeMessage(3, writeWay, way)));
+    pbf.writeMessage(2, () =>
+      objects.filter(({ positions }) => positions.length > 1).forEach((way) => pbf.writeMessage(3, writeWay, way)),
+    );
   });
   const header = encodeMessage((pbf) => pbf.writeStringField(4, 'OsmSchema-V0.6'));
   return Buffer.concat([encodeFileBlock('OSMHeader', header), encodeFileBlock('OSMData', block)]);

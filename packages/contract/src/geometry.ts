@@ -33,7 +33,10 @@ export function calculateDestination(origin: Coordinates, distanceM: number, bea
     Math.sin(bearing) * Math.sin(angle) * Math.cos(originLat),
     Math.cos(angle) - Math.sin(originLat) * latSine,
   );
-  return { lat: Math.asin(latSine) / RADIANS_PER_DEGREE, lng: wrapLongitude(origin.lng + lngOffset / RADIANS_PER_DEGREE) };
+  return {
+    lat: Math.asin(latSine) / RADIANS_PER_DEGREE,
+    lng: wrapLongitude(origin.lng + lngOffset / RADIANS_PER_DEGREE),
+  };
 }
 
 /** Returns each item with its successor: [a, b, c] gives [[a, b], [b, c]]. */

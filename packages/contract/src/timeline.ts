@@ -29,7 +29,12 @@ const TripSchema = v.object({
 });
 
 /** A period without reports. The route between `from` and `to` is unknown. */
-const GapSchema = v.object({ kind: v.literal('gap'), ...PeriodSchema.entries, from: CoordinatesSchema, to: CoordinatesSchema });
+const GapSchema = v.object({
+  kind: v.literal('gap'),
+  ...PeriodSchema.entries,
+  from: CoordinatesSchema,
+  to: CoordinatesSchema,
+});
 
 export const TimelineSegmentSchema = v.variant('kind', [StaySchema, TripSchema, GapSchema]);
 export type TimelineSegment = v.InferOutput<typeof TimelineSegmentSchema>;

@@ -6,12 +6,13 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { callSlice } from '../features/calls/call.slice';
 import type { PlatformServices } from '../platform/platform-services';
 import { api } from './api';
 import { connectivitySlice } from './connectivity.slice';
 import { sessionSlice } from './session.slice';
 
-const rootReducer = combineSlices(api, sessionSlice, connectivitySlice);
+const rootReducer = combineSlices(api, sessionSlice, connectivitySlice, callSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, PlatformServices, UnknownAction>;

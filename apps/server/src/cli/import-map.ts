@@ -3,7 +3,10 @@ import type { Database } from '../database/database';
 import { replaceMapData } from '../features/addresses/map-import.service';
 import { readOsmExtract } from '../features/addresses/read-osm-extract';
 
-async function runWithProgressBar<Result>(label: string, operation: (onProgress: (fraction: number) => void) => Promise<Result>): Promise<Result> {
+async function runWithProgressBar<Result>(
+  label: string,
+  operation: (onProgress: (fraction: number) => void) => Promise<Result>,
+): Promise<Result> {
   const progressBar = new SingleBar({ format: `${label} [{bar}] {percentage}%`, noTTYOutput: true });
   progressBar.start(1, 0);
   try {

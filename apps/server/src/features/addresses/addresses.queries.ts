@@ -25,7 +25,12 @@ export async function findNearbyNames(database: Queryable, position: Coordinates
 }
 
 /** Lists the places that have a word starting with each of `searchWords`, nearest to `origin` first. */
-export function listMatchingPlaces(database: Queryable, searchWords: string[], origin: Coordinates | undefined, maxCount: number): Promise<Omit<Place, 'townName'>[]> {
+export function listMatchingPlaces(
+  database: Queryable,
+  searchWords: string[],
+  origin: Coordinates | undefined,
+  maxCount: number,
+): Promise<Omit<Place, 'townName'>[]> {
   const prefixQuery = searchWords.map((word) => `${word}:*`).join(' & ');
   return database
     .select({ name: places.name, kind: places.kind, lat: places.lat, lng: places.lng })

@@ -22,6 +22,8 @@ export const places = pgTable(
 );
 
 /** Points at short intervals along every street. The nearest one names a position. */
-export const streetPoints = pgTable('street_points', { name: text().notNull(), position: point().notNull() }, (table) => [
-  index().using('gist', table.position),
-]);
+export const streetPoints = pgTable(
+  'street_points',
+  { name: text().notNull(), position: point().notNull() },
+  (table) => [index().using('gist', table.position)],
+);

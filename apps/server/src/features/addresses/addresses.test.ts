@@ -9,9 +9,21 @@ import type { MapFeature } from './map-feature';
 import { replaceMapData } from './map-import.service';
 
 const PARK_CENTER = buildPosition(3000);
-const MAIN_STREET: MapFeature = { name: 'Phó Đức Chính', kind: 'street', vertices: [buildPosition(-1000), buildPosition(1000)] };
-const SIDE_STREET: MapFeature = { name: 'Fern Street', kind: 'street', vertices: [60, 300].map((distanceM) => calculateDestination(TOWN_CENTER, distanceM, 90)) };
-const PARK: MapFeature = { name: 'Lotus Park', kind: 'park', vertices: [0, 90, 180, 270].map((bearing) => calculateDestination(PARK_CENTER, 400, bearing)) };
+const MAIN_STREET: MapFeature = {
+  name: 'Phó Đức Chính',
+  kind: 'street',
+  vertices: [buildPosition(-1000), buildPosition(1000)],
+};
+const SIDE_STREET: MapFeature = {
+  name: 'Fern Street',
+  kind: 'street',
+  vertices: [60, 300].map((distanceM) => calculateDestination(TOWN_CENTER, distanceM, 90)),
+};
+const PARK: MapFeature = {
+  name: 'Lotus Park',
+  kind: 'park',
+  vertices: [0, 90, 180, 270].map((bearing) => calculateDestination(PARK_CENTER, 400, bearing)),
+};
 
 test.beforeEach(({ server }) => replaceMapData(server.database, [MAIN_STREET, SIDE_STREET, PARK]));
 
@@ -53,10 +65,12 @@ test('an import that fails midway leaves the previous one in place', async ({ se
 });
 
 test.for(['pho duc', 'ĐỨC ch', "chinh & ('"])('the search %j finds the street', async (query, { family }) => {
-  expect(await searchPlaces(family, query)).toMatchObject([{ name: 'Phó Đức Chính', kind: 'street', townName: 'Lotus Town' }]);
+  expect(await searchPlaces(family, query)).toMatchObject([
+    { name: 'Phó Đức Chính', kind: 'street', townName: 'Lotus Town' },
+  ]);
 });
 
-test("a search lists a street once, by the section nearest to the watch", async ({ server, family }) => {
+test('a search lists a street once, by the section nearest to the watch', async ({ server, family }) => {
   const nearSection = { ...MAIN_STREET, vertices: [buildPosition(1000), buildPosition(3000)] };
   await replaceMapData(server.database, [MAIN_STREET, nearSection]);
   await family.watch.reportLocation(PARK_CENTER);
@@ -73,7 +87,10 @@ test('a search says when no map data has been imported', async ({ server, family
 test("the timeline's stays carry their zone and their address", async ({ server, family }) => {
   await createZone(family, { name: 'School' });
   const distancesM = [...Array(10).fill(0), 1000, 2000, ...Array(10).fill(3000)];
-  const reports = distancesM.map((distanceM, index) => ({ ...buildPosition(distanceM), t: addMilliseconds(server.clock.now(), (index - 60) * MINUTE_MS).toISOString() }));
+  const reports = distancesM.map((distanceM, index) => ({
+    ...buildPosition(distanceM),
+    t: addMilliseconds(server.clock.now(), (index - 60) * MINUTE_MS).toISOString(),
+  }));
   await Promise.all(reports.map((report) => family.watch.reportLocation(report)));
 
   expect(await family.admin.list(`${family.devicePath}/timeline?date=2027-01-12`)).toMatchObject([

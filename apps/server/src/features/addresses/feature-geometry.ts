@@ -1,4 +1,10 @@
-import { calculateDestination, calculateHaversineDistanceM, interpolateCoordinates, listAdjacentPairs, type Coordinates } from '@family-safety/contract/geometry';
+import {
+  calculateDestination,
+  calculateHaversineDistanceM,
+  interpolateCoordinates,
+  listAdjacentPairs,
+  type Coordinates,
+} from '@family-safety/contract/geometry';
 
 // A straight street can have no vertex for hundreds of meters, so the nearest vertex often belongs to a side street.
 const STREET_SAMPLE_INTERVAL_M = 10;
@@ -22,5 +28,7 @@ export function calculateCenter(vertices: Coordinates[]): Coordinates {
 
 export function buildOutline(vertices: Coordinates[]): Coordinates[] {
   if (vertices.length >= 3) return vertices;
-  return OCTAGON_BEARINGS.map((bearing) => calculateDestination(calculateCenter(vertices), POINT_PLACE_RADIUS_M, bearing));
+  return OCTAGON_BEARINGS.map((bearing) =>
+    calculateDestination(calculateCenter(vertices), POINT_PLACE_RADIUS_M, bearing),
+  );
 }

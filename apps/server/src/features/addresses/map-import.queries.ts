@@ -23,7 +23,9 @@ export async function insertPlaces(transaction: Transaction, features: MapFeatur
 }
 
 export async function insertStreetPoints(transaction: Transaction, streets: MapFeature[]): Promise<void> {
-  const rows = streets.flatMap(({ name, vertices }) => sampleLine(vertices).map((sample) => ({ name, position: formatMercatorPoint(sample) })));
+  const rows = streets.flatMap(({ name, vertices }) =>
+    sampleLine(vertices).map((sample) => ({ name, position: formatMercatorPoint(sample) })),
+  );
   await transaction.execute(sql`
     INSERT INTO street_points (name, position)
     SELECT name, position FROM json_to_recordset(${JSON.stringify(rows)}) AS sample(name text, position point)`);

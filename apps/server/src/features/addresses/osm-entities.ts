@@ -21,12 +21,17 @@ async function checkPbfFile(filePath: string): Promise<number> {
   const signature = await buffer(createReadStream(filePath, SIGNATURE_RANGE)).catch((cause: unknown) => {
     throw new AppError('invalid_input', `Cannot read the file: filePath=${filePath} (${String(cause)})`, { cause });
   });
-  if (!signature.includes('OSMHeader')) throw new AppError('invalid_input', `Not an OpenStreetMap .osm.pbf file: filePath=${filePath}`);
+  if (!signature.includes('OSMHeader'))
+    throw new AppError('invalid_input', `Not an OpenStreetMap .osm.pbf file: filePath=${filePath}`);
   return (await stat(filePath)).size;
 }
 
 /** Passes each block of the file's entities to `handleEntities`, and the fraction read so far to `onProgress`. */
-export async function scanOsmFile(filePath: string, handleEntities: (entities: OsmEntity[]) => void, onProgress: (fraction: number) => void): Promise<void> {
+export async function scanOsmFile(
+  filePath: string,
+  handleEntities: (entities: OsmEntity[]) => void,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
   const byteCount = await checkPbfFile(filePath);
   const file = createReadStream(filePath);
   try {

@@ -20,7 +20,11 @@ function isSamePlace(first: Place, second: Place): boolean {
   return first.name === second.name && first.kind === second.kind && first.townName === second.townName;
 }
 
-export async function searchPlaces({ database, townIndex }: PlaceSearchDependencies, request: DeviceRequest, query: string): Promise<PlaceSearchResult> {
+export async function searchPlaces(
+  { database, townIndex }: PlaceSearchDependencies,
+  request: DeviceRequest,
+  query: string,
+): Promise<PlaceSearchResult> {
   await requireDevicePermission(database, request, 'manage_zones');
   const isAvailable = await hasMapData(database);
   const searchWords = extractSearchWords(query);

@@ -7,7 +7,10 @@ import { encodeOsmFile } from '../../../test/osm-file';
 import { AppError } from '../../app-error';
 import { readOsmExtract } from './read-osm-extract';
 
-const LINE = [{ lat: 10.77, lng: 106.7 }, { lat: 10.78, lng: 106.7 }];
+const LINE = [
+  { lat: 10.77, lng: 106.7 },
+  { lat: 10.78, lng: 106.7 },
+];
 const STREET = { tags: { highway: 'residential', name: 'Phó Đức Chính' }, positions: LINE };
 
 const directory = await mkdtemp(path.join(tmpdir(), 'family-safety-osm-'));
@@ -27,7 +30,9 @@ test('only selected kinds of named place are read', async () => {
   const school = { tags: { amenity: 'school', name: 'Riverside School' }, positions: [LINE[0]] };
   const kiosk = { tags: { shop: 'kiosk', name: 'Cheap SIM cards' }, positions: [LINE[1]] };
 
-  expect(await readBytes(encodeOsmFile([school, kiosk]))).toEqual([{ name: 'Riverside School', kind: 'school', vertices: [LINE[0]] }]);
+  expect(await readBytes(encodeOsmFile([school, kiosk]))).toEqual([
+    { name: 'Riverside School', kind: 'school', vertices: [LINE[0]] },
+  ]);
 });
 
 test('the progress ends at 1', async () => {
@@ -39,7 +44,9 @@ test('the progress ends at 1', async () => {
 });
 
 test('a missing file is reported as such', async () => {
-  await expect(readOsmExtract(path.join(directory, 'missing.osm.pbf'), vi.fn())).rejects.toThrow(/Cannot read the file.*no such file/);
+  await expect(readOsmExtract(path.join(directory, 'missing.osm.pbf'), vi.fn())).rejects.toThrow(
+    /Cannot read the file.*no such file/,
+  );
 });
 
 test.for(['', '<?xml version="1.0"?><osm></osm>'])('the content %j is reported as not PBF', async (content) => {
@@ -59,5 +66,11 @@ test('a file with a corrupt block is reported as such', async () => {
 test('a file cut at any byte is refused', async () => {
   const bytes = encodeOsmFile([STREET]);
 
-  await fc.assert(fc.asyncProperty(fc.nat(bytes.length - 1), (length) => expect(readBytes(bytes.subarray(0, length))).rejects.toThrow(AppError).then(() => true)));
+  await fc.assert(
+    fc.asyncProperty(fc.nat(bytes.length - 1), (length) =>
+      expect(readBytes(bytes.subarray(0, length)))
+        .rejects.toThrow(AppError)
+        .then(() => true),
+    ),
+  );
 });

@@ -7,7 +7,8 @@ import { scanOsmFile, type OsmEntity, type OsmTags } from './osm-entities';
 /** Every vertex is held in memory, at about 150 bytes each. */
 const MAX_VERTEX_COUNT = 10_000_000;
 
-const STREET_TYPE_PATTERN = /^(motorway|trunk|primary|secondary|tertiary|unclassified|residential|living_street|pedestrian|service)$/;
+const STREET_TYPE_PATTERN =
+  /^(motorway|trunk|primary|secondary|tertiary|unclassified|residential|living_street|pedestrian|service)$/;
 
 /** Other named objects, such as shops and buildings, too often have names that mean nothing to a parent. */
 const PLACE_TAGS: { key: string; values: string[]; kind: PlaceKind }[] = [
@@ -44,7 +45,10 @@ export async function readOsmExtract(filePath: string, onProgress: (fraction: nu
       for (const nodeId of way.refs) positionsByNodeId.set(nodeId, null);
     }
     if (positionsByNodeId.size > MAX_VERTEX_COUNT) {
-      throw new AppError('payload_too_large', `Extract too large: its named ways have more than ${MAX_VERTEX_COUNT} nodes`);
+      throw new AppError(
+        'payload_too_large',
+        `Extract too large: its named ways have more than ${MAX_VERTEX_COUNT} nodes`,
+      );
     }
   }
 
@@ -61,8 +65,12 @@ export async function readOsmExtract(filePath: string, onProgress: (fraction: nu
 
   // An extract omits the nodes of a way that lie beyond its border.
   const features = namedObjects
-    .map(({ nodeIds, ...label }) => ({ ...label, vertices: nodeIds.flatMap((nodeId) => positionsByNodeId.get(nodeId) ?? []) }))
+    .map(({ nodeIds, ...label }) => ({
+      ...label,
+      vertices: nodeIds.flatMap((nodeId) => positionsByNodeId.get(nodeId) ?? []),
+    }))
     .filter(({ vertices }) => vertices.length > 0);
-  if (features.length === 0) throw new AppError('invalid_input', `The file has no named street or place: filePath=${filePath}`);
+  if (features.length === 0)
+    throw new AppError('invalid_input', `The file has no named street or place: filePath=${filePath}`);
   return features;
 }

@@ -1,5 +1,15 @@
 /** The lower-case letters that Unicode does not decompose into a base letter and an accent. */
-const BASE_LETTERS: Record<string, string> = { đ: 'd', ð: 'd', ł: 'l', ø: 'o', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', ς: 'σ' };
+const BASE_LETTERS: Record<string, string> = {
+  đ: 'd',
+  ð: 'd',
+  ł: 'l',
+  ø: 'o',
+  ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ς: 'σ',
+};
 
 /** Splits `text` into lower-case words without accents. They contain only letters and digits. */
 export function extractSearchWords(text: string): string[] {

@@ -10,14 +10,25 @@ import { calculateRetentionCutoff } from './retention-cutoff';
 import { serializeLocationPoint } from './serialize-location-point';
 
 /** Returns the retained points of the calendar day `date` in the watch's time zone, oldest first. */
-export async function listDayPoints(database: Database, { id: deviceId, timeZone }: DeviceRow, date: string, now: Date): Promise<LocationPointRow[]> {
+export async function listDayPoints(
+  database: Database,
+  { id: deviceId, timeZone }: DeviceRow,
+  date: string,
+  now: Date,
+): Promise<LocationPointRow[]> {
   const { start, end } = getDayRange(date, timeZone);
-  if (start > now) throw new AppError('invalid_input', `Invalid date: ${date} is in the future in timeZone=${timeZone}`);
+  if (start > now)
+    throw new AppError('invalid_input', `Invalid date: ${date} is in the future in timeZone=${timeZone}`);
   const cutoff = calculateRetentionCutoff(now);
   return listPoints(database, deviceId, { start: start > cutoff ? start : cutoff, end });
 }
 
-export async function listDayLocations(database: Database, request: DeviceRequest, date: string, now: Date): Promise<LocationPoint[]> {
+export async function listDayLocations(
+  database: Database,
+  request: DeviceRequest,
+  date: string,
+  now: Date,
+): Promise<LocationPoint[]> {
   const device = await requireDevicePermission(database, request, 'view');
   const points = await listDayPoints(database, device, date, now);
   return points.map(serializeLocationPoint);

@@ -32,8 +32,15 @@ function listKinds(reports: Report[], intervalMin = 1) {
 const AT_HOME = repeatReport(0, 10);
 
 const anyReports = fc
-  .array(fc.tuple(fc.option(fc.nat(3000)), fc.constantFrom(5, 30, 900), fc.integer({ min: 1, max: 14 })), { maxLength: 15 })
-  .map((runs) => [0, ...runs.flatMap(([distanceM, accuracyM, count]) => repeatReport(distanceM === null ? null : { ...buildPosition(distanceM), accuracyM }, count))]);
+  .array(fc.tuple(fc.option(fc.nat(3000)), fc.constantFrom(5, 30, 900), fc.integer({ min: 1, max: 14 })), {
+    maxLength: 15,
+  })
+  .map((runs) => [
+    0,
+    ...runs.flatMap(([distanceM, accuracyM, count]) =>
+      repeatReport(distanceM === null ? null : { ...buildPosition(distanceM), accuracyM }, count),
+    ),
+  ]);
 
 test('a day without points has no segments', () => {
   expect(buildSegments([])).toEqual([]);
@@ -52,7 +59,10 @@ test('a walk between two stays is a trip of its real length', () => {
 test('jitter within the reported accuracy is one stay', () => {
   const jitteredReport = fc
     .tuple(fc.integer({ min: 5, max: 900 }), fc.nat(100), fc.nat(359))
-    .map(([accuracyM, errorPct, bearing]) => ({ ...calculateDestination(TOWN_CENTER, (accuracyM * errorPct) / 100, bearing), accuracyM }));
+    .map(([accuracyM, errorPct, bearing]) => ({
+      ...calculateDestination(TOWN_CENTER, (accuracyM * errorPct) / 100, bearing),
+      accuracyM,
+    }));
 
   fc.assert(
     fc.property(fc.array(jitteredReport, { minLength: 30, maxLength: 90 }), (reports) => {
@@ -78,7 +88,19 @@ test('a single outlier during a trip adds no distance', () => {
 test('a coarse position during a trip adds no distance', () => {
   const cellPosition = { ...calculateDestination(TOWN_CENTER, 700, 90), accuracyM: 800 };
 
-  const [, trip] = buildSegments([...AT_HOME, 100, 200, 300, 400, 500, cellPosition, 700, 800, 900, ...repeatReport(1000, 10)]);
+  const [, trip] = buildSegments([
+    ...AT_HOME,
+    100,
+    200,
+    300,
+    400,
+    500,
+    cellPosition,
+    700,
+    800,
+    900,
+    ...repeatReport(1000, 10),
+  ]);
 
   expect(trip).toMatchObject({ distanceM: 1000 });
 });
@@ -94,7 +116,11 @@ test('a short drive that returns to its start is kept', () => {
 });
 
 test('a stop of 3 minutes does not interrupt a trip', () => {
-  expect(listKinds([...AT_HOME, 500, ...repeatReport(1000, 4), 1500, ...repeatReport(2000, 10)])).toEqual(['stay', 'trip', 'stay']);
+  expect(listKinds([...AT_HOME, 500, ...repeatReport(1000, 4), 1500, ...repeatReport(2000, 10)])).toEqual([
+    'stay',
+    'trip',
+    'stay',
+  ]);
 });
 
 test('a day that ends on the move ends with a trip', () => {
@@ -102,19 +128,32 @@ test('a day that ends on the move ends with a trip', () => {
 });
 
 test('a move during a gap is not a trip', () => {
-  expect(listKinds([...AT_HOME, ...repeatReport(null, 20), ...repeatReport(2000, 10)])).toEqual(['stay', 'gap', 'stay']);
+  expect(listKinds([...AT_HOME, ...repeatReport(null, 20), ...repeatReport(2000, 10)])).toEqual([
+    'stay',
+    'gap',
+    'stay',
+  ]);
 });
 
 test.for([
   [1, ['stay', 'gap', 'stay']],
   [5, ['stay', 'gap', 'stay']],
   [15, ['stay']],
-] as const)('whether 30 minutes without a report is a gap follows the interval of %d minutes', ([intervalMin, expectedKinds]) => {
-  expect(listKinds([...AT_HOME, ...repeatReport(null, 30 / intervalMin - 1), ...AT_HOME], intervalMin)).toEqual(expectedKinds);
-});
+] as const)(
+  'whether 30 minutes without a report is a gap follows the interval of %d minutes',
+  ([intervalMin, expectedKinds]) => {
+    expect(listKinds([...AT_HOME, ...repeatReport(null, 30 / intervalMin - 1), ...AT_HOME], intervalMin)).toEqual(
+      expectedKinds,
+    );
+  },
+);
 
 test('a stay on the antimeridian keeps its position', () => {
-  const reports = Array.from({ length: 10 }, (_, index) => ({ lat: -16.8, lng: index % 2 ? 179.9999 : -179.9999, accuracyM: 10 }));
+  const reports = Array.from({ length: 10 }, (_, index) => ({
+    lat: -16.8,
+    lng: index % 2 ? 179.9999 : -179.9999,
+    accuracyM: 10,
+  }));
 
   const [stay] = buildSegments(reports);
 

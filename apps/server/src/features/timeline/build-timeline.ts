@@ -33,7 +33,12 @@ function buildTrip({ origin, via, destination }: Leg): UnnamedSegment {
 }
 
 function buildGap(from: Waypoint, to: Waypoint): UnnamedSegment {
-  return { kind: 'gap', ...buildPeriod(from.departedAt, to.arrivedAt), from: getCoordinates(from), to: getCoordinates(to) };
+  return {
+    kind: 'gap',
+    ...buildPeriod(from.departedAt, to.arrivedAt),
+    from: getCoordinates(from),
+    to: getCoordinates(to),
+  };
 }
 
 /** Segments a day's `points`, which are ordered by time, into stays, trips and gaps. */
@@ -43,7 +48,8 @@ export function buildTimeline(points: TrackPoint[], reportIntervalMs: number): U
   for (const track of splitAtGaps(points, reportIntervalMs)) {
     for (const [stopIndex, stop] of findStops(findWaypoints(removeOutliers(track))).entries()) {
       if (previousStop && stopIndex === 0) segments.push(buildGap(previousStop, stop));
-      if (previousStop && stopIndex > 0) segments.push(buildTrip({ origin: previousStop, via: stop.via, destination: stop }));
+      if (previousStop && stopIndex > 0)
+        segments.push(buildTrip({ origin: previousStop, via: stop.via, destination: stop }));
       if (stop.isStay) segments.push(buildStay(stop));
       previousStop = stop;
     }

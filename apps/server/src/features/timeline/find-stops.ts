@@ -19,7 +19,11 @@ function isRealTrip({ origin, via, destination }: Leg): boolean {
 /** Joins the two ends of a leg that was no trip into one stay, at the position that is better known. */
 function mergeLeg({ origin, destination }: Leg): Waypoint {
   const isOriginBetter = origin.isStay && (!destination.isStay || origin.accuracyM <= destination.accuracyM);
-  return { ...(isOriginBetter ? origin : destination), arrivedAt: origin.arrivedAt, departedAt: destination.departedAt };
+  return {
+    ...(isOriginBetter ? origin : destination),
+    arrivedAt: origin.arrivedAt,
+    departedAt: destination.departedAt,
+  };
 }
 
 /** A stay or an end of the track, with the waypoints of the trip that led to it. */
@@ -43,4 +47,3 @@ export function findStops(waypoints: Waypoint[]): Stop[] {
   }
   return stops;
 }
-

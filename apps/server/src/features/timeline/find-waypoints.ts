@@ -1,6 +1,12 @@
 import { interpolateCoordinates } from '@family-safety/contract/geometry';
 import { MINUTE_MS } from '@family-safety/contract/time';
-import { calculateCertainDistanceM, calculateElapsedMs, isSamePlace, type PositionEstimate, type TrackPoint } from './position-estimate';
+import {
+  calculateCertainDistanceM,
+  calculateElapsedMs,
+  isSamePlace,
+  type PositionEstimate,
+  type TrackPoint,
+} from './position-estimate';
 
 const MIN_STAY_DURATION_MS = 5 * MINUTE_MS;
 

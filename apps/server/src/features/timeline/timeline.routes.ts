@@ -17,6 +17,8 @@ export function registerTimelineRoutes(server: HttpServer, dependencies: DeviceR
         response: { 200: createListSchema(TimelineSegmentSchema) },
       },
     },
-    async ({ userId, params, query, now }) => ({ items: await getTimeline(dependencies, { userId, ...params }, query.date, now) }),
+    async ({ userId, params, query, now }) => ({
+      items: await getTimeline(dependencies, { userId, ...params }, query.date, now),
+    }),
   );
 }
