@@ -145,6 +145,45 @@ CREATE TABLE "media_files" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notification_settings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"zones" boolean NOT NULL,
+	"arrivals" boolean NOT NULL,
+	"low_battery" boolean NOT NULL,
+	"offline" boolean NOT NULL,
+	"watch_removed" boolean NOT NULL,
+	"chat" boolean NOT NULL,
+	"calls" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"family_id" uuid NOT NULL,
+	"device_id" uuid,
+	"content" jsonb NOT NULL,
+	"tag" text,
+	"is_urgent" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "push_tickets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"delivery_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"receipt_due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "safe_zones" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigserial NOT NULL,
@@ -177,6 +216,12 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_points" ADD CONSTRAINT "location_points_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_delivery_id_push_deliveries_id_fk" FOREIGN KEY ("delivery_id") REFERENCES "public"."push_deliveries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "safe_zones" ADD CONSTRAINT "safe_zones_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "places_outline_index" ON "places" USING gist ("outline");--> statement-breakpoint
 CREATE INDEX "places_search_words_index" ON "places" USING gin ("search_words");--> statement-breakpoint
@@ -198,4 +243,9 @@ CREATE INDEX "invite_failures_user_id_index" ON "invite_failures" USING btree ("
 CREATE INDEX "invite_failures_client_address_index" ON "invite_failures" USING btree ("client_address");--> statement-breakpoint
 CREATE INDEX "memberships_family_id_index" ON "memberships" USING btree ("family_id");--> statement-breakpoint
 CREATE INDEX "media_files_device_id_index" ON "media_files" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "push_deliveries_session_id_index" ON "push_deliveries" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "push_deliveries_tag_index" ON "push_deliveries" USING btree ("tag");--> statement-breakpoint
+CREATE INDEX "push_deliveries_next_attempt_at_index" ON "push_deliveries" USING btree ("next_attempt_at") WHERE next_attempt_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "push_tickets_delivery_id_index" ON "push_tickets" USING btree ("delivery_id");--> statement-breakpoint
+CREATE INDEX "push_tickets_receipt_due_at_index" ON "push_tickets" USING btree ("receipt_due_at");--> statement-breakpoint
 CREATE INDEX "safe_zones_device_id_index" ON "safe_zones" USING btree ("device_id");

@@ -2,6 +2,7 @@ import type { Alert } from '@family-safety/contract/alerts';
 import type { Transaction } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
 import type { JobQueue } from '../../scheduler/job-queue';
+import { enqueueAlertPushes } from '../notifications/enqueue-push';
 import { insertAlerts } from './alerts.queries';
 import type { AlertRow } from './alerts.tables';
 import { serializeAlert } from './serialize-alert';
@@ -14,7 +15,7 @@ export type NewAlert = AlertContent & Pick<AlertRow, 'familyId' | 'deviceId' | '
 /** The one way to create alerts: stores them and delivers them to their families. */
 export async function raiseAlerts(
   transaction: Transaction,
-  _jobs: JobQueue,
+  jobs: JobQueue,
   newAlerts: NewAlert[],
   now: Date,
 ): Promise<AlertRow[]> {
@@ -31,5 +32,6 @@ export async function raiseAlerts(
       event: { type: 'alert_created', alert: serializeAlert(alert) },
     })),
   );
+  await enqueueAlertPushes(transaction, jobs, alerts);
   return alerts;
 }

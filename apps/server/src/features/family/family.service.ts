@@ -7,6 +7,7 @@ import { lockKey, runTransaction, type Database, type Queryable, type Transactio
 import { publishEvents, publishFamilyEvent } from '../../realtime/events';
 import type { JobQueue } from '../../scheduler/job-queue';
 import { getUser } from '../account/account.queries';
+import { enqueuePushes } from '../notifications/enqueue-push';
 import {
   getFamilyRow,
   insertFamily,
@@ -15,7 +16,7 @@ import {
   lockFamilyRow,
   updateFamilyRow,
 } from './family.queries';
-import type { MembershipRow } from './family.tables';
+import type { FamilyRow, MembershipRow } from './family.tables';
 import { generateInvite, resolveInviteCode, type InviteAttempt } from './invites.service';
 import { MEMBER_JOINED_MAIL_JOB } from './member-joined-mail';
 
@@ -56,6 +57,30 @@ export function createFamily(
   });
 }
 
+/** Notifies the existing `members` by socket, push and e-mail. */
+async function announceNewMember(
+  transaction: Transaction,
+  jobs: JobQueue,
+  { family, userId, members }: { family: FamilyRow; userId: string; members: Family['members'] },
+): Promise<void> {
+  const { displayName } = await getUser(transaction, userId);
+  await publishFamilyEvent(transaction, family.id, { type: 'member_joined', userId, displayName });
+  await enqueuePushes(transaction, jobs, [
+    {
+      familyId: family.id,
+      exceptUserId: userId,
+      title: `${displayName} joined ${family.name}`,
+      body: 'They can now see where the children are.',
+      data: { type: 'member_joined' },
+    },
+  ]);
+  await jobs.enqueue(
+    transaction,
+    MEMBER_JOINED_MAIL_JOB,
+    members.map((member) => ({ familyId: family.id, joinedUserId: userId, recipientUserId: member.userId })),
+  );
+}
+
 export async function joinFamily(database: Database, jobs: JobQueue, attempt: InviteAttempt): Promise<Family> {
   const { userId, inviteCode, now } = attempt;
   const joinedFamily = await runTransaction(database, async (transaction) => {
@@ -69,13 +94,7 @@ export async function joinFamily(database: Database, jobs: JobQueue, attempt: In
     if (members.length >= MAX_MEMBERS_PER_FAMILY) {
       throw new AppError('member_limit_reached', `Member limit reached: memberCount=${members.length}`);
     }
-    const { displayName } = await getUser(transaction, userId);
-    await publishFamilyEvent(transaction, family.id, { type: 'member_joined', userId, displayName });
-    await jobs.enqueue(
-      transaction,
-      MEMBER_JOINED_MAIL_JOB,
-      members.map((member) => ({ familyId: family.id, joinedUserId: userId, recipientUserId: member.userId })),
-    );
+    await announceNewMember(transaction, jobs, { family, userId, members });
     await addMember(transaction, { userId, familyId: family.id, role: 'member', joinedAt: now });
     return getFamily(transaction, userId);
   });

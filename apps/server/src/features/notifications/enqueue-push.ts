@@ -1,18 +1,39 @@
-import type { PushData } from '@family-safety/contract/notifications';
+import { PushDataSchema } from '@family-safety/contract/notifications';
+import { IdSchema } from '@family-safety/contract/primitives';
 import * as v from 'valibot';
 import type { Transaction } from '../../database/database';
-import type { JobQueue } from '../../scheduler/job-queue';
+import type { JobQueue, JobType } from '../../scheduler/job-queue';
+import type { AlertRow } from '../alerts/alerts.tables';
+import { isUrgentPush } from './push-policy';
 
-export interface FamilyPush {
-  familyId: string;
+const FamilyPushSchema = v.object({
+  familyId: IdSchema,
   /** A member who does not receive the push, such as the one who caused it. */
-  exceptUserId?: string;
+  exceptUserId: v.optional(IdSchema),
   /** Neither `title` nor `body` contains coordinates, an address or chat text. */
-  title: string;
-  body: string;
-  data: PushData;
+  title: v.string(),
+  body: v.string(),
+  data: PushDataSchema,
+});
+export type FamilyPush = v.InferOutput<typeof FamilyPushSchema>;
+
+export const URGENT_PUSH_JOB: JobType<FamilyPush> = { name: 'urgent-push', dataSchema: FamilyPushSchema };
+export const PUSH_JOB: JobType<FamilyPush> = { name: 'push', dataSchema: FamilyPushSchema };
+export const ALERT_PUSH_JOB: JobType<{ alertIds: string[] }> = {
+  name: 'alert-push',
+  dataSchema: v.object({ alertIds: v.array(IdSchema) }),
+};
+
+/** Sends `pushes` after `transaction` commits. Recipients, tokens and settings are read at the time of sending. */
+export async function enqueuePushes(transaction: Transaction, jobs: JobQueue, pushes: FamilyPush[]): Promise<void> {
+  const urgentPushes = pushes.filter(({ data }) => isUrgentPush(data.type));
+  const otherPushes = pushes.filter(({ data }) => !isUrgentPush(data.type));
+  await jobs.enqueue(transaction, URGENT_PUSH_JOB, urgentPushes);
+  await jobs.enqueue(transaction, PUSH_JOB, otherPushes);
 }
 
-export function enqueuePushes(transaction: Transaction, jobs: JobQueue, pushes: FamilyPush[]): Promise<void> {
-  return jobs.enqueue(transaction, { name: 'push', dataSchema: v.object({}) }, pushes);
+/** Costs a location batch one insert. An `sos` alert is excluded, because the SOS feature pushes and repeats it. */
+export async function enqueueAlertPushes(transaction: Transaction, jobs: JobQueue, alerts: AlertRow[]): Promise<void> {
+  const alertIds = alerts.filter((alert) => alert.type !== 'sos').map((alert) => alert.id);
+  if (alertIds.length > 0) await jobs.enqueue(transaction, ALERT_PUSH_JOB, [{ alertIds }]);
 }

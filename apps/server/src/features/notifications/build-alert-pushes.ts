@@ -1,0 +1,58 @@
+import { formatAlertTitle } from '@family-safety/contract/alert-titles';
+import { HOUR_MS, MINUTE_MS } from '@family-safety/contract/time';
+import { DateTime } from 'luxon';
+import type { AlertRow } from '../alerts/alerts.tables';
+import { serializeAlert } from '../alerts/serialize-alert';
+import type { ChildAlert } from './alert-pushes.queries';
+import type { AddressedPush } from './push-deliveries.service';
+import { getPushTag, type PushKind } from './push-policy';
+
+/** From this delay, a push states the time of its alert. */
+const LATE_ALERT_DELAY_MS = 2 * MINUTE_MS;
+/** From this delay, a push is silent. */
+const STALE_ALERT_DELAY_MS = 2 * HOUR_MS;
+
+const DEFAULT_PROMPT = 'Tap to see it on the map.';
+const PROMPTS: Partial<Record<PushKind, string>> = {
+  arrival_missed: 'Tap to see the last known location.',
+  offline: 'Tap to see the last known location.',
+  low_battery: 'Charge it soon so you can stay in touch.',
+  stale_alert: 'The watch has only just sent this.',
+};
+
+function calculateDelayMs({ occurredAt, createdAt }: AlertRow): number {
+  return createdAt.getTime() - occurredAt.getTime();
+}
+
+function getPushKind(alert: AlertRow): PushKind {
+  if ('arrival' in alert.payload && alert.payload.arrival === 'late') return 'late_arrival';
+  return calculateDelayMs(alert) >= STALE_ALERT_DELAY_MS ? 'stale_alert' : alert.type;
+}
+
+/** "At 08:12." or, for an earlier day, "On Mon 11 Jan at 08:12.", in the watch's time zone. */
+function formatOccurrence({ alert, timeZone }: ChildAlert): string {
+  const occurredAt = DateTime.fromJSDate(alert.occurredAt, { zone: timeZone }).setLocale('en-GB');
+  const isSameDay = occurredAt.hasSame(DateTime.fromJSDate(alert.createdAt, { zone: timeZone }), 'day');
+  return occurredAt.toFormat(isSameDay ? "'At' HH:mm." : "'On' ccc d LLL 'at' HH:mm.");
+}
+
+function buildAlertPush(childAlert: ChildAlert): AddressedPush {
+  const { alert, childName } = childAlert;
+  const kind = getPushKind(alert);
+  const prompt = PROMPTS[kind] ?? DEFAULT_PROMPT;
+  return {
+    familyId: alert.familyId,
+    content: {
+      kind,
+      title: formatAlertTitle(serializeAlert(alert), childName),
+      body: calculateDelayMs(alert) >= LATE_ALERT_DELAY_MS ? `${formatOccurrence(childAlert)} ${prompt}` : prompt,
+      data: { type: alert.type, deviceId: alert.deviceId, alertId: alert.id },
+    },
+  };
+}
+
+/** `childAlerts` is ordered oldest first. The stale alerts of a watch share one tag, so only the newest remains. */
+export function buildAlertPushes(childAlerts: ChildAlert[]): AddressedPush[] {
+  const pushesByTag = new Map(childAlerts.map(buildAlertPush).map((push) => [getPushTag(push.content), push]));
+  return [...pushesByTag.values()];
+}

@@ -1,0 +1,114 @@
+import { addMilliseconds, SECOND_MS } from '@family-safety/contract/time';
+import { AppError } from '../../app-error';
+import { requireFamilyPermission } from '../../authorization/require-permission';
+import { runTransaction, type Database } from '../../database/database';
+import type { SessionClaims } from '../auth/session-token';
+import type { PushDeliveryRow } from './notifications.tables';
+import {
+  claimDueDeliveries,
+  deleteDeliveries,
+  expireDeliveriesByTag,
+  insertDeliveries,
+  type NewPushDelivery,
+} from './push-deliveries.queries';
+import { getPushTag, isPushEnabled, isUrgentPush, PUSH_POLICIES, type PushContent } from './push-policy';
+import { listPushRecipients, type PushRecipient } from './push-tokens.queries';
+
+/** Longer than the request timeout of the push sender. */
+const ATTEMPT_LEASE_MS = 30 * SECOND_MS;
+
+const TEST_PUSH: PushContent = {
+  kind: 'test',
+  title: 'Test alert',
+  body: 'This is how an SOS sounds on this phone. Nobody needs help.',
+  data: { type: 'test' },
+};
+
+export interface AddressedPush {
+  familyId: string;
+  exceptUserId?: string;
+  content: PushContent;
+}
+
+export interface PushAttempt {
+  delivery: PushDeliveryRow;
+  token: string;
+  sentAt: Date;
+}
+
+function buildDelivery({ sessionId, familyId }: PushRecipient, content: PushContent, now: Date): NewPushDelivery {
+  return {
+    sessionId,
+    familyId,
+    deviceId: 'deviceId' in content.data ? content.data.deviceId : null,
+    content,
+    tag: getPushTag(content),
+    isUrgent: isUrgentPush(content.kind),
+    expiresAt: addMilliseconds(now, PUSH_POLICIES[content.kind].lifetimeMs),
+    nextAttemptAt: now,
+  };
+}
+
+/** Creates one delivery for each push and recipient. */
+export async function createDeliveries(database: Database, pushes: AddressedPush[], now: Date): Promise<void> {
+  const recipients = await listPushRecipients(
+    database,
+    pushes.map((push) => push.familyId),
+  );
+  if (recipients.length === 0) return;
+
+  const deliveries = pushes.flatMap(({ familyId, exceptUserId, content }) =>
+    recipients
+      .filter((recipient) => recipient.familyId === familyId && recipient.userId !== exceptUserId)
+      .map((recipient) => buildDelivery(recipient, content, now)),
+  );
+  const tags = pushes.flatMap(({ content }) => getPushTag(content) ?? []);
+  await runTransaction(database, async (transaction) => {
+    await expireDeliveriesByTag(transaction, tags, now);
+    await insertDeliveries(transaction, deliveries);
+  });
+}
+
+export async function createTestDelivery(
+  database: Database,
+  { userId, sessionId }: SessionClaims,
+  now: Date,
+): Promise<void> {
+  const { familyId } = await requireFamilyPermission(database, userId, 'view');
+  const recipients = await listPushRecipients(database, [familyId]);
+  const recipient = recipients.find((candidate) => candidate.sessionId === sessionId);
+  if (!recipient) throw new AppError('push_token_missing', `Session has no push token: sessionId=${sessionId}`);
+  await insertDeliveries(database, [buildDelivery(recipient, TEST_PUSH, now)]);
+}
+
+function isDeliverable(delivery: PushDeliveryRow, recipient: PushRecipient, now: Date): boolean {
+  return (
+    delivery.expiresAt > now &&
+    delivery.familyId === recipient.familyId &&
+    isPushEnabled(delivery.content, recipient.settings)
+  );
+}
+
+/** Reads the membership, token and settings again for every attempt, and deletes the deliveries that they exclude. */
+export async function claimAttempts(database: Database, exceptIds: string[], now: Date): Promise<PushAttempt[]> {
+  const leaseEndsAt = addMilliseconds(now, ATTEMPT_LEASE_MS);
+  const deliveries = await claimDueDeliveries(database, { now, leaseEndsAt, exceptIds });
+  if (deliveries.length === 0) return [];
+
+  const recipients = await listPushRecipients(
+    database,
+    deliveries.map((delivery) => delivery.familyId),
+  );
+  const attempts: PushAttempt[] = [];
+  const undeliverableIds: string[] = [];
+  for (const delivery of deliveries) {
+    const recipient = recipients.find(({ sessionId }) => sessionId === delivery.sessionId);
+    if (recipient && isDeliverable(delivery, recipient, now)) {
+      attempts.push({ delivery, token: recipient.token, sentAt: now });
+    } else {
+      undeliverableIds.push(delivery.id);
+    }
+  }
+  await deleteDeliveries(database, undeliverableIds);
+  return attempts;
+}

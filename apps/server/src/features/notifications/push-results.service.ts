@@ -1,0 +1,79 @@
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@family-safety/contract/time';
+import { runTransaction, type Database } from '../../database/database';
+import type { ServerContext } from '../../server-context';
+import {
+  claimDueTickets,
+  deleteDeliveries,
+  deleteDeliveriesExpiredBefore,
+  deleteTicket,
+  markDeliveryAccepted,
+  updateNextAttemptAt,
+} from './push-deliveries.queries';
+import type { PushAttempt } from './push-deliveries.service';
+import { calculateRetryDelayMs } from './push-policy';
+import type { PushFailure, PushTicket } from './push-sender';
+import { deleteUnregisteredToken } from './push-tokens.queries';
+
+const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
+/** Expo deletes a receipt after this time. */
+const RECEIPT_LIFETIME_MS = DAY_MS;
+
+type Dependencies = Pick<ServerContext, 'database' | 'logger' | 'pushSender'>;
+
+async function recordFailure(
+  { database, logger }: Dependencies,
+  { delivery, token, sentAt }: PushAttempt,
+  { status, errorCode }: PushFailure,
+  now: Date,
+): Promise<void> {
+  const { attemptCount } = delivery;
+  const { kind } = delivery.content;
+  if (status === 'rejected') {
+    logger.error({ kind, errorCode }, 'Push rejected');
+    await deleteDeliveries(database, [delivery.id]);
+    return;
+  }
+  logger.warn({ kind, errorCode, attemptCount }, 'Push failed');
+  // The retry of an unregistered token's delivery is sent only if the session has a newer token.
+  if (status === 'unregistered') await deleteUnregisteredToken(database, token, sentAt);
+  const retryDelayMs = calculateRetryDelayMs(kind, attemptCount, Math.random());
+  await updateNextAttemptAt(database, delivery.id, addMilliseconds(now, retryDelayMs));
+}
+
+export function recordTicket(
+  dependencies: Dependencies,
+  attempt: PushAttempt,
+  ticket: PushTicket,
+  now: Date,
+): Promise<void> {
+  if (ticket.status !== 'accepted') return recordFailure(dependencies, attempt, ticket, now);
+  const { delivery, token, sentAt } = attempt;
+  const receiptDueAt = addMilliseconds(sentAt, RECEIPT_DELAY_MS);
+  return runTransaction(dependencies.database, (transaction) =>
+    markDeliveryAccepted(transaction, { id: ticket.ticketId, deliveryId: delivery.id, token, sentAt, receiptDueAt }),
+  );
+}
+
+/** A receipt that is not available is requested again after `RECEIPT_DELAY_MS`. */
+export async function processDueReceipts(dependencies: Dependencies, now: Date): Promise<void> {
+  const { database, pushSender } = dependencies;
+  const tickets = await claimDueTickets(database, now, addMilliseconds(now, RECEIPT_DELAY_MS));
+  if (tickets.length === 0) return;
+
+  const receipts = await pushSender.fetchReceipts(tickets.map((ticket) => ticket.ticketId));
+  const deliveredIds: string[] = [];
+  for (const ticket of tickets) {
+    const receipt = receipts.get(ticket.ticketId);
+    if (receipt?.status === 'delivered') {
+      deliveredIds.push(ticket.delivery.id);
+    } else if (receipt) {
+      await recordFailure(dependencies, ticket, receipt, now);
+      await deleteTicket(database, ticket.ticketId);
+    }
+  }
+  await deleteDeliveries(database, deliveredIds);
+}
+
+export function deleteOldDeliveries(database: Database, now: Date): Promise<void> {
+  return deleteDeliveriesExpiredBefore(database, addMilliseconds(now, -RECEIPT_LIFETIME_MS));
+}
