@@ -184,6 +184,20 @@ CREATE TABLE "push_tokens" (
 	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "sos_escalations" (
+	"device_id" uuid PRIMARY KEY NOT NULL,
+	"press_count" integer NOT NULL,
+	"next_step" text NOT NULL,
+	"due_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sos_uplinks" (
+	"device_id" uuid NOT NULL,
+	"uplink_id" text NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sos_uplinks_device_id_uplink_id_pk" PRIMARY KEY("device_id","uplink_id")
+);
+--> statement-breakpoint
 CREATE TABLE "safe_zones" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigserial NOT NULL,
@@ -222,6 +236,8 @@ ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_family_id_families
 ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_delivery_id_push_deliveries_id_fk" FOREIGN KEY ("delivery_id") REFERENCES "public"."push_deliveries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sos_escalations" ADD CONSTRAINT "sos_escalations_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sos_uplinks" ADD CONSTRAINT "sos_uplinks_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "safe_zones" ADD CONSTRAINT "safe_zones_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "places_outline_index" ON "places" USING gist ("outline");--> statement-breakpoint
 CREATE INDEX "places_search_words_index" ON "places" USING gin ("search_words");--> statement-breakpoint
@@ -248,4 +264,5 @@ CREATE INDEX "push_deliveries_tag_index" ON "push_deliveries" USING btree ("tag"
 CREATE INDEX "push_deliveries_next_attempt_at_index" ON "push_deliveries" USING btree ("next_attempt_at") WHERE next_attempt_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "push_tickets_delivery_id_index" ON "push_tickets" USING btree ("delivery_id");--> statement-breakpoint
 CREATE INDEX "push_tickets_receipt_due_at_index" ON "push_tickets" USING btree ("receipt_due_at");--> statement-breakpoint
+CREATE INDEX "sos_escalations_due_at_index" ON "sos_escalations" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "safe_zones_device_id_index" ON "safe_zones" USING btree ("device_id");

@@ -1,4 +1,4 @@
-import { PortalProvider } from '@gorhom/portal';
+import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider, type Theme as NavigationTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectIsSessionRestored } from '../store/session.slice';
 import { useConnectivityMonitors } from '../store/use-connectivity-monitors';
 import { useSessionPersistence } from '../store/use-session-persistence';
+import { PORTAL_HOSTS } from './portal-hosts';
 import { RootStack } from './root-stack';
 
 function buildNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
@@ -33,7 +34,7 @@ export function RootLayout(): ReactNode {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="auto" />
       <ToastProvider>
-        <PortalProvider>
+        <PortalProvider shouldAddRootHost={false}>
           {isSessionRestored && <RootStack />}
           {hasRestoreFailed && (
             <ScrollScreen>
@@ -43,6 +44,9 @@ export function RootLayout(): ReactNode {
               />
             </ScrollScreen>
           )}
+          <PortalHost name={PORTAL_HOSTS.sheets} />
+          <PortalHost name={PORTAL_HOSTS.sos} />
+          <PortalHost name={PORTAL_HOSTS.call} />
         </PortalProvider>
       </ToastProvider>
     </ThemeProvider>

@@ -1,0 +1,45 @@
+import { formatAlertTitle } from '@family-safety/contract/alert-titles';
+import { formatSosOutcome, type SosAlert, type SosOutcome } from '@family-safety/contract/sos';
+import { DateTime } from 'luxon';
+import type { FamilyPush } from '../notifications/enqueue-push';
+import type { SosDevice } from './sos.queries';
+
+/** "Mai pressed the SOS button at 16:42." The time is the child's. */
+export function describePress({ payload }: SosAlert, { childName, timeZone }: SosDevice): string {
+  const time = DateTime.fromISO(payload.pressedAt, { zone: timeZone }).toFormat('H:mm');
+  return `${childName} pressed the SOS button ${payload.pressCount > 1 ? 'again ' : ''}at ${time}.`;
+}
+
+function buildSosPush(alert: SosAlert, { familyId, childName }: SosDevice, body: string): FamilyPush {
+  return {
+    familyId,
+    title: formatAlertTitle(alert, childName),
+    body,
+    data: { type: 'sos', deviceId: alert.deviceId, alertId: alert.id },
+  };
+}
+
+export function buildPressPush(alert: SosAlert, device: SosDevice): FamilyPush {
+  return buildSosPush(alert, device, `${describePress(alert, device)} Tap to help.`);
+}
+
+export function buildRepeatPush(alert: SosAlert, device: SosDevice): FamilyPush {
+  return buildSosPush(alert, device, `Nobody has opened this yet. ${describePress(alert, device)}`);
+}
+
+export function buildReminderPush(alert: SosAlert, device: SosDevice): FamilyPush {
+  return buildSosPush(alert, device, `This SOS is still open. Is ${device.childName} safe?`);
+}
+
+export function buildResolutionPush(
+  alert: SosAlert,
+  { familyId, childName }: SosDevice,
+  { outcome, displayName }: { outcome: SosOutcome; displayName: string },
+): FamilyPush {
+  return {
+    familyId,
+    title: formatSosOutcome(outcome, childName),
+    body: `${displayName} resolved the SOS.`,
+    data: { type: 'sos_resolved', deviceId: alert.deviceId, alertId: alert.id },
+  };
+}

@@ -1,0 +1,71 @@
+import type { UplinkOfType } from '@family-safety/contract/watch-protocol';
+import { openDatabase, runTransaction } from '../../database/database';
+import type { ServerContext } from '../../server-context';
+import { queueCommand } from '../commands/command-lifecycle.service';
+import type { BoundWatch } from '../devices/watch-identity';
+import { parseSosPress } from './parse-sos-press';
+import { storePress } from './sos-press.service';
+
+const MAX_SOS_CONNECTIONS = 3;
+
+type SosReceiverDependencies = Pick<ServerContext, 'config' | 'jobs' | 'uplinks' | 'logger'>;
+
+export interface SosReceiver {
+  /** Resolves when the SOS has been committed. */
+  receive: (watch: BoundWatch, uplink: UplinkOfType<'sos'>, now: Date) => Promise<void>;
+  stop: () => Promise<void>;
+}
+
+/** Stores SOS uplinks through a connection pool of its own, so that they wait for no other work. */
+export async function startSosReceiver({
+  config,
+  jobs,
+  uplinks,
+  logger,
+}: SosReceiverDependencies): Promise<SosReceiver> {
+  const database = openDatabase(config.DATABASE_URL, MAX_SOS_CONNECTIONS, logger);
+  // The pool keeps this first connection open, so no SOS waits for a handshake.
+  await database.$client.query('SELECT 1');
+  const lastResultsByDeviceId = new Map<string, Promise<void>>();
+
+  async function requestLocation({ deviceId, familyId, imei }: BoundWatch, now: Date): Promise<void> {
+    await runTransaction(database, (transaction) =>
+      queueCommand(transaction, { id: deviceId, familyId, imei }, { type: 'locate', requestedBy: null, now }),
+    );
+  }
+
+  function logFollowUpError(error: unknown): void {
+    logger.error({ err: error }, 'Location update after an SOS failed');
+  }
+
+  async function handleUplink(watch: BoundWatch, uplink: UplinkOfType<'sos'>, now: Date): Promise<void> {
+    const press = { ...parseSosPress(uplink, now), watch, receivedAt: now };
+    const isNewPress = await runTransaction(database, (transaction) => storePress(transaction, jobs, press));
+    if (!isNewPress) return;
+
+    if (press.position) {
+      // Not awaited: the location queue can be seconds behind, and the alert already holds the position.
+      const report = { type: 'location', ...press.position } as const;
+      uplinks.getRoute('location').handleUplink(watch, report, now).catch(logFollowUpError);
+    }
+    await requestLocation(watch, now).catch(logFollowUpError);
+  }
+
+  return {
+    // A device's uplinks are handled one at a time, so that one that floods occupies only one connection.
+    async receive(watch, uplink, now) {
+      const previousResult = lastResultsByDeviceId.get(watch.deviceId);
+      const result = Promise.allSettled([previousResult]).then(() => handleUplink(watch, uplink, now));
+      lastResultsByDeviceId.set(watch.deviceId, result);
+      try {
+        await result;
+      } finally {
+        if (lastResultsByDeviceId.get(watch.deviceId) === result) lastResultsByDeviceId.delete(watch.deviceId);
+      }
+    },
+    async stop() {
+      await Promise.allSettled(lastResultsByDeviceId.values());
+      await database.$client.end();
+    },
+  };
+}
