@@ -52,6 +52,31 @@ CREATE TABLE "sign_in_challenges" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"device_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"sender_type" text NOT NULL,
+	"sender_user_id" uuid,
+	"kind" text NOT NULL,
+	"body" text,
+	"media_id" uuid,
+	"duration_s" integer,
+	"waveform" smallint[],
+	"points" smallint,
+	"status" text DEFAULT 'sent' NOT NULL,
+	"sent_connection_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_device_id_id_pk" PRIMARY KEY("device_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "read_markers" (
+	"user_id" uuid NOT NULL,
+	"device_id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	CONSTRAINT "read_markers_user_id_device_id_pk" PRIMARY KEY("user_id","device_id")
+);
+--> statement-breakpoint
 CREATE TABLE "commands" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigserial NOT NULL,
@@ -220,6 +245,10 @@ CREATE TABLE "safe_zones" (
 --> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_user_id_users_id_fk" FOREIGN KEY ("sender_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commands" ADD CONSTRAINT "commands_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commands" ADD CONSTRAINT "commands_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -247,6 +276,10 @@ CREATE INDEX "alerts_device_id_index" ON "alerts" USING btree ("device_id");--> 
 CREATE INDEX "alerts_occurred_at_index" ON "alerts" USING btree ("occurred_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_account_key_created_at_index" ON "sign_in_challenges" USING btree ("account_key","created_at");--> statement-breakpoint
+CREATE INDEX "messages_device_id_sequence_index" ON "messages" USING btree ("device_id","sequence");--> statement-breakpoint
+CREATE INDEX "messages_sender_user_id_index" ON "messages" USING btree ("sender_user_id");--> statement-breakpoint
+CREATE INDEX "messages_awaiting_delivery_index" ON "messages" USING btree ("device_id") WHERE status = 'sent' AND sender_type = 'user' AND kind IN ('text', 'voice');--> statement-breakpoint
+CREATE INDEX "read_markers_device_id_index" ON "read_markers" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "commands_device_id_sequence_index" ON "commands" USING btree ("device_id","sequence");--> statement-breakpoint
 CREATE INDEX "commands_requested_by_index" ON "commands" USING btree ("requested_by");--> statement-breakpoint
 CREATE INDEX "commands_expires_at_index" ON "commands" USING btree ("expires_at") WHERE state IN ('queued', 'sent');--> statement-breakpoint

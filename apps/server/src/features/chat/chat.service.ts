@@ -1,0 +1,70 @@
+import { MESSAGE_PAGE_SIZE, type Message, type TextMessageInput, type Thread } from '@family-safety/contract/chat';
+import type { Page } from '@family-safety/contract/primitives';
+import {
+  requireDevicePermission,
+  requireFamilyPermission,
+  type DeviceRequest,
+} from '../../authorization/require-permission';
+import { runTransaction, type Database } from '../../database/database';
+import { publishEvents } from '../../realtime/events';
+import { listFamilyDeviceRows } from '../devices/devices.queries';
+import type { MembershipRow } from '../family/family.tables';
+import { listNewestMessages } from './messages.queries';
+import { postMessage, postVoiceMessage, type ChatDependencies, type VoiceUpload } from './post-message.service';
+import { advanceReadMarker, countUnreadMessages } from './read-markers.queries';
+import { serializeMessage } from './serialize-message';
+
+export async function sendTextMessage(
+  dependencies: ChatDependencies,
+  request: DeviceRequest,
+  { id, ...content }: TextMessageInput,
+  now: Date,
+): Promise<Message> {
+  await requireDevicePermission(dependencies.database, request, 'chat');
+  return postMessage(dependencies, { ...request, id, now }, content);
+}
+
+export async function sendVoiceMessage(
+  dependencies: ChatDependencies,
+  { messageId, ...request }: DeviceRequest & { messageId: string },
+  upload: VoiceUpload,
+  now: Date,
+): Promise<Message> {
+  await requireDevicePermission(dependencies.database, request, 'chat');
+  return postVoiceMessage(dependencies, { ...request, id: messageId, now }, upload);
+}
+
+export async function listMessages(
+  database: Database,
+  request: DeviceRequest,
+  beforeSequence: number | undefined,
+): Promise<Page<Message>> {
+  const { id: deviceId } = await requireDevicePermission(database, request, 'chat');
+  const rows = await listNewestMessages(database, { deviceId, beforeSequence }, MESSAGE_PAGE_SIZE + 1);
+  const items = rows.slice(0, MESSAGE_PAGE_SIZE).map(serializeMessage);
+  return { items, nextCursor: rows.length > items.length ? String(items.at(-1)?.sequence) : null };
+}
+
+async function loadThread(database: Database, membership: MembershipRow, deviceId: string): Promise<Thread> {
+  const [lastMessage] = await listNewestMessages(database, { deviceId }, 1);
+  const unreadCount = await countUnreadMessages(database, membership, deviceId);
+  return { deviceId, lastMessage: lastMessage ? serializeMessage(lastMessage) : null, unreadCount };
+}
+
+export async function listThreads(database: Database, userId: string): Promise<Thread[]> {
+  const membership = await requireFamilyPermission(database, userId, 'chat');
+  const devices = await listFamilyDeviceRows(database, membership.familyId);
+  const boundDevices = devices.filter(({ bindState }) => bindState === 'bound');
+  return Promise.all(boundDevices.map(({ id }) => loadThread(database, membership, id)));
+}
+
+export function markThreadRead(database: Database, request: DeviceRequest, sequence: number): Promise<void> {
+  const { userId, deviceId } = request;
+  return runTransaction(database, async (transaction) => {
+    await requireDevicePermission(transaction, request, 'chat');
+    // A marker beyond the newest message would mark future messages as read.
+    const [newestMessage] = await listNewestMessages(transaction, { deviceId }, 1);
+    await advanceReadMarker(transaction, { ...request, sequence: Math.min(sequence, newestMessage?.sequence ?? 0) });
+    await publishEvents(transaction, [{ type: 'user_event', userId, event: { type: 'thread_read', deviceId } }]);
+  });
+}

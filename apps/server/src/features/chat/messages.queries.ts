@@ -1,0 +1,86 @@
+import { MESSAGE_STATUSES, type MessageStatus } from '@family-safety/contract/chat';
+import { and, desc, eq, getTableColumns, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../../database/database';
+import { devices } from '../devices/devices.tables';
+import type { BoundWatch } from '../devices/watch-identity';
+import { IS_AWAITING_DELIVERY, messages, type MessageRow, type NewMessageRow } from './chat.tables';
+
+export type StoredMessage = MessageRow & { senderName: string | null };
+type MessageKey = Pick<MessageRow, 'deviceId' | 'id'>;
+
+// Unlike a join, a subquery also works in RETURNING.
+const STORED_MESSAGE_COLUMNS = {
+  ...getTableColumns(messages),
+  senderName: sql<string | null>`(SELECT display_name FROM users WHERE users.id = messages.sender_user_id)`,
+};
+
+function matchMessage({ deviceId, id }: MessageKey): SQL | undefined {
+  return and(eq(messages.deviceId, deviceId), eq(messages.id, id));
+}
+
+/** Returns undefined if the thread already has a message with that `id`. */
+export async function insertMessage(database: Queryable, message: NewMessageRow): Promise<StoredMessage | undefined> {
+  const [row] = await database.insert(messages).values(message).onConflictDoNothing().returning(STORED_MESSAGE_COLUMNS);
+  return row;
+}
+
+export async function findMessage(database: Queryable, key: MessageKey): Promise<StoredMessage | undefined> {
+  const [row] = await database.select(STORED_MESSAGE_COLUMNS).from(messages).where(matchMessage(key));
+  return row;
+}
+
+export function listNewestMessages(
+  database: Queryable,
+  { deviceId, beforeSequence }: { deviceId: string; beforeSequence?: number },
+  rowCount: number,
+): Promise<StoredMessage[]> {
+  const isBeforeCursor = beforeSequence === undefined ? undefined : lt(messages.sequence, beforeSequence);
+  return database
+    .select(STORED_MESSAGE_COLUMNS)
+    .from(messages)
+    .where(and(eq(messages.deviceId, deviceId), isBeforeCursor))
+    .orderBy(desc(messages.sequence))
+    .limit(rowCount);
+}
+
+/** Returns the undelivered messages that `connectionId` has not been sent, oldest first, and records that it now has. */
+export async function markMessagesSent(
+  database: Queryable,
+  { deviceId, connectionId }: BoundWatch,
+): Promise<StoredMessage[]> {
+  const rows = await database
+    .update(messages)
+    .set({ sentConnectionId: connectionId })
+    .where(
+      and(
+        eq(messages.deviceId, deviceId),
+        IS_AWAITING_DELIVERY,
+        sql`${messages.sentConnectionId} IS DISTINCT FROM ${connectionId}`,
+      ),
+    )
+    .returning(STORED_MESSAGE_COLUMNS);
+  return rows.sort((first, second) => first.sequence - second.sequence);
+}
+
+/** Returns undefined unless `key` names a user's message whose status precedes `status`. */
+export async function advanceMessageStatus(
+  database: Queryable,
+  key: MessageKey,
+  status: MessageStatus,
+): Promise<StoredMessage | undefined> {
+  const earlierStatuses = MESSAGE_STATUSES.slice(0, MESSAGE_STATUSES.indexOf(status));
+  const [row] = await database
+    .update(messages)
+    .set({ status })
+    .where(and(matchMessage(key), eq(messages.senderType, 'user'), inArray(messages.status, earlierStatuses)))
+    .returning(STORED_MESSAGE_COLUMNS);
+  return row;
+}
+
+export async function findSecretHash(database: Queryable, deviceId: string): Promise<string | null> {
+  const [device] = await database
+    .select({ secretHash: devices.secretHash })
+    .from(devices)
+    .where(eq(devices.id, deviceId));
+  return device?.secretHash ?? null;
+}
