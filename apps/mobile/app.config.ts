@@ -2,19 +2,26 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'org.familysafety.tracker';
 const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const HAS_CRITICAL_ALERTS = process.env.IOS_CRITICAL_ALERTS === 'true';
 
 // The `primary` and `background` colors of src/design/tokens.ts.
 const PRIMARY_COLOR = '#3450DC';
 const LIGHT_BACKGROUND_COLOR = '#F4F5F9';
 const DARK_BACKGROUND_COLOR = '#0D101B';
 
-// Both plugins write this text. `cameraPermission: false` on the image picker would also block the scanner's permission.
-const CAMERA_PERMISSION_TEXT = "The camera scans the QR code on your child's watch.";
+// Several plugins write these texts. `false` on one of them would remove the permission for all.
+const CAPTURE_PERMISSION_TEXTS = {
+  cameraPermission: "The camera scans the QR code on your child's watch, and lets your child see you in video calls.",
+  microphonePermission: 'The microphone is for voice messages and calls with your child.',
+};
 
 /** Permissions that Expo's template or a library's manifest declares for features that the app does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_NOTIFICATION_POLICY',
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SCHEDULE_EXACT_ALARM',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
@@ -39,11 +46,19 @@ const config: ExpoConfig = {
       CFBundleDisplayName: 'Family Safety',
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: "This lets the app reach your family's server when it is on your home network.",
+      // Keeps a call's audio running while the app is in the background.
+      UIBackgroundModes: ['audio'],
+    },
+    entitlements: {
+      'com.apple.developer.usernotifications.time-sensitive': true,
+      // Code signing fails with this entitlement unless Apple has granted it.
+      ...(HAS_CRITICAL_ALERTS && { 'com.apple.developer.usernotifications.critical-alerts': true }),
     },
   },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       backgroundImage: './assets/adaptive-icon-background.png',
       foregroundImage: './assets/adaptive-icon-foreground.png',
@@ -62,18 +77,22 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND_COLOR },
       },
     ],
-    [
-      'expo-camera',
-      { cameraPermission: CAMERA_PERMISSION_TEXT, microphonePermission: false, recordAudioAndroid: false },
-    ],
+    ['expo-camera', CAPTURE_PERMISSION_TEXTS],
     [
       'expo-image-picker',
-      {
-        photosPermission: 'Choose a photo of your child to show on the map.',
-        cameraPermission: CAMERA_PERMISSION_TEXT,
-        microphonePermission: false,
-      },
+      { ...CAPTURE_PERMISSION_TEXTS, photosPermission: 'Choose a photo of your child to show on the map.' },
     ],
+    [
+      'expo-audio',
+      { microphonePermission: CAPTURE_PERMISSION_TEXTS.microphonePermission, enableBackgroundPlayback: false },
+    ],
+    ['@config-plugins/react-native-webrtc', CAPTURE_PERMISSION_TEXTS],
+    ['react-native-notify-kit', { android: { foregroundService: { types: ['microphone'] } } }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, sounds: ['./assets/sounds/sos.wav'] },
+    ],
+    ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
@@ -81,6 +100,7 @@ const config: ExpoConfig = {
   extra: {
     // Mounting a Google map without a key crashes the app on Android.
     hasGoogleMapsKey: Boolean(GOOGLE_MAPS_ANDROID_KEY),
+    hasCriticalAlerts: HAS_CRITICAL_ALERTS,
     eas: { projectId: process.env.EAS_PROJECT_ID },
   },
 };

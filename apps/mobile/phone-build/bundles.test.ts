@@ -3,6 +3,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runExpoTool } from './test/run-expo-tool';
 
+// The Hermes compiler's Linux binary is for x86-64 only.
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
 let outputDirectory: string;
 
 beforeAll(async () => {
@@ -15,7 +18,7 @@ beforeAll(async () => {
     '--platform',
     'android',
     '--source-maps',
-    '--no-bytecode',
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
     '--output-dir',
     outputDirectory,
   ]);
@@ -53,7 +56,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   });
 
   test('contains no browser module', () => {
-    const browserModulePattern = /\/node_modules\/(react-native-web|react-dom|maplibre-gl)\//;
+    const browserModulePattern = /\/node_modules\/(react-native-web|react-dom|maplibre-gl|sql\.js)\//;
 
     expect(sourcePaths.filter((sourcePath) => browserModulePattern.test(sourcePath))).toEqual([]);
   });

@@ -1,9 +1,11 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { SOS_SOUND_FILE_NAME } from '@family-safety/contract/notifications';
 import { darkColors, lightColors } from '../src/design/tokens';
 import { runExpoTool } from './test/run-expo-tool';
 
 const MAPS_KEY_NAME = 'com.google.android.geo.API_KEY';
+const CRITICAL_ALERTS_ENTITLEMENT = 'com.apple.developer.usernotifications.critical-alerts';
 
 /** An XML element as Expo's config plugins represent it: attributes in `$`, text in `_`. */
 interface XmlElement {
@@ -14,7 +16,16 @@ interface XmlElement {
 async function introspectConfig(environment: Record<string, string>) {
   const config = JSON.parse(await runExpoTool(['expo', 'config', '--type', 'introspect', '--json'], environment));
   const { ios, android } = config._internal.modResults;
-  return { extra: config.extra, infoPlist: ios.infoPlist, android, manifest: android.manifest.manifest };
+  return {
+    extra: config.extra,
+    plugins: config.plugins,
+    googleServicesFile: config.android.googleServicesFile,
+    infoPlist: ios.infoPlist,
+    entitlements: ios.entitlements,
+    podfileProperties: ios.podfileProperties,
+    android,
+    manifest: android.manifest.manifest,
+  };
 }
 
 type NativeConfig = Awaited<ReturnType<typeof introspectConfig>>;
@@ -49,23 +60,38 @@ async function listMergedPermissions({ manifest }: NativeConfig) {
   return [...permissionNames].sort();
 }
 
-function findMapsKey({ manifest }: NativeConfig) {
+function findMetaData({ manifest }: NativeConfig, name: string) {
   const elements: XmlElement[] = manifest.application[0]['meta-data'];
-  return elements.find((element) => element.$['android:name'] === MAPS_KEY_NAME)?.$['android:value'];
+  return elements.find((element) => element.$['android:name'] === name)?.$;
 }
 
 let config: NativeConfig;
+let minimalConfig: NativeConfig;
 
 beforeAll(async () => {
-  config = await introspectConfig({ GOOGLE_MAPS_ANDROID_KEY: 'maps-key', APPLICATION_ID: 'org.example.family' });
+  config = await introspectConfig({
+    GOOGLE_MAPS_ANDROID_KEY: 'maps-key',
+    APPLICATION_ID: 'org.example.family',
+    EAS_PROJECT_ID: 'project-id',
+    GOOGLE_SERVICES_JSON: './google-services.json',
+    IOS_CRITICAL_ALERTS: 'true',
+  });
+  minimalConfig = await introspectConfig({ GOOGLE_MAPS_ANDROID_KEY: '', IOS_CRITICAL_ALERTS: '' });
 });
 
 test('Android requests only the permissions that the app uses', async () => {
   expect(await listMergedPermissions(config)).toEqual([
     'android.permission.ACCESS_NETWORK_STATE',
+    'android.permission.BLUETOOTH',
     'android.permission.CAMERA',
+    'android.permission.FOREGROUND_SERVICE',
+    'android.permission.FOREGROUND_SERVICE_MICROPHONE',
     'android.permission.INTERNET',
+    'android.permission.MODIFY_AUDIO_SETTINGS',
+    'android.permission.POST_NOTIFICATIONS',
+    'android.permission.RECORD_AUDIO',
     'android.permission.VIBRATE',
+    'android.permission.WAKE_LOCK',
   ]);
 });
 
@@ -73,8 +99,9 @@ test('iOS describes only the permissions that the app uses, each with its purpos
   const descriptions = Object.entries(config.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
 
   expect(Object.fromEntries(descriptions)).toEqual({
-    NSCameraUsageDescription: expect.stringContaining('QR code'),
+    NSCameraUsageDescription: expect.stringMatching(/QR code.*video calls/),
     NSLocalNetworkUsageDescription: expect.stringContaining("family's server"),
+    NSMicrophoneUsageDescription: expect.stringContaining('voice messages and calls'),
     NSPhotoLibraryUsageDescription: expect.stringContaining('photo of your child'),
   });
 });
@@ -109,13 +136,62 @@ test.each([
 });
 
 test('GOOGLE_MAPS_ANDROID_KEY enables the map on Android', () => {
-  expect(findMapsKey(config)).toBe('maps-key');
+  expect(findMetaData(config, MAPS_KEY_NAME)).toMatchObject({ 'android:value': 'maps-key' });
   expect(config.extra.hasGoogleMapsKey).toBe(true);
 });
 
-test('an empty GOOGLE_MAPS_ANDROID_KEY disables the map on Android', async () => {
-  const configWithoutKey = await introspectConfig({ GOOGLE_MAPS_ANDROID_KEY: '' });
+test('an empty GOOGLE_MAPS_ANDROID_KEY disables the map on Android', () => {
+  expect(findMetaData(minimalConfig, MAPS_KEY_NAME)).toBeUndefined();
+  expect(minimalConfig.extra.hasGoogleMapsKey).toBe(false);
+});
 
-  expect(findMapsKey(configWithoutKey)).toBeUndefined();
-  expect(configWithoutKey.extra.hasGoogleMapsKey).toBe(false);
+test('iOS has the push and time-sensitive entitlements, and by default no other', () => {
+  expect(Object.keys(minimalConfig.entitlements).sort()).toEqual([
+    'aps-environment',
+    'com.apple.developer.usernotifications.time-sensitive',
+  ]);
+});
+
+test('IOS_CRITICAL_ALERTS enables critical alerts', () => {
+  expect(config.entitlements[CRITICAL_ALERTS_ENTITLEMENT]).toBe(true);
+  expect(config.extra.hasCriticalAlerts).toBe(true);
+});
+
+test('EAS_PROJECT_ID sets the project of the push tokens', () => {
+  expect(config.extra.eas.projectId).toBe('project-id');
+});
+
+test('GOOGLE_SERVICES_JSON sets the Firebase configuration file', () => {
+  expect(config.googleServicesFile).toBe('./google-services.json');
+});
+
+test('the sound that an SOS push names is bundled', () => {
+  const [, { sounds }] = config.plugins.find(([pluginName]) => pluginName === 'expo-notifications');
+  const soundPath = `./assets/sounds/${SOS_SOUND_FILE_NAME}`;
+
+  expect(sounds).toContain(soundPath);
+  expect(existsSync(path.join(__dirname, '..', soundPath))).toBe(true);
+});
+
+test('Android notifications have the monochrome icon', () => {
+  expect(findMetaData(config, 'expo.modules.notifications.default_notification_icon')).toMatchObject({
+    'android:resource': '@drawable/notification_icon',
+  });
+});
+
+test("the app's manifest declares one foreground service, for the microphone", () => {
+  const services: XmlElement[] = config.manifest.application[0].service;
+
+  expect(services.map((service) => service.$['android:foregroundServiceType'])).toEqual(['microphone']);
+});
+
+test('audio is the only iOS background mode', () => {
+  expect(config.infoPlist.UIBackgroundModes).toEqual(['audio']);
+});
+
+test('SQLite is built with SQLCipher on both platforms', () => {
+  const key = 'expo.sqlite.useSQLCipher';
+
+  expect(config.podfileProperties[key]).toBe('true');
+  expect(config.android.gradleProperties).toContainEqual({ type: 'property', key, value: 'true' });
 });
