@@ -1,3 +1,59 @@
-import type { PushNotifications } from '@family-safety/mobile/src/platform/push-notifications';
+import type { PushData } from '@family-safety/contract/notifications';
+import type { ForegroundFilter, PushNotifications } from '@family-safety/mobile/src/platform/push-notifications';
+import { externalApps } from './external-apps';
+import { createSimulatedPermission } from './simulated-permission';
+import { siren } from './siren';
+import { showSystemNotice } from './system-notice';
 
-export const pushNotifications: PushNotifications = {};
+const POLL_INTERVAL_MS = 2000;
+const TEST_SOUND_DURATION_MS = 3000;
+
+interface RecordedPush {
+  to: string;
+  title: string;
+  body: string;
+  data: PushData;
+}
+
+const permission = createSimulatedPermission('notifications');
+const soundPermission = createSimulatedPermission('notificationSound');
+const sosChannelPermission = createSimulatedPermission('sosChannel');
+
+const token = `ExponentPushToken[${crypto.randomUUID()}]`;
+let handledPushCount = 0;
+
+/** Shows the pushes that the development server has recorded for this page since the previous call. */
+async function showNewPushes(serverUrl: string, shouldShow: ForegroundFilter): Promise<void> {
+  const response = await fetch(`${serverUrl}/dev/push`);
+  const { items } = (await response.json()) as { items: RecordedPush[] };
+  const ownPushes = items.filter(({ to }) => to === token);
+  const newPushes = ownPushes.slice(handledPushCount);
+  handledPushCount = ownPushes.length;
+  for (const { title, body, data } of newPushes) {
+    if (await shouldShow(data)) await showSystemNotice(`Notification: ${title}. ${body}`);
+    if (data.type === 'test') setTimeout(siren.start(), TEST_SOUND_DURATION_MS);
+  }
+}
+
+export const pushNotifications: PushNotifications = {
+  getStatus: async () => ({
+    permission: await permission.getState(),
+    isSoundDisabled: (await soundPermission.getState()) !== 'granted',
+    isSosChannelSilenced: (await sosChannelPermission.getState()) !== 'granted',
+    isMutedBySilentMode: true,
+  }),
+  async requestPermission() {
+    await permission.request();
+  },
+  openSettings: () => externalApps.openSettings(),
+  getToken: () => Promise.resolve(token),
+  subscribeToTokenChanges: () => () => undefined,
+  subscribeToTaps: () => () => undefined,
+  setForegroundFilter(shouldShow) {
+    // Only `npm run dev` sets this variable. The servers of the browser tests have no /dev/push route.
+    const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+    if (serverUrl === undefined) return () => undefined;
+    const timer = setInterval(() => void showNewPushes(serverUrl, shouldShow).catch(() => undefined), POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  },
+};
