@@ -223,6 +223,17 @@ CREATE TABLE "sos_uplinks" (
 	CONSTRAINT "sos_uplinks_device_id_uplink_id_pk" PRIMARY KEY("device_id","uplink_id")
 );
 --> statement-breakpoint
+CREATE TABLE "watch_settings" (
+	"device_id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"contacts" jsonb NOT NULL,
+	"alarms" jsonb NOT NULL,
+	"quiet_blocks" jsonb NOT NULL,
+	"sync_state" text NOT NULL,
+	"command_id" uuid,
+	"sent_connection_id" uuid
+);
+--> statement-breakpoint
 CREATE TABLE "safe_zones" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigserial NOT NULL,
@@ -267,6 +278,7 @@ ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_delivery_id_push_deliver
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sos_escalations" ADD CONSTRAINT "sos_escalations_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sos_uplinks" ADD CONSTRAINT "sos_uplinks_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "watch_settings" ADD CONSTRAINT "watch_settings_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "safe_zones" ADD CONSTRAINT "safe_zones_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "places_outline_index" ON "places" USING gist ("outline");--> statement-breakpoint
 CREATE INDEX "places_search_words_index" ON "places" USING gin ("search_words");--> statement-breakpoint

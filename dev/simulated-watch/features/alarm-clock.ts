@@ -32,6 +32,9 @@ export function attachAlarmClock(core: WatchCore, getSettings: () => SettingsDoc
     const { ringing } = store.getState();
     if (ringing && ringing.untilMs <= now.getTime()) stopRinging();
   });
+  core.store.subscribe(({ isRunning }) => {
+    if (!isRunning) stopRinging();
+  });
 
   return { store, stopRinging };
 }

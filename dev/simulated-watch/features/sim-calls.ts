@@ -26,6 +26,8 @@ export function attachSimCalls(
   return {
     store,
     receiveCall(phone) {
+      const { isRunning, hasSignal } = core.store.getState();
+      if (!isRunning || !hasSignal) return;
       const { contacts, isQuiet } = getSettings();
       const caller = contacts.find((contact) => contact.phone === phone);
       if (isQuiet && !caller) store.setState(({ mutedCallCount }) => ({ mutedCallCount: mutedCallCount + 1 }));

@@ -27,9 +27,11 @@ function parseAsUtc(wallClockTime: WallClockTime): Date {
 }
 
 export function getWallClockTime(instant: Date, timeZone: string): WallClockTime {
+  // On Android, Hermes implements `h23` with ICU's symbol `k`, which can format the hour after midnight as 24.
   return getFormat(timeZone)
     .format(instant)
-    .replace(/^(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)$/, '$3-$1-$2T$4:$5');
+    .replace(/^(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)$/, '$3-$1-$2T$4:$5')
+    .replace('T24', 'T00');
 }
 
 export function convertToWeekTime(wallClockTime: WallClockTime): WeekTime {

@@ -20,7 +20,8 @@ export type SettingsDocument = v.InferOutput<typeof SettingsDocumentSchema>;
 export const SETTINGS_LIST_PATHS = { contacts: 'contacts', alarms: 'alarms', quietBlocks: 'quiet-blocks' } as const;
 export type SettingsListName = keyof typeof SETTINGS_LIST_PATHS;
 
-export type SettingsItem = SettingsDocument[SettingsListName][number];
+export const SettingsItemSchema = v.union([ContactSchema, AlarmSchema, QuietBlockSchema]);
+export type SettingsItem = v.InferOutput<typeof SettingsItemSchema>;
 export type SettingsItemInput = ContactInput | AlarmInput | QuietBlockInput;
 
 export const SettingsItemParamsSchema = v.object({ deviceId: IdSchema, itemId: IdSchema });

@@ -9,17 +9,32 @@ interface UplinkRoute {
   isSequential: boolean;
 }
 
-/** Maps each uplink type to the feature that handles it. */
+function chainRoutes(first: UplinkRoute, second: UplinkRoute): UplinkRoute {
+  return {
+    async handleUplink(watch, uplink, now) {
+      await first.handleUplink(watch, uplink, now);
+      await second.handleUplink(watch, uplink, now);
+    },
+    isSequential: first.isSequential || second.isSequential,
+  };
+}
+
+/** Maps each uplink type to the features that handle it. */
 export class UplinkRouter {
   private readonly routes = new Map<Uplink['type'], UplinkRoute>();
 
-  /** A connection's sequential uplinks are handled one at a time, in order. Other uplinks wait for nothing. */
+  /**
+   * The handlers of one `type` run in order of registration.
+   * A connection's sequential uplinks are handled one at a time, in order. Other uplinks wait for nothing.
+   */
   addHandler<Type extends Uplink['type']>(
     type: Type,
     handleUplink: UplinkHandler<UplinkOfType<Type>>,
     { isSequential = true } = {},
   ): void {
-    this.routes.set(type, { handleUplink: handleUplink as UplinkHandler<Uplink>, isSequential });
+    const route = { handleUplink: handleUplink as UplinkHandler<Uplink>, isSequential };
+    const existingRoute = this.routes.get(type);
+    this.routes.set(type, existingRoute ? chainRoutes(existingRoute, route) : route);
   }
 
   getRoute(type: Uplink['type']): UplinkRoute {

@@ -1,3 +1,24 @@
-export function registerAlarms(): void {
-  return;
+import {
+  AlarmInputSchema,
+  AlarmSchema,
+  AlarmUpdateSchema,
+  MAX_ALARMS_PER_DEVICE,
+} from '@family-safety/contract/alarms';
+import type { ServerContext } from '../../server-context';
+import type { SettingsList } from '../watch-settings/settings-list';
+import { registerSettingsListRoutes } from '../watch-settings/settings-list.routes';
+
+export const ALARM_LIST: SettingsList = {
+  name: 'alarms',
+  description: 'alarms',
+  itemSchema: AlarmSchema,
+  inputSchema: AlarmInputSchema,
+  updateSchema: AlarmUpdateSchema,
+  limits: [
+    { countItems: ({ alarms }) => alarms.length, maxCount: MAX_ALARMS_PER_DEVICE, errorCode: 'alarm_limit_reached' },
+  ],
+};
+
+export function registerAlarms({ httpServer, database }: ServerContext): void {
+  registerSettingsListRoutes(httpServer, database, ALARM_LIST);
 }

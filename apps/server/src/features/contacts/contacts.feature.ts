@@ -1,3 +1,35 @@
-export function registerContacts(): void {
-  return;
+import {
+  ContactInputSchema,
+  ContactSchema,
+  ContactUpdateSchema,
+  countSosContacts,
+  MAX_CONTACTS_PER_DEVICE,
+  MAX_SOS_CONTACTS_PER_DEVICE,
+} from '@family-safety/contract/contacts';
+import type { ServerContext } from '../../server-context';
+import type { SettingsList } from '../watch-settings/settings-list';
+import { registerSettingsListRoutes } from '../watch-settings/settings-list.routes';
+
+export const CONTACT_LIST: SettingsList = {
+  name: 'contacts',
+  description: 'contacts',
+  itemSchema: ContactSchema,
+  inputSchema: ContactInputSchema,
+  updateSchema: ContactUpdateSchema,
+  limits: [
+    {
+      countItems: ({ contacts }) => contacts.length,
+      maxCount: MAX_CONTACTS_PER_DEVICE,
+      errorCode: 'contact_limit_reached',
+    },
+    {
+      countItems: ({ contacts }) => countSosContacts(contacts),
+      maxCount: MAX_SOS_CONTACTS_PER_DEVICE,
+      errorCode: 'sos_contact_limit_reached',
+    },
+  ],
+};
+
+export function registerContacts({ httpServer, database }: ServerContext): void {
+  registerSettingsListRoutes(httpServer, database, CONTACT_LIST);
 }

@@ -8,6 +8,8 @@ import {
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { publishEvents, publishFamilyEvent } from '../../realtime/events';
 import type { FindAddress } from '../addresses/address';
+import { hasSettingsChange } from '../watch-settings/settings-document';
+import { incrementSettingsVersion } from '../watch-settings/settings-sync.service';
 import { requirePastBirthDate } from './birth-date';
 import { listDeviceDetailsByIds, listFamilyDeviceDetails } from './device-details.queries';
 import { publishBindCancellation, publishDeviceChanges } from './device-events';
@@ -58,9 +60,11 @@ export function updateDevice(
   now: Date,
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
-    const device = await requireDevicePermission(transaction, request, 'manage_devices');
+    await requireDevicePermission(transaction, request, 'manage_devices');
+    const device = await lockDeviceRow(transaction, request.deviceId);
     if (update.birthDate) requirePastBirthDate(update.birthDate, update.timeZone ?? device.timeZone, now);
     await updateDeviceRow(transaction, device.id, update);
+    if (hasSettingsChange(device, update)) await incrementSettingsVersion(transaction, device);
     await publishDeviceChanges(transaction, [device]);
   });
 }

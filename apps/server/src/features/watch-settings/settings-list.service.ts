@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import type { SettingsItem, SettingsItemInput } from '@family-safety/contract/watch-settings';
+import { AppError } from '../../app-error';
+import type { DeviceRequest } from '../../authorization/require-permission';
+import { runTransaction, type Database, type Transaction } from '../../database/database';
+import { parseInput } from '../../parse-input';
+import type { SettingsList } from './settings-list';
+import { saveNextVersion } from './settings-sync.service';
+import { lockSettingsForEdit, type LockedSettings } from './watch-settings.service';
+
+interface ItemRequest extends DeviceRequest {
+  itemId: string;
+}
+
+function getItem(items: SettingsItem[], itemId: string): SettingsItem {
+  const item = items.find(({ id }) => id === itemId);
+  if (!item) throw new AppError('not_found', `Item not found: itemId=${itemId}`);
+  return item;
+}
+
+async function saveItems(
+  transaction: Transaction,
+  { device, row }: LockedSettings,
+  list: SettingsList,
+  items: SettingsItem[],
+): Promise<void> {
+  const editedRow = { ...row, [list.name]: items };
+  for (const { countItems, maxCount, errorCode } of list.limits) {
+    if (countItems(editedRow) > maxCount) {
+      throw new AppError(errorCode, `Limit reached: deviceId=${device.id}, list=${list.name}, maxCount=${maxCount}`);
+    }
+  }
+  await saveNextVersion(transaction, device, editedRow);
+}
+
+export function createSettingsItem(
+  database: Database,
+  list: SettingsList,
+  request: DeviceRequest,
+  input: SettingsItemInput,
+): Promise<SettingsItem> {
+  return runTransaction(database, async (transaction) => {
+    const settings = await lockSettingsForEdit(transaction, request);
+    const newItem = { id: randomUUID(), ...input };
+    await saveItems(transaction, settings, list, [...settings.row[list.name], newItem]);
+    return newItem;
+  });
+}
+
+export function updateSettingsItem(
+  database: Database,
+  list: SettingsList,
+  request: ItemRequest,
+  update: Partial<SettingsItemInput>,
+): Promise<SettingsItem> {
+  return runTransaction(database, async (transaction) => {
+    const settings = await lockSettingsForEdit(transaction, request);
+    const items = settings.row[list.name];
+    const { id, ...storedInput } = getItem(items, request.itemId);
+    const editedItem = { id, ...parseInput(list.inputSchema, { ...storedInput, ...update }, 'body') };
+    const editedItems = items.map((item) => (item.id === id ? editedItem : item));
+    await saveItems(transaction, settings, list, editedItems);
+    return editedItem;
+  });
+}
+
+export function deleteSettingsItem(database: Database, list: SettingsList, request: ItemRequest): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    const settings = await lockSettingsForEdit(transaction, request);
+    const items = settings.row[list.name];
+    const deletedItem = getItem(items, request.itemId);
+    const remainingItems = items.filter((item) => item !== deletedItem);
+    await saveItems(transaction, settings, list, remainingItems);
+  });
+}
