@@ -4,8 +4,10 @@ import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import * as Localization from 'expo-localization';
 import * as Network from 'expo-network';
+import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Linking } from 'react-native';
 import * as Maps from 'react-native-maps';
 import { callTransport } from './src/adapters/call-transport';
 import { chartRenderer } from './src/adapters/chart-renderer';
@@ -17,7 +19,7 @@ import { createLocaleSettingsGetter } from './src/adapters/locale-settings';
 import { createMap } from './src/adapters/map-view';
 import { createNetworkMonitor } from './src/adapters/network-monitor';
 import { photoPicker } from './src/adapters/photo-picker';
-import { pushNotifications } from './src/adapters/push-notifications';
+import { createPushNotifications } from './src/adapters/push-notifications';
 import { qrScanner } from './src/adapters/qr-scanner';
 import { createSecureStorage } from './src/adapters/secure-storage';
 import { siren } from './src/adapters/siren';
@@ -45,7 +47,10 @@ const services: PlatformServices = {
   localDatabase,
   voiceAudio,
   siren,
-  pushNotifications,
+  pushNotifications: createPushNotifications(Notifications, Linking, {
+    androidPackageName: Constants.expoConfig?.android?.package ?? '',
+    hasCriticalAlerts: Constants.expoConfig?.extra?.hasCriticalAlerts === true,
+  }),
 };
 
 // The root layout hides the splash screen once the session has been restored.
