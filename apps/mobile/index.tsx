@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
+import * as Audio from 'expo-audio';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Localization from 'expo-localization';
 import * as Network from 'expo-network';
 import * as Notifications from 'expo-notifications';
@@ -23,7 +24,7 @@ import { createPushNotifications } from './src/adapters/push-notifications';
 import { qrScanner } from './src/adapters/qr-scanner';
 import { createSecureStorage } from './src/adapters/secure-storage';
 import { siren } from './src/adapters/siren';
-import { voiceAudio } from './src/adapters/voice-audio';
+import { createVoiceAudio } from './src/adapters/voice-audio';
 import { AppRoot } from './src/app-root';
 import type { PlatformServices } from './src/platform/platform-services';
 
@@ -45,7 +46,7 @@ const services: PlatformServices = {
   callTransport,
   chartRenderer,
   localDatabase,
-  voiceAudio,
+  voiceAudio: createVoiceAudio(Audio, { Directory, File, Paths }),
   siren,
   pushNotifications: createPushNotifications(Notifications, Linking, {
     androidPackageName: Constants.expoConfig?.android?.package ?? '',

@@ -63,3 +63,8 @@ textarea {
   background: none;
   font: 24px PlusJakartaSans_700Bold;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
