@@ -25,6 +25,7 @@ function buildProject({ watchPlugins: _watchPlugins, ...preset }) {
   return {
     ...preset,
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/test/environment.js',
     resolver: '<rootDir>/test/resolver.js',
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../src/app-providers';
 import type { PlatformServices } from '../src/platform/platform-services';
@@ -41,10 +41,23 @@ export async function renderApp({
     });
   }
 
-  renderRouter(ROUTES_DIRECTORY, {
-    initialUrl: url,
-    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
-  });
-  await advanceTime();
-  return { server, services, user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }) };
+  async function startApp(initialUrl: string) {
+    renderRouter(ROUTES_DIRECTORY, {
+      initialUrl,
+      wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+    });
+    await advanceTime();
+  }
+
+  /** Kills the app and, after `downtimeMs`, starts it with a new store on the same storage and server. */
+  async function restartApp({ url: restartUrl = url, downtimeMs = 0 } = {}) {
+    const restartTimeMs = Date.now() + downtimeMs;
+    screen.unmount();
+    jest.clearAllTimers();
+    jest.setSystemTime(restartTimeMs);
+    await startApp(restartUrl);
+  }
+
+  await startApp(url);
+  return { server, services, restartApp, user: userEvent.setup({ advanceTimers: jest.advanceTimersByTime }) };
 }
