@@ -7,12 +7,23 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { callSlice } from '../features/calls/call.slice';
+import { outboxSlice } from '../features/chat/outbox.slice';
+import { notificationsSlice } from '../features/notifications/notifications.slice';
 import type { PlatformServices } from '../platform/platform-services';
 import { api } from './api';
 import { connectivitySlice } from './connectivity.slice';
+import { offlineCacheSlice } from './offline-cache.slice';
 import { sessionSlice } from './session.slice';
 
-const rootReducer = combineSlices(api, sessionSlice, connectivitySlice, callSlice);
+const rootReducer = combineSlices(
+  api,
+  sessionSlice,
+  connectivitySlice,
+  offlineCacheSlice,
+  callSlice,
+  outboxSlice,
+  notificationsSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, PlatformServices, UnknownAction>;
