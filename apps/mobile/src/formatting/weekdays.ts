@@ -5,9 +5,11 @@ import { addCalendarDays } from './date-formatter';
 /** Any date whose weekday is 0. */
 const SUNDAY_DATE = '2023-01-01';
 
+export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+
 const NAMED_DAY_SETS = [
   { name: 'Every day', weekdays: ALL_WEEKDAYS },
-  { name: 'Weekdays', weekdays: [1, 2, 3, 4, 5] },
+  { name: 'Weekdays', weekdays: MONDAY_TO_FRIDAY },
   { name: 'Weekends', weekdays: [0, 6] },
 ];
 

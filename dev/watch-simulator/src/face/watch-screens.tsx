@@ -33,7 +33,7 @@ export function WatchScreens({ watch }: WatchProps): ReactNode {
   if (route === 'clock') {
     return (
       <div className="screen centered">
-        <Clock />
+        <Clock watch={watch} />
         <button onClick={() => setRoute('menu')}>
           <LayoutGrid size={18} /> Menu
         </button>

@@ -1,6 +1,34 @@
+import { findNextAlarm } from '@family-safety/contract/alarms';
+import type { WatchSettings } from '@family-safety/contract/watch-settings';
+import { router } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
+import { IconTile } from '../../design/icon-tile';
+import { ListRow } from '../../design/list-row';
+import type { DateFormatter } from '../../formatting/date-formatter';
+import { useDateFormatter } from '../../formatting/use-date-formatter';
+import { useNow } from '../../formatting/use-now';
 import type { DeviceProps } from '../devices/device-route';
+import { formatUpcomingTime } from '../watch-settings/format-upcoming-time';
+import { useGetWatchSettingsQuery } from '../watch-settings/watch-settings.api';
 
-export function AlarmsRow(_props: DeviceProps): ReactNode {
-  return null;
+function summarizeAlarms(settings: WatchSettings, now: Date, formatter: DateFormatter): string {
+  const occurrence = findNextAlarm(settings, now);
+  if (occurrence) return `Next alarm ${formatUpcomingTime(occurrence.ringsAt, now, formatter)}`;
+  return settings.alarms.length === 0 ? 'No alarms yet' : 'All alarms are off';
+}
+
+/** The row of a child's page that leads to the alarms and quiet hours. */
+export function AlarmsRow({ device }: DeviceProps): ReactNode {
+  const { currentData: settings } = useGetWatchSettingsQuery(device.id);
+  const formatter = useDateFormatter(device.timeZone);
+  const now = useNow();
+  return (
+    <ListRow
+      leading={<IconTile icon={AlarmClock} tone="sleep" />}
+      title="Alarms & quiet hours"
+      subtitle={settings ? summarizeAlarms(settings, now, formatter) : 'For waking up and for lessons'}
+      onPress={() => router.push(`/devices/${device.id}/alarms`)}
+    />
+  );
 }

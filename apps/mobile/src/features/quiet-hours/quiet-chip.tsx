@@ -1,6 +1,21 @@
+import { findQuietEnd, isQuietAt } from '@family-safety/contract/quiet-hours';
+import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
+import { Chip } from '../../design/chip';
+import { useDateFormatter } from '../../formatting/use-date-formatter';
+import { useNow } from '../../formatting/use-now';
 import type { DeviceProps } from '../devices/device-route';
+import { formatUpcomingTime } from '../watch-settings/format-upcoming-time';
+import { useGetWatchSettingsQuery } from '../watch-settings/watch-settings.api';
 
-export function QuietChip(_props: DeviceProps): ReactNode {
-  return null;
+/** Shows nothing outside quiet hours. */
+export function QuietChip({ device }: DeviceProps): ReactNode {
+  const { currentData: settings } = useGetWatchSettingsQuery(device.id);
+  const formatter = useDateFormatter(device.timeZone);
+  const now = useNow();
+  if (!settings || !isQuietAt(settings, now)) return null;
+
+  const endsAt = findQuietEnd(settings, now);
+  const text = endsAt ? `Quiet until ${formatUpcomingTime(endsAt, now, formatter)}` : 'Always quiet';
+  return <Chip tone="sleep" icon={Moon} text={text} />;
 }

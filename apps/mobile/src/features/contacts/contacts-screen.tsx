@@ -1,0 +1,110 @@
+import {
+  countSosContacts,
+  MAX_CONTACTS_PER_DEVICE,
+  MAX_SOS_CONTACTS_PER_DEVICE,
+  type Contact,
+} from '@family-safety/contract/contacts';
+import { formatPhoneNumber } from '@family-safety/contract/phone-number';
+import { router } from 'expo-router';
+import ContactIcon from 'lucide-react-native/icons/contact';
+import Plus from 'lucide-react-native/icons/plus';
+import Siren from 'lucide-react-native/icons/siren';
+import type { ReactNode } from 'react';
+import { Avatar } from '../../design/avatar';
+import { Button } from '../../design/button';
+import { EmptyState } from '../../design/empty-state';
+import { StackHeader } from '../../design/headers';
+import { IconTile } from '../../design/icon-tile';
+import { IconIllustration } from '../../design/illustrations/icon-illustration';
+import { ListCard } from '../../design/list-card';
+import { ListRow } from '../../design/list-row';
+import { SectionHeader } from '../../design/section-header';
+import type { DeviceProps } from '../devices/device-route';
+import { useHasPermission } from '../family/use-has-permission';
+import { LimitBanner, SectionNote } from '../watch-settings/list-notes';
+import { SettingsListLayout } from '../watch-settings/settings-list-layout';
+import { SettingsLoader } from '../watch-settings/settings-loader';
+
+export function ContactsScreen({ device }: DeviceProps): ReactNode {
+  const canEdit = useHasPermission('manage_watch_settings');
+  const title = `${device.childName}'s contacts`;
+  return (
+    <SettingsLoader device={device} title={title}>
+      {({ contacts }) => (
+        <SettingsListLayout
+          device={device}
+          header={<StackHeader title={title} />}
+          footer={
+            canEdit &&
+            contacts.length < MAX_CONTACTS_PER_DEVICE && (
+              <Button
+                label="Add a contact"
+                icon={Plus}
+                onPress={() => router.push(`/devices/${device.id}/contacts/new`)}
+              />
+            )
+          }
+          isEmpty={contacts.length === 0}
+        >
+          {contacts.length === 0 ? (
+            <EmptyState
+              illustration={<IconIllustration icon={ContactIcon} tone="primary" />}
+              title="No contacts yet"
+              message={`Contacts are the people ${device.childName} can phone from the watch, and whose calls always ring.`}
+            />
+          ) : (
+            <ContactList device={device} contacts={contacts} canEdit={canEdit} />
+          )}
+        </SettingsListLayout>
+      )}
+    </SettingsLoader>
+  );
+}
+
+function ContactList({
+  device,
+  contacts,
+  canEdit,
+}: DeviceProps & { contacts: Contact[]; canEdit: boolean }): ReactNode {
+  const sosCount = countSosContacts(contacts);
+  const otherContacts = contacts.filter((contact) => !contact.isSos);
+
+  function renderContact(contact: Contact): ReactNode {
+    return (
+      <ListRow
+        key={contact.id}
+        leading={<Avatar name={contact.name} colorIndex={contacts.indexOf(contact)} size={40} />}
+        title={contact.name}
+        subtitle={[contact.relation, formatPhoneNumber(contact.phone)].filter(Boolean).join(' · ')}
+        onPress={canEdit ? () => router.push(`/devices/${device.id}/contacts/${contact.id}`) : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      {contacts.length >= MAX_CONTACTS_PER_DEVICE && <LimitBanner code="contact_limit_reached" />}
+      <SectionHeader title="SOS contacts" detail={`${sosCount} of ${MAX_SOS_CONTACTS_PER_DEVICE}`} />
+      <ListCard>
+        {contacts.filter((contact) => contact.isSos).map(renderContact)}
+        {sosCount === 0 && (
+          <ListRow
+            leading={<IconTile icon={Siren} tone="warning" />}
+            title="No SOS contact yet"
+            subtitle={canEdit ? 'Open a contact to make them one' : undefined}
+          />
+        )}
+      </ListCard>
+      <SectionNote>{"If an SOS can't reach this app, the watch phones its SOS contacts in this order."}</SectionNote>
+      {otherContacts.length > 0 && (
+        <>
+          <SectionHeader title="Other contacts" />
+          <ListCard>{otherContacts.map(renderContact)}</ListCard>
+        </>
+      )}
+      <SectionNote>
+        {contacts.length} of {MAX_CONTACTS_PER_DEVICE} contacts. Their calls ring in quiet hours too.
+      </SectionNote>
+    </>
+  );
+}

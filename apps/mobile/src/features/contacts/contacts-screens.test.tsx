@@ -1,0 +1,109 @@
+import type { Contact } from '@family-safety/contract/contacts';
+import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advance-time';
+import { buildFamily, buildId, DEVICE_ID } from '../../../test/factories';
+import { respondWithError, withholdResponse } from '../../../test/fake-server';
+import { renderApp, type RenderAppOptions } from '../../../test/render-app';
+import { fillField, pressButton } from '../../../test/user-actions';
+import { buildContact, buildWatchSettings, SETTINGS_ROUTE } from '../../../test/watch-settings-factory';
+
+const CREATE_ROUTE = 'POST /v1/devices/*/contacts';
+const UPDATE_ROUTE = `PATCH /v1/devices/*/contacts/${buildContact().id}`;
+const DELETE_ROUTE = `DELETE /v1/devices/*/contacts/${buildContact().id}`;
+
+function buildContacts(contactCount: number, fields: Partial<Contact> = {}) {
+  return Array.from({ length: contactCount }, (_, index) =>
+    buildContact({ id: buildId(100 + index), name: `Contact ${index}`, ...fields }),
+  );
+}
+
+function openContacts(contacts: Contact[], responses?: RenderAppOptions['responses']) {
+  return renderApp({
+    url: `/devices/${DEVICE_ID}/contacts`,
+    responses: { [SETTINGS_ROUTE]: buildWatchSettings({ contacts }), ...responses },
+  });
+}
+
+test('a new contact is sent with its national number in E.164 format', async () => {
+  const { server } = await openContacts([], { [CREATE_ROUTE]: buildContact() });
+  await pressButton('Add a contact');
+
+  await fillField('Name', 'Hoa');
+  await fillField('Phone number', '090 123-4567');
+  await pressButton('Suggestion, Aunt');
+  await pressButton('Save contact');
+
+  expect(server.getRequests(CREATE_ROUTE).map(({ body }) => body)).toEqual([
+    { name: 'Hoa', phone: '+84901234567', relation: 'Aunt', isSos: false },
+  ]);
+});
+
+test('an incomplete number is refused under its field', async () => {
+  await openContacts([buildContact()]);
+  await pressButton(/^Hoa/);
+
+  await fillField('Phone number', '090');
+  await pressButton('Save contact');
+
+  expect(screen.getByText(/^Enter a full phone number/)).toBeOnTheScreen();
+});
+
+test('a saved edit is listed before the refetch has answered', async () => {
+  const { server } = await openContacts([buildContact()], { [UPDATE_ROUTE]: buildContact({ relation: 'Carer' }) });
+  await pressButton(/^Hoa/);
+  server.setResponse(SETTINGS_ROUTE, withholdResponse);
+
+  await fillField('Relation (optional)', 'Carer');
+  await pressButton('Save contact');
+
+  expect(screen.getByText(/^Carer · \+84 90/)).toBeOnTheScreen();
+});
+
+test('marking a fourth SOS contact is refused', async () => {
+  const { user } = await openContacts([...buildContacts(3, { isSos: true }), buildContact()]);
+  await pressButton(/^Hoa/);
+
+  await user.press(screen.getByRole('switch', { name: 'SOS contact' }));
+  await advanceTime();
+
+  expect(screen.getByText('Up to 3 SOS contacts')).toBeOnTheScreen();
+  expect(screen.getByRole('switch', { name: 'SOS contact' })).not.toBeChecked();
+});
+
+test("the server's refusal of an SOS contact is shown in the editor", async () => {
+  const { user } = await openContacts([buildContact()], {
+    [UPDATE_ROUTE]: respondWithError('sos_contact_limit_reached'),
+  });
+  await pressButton(/^Hoa/);
+
+  await user.press(screen.getByRole('switch', { name: 'SOS contact' }));
+  await pressButton('Save contact');
+
+  expect(screen.getByText('Up to 3 SOS contacts')).toBeOnTheScreen();
+});
+
+test('deleting an edited contact returns to the list without asking about the edit', async () => {
+  const { server } = await openContacts([buildContact()], { [DELETE_ROUTE]: null });
+  await pressButton(/^Hoa/);
+  await fillField('Name', 'Hoa Tran');
+  server.setResponse(SETTINGS_ROUTE, withholdResponse);
+
+  await pressButton('Delete contact');
+  await pressButton('Delete');
+
+  expect(screen.getByText('No contacts yet')).toBeOnTheScreen();
+});
+
+test('at 20 contacts, the reason replaces the Add button', async () => {
+  await openContacts(buildContacts(20));
+
+  expect(screen.getByText(/up to 20 contacts/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a contact' })).not.toBeOnTheScreen();
+});
+
+test('a member sees the contacts without any control', async () => {
+  await openContacts([buildContact()], { 'GET /v1/family': buildFamily({ role: 'member' }) });
+
+  expect(screen.getByText('Hoa')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Hoa|Add/ })).not.toBeOnTheScreen();
+});

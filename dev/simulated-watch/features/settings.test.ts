@@ -1,0 +1,106 @@
+import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
+import type { SettingsDocument } from '@family-safety/contract/watch-settings';
+import { FakeSocket } from '@family-safety/socket-client/test/fake-socket';
+import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import routesGeoJson from '../../demo-town/routes.geojson?raw';
+import { SimulatedWatch } from '../simulated-watch';
+import { parseTown } from '../town';
+
+const NOW = new Date('2027-01-12T10:24+07:00');
+const TUESDAY = 2;
+const UNKNOWN_PHONE = '+447700900999';
+const CONTACT = { id: crypto.randomUUID(), name: 'Linh', phone: '+447700900114', relation: 'Mum', isSos: true };
+const ALARM = { id: crypto.randomUUID(), time: '10:25', days: [TUESDAY], label: 'Snack', enabled: true };
+const QUIET_BLOCK = { id: crypto.randomUUID(), start: '07:45', end: '10:26', days: [TUESDAY], enabled: true };
+
+let watch: SimulatedWatch;
+let socket: FakeSocket;
+
+function receiveSettings(fields: Partial<SettingsDocument>) {
+  const defaults = { version: 1, stepGoal: 6000, timeZone: 'Asia/Ho_Chi_Minh', reportIntervalMin: 1 };
+  const settings = { ...defaults, contacts: [], alarms: [], quietBlocks: [], ...fields };
+  socket.emitFrame({ cmd: 'sync_settings', id: 'command-1', settings });
+}
+
+beforeEach(() => {
+  vi.useFakeTimers({ now: NOW });
+  watch = new SimulatedWatch(parseTown(routesGeoJson), {
+    serverUrl: 'http://localhost',
+    credentials: generateWatchCredentials(),
+    openSocket: () => (socket = new FakeSocket()),
+  });
+  watch.core.start();
+  socket.emitOpen();
+  socket.emitFrame({ type: 'authenticated', isBound: true, serverTime: NOW.toISOString() });
+});
+
+afterEach(() => vi.useRealTimers());
+
+test('the watch acknowledges a document', () => {
+  socket.onSend = vi.fn();
+
+  receiveSettings({});
+
+  expect(socket.onSend).toHaveBeenCalledWith({ ack: 'command-1', ok: true });
+});
+
+test("the document's report interval applies to location reports", () => {
+  receiveSettings({ reportIntervalMin: 5 });
+
+  expect(watch.locations.store.getState().reportIntervalMs).toBe(5 * MINUTE_MS);
+});
+
+test.for([
+  [59, false],
+  [60, true],
+  [120, false],
+] as const)('an alarm due in 60 s rings for one minute: after %d s, isRinging=%s', ([elapsedS, isExpectedRinging]) => {
+  receiveSettings({ alarms: [ALARM] });
+
+  vi.advanceTimersByTime(elapsedS * SECOND_MS);
+
+  expect(watch.settings.alarmClock.store.getState().ringing !== null).toBe(isExpectedRinging);
+});
+
+test('an alarm rings during quiet hours', () => {
+  receiveSettings({ alarms: [ALARM], quietBlocks: [QUIET_BLOCK] });
+
+  vi.advanceTimersByTime(MINUTE_MS);
+
+  expect(watch.settings.alarmClock.store.getState().ringing).toMatchObject({ alarm: ALARM });
+});
+
+test('stopping the watch silences its alarm', () => {
+  receiveSettings({ alarms: [ALARM] });
+  vi.advanceTimersByTime(MINUTE_MS);
+
+  watch.core.stop();
+
+  expect(watch.settings.alarmClock.store.getState().ringing).toBeNull();
+});
+
+test('quiet hours mute a call from a non-contact', () => {
+  receiveSettings({ contacts: [CONTACT], quietBlocks: [QUIET_BLOCK] });
+
+  watch.settings.simCalls.receiveCall(UNKNOWN_PHONE);
+
+  expect(watch.settings.simCalls.store.getState()).toEqual({ ringingCall: null, mutedCallCount: 1 });
+});
+
+test("a contact's call rings during quiet hours", () => {
+  receiveSettings({ contacts: [CONTACT], quietBlocks: [QUIET_BLOCK] });
+
+  watch.settings.simCalls.receiveCall(CONTACT.phone);
+
+  expect(watch.settings.simCalls.store.getState().ringingCall).toMatchObject({ contactName: 'Linh' });
+});
+
+test('a call from a non-contact rings once quiet hours have ended', () => {
+  receiveSettings({ quietBlocks: [QUIET_BLOCK] });
+  vi.advanceTimersByTime(2 * MINUTE_MS);
+
+  watch.settings.simCalls.receiveCall(UNKNOWN_PHONE);
+
+  expect(watch.settings.simCalls.store.getState().ringingCall).toMatchObject({ phone: UNKNOWN_PHONE });
+});
