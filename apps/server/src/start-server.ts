@@ -17,7 +17,7 @@ import type { ServerContext, ServerDependencies } from './server-context';
 
 const MAX_POOL_CONNECTIONS = 10;
 
-export interface RunningServer extends Pick<ServerContext, 'database' | 'jobs' | 'retention'> {
+export interface RunningServer extends Pick<ServerContext, 'database' | 'fileStorage' | 'jobs' | 'retention'> {
   url: string;
   /** Closes the sockets, finishes the work in progress, and releases the database connections. */
   stop(): Promise<void>;
@@ -72,13 +72,14 @@ export async function startServer(
   registerGateway(context);
   await registerFeatures(context);
 
-  const { httpServer, config, database, jobs, retention } = context;
+  const { httpServer, config, database, fileStorage, jobs, retention } = context;
   const url = await httpServer.listen({ host: config.HOST, port: config.PORT });
   context.addShutdownStep(() => httpServer.close());
 
   return {
     url,
     database,
+    fileStorage,
     jobs,
     retention,
     async stop() {
