@@ -6,8 +6,18 @@ export function formatAlertTitle(alert: Alert, childName: string): string {
     case 'sos':
       return `SOS from ${childName}`;
     case 'zone_enter':
-      return `${childName} entered ${alert.payload.zoneName}`;
+      return `${childName} ${alert.payload.arrival === 'late' ? 'has now reached' : 'entered'} ${alert.payload.zoneName}`;
     case 'zone_exit':
       return `${childName} left ${alert.payload.zoneName}`;
+    case 'arrival_missed':
+      return alert.payload.isReporting
+        ? `${childName} hasn't reached ${alert.payload.zoneName}`
+        : `${childName} may not be at ${alert.payload.zoneName}`;
+    case 'low_battery':
+      return `${childName}'s battery is low`;
+    case 'offline':
+      return `${childName}'s watch went offline`;
+    case 'watch_removed':
+      return `${childName}'s watch was taken off`;
   }
 }

@@ -35,6 +35,8 @@ const CurrentZoneSchema = v.object({
   radiusM: v.number(),
   /** Null if the child was already inside when the zone was created, moved or resized. */
   enteredAt: v.nullable(InstantSchema),
+  /** The arrival deadline to which `enteredAt` relates, if any. */
+  expectedAt: v.nullable(InstantSchema),
 });
 export type CurrentZone = v.InferOutput<typeof CurrentZoneSchema>;
 
@@ -61,6 +63,10 @@ export const DeviceSchema = v.object({
   /** The time of the last message of any type. The age of the location is `lastLocation.recordedAt`. */
   lastSeenAt: v.nullable(InstantSchema),
   batteryPct: v.nullable(v.number()),
+  /** As last reported. False if the watch has never reported it. */
+  isCharging: v.boolean(),
+  /** The time at which the watch was taken off the wrist. Null while it is worn, and if it has never reported that. */
+  removedAt: v.nullable(InstantSchema),
   /** Set from the watch's acknowledgement of `power_off` until its next connection. `userId` requested it. */
   poweredOff: v.nullable(v.object({ at: InstantSchema, userId: v.nullable(IdSchema) })),
   reportIntervalMin: v.number(),

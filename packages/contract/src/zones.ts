@@ -2,11 +2,12 @@ import * as v from 'valibot';
 import { LatitudeSchema, LongitudeSchema } from './geometry';
 import { createIntegerSchema, IdSchema } from './primitives';
 import { NameSchema } from './text';
-import { ALL_WEEKDAYS, TimeOfDaySchema, WeekdaysSchema } from './time';
+import { ALL_WEEKDAYS, CalendarDateSchema, TimeOfDaySchema, WeekdaysSchema } from './time';
 
 export const MAX_ZONES_PER_DEVICE = 10;
 export const MIN_ZONE_RADIUS_M = 100;
 export const MAX_ZONE_RADIUS_M = 2000;
+export const MAX_ARRIVAL_PAUSE_DAYS = 365;
 
 export const ZoneIconSchema = v.picklist(['home', 'school', 'park', 'family', 'sport', 'place']);
 export type ZoneIcon = v.InferOutput<typeof ZoneIconSchema>;
@@ -30,6 +31,10 @@ const ZoneFieldsSchema = v.strictObject({
   /** `startTime` and `endTime` are in the watch's time zone. Both null means the whole day. */
   startTime: v.nullable(TimeOfDaySchema),
   endTime: v.nullable(TimeOfDaySchema),
+  /** The time, in the watch's time zone, by which the child has to be inside on each of `days`. */
+  arrivalDeadline: v.nullable(TimeOfDaySchema),
+  /** The date from which `arrivalDeadline` applies again. */
+  arrivalPausedUntil: v.nullable(CalendarDateSchema),
 });
 
 export const ZoneInputSchema = v.pipe(
@@ -39,6 +44,8 @@ export const ZoneInputSchema = v.pipe(
     days: v.optional(WeekdaysSchema, [...ALL_WEEKDAYS]),
     startTime: v.nullish(TimeOfDaySchema, null),
     endTime: v.nullish(TimeOfDaySchema, null),
+    arrivalDeadline: v.nullish(TimeOfDaySchema, null),
+    arrivalPausedUntil: v.nullish(CalendarDateSchema, null),
   }),
   v.forward(
     v.check((zone) => (zone.startTime === null) === (zone.endTime === null), 'Choose both a start and an end time'),
@@ -66,5 +73,12 @@ export const SafeZoneSchema = v.object({
   lastInside: v.nullable(v.boolean()),
 });
 export type SafeZone = v.InferOutput<typeof SafeZoneSchema>;
+
+export const ArrivalSchema = v.picklist(['on_time', 'late']);
+export type Arrival = v.InferOutput<typeof ArrivalSchema>;
+
+export function classifyArrival(enteredAt: Date, expectedAt: Date): Arrival {
+  return enteredAt <= expectedAt ? 'on_time' : 'late';
+}
 
 export const ZoneParamsSchema = v.object({ deviceId: IdSchema, zoneId: IdSchema });

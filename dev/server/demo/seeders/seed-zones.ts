@@ -16,12 +16,14 @@ function buildZone(placeId: PlaceId, { icon, radiusM }: Pick<ZoneInput, 'icon' |
     days: [...ALL_WEEKDAYS],
     startTime: null,
     endTime: null,
+    arrivalDeadline: null,
+    arrivalPausedUntil: null,
   };
 }
 
 const DEMO_ZONES = [
   buildZone('home', { icon: 'home', radiusM: 100 }),
-  buildZone('school', { icon: 'school', radiusM: 120 }),
+  { ...buildZone('school', { icon: 'school', radiusM: 120 }), days: [1, 2, 3, 4, 5], arrivalDeadline: '07:45' },
   buildZone('park', { icon: 'park', radiusM: 120 }),
   buildZone('grandparent', { icon: 'family', radiusM: 100 }),
 ];

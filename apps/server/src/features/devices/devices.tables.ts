@@ -1,6 +1,6 @@
 import type { BindFailureReason, BindState, WatchProtocol } from '@family-safety/contract/devices';
 import { sql } from 'drizzle-orm';
-import { check, date, index, integer, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, integer, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
 import { users } from '../account/account.tables';
 import { families } from '../family/family.tables';
@@ -43,8 +43,18 @@ export const devices = pgTable(
     lastSeenAt: timestamptz(),
     poweredOffAt: timestamptz(),
     poweredOffBy: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The `offline` alert of the current outage. It has no foreign key, because an outage can outlast its alert. */
+    offlineAlertId: uuid(),
 
+    // Each `…RecordedAt` is the time of the report that set the preceding value. An older report does not change it.
     batteryPct: smallint(),
+    batteryRecordedAt: timestamptz(),
+    isCharging: boolean().notNull().default(false),
+    chargingRecordedAt: timestamptz(),
+    removedAt: timestamptz(),
+    wornRecordedAt: timestamptz(),
+    isBatteryLow: boolean().notNull().default(false),
+
     /** The `recordedAt` of the newest location point. */
     lastRecordedAt: timestamptz(),
     /** Incremented at every change to the device's zones, including their state. It validates the zone cache. */
@@ -59,6 +69,9 @@ export const devices = pgTable(
       .on(table.bindExpiresAt)
       .where(sql`bind_expires_at IS NOT NULL`),
     index().on(table.onlineUntil),
+    index('devices_pending_offline_alert_index')
+      .on(table.id)
+      .where(sql`online_until IS NULL AND offline_alert_id IS NULL AND powered_off_at IS NULL`),
     check('devices_points_balance_not_negative', sql`points_balance >= 0`),
   ],
 );

@@ -2,6 +2,7 @@ import { addMilliseconds, SECOND_MS } from '@family-safety/contract/time';
 import { AppError } from '../../app-error';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
+import { closeOfflineAlert } from '../device-status/offline-alerts.service';
 import { lockActiveDevice } from './binding.queries';
 import { publishDeviceChanges } from './device-events';
 import { updateDeviceRow } from './devices.queries';
@@ -51,7 +52,9 @@ export async function setWatchOnline(
     lastSeenAt: now,
     poweredOffAt: null,
     poweredOffBy: null,
+    offlineAlertId: null,
   });
+  if (device.offlineAlertId) await closeOfflineAlert(transaction, device.offlineAlertId, now);
   if (device.connectionId)
     await publishEvents(transaction, [{ type: 'watch_superseded', imei, connectionId: device.connectionId }]);
   await publishDeviceChanges(transaction, [device]);

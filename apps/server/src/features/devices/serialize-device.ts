@@ -19,10 +19,10 @@ async function serializeLocation(
     return { lastLocation: null, currentZone: null };
   const lastLocation = { ...serializeLocationPoint(lastPoint), ...(await findAddress(lastPoint)) };
   if (!currentZone) return { lastLocation, currentZone: null };
-  const { id, name, icon, lat, lng, radiusM, enteredAt } = currentZone;
+  const { id, name, icon, lat, lng, radiusM, enteredAt, expectedAt } = currentZone;
   return {
     lastLocation,
-    currentZone: { id, name, icon, lat, lng, radiusM, enteredAt: enteredAt?.toISOString() ?? null },
+    currentZone: { id, name, icon, lat, lng, radiusM, enteredAt: enteredAt?.toISOString() ?? null, expectedAt: expectedAt?.toISOString() ?? null },
   };
 }
 
@@ -46,6 +46,8 @@ export async function serializeDevice(details: DeviceDetails, findAddress: FindA
     online: isDeviceOnline(device, now),
     lastSeenAt: device.lastSeenAt?.toISOString() ?? null,
     batteryPct: device.batteryPct,
+    isCharging: device.isCharging,
+    removedAt: device.removedAt?.toISOString() ?? null,
     poweredOff: device.poweredOffAt && { at: device.poweredOffAt.toISOString(), userId: device.poweredOffBy },
     reportIntervalMin: device.reportIntervalMin,
     stepGoal: device.stepGoal,

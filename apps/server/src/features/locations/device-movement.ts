@@ -1,11 +1,12 @@
+import type { BatteryState } from '../device-status/battery-rule';
 import type { DeviceRow } from '../devices/devices.tables';
 import type { LocationPointRow } from './locations.tables';
 
 /** The columns of a device row that a location batch reads under its lock. */
-export type BatchDevice = Pick<DeviceRow, 'id' | 'familyId' | 'imei' | 'timeZone' | 'zoneVersion'> & {
+export interface BatchDevice extends Pick<DeviceRow, 'id' | 'familyId' | 'imei' | 'timeZone' | 'zoneVersion'>, BatteryState {
   /** `lastRecordedAt` in Unix milliseconds. */
   lastRecordedAtMs: number | null;
-};
+}
 
 export interface DeviceMovement {
   device: BatchDevice;

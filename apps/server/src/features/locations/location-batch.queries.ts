@@ -1,7 +1,8 @@
 // The statements of the batch path are prepared SQL with array parameters, which ingests about twice as many reports
 // per second as Drizzle's query builder.
 import type { Transaction } from '../../database/database';
-import type { BatchDevice, DeviceMovement } from './device-movement';
+import type { MovementWithBattery } from '../device-status/track-movement-battery';
+import type { BatchDevice } from './device-movement';
 import type { LocationPointRow } from './locations.tables';
 
 /** Locks the devices in id order, which prevents deadlocks between batches. Skips devices that are no longer bound. */
@@ -10,7 +11,9 @@ export async function lockBoundDevices(transaction: Transaction, deviceIds: stri
     name: 'lock_bound_devices',
     text: `
       SELECT id, family_id AS "familyId", imei, time_zone AS "timeZone", zone_version AS "zoneVersion",
-             round(date_part('epoch', last_recorded_at) * 1000) AS "lastRecordedAtMs"
+             round(date_part('epoch', last_recorded_at) * 1000) AS "lastRecordedAtMs",
+             battery_pct AS "batteryPct", is_battery_low AS "isBatteryLow",
+             round(date_part('epoch', battery_recorded_at) * 1000) AS "batteryRecordedAtMs"
       FROM devices
       WHERE id = ANY($1::uuid[]) AND bind_state = 'bound'
       ORDER BY id
@@ -41,7 +44,7 @@ export async function insertPoints(transaction: Transaction, points: LocationPoi
 
 export async function updateMovedDevices(
   transaction: Transaction,
-  movements: DeviceMovement[],
+  movements: MovementWithBattery[],
   now: Date,
 ): Promise<void> {
   await transaction.$client.query({
@@ -49,14 +52,19 @@ export async function updateMovedDevices(
     text: `
       UPDATE devices
       SET last_recorded_at = movement.recorded_at,
-          battery_pct = COALESCE(movement.battery_pct, devices.battery_pct),
-          last_seen_at = $4
-      FROM unnest($1::uuid[], $2::timestamptz[], $3::smallint[]) AS movement(device_id, recorded_at, battery_pct)
+          battery_pct = movement.battery_pct,
+          battery_recorded_at = to_timestamp(movement.battery_recorded_at_ms / 1000),
+          is_battery_low = movement.is_battery_low,
+          last_seen_at = $6
+      FROM unnest($1::uuid[], $2::timestamptz[], $3::smallint[], $4::float8[], $5::boolean[])
+        AS movement(device_id, recorded_at, battery_pct, battery_recorded_at_ms, is_battery_low)
       WHERE id = movement.device_id`,
     values: [
       movements.map(({ device }) => device.id),
       movements.map(({ newPoints }) => newPoints.at(-1)?.recordedAt.toISOString()),
-      movements.map(({ newPoints }) => newPoints.findLast((point) => point.batteryPct !== null)?.batteryPct),
+      movements.map(({ battery }) => battery.batteryPct),
+      movements.map(({ battery }) => battery.batteryRecordedAtMs),
+      movements.map(({ battery }) => battery.isBatteryLow),
       now,
     ],
   });

@@ -2,6 +2,8 @@ import { createBatchQueue, type BatchQueue } from '../../batch-queue';
 import type { Clock } from '../../clock';
 import { runTransaction, type Database } from '../../database/database';
 import type { JobQueue } from '../../scheduler/job-queue';
+import { raiseAlerts } from '../alerts/raise-alerts';
+import { trackMovementBattery } from '../device-status/track-movement-battery';
 import { publishDeviceChanges } from '../devices/device-events';
 import { ZoneCache } from '../zones/zone-cache';
 import { applyMovementsToZones } from '../zones/zone-tracking.service';
@@ -33,9 +35,11 @@ function storeBatch(
       points.filter((point) => boundDeviceIds.has(point.deviceId)),
     );
 
-    const movements = collectMovements(devices, points);
+    const movements = collectMovements(devices, points).map(trackMovementBattery);
     await updateMovedDevices(transaction, movements, now);
     await applyMovementsToZones(transaction, { zoneCache, jobs }, movements, now);
+    const batteryAlerts = movements.flatMap((movement) => movement.batteryAlerts);
+    await raiseAlerts(transaction, jobs, batteryAlerts, now);
     await publishDeviceChanges(
       transaction,
       movements.map(({ device }) => device),

@@ -6,19 +6,25 @@ import { calculateRetentionCutoff } from './retention-cutoff';
 
 const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;
 
-/** Converts a report to a row, or throws. An invalid row in a batch would fail the reports of every other watch. */
-export function parseLocationReport(deviceId: string, report: UplinkOfType<'location'>, now: Date): LocationPointRow {
-  const { t, lat, lng, acc, src, bat } = report;
+/** Parses the `t` of a report, or throws if it is in the future or older than the retention period. */
+export function parseRecordedAt(t: string, now: Date): Date {
   const recordedAt = new Date(t);
   if (recordedAt.getTime() > now.getTime() + MAX_CLOCK_SKEW_MS) {
     throw new AppError(
       'location_in_future',
-      `Location more than 2 minutes in the future: t=${t}, serverTime=${now.toISOString()}`,
+      `Report more than 2 minutes in the future: t=${t}, serverTime=${now.toISOString()}`,
     );
   }
   if (recordedAt.getTime() < calculateRetentionCutoff(now).getTime()) {
-    throw new AppError('location_too_old', `Location older than 30 days: t=${t}, serverTime=${now.toISOString()}`);
+    throw new AppError('location_too_old', `Report older than 30 days: t=${t}, serverTime=${now.toISOString()}`);
   }
+  return recordedAt;
+}
+
+/** Converts a report to a row, or throws. An invalid row in a batch would fail the reports of every other watch. */
+export function parseLocationReport(deviceId: string, report: UplinkOfType<'location'>, now: Date): LocationPointRow {
+  const { t, lat, lng, acc, src, bat } = report;
+  const recordedAt = parseRecordedAt(t, now);
   if (lat === 0 && lng === 0) {
     throw new AppError('invalid_input', 'Invalid position: lat=0, lng=0 is what a receiver without a fix reports');
   }

@@ -3,6 +3,7 @@ import type { Command } from '@family-safety/contract/commands';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@family-safety/contract/time';
 import { expect } from 'vitest';
 import { buildPosition } from '../../../test/factories';
+import { listAlertTypes } from '../../../test/list-alerts';
 import {
   addFamilyMember,
   createFamilyAdmin,
@@ -14,11 +15,6 @@ import { test } from '../../../test/server-test';
 
 const INSIDE = buildPosition(0);
 const OUTSIDE = buildPosition(1000);
-
-async function listAlertTypes({ admin }: FamilyWithWatch) {
-  const alerts = await admin.list<Alert>('/v1/alerts');
-  return alerts.map((alert) => alert.type);
-}
 
 test("an entry reaches a member's socket as an alert", async ({ server, family }) => {
   await createZone(family, { name: 'School' });

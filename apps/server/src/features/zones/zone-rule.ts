@@ -30,6 +30,11 @@ export function getZoneState({ lastInside, enteredAt, isNearBoundary, isUncertai
   return { lastInside, enteredAt, isNearBoundary, isUncertain };
 }
 
+/** Whether `point` alone, without the zone's state, shows that the child is inside. */
+export function isPointInside(zone: TrackedZone, point: Point): boolean {
+  return calculateZoneState({ ...zone, ...UNKNOWN_ZONE_STATE }, point).lastInside === true;
+}
+
 /** Returns the state of `zone` after the watch has reported `point`. */
 export function calculateZoneState(zone: TrackedZone, point: Point): ZoneState {
   const { radiusM, lastInside, enteredAt, isNearBoundary } = zone;

@@ -9,7 +9,7 @@ import { trackZones, type ZoneCrossing } from './track-zones';
 import type { ZoneCache } from './zone-cache';
 import { updateZoneStates } from './zones.queries';
 
-function buildZoneAlert(familyId: string, { zone, transition, point }: ZoneCrossing): NewAlert {
+function buildZoneAlert(familyId: string, { zone, transition, point, arrival }: ZoneCrossing): NewAlert {
   return {
     familyId,
     deviceId: zone.deviceId,
@@ -19,6 +19,8 @@ function buildZoneAlert(familyId: string, { zone, transition, point }: ZoneCross
       zoneName: zone.name,
       location: serializeLocationPoint(point),
       batteryPct: point.batteryPct,
+      arrival,
+      expectedAt: zone.expectedAt?.toISOString() ?? null,
     },
     occurredAt: point.recordedAt,
   };

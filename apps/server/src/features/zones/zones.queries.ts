@@ -1,6 +1,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
+import { getArrivalState } from '../arrivals/arrival-rule';
 import { devices } from '../devices/devices.tables';
 import { getZoneState } from './zone-rule';
 import { safeZones, type SafeZoneRow } from './zones.tables';
@@ -50,13 +51,16 @@ export async function deleteZoneRow(transaction: Transaction, zoneId: string): P
 }
 
 export async function updateZoneStates(transaction: Transaction, zones: SafeZoneRow[]): Promise<void> {
-  const states = zones.map((zone) => ({ id: zone.id, ...getZoneState(zone) }));
+  const states = zones.map((zone) => ({ id: zone.id, ...getZoneState(zone), ...getArrivalState(zone) }));
   await transaction.execute(sql`
     UPDATE safe_zones
     SET last_inside = state."lastInside", entered_at = state."enteredAt",
-        is_near_boundary = state."isNearBoundary", is_uncertain = state."isUncertain"
+        is_near_boundary = state."isNearBoundary", is_uncertain = state."isUncertain",
+        next_deadline_at = state."nextDeadlineAt", missed_deadline_at = state."missedDeadlineAt",
+        expected_at = state."expectedAt"
     FROM json_to_recordset(${JSON.stringify(states)})
-      AS state(id uuid, "lastInside" boolean, "enteredAt" timestamptz, "isNearBoundary" boolean, "isUncertain" boolean)
+      AS state(id uuid, "lastInside" boolean, "enteredAt" timestamptz, "isNearBoundary" boolean, "isUncertain" boolean,
+               "nextDeadlineAt" timestamptz, "missedDeadlineAt" timestamptz, "expectedAt" timestamptz)
     WHERE safe_zones.id = state.id`);
 }
 

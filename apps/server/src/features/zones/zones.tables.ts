@@ -1,7 +1,9 @@
 import type { ZoneIcon } from '@family-safety/contract/zones';
+import { sql } from 'drizzle-orm';
 import {
   bigserial,
   boolean,
+  date,
   doublePrecision,
   index,
   integer,
@@ -33,6 +35,13 @@ export const safeZones = pgTable(
     days: smallint().array().notNull(),
     startTime: text(),
     endTime: text(),
+    arrivalDeadline: text(),
+    arrivalPausedUntil: date(),
+
+    // These columns store `ArrivalState`.
+    nextDeadlineAt: timestamptz(),
+    missedDeadlineAt: timestamptz(),
+    expectedAt: timestamptz(),
 
     // The remaining columns store `ZoneState`.
     lastInside: boolean(),
@@ -40,6 +49,6 @@ export const safeZones = pgTable(
     isNearBoundary: boolean().notNull().default(false),
     isUncertain: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.deviceId)],
+  (table) => [index().on(table.deviceId), index().on(table.nextDeadlineAt).where(sql`next_deadline_at IS NOT NULL`)],
 );
 export type SafeZoneRow = typeof safeZones.$inferSelect;

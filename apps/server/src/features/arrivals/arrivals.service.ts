@@ -1,0 +1,69 @@
+import { runTransaction, type Database, type Transaction } from '../../database/database';
+import type { JobQueue } from '../../scheduler/job-queue';
+import type { FindAddress } from '../addresses/address';
+import { raiseAlerts } from '../alerts/raise-alerts';
+import { requestAutomaticLocate } from '../commands/commands.service';
+import type { ServerAvailability } from '../device-status/server-availability';
+import { listDeviceDetailsByIds, type DeviceDetails } from '../devices/device-details.queries';
+import { isDeviceOnline } from '../devices/serialize-device';
+import { invalidateZones } from '../zones/invalidate-zones';
+import { listZoneRows, updateZoneStates } from '../zones/zones.queries';
+import type { SafeZoneRow } from '../zones/zones.tables';
+import { findMissedDeadline } from './arrival-rule';
+import { calculateNextDeadline } from './arrival-schedule';
+import { lockDevicesWithDueDeadline } from './arrivals.queries';
+import { buildMissedAlert, type MissedArrival } from './build-missed-alert';
+
+interface ArrivalDependencies {
+  database: Database;
+  jobs: JobQueue;
+  findAddress: FindAddress;
+}
+
+function evaluateDueZones(
+  detailsList: DeviceDetails[],
+  zones: SafeZoneRow[],
+  now: Date,
+): { checkedZones: SafeZoneRow[]; missedArrivals: MissedArrival[] } {
+  const dueZones = zones.filter(({ nextDeadlineAt }) => nextDeadlineAt !== null && nextDeadlineAt <= now);
+  const checkedZones: SafeZoneRow[] = [];
+  const missedArrivals: MissedArrival[] = [];
+  for (const details of detailsList) {
+    const { device } = details;
+    for (const zone of dueZones.filter(({ deviceId }) => deviceId === device.id)) {
+      const missedDeadlineAt = findMissedDeadline(zone, device, now);
+      const nextDeadlineAt = calculateNextDeadline(zone, device.timeZone, now);
+      checkedZones.push({ ...zone, missedDeadlineAt, nextDeadlineAt });
+      if (missedDeadlineAt) missedArrivals.push({ ...details, zone, deadline: missedDeadlineAt });
+    }
+  }
+  return { checkedZones, missedArrivals };
+}
+
+/** Raises `arrival_missed` for each due deadline at which the child is not inside, and schedules the next deadline. */
+export function checkDeadlines(
+  { database, jobs, findAddress }: ArrivalDependencies,
+  { availableSince, isInGracePeriod }: ServerAvailability,
+  now: Date,
+): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    // A deadline that passed during downtime waits for the watch's backlog, which may contain the arrival.
+    const deviceIds = await lockDevicesWithDueDeadline(transaction, isInGracePeriod ? availableSince : null, now);
+    if (deviceIds.length === 0) return;
+    const detailsList = await listDeviceDetailsByIds(transaction, deviceIds);
+    const zones = await listZoneRows(transaction, deviceIds);
+    const { checkedZones, missedArrivals } = evaluateDueZones(detailsList, zones, now);
+
+    await updateZoneStates(transaction, checkedZones);
+    await invalidateZones(
+      transaction,
+      detailsList.map(({ device }) => device),
+    );
+    const alerts = await Promise.all(missedArrivals.map((arrival) => buildMissedAlert(arrival, findAddress, now)));
+    await raiseAlerts(transaction, jobs, alerts, now);
+    // The child may have arrived since the last report, which can be a whole report interval old.
+    for (const { device } of missedArrivals) {
+ if (isDeviceOnline(device, now)) await requestAutomaticLocate(transaction, device, now);
+}
+  });
+}

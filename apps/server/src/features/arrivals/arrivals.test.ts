@@ -1,0 +1,213 @@
+import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '@family-safety/contract/time';
+import { describe, expect } from 'vitest';
+import { advanceUptime } from '../../../test/advance-uptime';
+import { buildPosition, type ZoneRequestBody } from '../../../test/factories';
+import { listAlerts, listAlertTypes } from '../../../test/list-alerts';
+import { createZone, getDevice, type FamilyWithWatch } from '../../../test/scenarios';
+import { test } from '../../../test/server-test';
+import type { TestServer } from '../../../test/test-server';
+import { RECONNECT_GRACE_PERIOD_MS } from '../device-status/server-availability';
+
+const SCHOOL = buildPosition(0);
+const HOME = buildPosition(1000);
+const ALERTS_OFF = { alertEnter: false, alertExit: false };
+
+/** `timeOfDay` is in the watch's time zone, UTC+7. From 07:00, its date is also the UTC date. */
+function buildTimestamp({ clock }: TestServer, timeOfDay: string, dayOffset = 0) {
+  const date = addMilliseconds(clock.now(), dayOffset * DAY_MS).toISOString().slice(0, 10);
+  return new Date(`${date}T${timeOfDay}+07:00`).toISOString();
+}
+
+function advanceTo(server: TestServer, timeOfDay: string, dayOffset = 0) {
+  return server.clock.advance(Date.parse(buildTimestamp(server, timeOfDay, dayOffset)) - server.clock.now().getTime());
+}
+
+/** Advances to 07:44 on the next day, and creates School with a deadline of 07:45. */
+async function createSchool(server: TestServer, family: FamilyWithWatch, input: Partial<ZoneRequestBody> = {}) {
+  await advanceTo(server, '07:44', 1);
+  return createZone(family, { arrivalDeadline: '07:45', ...input });
+}
+
+describe('at the deadline', () => {
+  test('the alert says where the child is instead', async ({ server, family }) => {
+    await createSchool(server, family);
+    await createZone(family, { name: 'Home', ...HOME });
+    await family.watch.reportLocation(HOME);
+
+    await advanceTo(server, '07:45');
+
+    expect(await listAlerts(family)).toMatchObject([
+      {
+        type: 'arrival_missed',
+        occurredAt: buildTimestamp(server, '07:45'),
+        payload: { zoneName: 'School', isReporting: true, currentZoneName: 'Home', placeName: 'Lotus Town' },
+      },
+    ]);
+  });
+
+  test('a child inside raises no alert', async ({ server, family }) => {
+    await createSchool(server, family);
+    await family.watch.reportLocation(SCHOOL);
+
+    await advanceTo(server, '07:45');
+
+    expect(await listAlerts(family)).toEqual([]);
+  });
+
+  test('a watch that stopped reporting after it arrived raises no alert', async ({ server, family }) => {
+    await createSchool(server, family);
+    await family.watch.reportLocation({ ...SCHOOL, t: buildTimestamp(server, '07:20') });
+
+    await advanceTo(server, '07:45');
+
+    expect(await listAlerts(family)).toEqual([]);
+  });
+
+  test("yesterday's location inside counts as not reporting", async ({ server, family }) => {
+    await createSchool(server, family);
+    await family.watch.reportLocation({ ...SCHOOL, t: buildTimestamp(server, '14:00', -1) });
+
+    await advanceTo(server, '07:45');
+
+    expect(await listAlerts(family)).toMatchObject([{ type: 'arrival_missed', payload: { isReporting: false } }]);
+  });
+
+  test('a missed deadline requests a new location', async ({ server, family }) => {
+    await createSchool(server, family);
+
+    await advanceTo(server, '07:45');
+
+    expect(await family.watch.takeCommand('locate')).toMatchObject({ cmd: 'locate' });
+  });
+
+  test('a deadline alerts once a day', async ({ server, family }) => {
+    await createSchool(server, family);
+
+    await advanceUptime(server, 5 * MINUTE_MS);
+    await advanceTo(server, '07:45', 1);
+
+    expect(await listAlertTypes(family)).toEqual(['arrival_missed', 'arrival_missed']);
+  });
+});
+
+describe('an arrival', () => {
+  test('before the deadline is on time', async ({ server, family }) => {
+    await createSchool(server, family);
+
+    for (const position of [HOME, SCHOOL]) await family.watch.reportLocation(position);
+
+    expect(await listAlerts(family)).toMatchObject([{ type: 'zone_enter', payload: { arrival: 'on_time' } }]);
+  });
+
+  test("adds its deadline to the device's currentZone", async ({ server, family }) => {
+    await createSchool(server, family);
+
+    for (const position of [HOME, SCHOOL]) await family.watch.reportLocation(position);
+
+    expect(await getDevice(family)).toMatchObject({ currentZone: { expectedAt: buildTimestamp(server, '07:45') } });
+  });
+
+  test("after the deadline alerts whatever the zone's toggles and hours", async ({ server, family }) => {
+    await createSchool(server, family, { ...ALERTS_OFF, startTime: '06:00', endTime: '07:00' });
+    await family.watch.reportLocation(HOME);
+    await advanceUptime(server, 2 * MINUTE_MS);
+
+    await family.watch.reportLocation(SCHOOL);
+
+    expect(await listAlerts(family)).toMatchObject([{ payload: { arrival: 'late' } }, { type: 'arrival_missed' }]);
+  });
+
+  test("after the deadline alerts even if it is the watch's first report", async ({ server, family }) => {
+    await createSchool(server, family);
+    await advanceUptime(server, 2 * MINUTE_MS);
+
+    await family.watch.reportLocation(SCHOOL);
+
+    expect(await listAlertTypes(family)).toEqual(['zone_enter', 'arrival_missed']);
+  });
+
+  test('is late only once', async ({ server, family }) => {
+    await createSchool(server, family, ALERTS_OFF);
+    await advanceUptime(server, 2 * MINUTE_MS);
+
+    for (const position of [SCHOOL, HOME, SCHOOL]) await family.watch.reportLocation(position);
+
+    expect(await listAlertTypes(family)).toEqual(['zone_enter', 'arrival_missed']);
+  });
+
+  test('on time that is uploaded after the alert notifies as on time', async ({ server, family }) => {
+    await createSchool(server, family, ALERTS_OFF);
+    await advanceUptime(server, 2 * MINUTE_MS);
+
+    await family.watch.reportLocation({ ...SCHOOL, t: buildTimestamp(server, '07:32') });
+
+    expect(await listAlerts(family)).toMatchObject([{ payload: { arrival: 'on_time' } }, { type: 'arrival_missed' }]);
+  });
+});
+
+describe('a change', () => {
+  test('a paused deadline alerts again on the date of arrivalPausedUntil', async ({ server, family }) => {
+    const zone = await createSchool(server, family);
+    const expectedDeadline = buildTimestamp(server, '07:45', 1);
+
+    await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, { arrivalPausedUntil: expectedDeadline.slice(0, 10) });
+    await advanceTo(server, '07:45');
+    await advanceTo(server, '07:45', 1);
+
+    expect(await listAlerts(family)).toMatchObject([{ occurredAt: expectedDeadline }]);
+  });
+
+  test('a pause of more than a year is refused', async ({ server, family }) => {
+    await expect(createSchool(server, family, { arrivalPausedUntil: '9999-12-31' })).rejects.toThrow('within 365 days');
+  });
+
+  test('a removed deadline raises no alert', async ({ server, family }) => {
+    const zone = await createSchool(server, family);
+
+    await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, { arrivalDeadline: null });
+    await advanceTo(server, '07:45');
+
+    expect(await listAlerts(family)).toEqual([]);
+  });
+
+  test("the deadline follows the watch's new time zone", async ({ server, family }) => {
+    await createSchool(server, family);
+
+    await family.admin.patch(family.devicePath, { timeZone: 'Asia/Dhaka' });
+    await advanceTo(server, '07:45');
+    await server.clock.advance(HOUR_MS);
+
+    expect(await listAlerts(family)).toMatchObject([{ occurredAt: buildTimestamp(server, '08:45') }]);
+  });
+});
+
+describe('after server downtime', () => {
+  test('a deadline that passed is checked', async ({ server, family }) => {
+    await createSchool(server, family);
+    await advanceTo(server, '08:30');
+
+    await advanceUptime(server, RECONNECT_GRACE_PERIOD_MS);
+
+    expect(await listAlerts(family)).toMatchObject([{ occurredAt: buildTimestamp(server, '07:45') }]);
+  });
+
+  test('a backlog that shows the child inside at the deadline prevents the alert', async ({ server, family }) => {
+    await createSchool(server, family, ALERTS_OFF);
+    await advanceTo(server, '08:30');
+
+    await family.watch.reportLocation({ ...SCHOOL, t: buildTimestamp(server, '07:44') });
+    await family.watch.reportLocation({ ...HOME, t: buildTimestamp(server, '08:20') });
+    await advanceUptime(server, RECONNECT_GRACE_PERIOD_MS);
+
+    expect(await listAlerts(family)).toEqual([]);
+  });
+
+  test('the deadlines of earlier days raise no alert', async ({ server, family }) => {
+    await createSchool(server, family);
+    await advanceTo(server, '08:30', 2);
+
+    await advanceUptime(server, RECONNECT_GRACE_PERIOD_MS + MINUTE_MS);
+
+    expect(await listAlerts(family)).toMatchObject([{ occurredAt: buildTimestamp(server, '07:45') }]);
+  });
+});
