@@ -13,12 +13,14 @@ const town = parseTown(routesGeoJson);
 let watch: SimulatedWatch;
 let socket: FakeSocket;
 let reportCount: number;
+let lastStatus: unknown;
 
 function openSocket() {
   socket = new FakeSocket();
-  socket.onSend = ({ type }) => {
+  socket.onSend = ({ type, ...fields }) => {
     if (type === 'ping') socket.emitFrame({ type: 'pong' });
     if (type === 'location') reportCount += 1;
+    if (type === 'status') lastStatus = fields;
   };
   return socket;
 }
@@ -31,6 +33,7 @@ function acceptConnection({ isBound = true } = {}) {
 beforeEach(() => {
   vi.useFakeTimers();
   reportCount = 0;
+  lastStatus = undefined;
   watch = new SimulatedWatch(town, {
     serverUrl: 'http://localhost',
     credentials: generateWatchCredentials(),
@@ -110,4 +113,38 @@ test('a child who is sent back during a trip turns round on the spot', () => {
   vi.advanceTimersByTime(200 * SECOND_MS);
 
   expect(calculateHaversineDistanceM(watch.movement.getPosition(), getPlacePosition(town, 'home'))).toBeLessThan(1);
+});
+
+test('a watch reports its status when it connects', () => {
+  acceptConnection();
+
+  expect(lastStatus).toMatchObject({ bat: 86, charging: false, worn: true });
+});
+
+test('a watch that is taken off reports it at once', () => {
+  acceptConnection();
+
+  watch.status.store.setState({ isWorn: false });
+
+  expect(lastStatus).toMatchObject({ worn: false });
+});
+
+test('a watch with a flat battery reports 0% and stops', () => {
+  acceptConnection();
+
+  watch.battery.store.setState({ batteryPct: 0 });
+  vi.advanceTimersByTime(SECOND_MS);
+
+  expect(lastStatus).toMatchObject({ bat: 0 });
+  expect(watch.core.store.getState().isRunning).toBe(false);
+});
+
+test('charging starts a watch with a flat battery', () => {
+  watch.battery.store.setState({ batteryPct: 0 });
+  vi.advanceTimersByTime(SECOND_MS);
+
+  watch.battery.setCharging(true);
+  acceptConnection();
+
+  expect(lastStatus).toMatchObject({ charging: true });
 });

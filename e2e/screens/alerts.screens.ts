@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '@family-safety/contract/time';
+import { DAY_MS, MINUTE_MS } from '@family-safety/contract/time';
+import { advanceUptime } from '@family-safety/server/test/advance-uptime';
+import { listAlerts } from '@family-safety/server/test/list-alerts';
 import {
+  addFamilyMember,
   bindWatch,
   createFamilyAdmin,
   createFamilyWithWatch,
+  createZone,
+  disconnectWatch,
   type FamilyWithWatch,
 } from '@family-safety/server/test/scenarios';
 import type { TestServer } from '@family-safety/server/test/test-server';
@@ -12,6 +17,7 @@ import { failRequests, stallRequests } from '../fixtures/api-faults';
 import { test } from '../fixtures/app-test';
 import { captureScreen } from '../fixtures/capture-screen';
 import { createDemoZones, DEMO_POSITIONS } from '../fixtures/demo-zones';
+import { createFamilyInTown } from '../fixtures/family-in-town';
 
 const ALERTS_GLOB = '**/v1/alerts{*,/*}';
 
@@ -56,6 +62,44 @@ test('alert list', async ({ server, openApp }) => {
   await page.getByText('Mai entered School').click();
   await expect(page.getByRole('button', { name: 'Directions' })).toBeVisible();
   await captureScreen(page, 'alert-details');
+});
+
+async function createFamilyWithEveryAlertType(server: TestServer) {
+  const { admin, mai, bao } = await createFamilyInTown(server);
+  const grandma = await addFamilyMember(server, admin);
+  await createZone(bao, { ...DEMO_POSITIONS.school, arrivalDeadline: '10:25' });
+  await disconnectWatch(mai);
+  await advanceUptime(server, 21 * MINUTE_MS);
+  await mai.watch.connect();
+  await mai.watch.client.send({ type: 'sos' });
+  const [sosAlert] = await listAlerts(mai);
+  await grandma.post(`/v1/alerts/${sosAlert?.id}/resolution`, { outcome: 'safe' });
+  await admin.post('/v1/alerts/read');
+  await advanceUptime(server, 4 * MINUTE_MS);
+  await bao.watch.reportLocation({ ...DEMO_POSITIONS.school, bat: 12 });
+  await mai.watch.client.send({ type: 'status', t: server.clock.now().toISOString(), worn: false });
+  return admin;
+}
+
+test('every alert type', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createFamilyWithEveryAlertType(server), path: '/alerts' });
+  await expect(page.getByText('Resolved by Grandma · safe')).toBeVisible();
+  await expect(page.getByText('Back online after 21 min')).toBeVisible();
+  await expect(page.getByText('should last until about')).toBeVisible();
+  await captureScreen(page, 'alerts-every-type');
+
+  await page.getByText("Bảo hasn't reached School").click();
+  await expect(page.getByRole('button', { name: 'Directions' })).toBeVisible();
+  await captureScreen(page, 'alert-arrival-missed');
+});
+
+test('alert without a location', async ({ server, openApp }) => {
+  const { admin, watch } = await createFamilyWithWatch(server);
+  await watch.client.send({ type: 'status', t: server.clock.now().toISOString(), bat: 9 });
+  const page = await openApp({ user: admin, path: '/alerts' });
+  await page.getByText("Mai's battery is low").click();
+  await expect(page.getByText('No location for this alert')).toBeVisible();
+  await captureScreen(page, 'alert-without-location');
 });
 
 test('filtered alert list on an offline phone in another time zone', async ({ server, openApp }) => {

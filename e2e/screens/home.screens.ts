@@ -1,11 +1,13 @@
 import { BIND_TIMEOUT_MS, MAX_DEVICES_PER_FAMILY } from '@family-safety/contract/devices';
 import { MINUTE_MS } from '@family-safety/contract/time';
+import { updateDeviceRow } from '@family-safety/server/features/devices/devices.queries';
 import { buildDeviceInput } from '@family-safety/server/test/factories';
 import {
   addFamilyMember,
   bindWatch,
   createFamilyAdmin,
   createFamilyWithWatch,
+  disconnectWatch,
 } from '@family-safety/server/test/scenarios';
 import { expect } from '@playwright/test';
 import { failRequests, stallRequests } from '../fixtures/api-faults';
@@ -33,6 +35,21 @@ test('an offline watch', async ({ server, openApp }) => {
   const page = await openApp({ user: admin });
   await expect(page.getByText('Watch last seen').first()).toBeVisible();
   await captureScreen(page, 'home-watch-offline');
+});
+
+test('a watch that is charging, taken off or powered off', async ({ server, openApp }) => {
+  const { admin, mai, bao } = await createFamilyInTown(server);
+  const now = server.clock.now();
+  await mai.watch.client.send({ type: 'status', t: now.toISOString(), charging: true, worn: false });
+  await updateDeviceRow(server.database, bao.deviceId, { poweredOffAt: now, poweredOffBy: admin.user.id });
+  await disconnectWatch(bao);
+  const page = await openApp({ user: admin, path: '/?withoutMap' });
+  await expect(page.getByText('Powered off by you')).toBeVisible();
+  await captureScreen(page, 'home-watch-condition');
+
+  await page.getByText('Mai is at School').click();
+  await expect(page.getByText('8 years old')).toBeVisible();
+  await captureScreen(page, 'child-watch-condition');
 });
 
 test('no map available', async ({ server, openApp }) => {

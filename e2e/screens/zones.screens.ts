@@ -119,6 +119,18 @@ test('existing zone', async ({ server, openApp }) => {
   await captureScreen(page, 'zone-editor-discard');
 });
 
+test('zone with a paused arrival deadline', async ({ server, openApp }) => {
+  const { family, user, path } = await createFamilyWithZones(server);
+  await createZone(family, { name: 'Judo', icon: 'sport', days: [2, 4], arrivalDeadline: '16:30', arrivalPausedUntil: '2027-01-26' });
+  const page = await openApp({ user, path: `${path}?withoutMap` });
+  await expect(page.getByText('Not expected until 26 Jan')).toBeVisible();
+  await captureScreen(page, 'zones-deadlines');
+
+  await page.getByRole('button', { name: 'Judo' }).click();
+  await page.getByRole('checkbox', { name: 'Friday' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'zone-editor-deadline');
+});
+
 test('zone with overnight hours and no day', async ({ server, openApp }) => {
   const { family, user, path } = await createFamilyWithZones(server);
   const zone = await createZone(family, {

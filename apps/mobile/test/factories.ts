@@ -1,5 +1,5 @@
 import type { User } from '@family-safety/contract/account';
-import type { Device } from '@family-safety/contract/devices';
+import type { CurrentZone, Device } from '@family-safety/contract/devices';
 import type { Family } from '@family-safety/contract/family';
 import type { AddressedLocation } from '@family-safety/contract/locations';
 import { addMilliseconds, ALL_WEEKDAYS, DAY_MS } from '@family-safety/contract/time';
@@ -88,6 +88,8 @@ export function buildDevice(overrides: Partial<Device> = {}): Device {
     online: true,
     lastSeenAt: buildInstant(),
     batteryPct: 62,
+    isCharging: false,
+    removedAt: null,
     poweredOff: null,
     reportIntervalMin: 1,
     stepGoal: 6000,
@@ -112,7 +114,14 @@ export function buildZone(overrides: Partial<SafeZone> = {}): SafeZone {
     days: [...ALL_WEEKDAYS],
     startTime: null,
     endTime: null,
+    arrivalDeadline: null,
+    arrivalPausedUntil: null,
     lastInside: null,
     ...overrides,
   };
+}
+
+export function buildCurrentZone(overrides: Partial<CurrentZone> = {}): CurrentZone {
+  const { id, name, icon, lat, lng, radiusM } = buildZone();
+  return { id, name, icon, lat, lng, radiusM, enteredAt: null, expectedAt: null, ...overrides };
 }

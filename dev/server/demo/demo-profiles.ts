@@ -40,7 +40,7 @@ const BAO: ChildProfile = {
   weekSchedule: [
     { '07:05': 'school', '16:30': 'park', '18:00': 'home' },
     { '07:05': 'school', '16:30': 'home' },
-    { '07:05': 'school', '16:30': 'grandparent', '18:45': 'home' },
+    { '07:50': 'school', '16:30': 'grandparent', '18:45': 'home' },
     { '07:05': 'school', '16:30': 'park', '18:00': 'home' },
     { '07:05': 'school', '15:45': 'home' },
     { '08:00': 'park', '10:20': 'grandparent', '13:30': 'home' },

@@ -12,6 +12,7 @@ import { seedReadAlerts } from './seeders/seed-read-alerts';
 import { seedRewards } from './seeders/seed-rewards';
 import { seedSettings } from './seeders/seed-settings';
 import { seedSos } from './seeders/seed-sos';
+import { seedWatchAlerts } from './seeders/seed-watch-alerts';
 import { seedZones } from './seeders/seed-zones';
 
 /** One function per feature. Each runs at every start, so it adds only what is missing. */
@@ -19,6 +20,7 @@ async function seedFeatures(context: SeedContext): Promise<void> {
   await seedMapData(context);
   await seedZones(context);
   await seedLocations(context);
+  await seedWatchAlerts(context);
   await seedSettings(context);
   await seedHealth(context);
   await seedSos(context);

@@ -13,6 +13,12 @@ interface BatteryState {
 
 export interface Battery {
   store: StoreApi<BatteryState>;
+  /** Charging also starts a watch that has stopped with a flat battery. */
+  setCharging(isCharging: boolean): void;
+}
+
+export function isBatteryFlat({ batteryPct, isCharging }: BatteryState): boolean {
+  return batteryPct === 0 && !isCharging;
 }
 
 export function calculateBatteryPct({ batteryPct, isCharging }: BatteryState, elapsedMs: number): number {
@@ -22,6 +28,15 @@ export function calculateBatteryPct({ batteryPct, isCharging }: BatteryState, el
 
 export function attachBattery(core: WatchCore): Battery {
   const store = core.featureStores.createDeviceStore<BatteryState>('battery', { batteryPct: 86, isCharging: false });
-  core.onTick((elapsedMs) => store.setState((state) => ({ batteryPct: calculateBatteryPct(state, elapsedMs) })));
-  return { store };
+  core.onTick((elapsedMs) => {
+    store.setState((state) => ({ batteryPct: calculateBatteryPct(state, elapsedMs) }));
+    if (isBatteryFlat(store.getState())) core.stop();
+  });
+
+  function setCharging(isCharging: boolean): void {
+    if (isCharging && isBatteryFlat(store.getState())) core.start();
+    store.setState({ isCharging });
+  }
+
+  return { store, setCharging };
 }

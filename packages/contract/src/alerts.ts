@@ -66,7 +66,14 @@ const WatchRemovedAlertSchema = v.object({
   payload: v.object({ batteryPct: v.nullable(v.number()), location: LastKnownLocationSchema }),
 });
 
-export const AlertSchema = v.variant('type', [SosAlertSchema, ZoneAlertSchema, ArrivalMissedAlertSchema, LowBatteryAlertSchema, OfflineAlertSchema, WatchRemovedAlertSchema]);
+export const AlertSchema = v.variant('type', [
+  SosAlertSchema,
+  ZoneAlertSchema,
+  ArrivalMissedAlertSchema,
+  LowBatteryAlertSchema,
+  OfflineAlertSchema,
+  WatchRemovedAlertSchema,
+]);
 export type Alert = v.InferOutput<typeof AlertSchema>;
 export type AlertOfType<Type extends Alert['type']> = Alert & { type: Type };
 

@@ -1,4 +1,5 @@
-import { BatteryCharging, BatteryFull, BatteryLow, BatteryMedium } from 'lucide-react';
+import { isBatteryFlat } from '@family-safety/simulated-watch/features/battery';
+import { BatteryCharging, BatteryFull, BatteryLow, BatteryMedium, BatteryWarning } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { FaceFeature, WatchProps } from '../face/face-feature';
@@ -18,4 +19,16 @@ function BatteryStatus({ watch }: WatchProps): ReactNode {
   );
 }
 
-export const batteryFeature: FaceFeature = { name: 'battery', StatusItem: BatteryStatus };
+function FlatBatteryOverlay({ watch }: WatchProps): ReactNode {
+  const isFlat = useStore(watch.battery.store, isBatteryFlat);
+  if (!isFlat) return null;
+  return (
+    <div className="overlay centered">
+      <BatteryWarning size={48} className="warning" />
+      <h2>Battery empty</h2>
+      <p className="muted">Charge the watch to turn it on.</p>
+    </div>
+  );
+}
+
+export const batteryFeature: FaceFeature = { name: 'battery', StatusItem: BatteryStatus, Overlay: FlatBatteryOverlay };

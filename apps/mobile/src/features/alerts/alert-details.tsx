@@ -1,11 +1,16 @@
 import type { Alert } from '@family-safety/contract/alerts';
 import type { Device } from '@family-safety/contract/devices';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../design/button';
 import { Card } from '../../design/card';
 import { Chip, ChipRow } from '../../design/chip';
+import { EmptyState } from '../../design/empty-state';
 import { StackHeader } from '../../design/headers';
 import { IconTile } from '../../design/icon-tile';
+import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { ScrollScreen } from '../../design/screen';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
@@ -15,11 +20,13 @@ import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
+import { openDeviceMap } from '../devices/open-device-map';
 import { AccuracyChip } from '../locations/accuracy-chip';
 import { DirectionsButton } from '../locations/directions-button';
 import { AlertLocationCard } from './alert-location-card';
 import { useMarkAlertReadMutation } from './alerts.api';
 import { describeAlert } from './describe-alert';
+import { useAlertSummary } from './use-alert-summary';
 import { useIsUnread } from './use-is-unread';
 
 /** Marks `alert` as read once it is shown and the server is reachable. */
@@ -35,13 +42,20 @@ function useMarkReadWhenShown(alert: Alert): void {
 export function AlertDetails({ alert, device }: { alert: Alert; device: Device }): ReactNode {
   const { getCalendarDate, formatRelativeDay, formatTime } = useDateFormatter(device.timeZone);
   const now = useNow();
-  const { icon, tone, title, detail, location, zoneId } = describeAlert(alert, device.childName);
+  const summary = useAlertSummary(alert, device);
+  const { icon, tone, title, location, zoneId } = describeAlert(alert, device.childName);
   useMarkReadWhenShown(alert);
 
   return (
     <ScrollScreen
       header={<StackHeader title="Alert" />}
-      footer={location && <DirectionsButton variant="primary" destination={location} />}
+      footer={
+        location ? (
+          <DirectionsButton variant="primary" destination={location} />
+        ) : (
+          <Button icon={MapPin} label="Open the live map" onPress={() => openDeviceMap(device.id)} />
+        )
+      }
     >
       <StaleDataBanner />
       <Card>
@@ -57,12 +71,20 @@ export function AlertDetails({ alert, device }: { alert: Alert; device: Device }
           </View>
         </View>
         <ChipRow>
+          {summary !== undefined && <Chip tone={tone} text={summary} />}
           {location && <AccuracyChip location={location} />}
-          {detail !== undefined && <Chip text={detail} />}
         </ChipRow>
         <TimeZoneNote device={device} />
       </Card>
-      {location && <AlertLocationCard device={device} location={location} zoneId={zoneId} />}
+      {location ? (
+        <AlertLocationCard device={device} location={location} zoneId={zoneId} />
+      ) : (
+        <EmptyState
+          illustration={<IconIllustration icon={MapPinOff} tone="primary" />}
+          title="No location for this alert"
+          message={`${device.childName}'s watch hadn't sent a recent one.`}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -3,11 +3,10 @@ import type { Device } from '@family-safety/contract/devices';
 import { createDateFormatter } from '../../formatting/date-formatter';
 import type { LocaleSettings } from '../../platform/locale-settings';
 
-/** `calendarDate` and `timeText` are in `timeZone`, which is the child's. */
+/** `calendarDate` and `timeText` are in the time zone of `device`. */
 export interface LocalizedAlert {
   alert: Alert;
-  childName: string;
-  timeZone: string;
+  device: Device;
   calendarDate: string;
   timeText: string;
 }
@@ -18,17 +17,17 @@ export type AlertListItem =
 
 function localizeAlerts(alerts: Alert[], devices: Device[], localeSettings: LocaleSettings): LocalizedAlert[] {
   const childrenByDeviceId = new Map(
-    devices.map(({ id, childName, timeZone }) => [
-      id,
-      { childName, timeZone, formatter: createDateFormatter({ ...localeSettings, timeZone }) },
+    devices.map((device) => [
+      device.id,
+      { device, formatter: createDateFormatter({ ...localeSettings, timeZone: device.timeZone }) },
     ]),
   );
   return alerts.flatMap((alert) => {
     const child = childrenByDeviceId.get(alert.deviceId);
     if (!child) return [];
-    const { childName, timeZone, formatter } = child;
+    const { device, formatter } = child;
     const calendarDate = formatter.getCalendarDate(alert.occurredAt);
-    return { alert, childName, timeZone, calendarDate, timeText: formatter.formatTime(alert.occurredAt) };
+    return { alert, device, calendarDate, timeText: formatter.formatTime(alert.occurredAt) };
   });
 }
 
@@ -43,7 +42,8 @@ export function buildAlertListItems(
     (first, second) => Date.parse(second.calendarDate) - Date.parse(first.calendarDate),
   );
   return localizedAlerts.flatMap((localizedAlert, alertIndex): AlertListItem[] => {
-    const { alert, calendarDate, timeZone } = localizedAlert;
+    const { alert, calendarDate } = localizedAlert;
+    const { timeZone } = localizedAlert.device;
     const isFirstOfDay = localizedAlerts[alertIndex - 1]?.calendarDate !== calendarDate;
     const isLastOfDay = localizedAlerts[alertIndex + 1]?.calendarDate !== calendarDate;
     const alertItem: AlertListItem = { type: 'alert', key: alert.id, localizedAlert, isFirstOfDay, isLastOfDay };

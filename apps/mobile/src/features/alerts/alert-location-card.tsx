@@ -1,3 +1,4 @@
+import type { LocationPoint } from '@family-safety/contract/locations';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +7,7 @@ import { IconTile } from '../../design/icon-tile';
 import { ListRow } from '../../design/list-row';
 import { spacing } from '../../design/tokens';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
+import { useNow } from '../../formatting/use-now';
 import { usePlatformServices } from '../../platform/platform-services';
 import { formatCoordinates } from '../devices/describe-location';
 import type { DeviceProps } from '../devices/device-route';
@@ -13,18 +15,22 @@ import { calculateLocationBounds } from '../locations/location-bounds';
 import { AccuracyCircle, ZoneCircle } from '../locations/map-circles';
 import { ChildPin } from '../locations/map-pin';
 import { useListZonesQuery } from '../zones/zones.api';
-import type { AlertDescription } from './describe-alert';
 
 const MIN_VISIBLE_RADIUS_M = 100;
 
-type AlertLocationCardProps = DeviceProps & Pick<AlertDescription, 'location' | 'zoneId'>;
+interface AlertLocationCardProps extends DeviceProps {
+  location: LocationPoint;
+  /** The zone to outline on the map. */
+  zoneId?: string;
+}
 
 export function AlertLocationCard({ device, location, zoneId }: AlertLocationCardProps): ReactNode {
   const { map } = usePlatformServices();
-  const { formatTime } = useDateFormatter(device.timeZone);
+  const { formatMoment } = useDateFormatter(device.timeZone);
+  const now = useNow();
   const { currentData: zones } = useListZonesQuery(device.id);
   const zone = zones?.find(({ id }) => id === zoneId) ?? null;
-  const title = `Where ${device.childName} was at ${formatTime(location.recordedAt)}`;
+  const title = `Where ${device.childName} was ${formatMoment(location.recordedAt, now)}`;
 
   return (
     <Card style={[styles.card, map && styles.cardWithMap]}>

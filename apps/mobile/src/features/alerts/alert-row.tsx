@@ -7,20 +7,22 @@ import { useTheme } from '../../design/theme';
 import { radius, spacing } from '../../design/tokens';
 import type { LocalizedAlert } from './alert-list-items';
 import { describeAlert } from './describe-alert';
+import { useAlertSummary } from './use-alert-summary';
 import { useIsUnread } from './use-is-unread';
 import { useOpenAlert } from './use-open-alert';
 
-export function AlertRow({ alert, childName, timeText }: LocalizedAlert): ReactNode {
+export function AlertRow({ alert, device, timeText }: LocalizedAlert): ReactNode {
   const { colors } = useTheme();
   const openAlert = useOpenAlert();
   const isUnread = useIsUnread(alert);
-  const { icon, tone, title, detail } = describeAlert(alert, childName);
+  const summary = useAlertSummary(alert, device);
+  const { icon, tone, title } = describeAlert(alert, device.childName);
   return (
     <ListRow
-      label={[isUnread && 'Unread', title, timeText, detail].filter(Boolean).join(', ')}
+      label={[isUnread && 'Unread', title, timeText, summary].filter(Boolean).join(', ')}
       leading={<IconTile icon={icon} tone={tone} />}
       title={title}
-      subtitle={detail}
+      subtitle={summary}
       annotation={
         <View style={styles.time}>
           <Text variant={isUnread ? 'labelStrong' : 'label'} color={isUnread ? 'primary' : 'textMuted'}>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
-import { ALERT_ID, buildZoneAlert } from '../../../test/alert-factory';
+import { ALERT_ID, buildAlert, buildZoneAlert } from '../../../test/alert-factory';
 import { buildZone, USER_ID } from '../../../test/factories';
 import { getCircles, getMarkerCoordinates } from '../../../test/fake-map';
 import { respondWithError } from '../../../test/fake-server';
@@ -39,6 +39,13 @@ test('a phone without a map shows the coordinates', async () => {
   await openAlertLink({ services: { map: null } });
 
   expect(screen.getByText('10.77000, 106.70000')).toBeOnTheScreen();
+});
+
+test('an alert without a location offers the live map instead of Directions', async () => {
+  await openAlertLink({ responses: { [ALERT_ROUTE]: buildAlert('watch_removed', { location: null }) } });
+
+  expect(screen.getByRole('button', { name: 'Open the live map' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Directions' })).toBeNull();
 });
 
 test("Directions leads to the alert's location", async () => {

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { Button } from '../../design/button';
@@ -27,6 +27,7 @@ export function AlertScreen(): ReactNode {
   const alert = alertQuery.currentData;
   const device = devices?.find(({ id }) => id === alert?.deviceId);
 
+  if (alert?.type === 'sos') return <Redirect href={`/sos/${alert.id}`} />;
   if (alert && device) return <AlertDetails alert={alert} device={device} />;
   return (
     <ScrollScreen header={<StackHeader title="Alert" />}>

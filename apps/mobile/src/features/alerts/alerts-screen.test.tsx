@@ -3,10 +3,11 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@family-safety/contract/time';
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { advanceTime } from '../../../test/advance-time';
-import { buildZoneAlert } from '../../../test/alert-factory';
+import { buildAlert, buildZoneAlert } from '../../../test/alert-factory';
 import { buildDevice, buildId, buildInstant, DEVICE_ID, OTHER_USER_ID, USER_ID } from '../../../test/factories';
 import { respondWithError, withholdResponse, type FakeServer, type RecordedRequest } from '../../../test/fake-server';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
+import { buildSosAlert } from '../../../test/sos-factory';
 import { ALERT_BATCH_WINDOW_MS } from './use-alert-batches';
 
 const SCHOOL_ENTRY = buildZoneAlert();
@@ -43,6 +44,18 @@ function getDaysAndTitles() {
 }
 
 describe('the list', () => {
+  test.each([
+    { batteryPct: 12, expectedText: '14% · should last until about 13:00' },
+    { batteryPct: 30, expectedText: '14% left' },
+  ])('at batteryPct=$batteryPct, a low-battery alert reads "$expectedText"', async ({ batteryPct, expectedText }) => {
+    await renderAlerts([buildAlert('low_battery')], {
+      'GET /v1/devices': { items: [buildDevice({ batteryPct })] },
+      'GET /v1/devices/*/battery-forecast': { emptyAt: '2027-01-12T06:00:00Z' },
+    });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
   test('alerts are grouped by day', async () => {
     await renderAlerts([SCHOOL_ENTRY, HOME_EXIT]);
 
@@ -179,6 +192,24 @@ describe('incoming alerts', () => {
 
     expect(screen.getByRole('button', { name: /^Unread, Mai entered School/ })).toBeOnTheScreen();
     expect(screen.queryByText(/New alert/)).toBeNull();
+  });
+
+  test('an offline alert says when the watch is back', async () => {
+    const { server } = await renderAlerts([buildAlert('offline')]);
+    const alert = buildAlert('offline', { backOnlineAt: buildInstant(11 * MINUTE_MS) });
+    server.setResponse('GET /v1/alerts', buildPage([alert]));
+
+    await server.emitEvent({ type: 'alert_updated', alert });
+
+    expect(await screen.findByText('Back online after 21 min')).toBeOnTheScreen();
+  });
+
+  test('an SOS gets no toast', async () => {
+    const { server } = await renderApp({ url: OTHER_SCREEN_URL });
+
+    await emitAlerts(server, [buildSosAlert()]);
+
+    expect(screen.queryByText(/New alert/, { includeHiddenElements: true })).toBeNull();
   });
 
   test('a backlog causes one refetch', async () => {

@@ -3,8 +3,10 @@ import { api } from '../../store/api';
 import type { AppThunk } from '../../store/store';
 
 /** `alert_created` can arrive in bursts, so `useIncomingAlerts` handles it in batches. */
+const INVALIDATING_EVENT_TYPES: AppEvent['type'][] = ['alert_updated', 'alerts_read', 'device_removed'];
+
 export function applyAlertEvent(event: AppEvent): AppThunk {
   return (dispatch) => {
-    if (event.type === 'alerts_read' || event.type === 'device_removed') dispatch(api.util.invalidateTags(['Alerts']));
+    if (INVALIDATING_EVENT_TYPES.includes(event.type)) dispatch(api.util.invalidateTags(['Alerts']));
   };
 }

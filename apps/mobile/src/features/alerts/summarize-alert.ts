@@ -37,7 +37,10 @@ function summarizeMissedArrival({ payload }: AlertOfType<'arrival_missed'>, { fo
   return placeName === null ? `Was somewhere else at ${timeText}` : `Was near ${placeName} at ${timeText}`;
 }
 
-function summarizeLowBattery({ payload }: AlertOfType<'low_battery'>, { formatter, batteryEmptyAt }: SummaryContext): string {
+function summarizeLowBattery(
+  { payload }: AlertOfType<'low_battery'>,
+  { formatter, batteryEmptyAt }: SummaryContext,
+): string {
   if (batteryEmptyAt === null) return `${payload.batteryPct}% left`;
   return `${payload.batteryPct}% · should last until about ${formatter.formatTime(batteryEmptyAt)}`;
 }

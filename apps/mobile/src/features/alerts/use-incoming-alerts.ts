@@ -37,6 +37,8 @@ export function useIncomingAlerts(): void {
 
   useAlertBatches((alerts) => {
     dispatch(api.util.invalidateTags(['Alerts']));
-    if (!isAlertsTabOpen) showAlertsToast(alerts);
+    // An SOS has its own full-screen card.
+    const toastAlerts = alerts.filter(({ type }) => type !== 'sos');
+    if (!isAlertsTabOpen && toastAlerts.length > 0) showAlertsToast(toastAlerts);
   });
 }

@@ -8,6 +8,6 @@ export function useOpenAlert(): (alert: Alert) => void {
   const dispatch = useAppDispatch();
   return (alert) => {
     dispatch(alertsApi.util.upsertQueryEntries([{ endpointName: 'getAlert', arg: alert.id, value: alert }]));
-    router.push(`/alerts/${alert.id}`);
+    router.push(alert.type === 'sos' ? `/sos/${alert.id}` : `/alerts/${alert.id}`);
   };
 }

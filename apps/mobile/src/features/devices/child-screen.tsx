@@ -32,6 +32,7 @@ import { DeviceRoute, type DeviceProps } from './device-route';
 import { useListDevicesQuery } from './devices.api';
 import { LocationCard } from './location-card';
 import { openDeviceMap } from './open-device-map';
+import { WatchCondition } from './watch-condition';
 import { WatchDetails } from './watch-details';
 
 export function ChildScreen(): ReactNode {
@@ -97,6 +98,7 @@ function ChildProfile({ device }: DeviceProps): ReactNode {
         <BatteryChip device={device} />
         <QuietChip device={device} />
       </ChipRow>
+      <WatchCondition device={device} />
     </View>
   );
 }

@@ -1,15 +1,11 @@
-import type { CurrentZone, Device } from '@family-safety/contract/devices';
+import type { Device } from '@family-safety/contract/devices';
 import { MINUTE_MS } from '@family-safety/contract/time';
-import { buildDevice, buildInstant, buildLocation, buildZone, NOW } from '../../../test/factories';
+import { buildCurrentZone, buildDevice, buildInstant, buildLocation, NOW } from '../../../test/factories';
 import { createDateFormatter } from '../../formatting/date-formatter';
 import { describeLocation } from './describe-location';
 
 const formatter = createDateFormatter({ languageTag: 'en-GB', timeZone: 'Asia/Ho_Chi_Minh', uses24HourClock: true });
 const UNADDRESSED_LOCATION = buildLocation({ lat: -33.8, lng: 151.2, address: null, placeName: null });
-
-function buildCurrentZone(enteredAt: string | null = null): CurrentZone {
-  return { ...buildZone({ name: 'School' }), enteredAt };
-}
 
 function describeDevice(overrides: Partial<Device>) {
   return describeLocation(buildDevice(overrides), NOW, formatter);
@@ -55,7 +51,7 @@ describe('detail inside a zone', () => {
     { enteredAt: '2027-01-09T11:00:00Z', expectedDetail: 'Since 9 Jan at 18:00 · Near Lotus Town' },
     { enteredAt: null, expectedDetail: 'Near Lotus Town' },
   ])('reads "$expectedDetail" for enteredAt=$enteredAt', ({ enteredAt, expectedDetail }) => {
-    const { detail } = describeDevice({ currentZone: buildCurrentZone(enteredAt) });
+    const { detail } = describeDevice({ currentZone: buildCurrentZone({ enteredAt }) });
 
     expect(detail).toBe(expectedDetail);
   });

@@ -2,6 +2,7 @@ import type { Device } from '@family-safety/contract/devices';
 import type { Coordinates } from '@family-safety/contract/geometry';
 import { isLocationCurrent } from '@family-safety/contract/locations';
 import type { DateFormatter } from '../../formatting/date-formatter';
+import { formatStartTime } from './format-start-time';
 
 export interface LocationDescription {
   /** "Mai is at School" */
@@ -40,7 +41,7 @@ export function describeLocation(device: Device, now: Date, formatter: DateForma
 
   if (currentZone) {
     const { name: zoneName, enteredAt } = currentZone;
-    const entryTime = enteredAt && `Since ${formatter.formatMoment(enteredAt, now).replace(/^(at|on) /, '')}`;
+    const entryTime = enteredAt && `Since ${formatStartTime(enteredAt, now, formatter)}`;
     return {
       headline: `${childName} ${verb} at ${zoneName}`,
       detail: joinDetails(entryTime, address ?? formatCoordinates(lastLocation)),

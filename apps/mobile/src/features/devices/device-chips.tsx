@@ -1,5 +1,7 @@
+import { LOW_BATTERY_PCT } from '@family-safety/contract/device-status';
 import type { LucideIcon } from 'lucide-react-native';
 import Battery from 'lucide-react-native/icons/battery';
+import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import BatteryFull from 'lucide-react-native/icons/battery-full';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
@@ -14,8 +16,6 @@ import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
 import { hasCurrentLocation } from './describe-location';
 import type { DeviceProps } from './device-route';
-
-const LOW_BATTERY_PCT = 15;
 
 /** Whether the watch is online, and the age of its location. An offline phone cannot know the former and omits it. */
 export function PresenceChips({ device }: DeviceProps): ReactNode {
@@ -52,8 +52,18 @@ function selectBatteryIcon(batteryPct: number): LucideIcon {
   return batteryPct >= 35 ? BatteryMedium : BatteryLow;
 }
 
-export function BatteryChip({ device: { batteryPct } }: DeviceProps): ReactNode {
+export function BatteryChip({ device: { batteryPct, isCharging, online } }: DeviceProps): ReactNode {
   if (batteryPct === null) return <Chip icon={Battery} text="Unknown" label="Battery unknown" />;
+  if (isCharging && online) {
+    return (
+      <Chip
+        tone="success"
+        icon={BatteryCharging}
+        text={`${batteryPct}% · Charging`}
+        label={`Battery ${batteryPct}%, charging`}
+      />
+    );
+  }
   if (batteryPct < LOW_BATTERY_PCT) {
     return <Chip tone="warning" icon={BatteryWarning} text={`${batteryPct}%`} label={`Battery low, ${batteryPct}%`} />;
   }

@@ -1,8 +1,15 @@
+import { BatteryForecastSchema, type BatteryForecast } from '@family-safety/contract/device-status';
 import { DeviceSchema, type Device, type DeviceInput, type DeviceUpdate } from '@family-safety/contract/devices';
 import type { Upload } from '@family-safety/contract/media';
 import { createListSchema, type List } from '@family-safety/contract/primitives';
 import { api } from '../../store/api';
 import { buildUploadRequest } from '../media/build-upload-request';
+
+export interface BatteryForecastKey {
+  deviceId: string;
+  /** Not sent. As a part of the cache key, it causes a new request at each level. */
+  batteryPct: number;
+}
 
 export const devicesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -11,6 +18,12 @@ export const devicesApi = api.injectEndpoints({
       query: () => '/v1/devices',
       rawResponseSchema: createListSchema(DeviceSchema),
       transformResponse: ({ items }: List<Device>) => items,
+      providesTags: ['Devices'],
+    }),
+    getBatteryForecast: build.query<BatteryForecast & { deviceId: string }, BatteryForecastKey>({
+      query: ({ deviceId }) => `/v1/devices/${deviceId}/battery-forecast`,
+      rawResponseSchema: BatteryForecastSchema,
+      transformResponse: (forecast: BatteryForecast, _meta, { deviceId }) => ({ ...forecast, deviceId }),
       providesTags: ['Devices'],
     }),
     requestBinding: build.mutation<Device, DeviceInput>({
@@ -41,6 +54,7 @@ export const devicesApi = api.injectEndpoints({
 
 export const {
   useListDevicesQuery,
+  useGetBatteryForecastQuery,
   useRequestBindingMutation,
   useUpdateDeviceMutation,
   useDeleteDeviceMutation,

@@ -3,12 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../design/card';
-import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import { radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
 import { usePlatformServices } from '../../platform/platform-services';
 import { DeviceMapPreview } from '../locations/device-map-preview';
+import { LocationHeadline } from './location-headline';
 import { useLocationDescription } from './use-location-description';
 
 interface LocationCardProps {
@@ -34,16 +34,12 @@ export function LocationCard({ device, mapFallback, onPress, children }: Locatio
           <DeviceMapPreview device={device} />
         </View>
         <View style={styles.summary}>
-          {!hasMapHeader && mapFallback}
-          <View style={styles.texts}>
-            <Text variant="title" maxFontSizeMultiplier={1.5}>
-              {headline}
-            </Text>
-            <Text variant="label" color="textMuted">
-              {detail}
-            </Text>
-          </View>
-          <ChevronRight size={20} color={colors.textMuted} />
+          <LocationHeadline
+            headline={headline}
+            detail={detail}
+            leading={!hasMapHeader && mapFallback}
+            trailing={<ChevronRight size={20} color={colors.textMuted} />}
+          />
         </View>
       </Touchable>
       {children && <View style={styles.content}>{children}</View>}
@@ -54,13 +50,6 @@ export function LocationCard({ device, mapFallback, onPress, children }: Locatio
 const styles = StyleSheet.create({
   card: { padding: 0, paddingBottom: spacing.large },
   mapHeader: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card, overflow: 'hidden' },
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.medium,
-    padding: spacing.large,
-    paddingBottom: 0,
-  },
-  texts: { flex: 1 },
+  summary: { padding: spacing.large, paddingBottom: 0 },
   content: { gap: spacing.medium, paddingHorizontal: spacing.large },
 });

@@ -14,7 +14,7 @@ interface NoWatchStateProps {
 }
 
 export function NoWatchState({
-  message = "Bind your child's watch to see where they are and hear when they arrive.",
+  message = "Bind your child's watch to see where they are, chat and call.",
 }: NoWatchStateProps): ReactNode {
   const { colors } = useTheme();
   const canBind = useHasPermission('manage_devices');

@@ -21,6 +21,8 @@ export function useBatteryEmptyAt(device: Device | null): string | null {
   const isPhoneOffline = useAppSelector(selectIsOffline);
   const key = device && !isPhoneOffline ? buildForecastKey(device) : null;
   // `data` keeps the previous forecast while a new `batteryPct` loads, so the layout does not change at each percent.
-  const { data: forecast, isError } = useGetBatteryForecastQuery(key ?? skipToken, { pollingInterval: POLLING_INTERVAL_MS });
+  const { data: forecast, isError } = useGetBatteryForecastQuery(key ?? skipToken, {
+    pollingInterval: POLLING_INTERVAL_MS,
+  });
   return key && !isError && forecast?.deviceId === key.deviceId ? forecast.emptyAt : null;
 }

@@ -1,13 +1,9 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Watch from 'lucide-react-native/icons/watch';
 import { memo, type ReactNode } from 'react';
 import { ActionTile, ActionTileRow } from '../../design/action-tile';
 import { ChipRow } from '../../design/chip';
-import { StatusLine } from '../../design/status-line';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
-import { useDateFormatter } from '../../formatting/use-date-formatter';
-import { useNow } from '../../formatting/use-now';
 import { CallTile } from '../calls/call-tile';
 import { ChatTile } from '../chat/chat-tile';
 import { ChildAvatar } from '../devices/child-avatar';
@@ -15,6 +11,7 @@ import { BatteryChip, PresenceChips } from '../devices/device-chips';
 import type { DeviceProps } from '../devices/device-route';
 import { LocationCard } from '../devices/location-card';
 import { openDeviceMap } from '../devices/open-device-map';
+import { WatchCondition } from '../devices/watch-condition';
 import { StepsChip } from '../health/steps-chip';
 import { FindTile } from '../remote-control/find-tile';
 
@@ -31,7 +28,7 @@ export const DeviceCard = memo(function DeviceCard({ device }: DeviceProps): Rea
         <BatteryChip device={device} />
         <StepsChip device={device} />
       </ChipRow>
-      {!device.online && <LastSeenLine device={device} />}
+      <WatchCondition device={device} />
       <TimeZoneNote device={device} />
       <ActionTileRow>
         <ActionTile icon={MapPin} label="Map" onPress={() => openDeviceMap(device.id)} />
@@ -42,10 +39,3 @@ export const DeviceCard = memo(function DeviceCard({ device }: DeviceProps): Rea
     </LocationCard>
   );
 });
-
-function LastSeenLine({ device }: DeviceProps): ReactNode {
-  const { formatMoment } = useDateFormatter(device.timeZone);
-  const now = useNow();
-  if (device.lastSeenAt === null) return null;
-  return <StatusLine icon={Watch} tone="warning" text={`Watch last seen ${formatMoment(device.lastSeenAt, now)}`} />;
-}

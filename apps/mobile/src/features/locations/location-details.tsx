@@ -6,7 +6,9 @@ import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
 import { BatteryChip, LocationAgeChip } from '../devices/device-chips';
 import type { DeviceProps } from '../devices/device-route';
+import { WatchCondition } from '../devices/watch-condition';
 import { AccuracyChip } from './accuracy-chip';
+import { ArrivalLine } from './arrival-line';
 
 export const LocationDetails = memo(function LocationDetails({ device }: DeviceProps): ReactNode {
   const isPhoneOffline = useAppSelector(selectIsOffline);
@@ -18,6 +20,8 @@ export const LocationDetails = memo(function LocationDetails({ device }: DeviceP
         <BatteryChip device={device} />
         {!isPhoneOffline && !device.online && <Chip tone="warning" icon={WifiOff} text="Watch offline" />}
       </ChipRow>
+      <ArrivalLine device={device} />
+      <WatchCondition device={device} />
       <TimeZoneNote device={device} />
     </>
   );

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@family-safety/contract/time';
 import { within } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 import { advanceTime } from '../../../test/advance-time';
-import { buildDevice, buildId, buildLocation, buildZone, DEVICE_ID } from '../../../test/factories';
+import { buildCurrentZone, buildDevice, buildId, buildLocation, buildZone, DEVICE_ID } from '../../../test/factories';
 import { fakeMap, getCameraCenter, getCircles, getMarkerCoordinates, panMap } from '../../../test/fake-map';
 import { respondWithError, withholdResponse } from '../../../test/fake-server';
 import { renderApp } from '../../../test/render-app';
@@ -26,6 +26,14 @@ describe('the location', () => {
     expect(screen.getByLabelText('Located just now')).toBeOnTheScreen();
     expect(screen.getByText('GPS · within 25 m')).toBeOnTheScreen();
     expect(screen.getByLabelText('Battery 62%')).toBeOnTheScreen();
+  });
+
+  test("is compared with its zone's arrival deadline", async () => {
+    const currentZone = buildCurrentZone({ enteredAt: '2027-01-12T03:02:00Z', expectedAt: '2027-01-12T03:15:00Z' });
+
+    await renderMap([buildDevice({ currentZone })]);
+
+    expect(screen.getByText('Arrived at 10:02, expected by 10:15')).toBeOnTheScreen();
   });
 
   test('is shown as coordinates when it has no address', async () => {

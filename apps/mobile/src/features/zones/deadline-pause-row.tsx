@@ -44,7 +44,11 @@ export function DeadlinePauseRow({ device, pausedUntil, onChange }: DeadlinePaus
         title={isPaused ? 'Paused, back on' : LABEL}
         annotation={
           isPaused && (
-            <ValueButton label={DATE_LABEL} text={formatCalendarDate(pausedUntil, DATE_OPTIONS)} onPress={() => setIsPickerOpen(true)} />
+            <ValueButton
+              label={DATE_LABEL}
+              text={formatCalendarDate(pausedUntil, DATE_OPTIONS)}
+              onPress={() => setIsPickerOpen(true)}
+            />
           )
         }
         control={<Toggle label={LABEL} isOn={isPaused} onChange={togglePause} />}

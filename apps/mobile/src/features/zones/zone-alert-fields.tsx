@@ -6,7 +6,9 @@ import { Field } from '../../design/field';
 import { ListRow } from '../../design/list-row';
 import { Toggle } from '../../design/toggle';
 import { WeekdayPicker } from '../../design/weekday-picker';
+import { TimeZoneNote } from '../../formatting/time-zone-note';
 import type { DeviceProps } from '../devices/device-route';
+import { ZoneDeadlineField } from './zone-deadline-field';
 import type { ZoneControlProps } from './zone-form';
 import { ZoneHoursField } from './zone-hours-field';
 
@@ -19,9 +21,12 @@ export function ZoneAlertFields({ device, control }: DeviceProps & ZoneControlPr
       <Divider />
       <AlertToggleRow control={control} name="alertExit" label={`Tell me when ${device.childName} leaves`} />
       <Divider />
-      <ZoneHoursField device={device} control={control} />
+      <ZoneDeadlineField device={device} control={control} />
+      <Divider />
+      <ZoneHoursField control={control} />
       <Field error={daysState.error?.message}>
         <WeekdayPicker selectedDays={daysField.value} onChange={daysField.onChange} />
+        <TimeZoneNote device={device} />
       </Field>
     </View>
   );

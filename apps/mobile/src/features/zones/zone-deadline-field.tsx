@@ -26,10 +26,14 @@ export function ZoneDeadlineField({ device, control }: DeviceProps & ZoneControl
     <>
       <ListRow
         title={hasDeadline ? LABEL : LABEL_WITHOUT_TIME}
-        annotation={hasDeadline && <TimeButton label="Arrival time" timeOfDay={deadline} onChange={deadlineField.onChange} />}
+        annotation={
+          hasDeadline && <TimeButton label="Arrival time" timeOfDay={deadline} onChange={deadlineField.onChange} />
+        }
         control={<Toggle label={LABEL_WITHOUT_TIME} isOn={hasDeadline} onChange={toggleDeadline} />}
       />
-      {hasDeadline && <DeadlinePauseRow device={device} pausedUntil={pauseField.value} onChange={pauseField.onChange} />}
+      {hasDeadline && (
+        <DeadlinePauseRow device={device} pausedUntil={pauseField.value} onChange={pauseField.onChange} />
+      )}
     </>
   );
 }

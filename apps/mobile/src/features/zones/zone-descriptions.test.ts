@@ -1,7 +1,7 @@
-import { buildZone } from '../../../test/factories';
+import { buildZone, NOW } from '../../../test/factories';
 import { LOCALE_SETTINGS } from '../../../test/fake-services';
 import { createDateFormatter } from '../../formatting/date-formatter';
-import { describeZone, summarizeZoneNames } from './zone-descriptions';
+import { describeDeadline, describeZone, summarizeZoneNames } from './zone-descriptions';
 
 test.each([
   [[], 'None yet'],
@@ -18,6 +18,16 @@ test.each([
   [{ alertExit: false }, '150 m · Every day · Arrivals only'],
   [{ alertEnter: false }, '150 m · Every day · Departures only'],
   [{ alertEnter: false, alertExit: false }, '150 m · Alerts off'],
+  [{ alertEnter: false, alertExit: false, arrivalDeadline: '17:30' }, '150 m · Every day'],
 ])('a zone with %j is described as %j', (overrides, expected) => {
   expect(describeZone(buildZone(overrides), LOCALE_SETTINGS, createDateFormatter(LOCALE_SETTINGS))).toBe(expected);
+});
+
+test.each([
+  [{}, null],
+  [{ arrivalDeadline: '17:30' }, 'Expected by 17:30'],
+  [{ arrivalDeadline: '17:30', arrivalPausedUntil: '2027-01-13' }, 'Not expected until 13 Jan'],
+  [{ arrivalDeadline: '17:30', arrivalPausedUntil: '2027-01-12' }, 'Expected by 17:30'],
+])('on 12 January, the deadline of a zone with %j is described as %j', (overrides, expected) => {
+  expect(describeDeadline(buildZone(overrides), NOW, createDateFormatter(LOCALE_SETTINGS))).toBe(expected);
 });

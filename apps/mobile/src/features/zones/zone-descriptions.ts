@@ -2,6 +2,7 @@ import type { SafeZone } from '@family-safety/contract/zones';
 import type { DateFormatter } from '../../formatting/date-formatter';
 import { formatWeekdays } from '../../formatting/weekdays';
 import type { LocaleSettings } from '../../platform/locale-settings';
+import { isDeadlinePaused } from './is-deadline-paused';
 
 const LISTED_NAME_COUNT = 2;
 
@@ -18,12 +19,25 @@ export function describeZone(
   localeSettings: LocaleSettings,
   { formatTimeOfDay }: DateFormatter,
 ): string {
-  const { radiusM, alertEnter, alertExit, days, startTime, endTime } = zone;
+  const { radiusM, alertEnter, alertExit, days, startTime, endTime, arrivalDeadline } = zone;
   const radiusText = `${radiusM.toLocaleString(localeSettings.languageTag)} m`;
-  if (!alertEnter && !alertExit) return `${radiusText} · Alerts off`;
+  const daysText = formatWeekdays(days, localeSettings);
+  if (!alertEnter && !alertExit) return `${radiusText} · ${arrivalDeadline === null ? 'Alerts off' : daysText}`;
 
   const hoursText = startTime && endTime ? `, ${formatTimeOfDay(startTime)}–${formatTimeOfDay(endTime)}` : '';
-  const description = `${radiusText} · ${formatWeekdays(days, localeSettings)}${hoursText}`;
+  const description = `${radiusText} · ${daysText}${hoursText}`;
   if (alertEnter && alertExit) return description;
   return `${description} · ${alertEnter ? 'Arrivals' : 'Departures'} only`;
+}
+
+/** "Expected by 7:45" or "Not expected until 18 Jan". Null for a zone without an arrival deadline. */
+export function describeDeadline(
+  { arrivalDeadline, arrivalPausedUntil }: SafeZone,
+  now: Date,
+  { getCalendarDate, formatCalendarDate, formatTimeOfDay }: DateFormatter,
+): string | null {
+  if (arrivalDeadline === null) return null;
+  return isDeadlinePaused(arrivalPausedUntil, getCalendarDate(now))
+    ? `Not expected until ${formatCalendarDate(arrivalPausedUntil, { day: 'numeric', month: 'short' })}`
+    : `Expected by ${formatTimeOfDay(arrivalDeadline)}`;
 }

@@ -1,9 +1,10 @@
-import { fireEvent, screen, type userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
 import { buildDevice, buildFamily, buildLocation, buildZone, DEVICE_ID, ZONE_ID } from '../../../test/factories';
 import { dragMarker, getCameraCenter, getCircles, getMarkerCoordinates, pressMap } from '../../../test/fake-map';
 import { respondWithError } from '../../../test/fake-server';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
+import { fillField, pressButton } from '../../../test/user-actions';
 
 const ZONES_URL = `/devices/${DEVICE_ID}/zones`;
 const LIST_ROUTE = `GET /v1${ZONES_URL}`;
@@ -15,16 +16,6 @@ const SCHOOL_POSITION = { lat: 10.76341, lng: 106.70023 };
 const PARK_POSITION = { lat: 10.77297, lng: 106.70038 };
 const SCHOOL = buildZone({ ...SCHOOL_POSITION, radiusM: 150 });
 const NO_LOCATION_RESPONSES = { 'GET /v1/devices': { items: [buildDevice({ lastLocation: null })] } };
-
-async function pressButton(user: ReturnType<typeof userEvent.setup>, name: string | RegExp) {
-  await user.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
-}
 
 /** Opens the editor from the list, with the button named `buttonName`. */
 async function openEditor(buttonName: 'Add a zone' | 'School', { responses, services }: RenderAppOptions = {}) {
@@ -39,16 +30,16 @@ async function openEditor(buttonName: 'Add a zone' | 'School', { responses, serv
     },
     services,
   });
-  await pressButton(app.user, buttonName);
+  await pressButton(buttonName);
   return app;
 }
 
 describe('a new zone', () => {
   test("a name alone creates a zone at the child's location", async () => {
-    const { server, user } = await openEditor('Add a zone');
+    const { server } = await openEditor('Add a zone');
 
     await fillField('Zone name', 'Home');
-    await pressButton(user, 'Save zone');
+    await pressButton('Save zone');
 
     expect(server.getRequests(CREATE_ROUTE)).toMatchObject([
       { body: { name: 'Home', icon: 'home', ...CHILD_POSITION, radiusM: 150, alertEnter: true, alertExit: true } },
@@ -68,7 +59,7 @@ describe('a new zone', () => {
 
   test('a chosen icon no longer follows the name', async () => {
     const { user } = await openEditor('Add a zone');
-    await pressButton(user, 'Icon, Other');
+    await pressButton('Icon, Other');
     await user.press(screen.getByRole('radio', { name: 'Sport' }));
 
     await fillField('Zone name', 'School');
@@ -77,10 +68,10 @@ describe('a new zone', () => {
   });
 
   test('without a location, a center has to be chosen', async () => {
-    const { server, user } = await openEditor('Add a zone', { responses: NO_LOCATION_RESPONSES });
+    const { server } = await openEditor('Add a zone', { responses: NO_LOCATION_RESPONSES });
 
     await fillField('Zone name', 'Home');
-    await pressButton(user, 'Save zone');
+    await pressButton('Save zone');
 
     expect(screen.getByText('Choose where this zone is')).toBeOnTheScreen();
     expect(server.getRequests(CREATE_ROUTE)).toEqual([]);
@@ -95,10 +86,10 @@ describe('a new zone', () => {
 
 describe('the center', () => {
   test('dragging the pin moves the zone', async () => {
-    const { server, user } = await openEditor('School');
+    const { server } = await openEditor('School');
 
     await dragMarker('Zone pin', PARK_POSITION);
-    await pressButton(user, 'Save zone');
+    await pressButton('Save zone');
 
     expect(server.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: PARK_POSITION }]);
   });
@@ -112,19 +103,19 @@ describe('the center', () => {
   });
 
   test("the pin can be moved to the child's location", async () => {
-    const { user } = await openEditor('School');
-    await pressButton(user, /Coordinates/);
+    await openEditor('School');
+    await pressButton(/Coordinates/);
 
-    await pressButton(user, "Use Mai's location");
+    await pressButton("Use Mai's location");
 
     expect(getMarkerCoordinates('Zone pin')).toEqual(CHILD_POSITION);
   });
 
   test('a phone without a map saves typed coordinates', async () => {
-    const { server, user } = await openEditor('School', { services: { map: null } });
+    const { server } = await openEditor('School', { services: { map: null } });
 
     await fillField('Coordinates', '10.77297° N, 106.70038° E');
-    await pressButton(user, 'Save zone');
+    await pressButton('Save zone');
 
     expect(server.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: PARK_POSITION }]);
   });
@@ -140,10 +131,10 @@ describe('the radius', () => {
   });
 
   test('50 m is refused without a request', async () => {
-    const { server, user } = await openEditor('School');
+    const { server } = await openEditor('School');
 
     await fillField('Radius in metres', '50');
-    await pressButton(user, 'Save zone');
+    await pressButton('Save zone');
 
     expect(screen.getByText('Choose a radius of 100–2,000 m')).toBeOnTheScreen();
     expect(server.getRequests(UPDATE_ROUTE)).toEqual([]);
@@ -169,7 +160,7 @@ describe('alerts and schedule', () => {
     const { server, user } = await openEditor('School');
 
     await user.press(screen.getByRole('switch', { name: 'Tell me when Mai leaves' }));
-    await pressButton(user, 'Save zone');
+    await pressButton('Save zone');
 
     expect(server.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { alertEnter: true, alertExit: false } }]);
   });
@@ -178,7 +169,7 @@ describe('alerts and schedule', () => {
     const { server, user } = await openEditor('School');
 
     await user.press(screen.getByRole('checkbox', { name: 'Sunday' }));
-    await pressButton(user, 'Save zone');
+    await pressButton('Save zone');
 
     expect(server.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { days: [1, 2, 3, 4, 5, 6] } }]);
   });
@@ -187,9 +178,9 @@ describe('alerts and schedule', () => {
     const { server, user } = await openEditor('School');
 
     await user.press(screen.getByRole('switch', { name: 'Only during set hours' }));
-    await pressButton(user, /^Start time/);
+    await pressButton(/^Start time/);
     await fillField('Start time picker', '06:30');
-    await pressButton(user, 'Save zone');
+    await pressButton('Save zone');
 
     expect(server.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { startTime: '06:30', endTime: '18:00' } }]);
   });
@@ -205,52 +196,52 @@ describe('alerts and schedule', () => {
 
 describe('leaving the editor', () => {
   test('a save returns to the updated list', async () => {
-    const { server, user } = await openEditor('School');
+    const { server } = await openEditor('School');
     server.setResponse(LIST_ROUTE, { items: [buildZone({ name: 'Academy' })] });
 
     await fillField('Zone name', 'Academy');
-    await pressButton(user, 'Save zone');
+    await pressButton('Save zone');
 
     expect(screen.getByRole('button', { name: /^Academy/ })).toBeOnTheScreen();
   });
 
   test('a failed save shows its reason and keeps the input', async () => {
-    const { user } = await openEditor('Add a zone', {
+    await openEditor('Add a zone', {
       responses: { [CREATE_ROUTE]: respondWithError('zone_limit_reached') },
     });
 
     await fillField('Zone name', 'Pool');
-    await pressButton(user, 'Save zone');
+    await pressButton('Save zone');
 
     expect(screen.getByText(/already has 10 safe zones/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Zone name')).toHaveDisplayValue('Pool');
   });
 
   test('Back asks before discarding a moved pin', async () => {
-    const { user } = await openEditor('School');
+    await openEditor('School');
     await dragMarker('Zone pin', PARK_POSITION);
 
-    await pressButton(user, 'Back');
+    await pressButton('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('a deletion requires confirmation', async () => {
-    const { server, user } = await openEditor('School');
+    const { server } = await openEditor('School');
 
-    await pressButton(user, 'Delete zone');
+    await pressButton('Delete zone');
 
     expect(screen.getByText('Delete School?')).toBeOnTheScreen();
     expect(server.getRequests(DELETE_ROUTE)).toEqual([]);
   });
 
   test('a confirmed deletion returns to the list, despite unsaved changes', async () => {
-    const { server, user } = await openEditor('School');
+    const { server } = await openEditor('School');
     await fillField('Zone name', 'Academy');
     server.setResponse(LIST_ROUTE, { items: [] });
 
-    await pressButton(user, 'Delete zone');
-    await pressButton(user, 'Delete');
+    await pressButton('Delete zone');
+    await pressButton('Delete');
 
     expect(server.getRequests(DELETE_ROUTE)).toHaveLength(1);
     expect(screen.getByText('No safe zones yet')).toBeOnTheScreen();
@@ -266,5 +257,39 @@ describe('leaving the editor', () => {
     await renderApp({ url: `${ZONES_URL}/${ZONE_ID}` });
 
     expect(screen.getByRole('heading', { name: "Mai's safe zones" })).toBeOnTheScreen();
+  });
+});
+
+describe('the arrival deadline', () => {
+  function openSchoolWithDeadline(arrivalPausedUntil: string | null) {
+    const zone = buildZone({ arrivalDeadline: '07:45', arrivalPausedUntil });
+    return openEditor('School', { responses: { [LIST_ROUTE]: { items: [zone] } } });
+  }
+
+  test('a picked time is saved', async () => {
+    const { server, user } = await openEditor('School');
+
+    await user.press(screen.getByRole('switch', { name: 'Tell me if not there by a set time' }));
+    await pressButton(/^Arrival time/);
+    await fillField('Arrival time picker', '07:45');
+    await pressButton('Save zone');
+
+    expect(server.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { arrivalDeadline: '07:45' } }]);
+  });
+
+  test('a pause is saved with its picked date', async () => {
+    const { server, user } = await openSchoolWithDeadline(null);
+
+    await user.press(screen.getByRole('switch', { name: 'Pause for a holiday' }));
+    await fillField('Start again on picker', '2027-01-18');
+    await pressButton('Save zone');
+
+    expect(server.getRequests(UPDATE_ROUTE)).toMatchObject([{ body: { arrivalPausedUntil: '2027-01-18' } }]);
+  });
+
+  test('a pause that ends today is shown as off', async () => {
+    await openSchoolWithDeadline('2027-01-12');
+
+    expect(screen.getByRole('switch', { name: 'Pause for a holiday' })).not.toBeChecked();
   });
 });

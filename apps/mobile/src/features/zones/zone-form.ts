@@ -23,8 +23,20 @@ function parseRadius(radiusText: string): number {
   return parseTypedInteger(radiusText.replace(/(m|metres|meters)\s*$/i, ''));
 }
 
+/** The fields that have the same type in the form as in a zone. */
+const UnconvertedFieldsSchema = v.pick(SafeZoneSchema, [
+  'name',
+  'alertEnter',
+  'alertExit',
+  'days',
+  'startTime',
+  'endTime',
+  'arrivalDeadline',
+  'arrivalPausedUntil',
+]);
+
 const ZoneFormFieldsSchema = v.object({
-  ...v.pick(SafeZoneSchema, ['name', 'alertEnter', 'alertExit', 'days', 'startTime', 'endTime']).entries,
+  ...UnconvertedFieldsSchema.entries,
   /** While it is null, the icon follows the name. */
   chosenIcon: v.nullable(ZoneIconSchema),
   centerText: v.pipe(
@@ -72,21 +84,17 @@ export function buildNewZoneValues(center: Coordinates | null): ZoneFormValues {
     days: [...ALL_WEEKDAYS],
     startTime: null,
     endTime: null,
+    arrivalDeadline: null,
+    arrivalPausedUntil: null,
   };
 }
 
 export function convertZoneToValues(zone: SafeZone): ZoneFormValues {
-  const { name, alertEnter, alertExit, days, startTime, endTime } = zone;
   return {
-    name,
+    ...v.parse(UnconvertedFieldsSchema, zone),
     chosenIcon: zone.icon,
     // Rounding would count as a move, for which the server resets `lastInside`.
     centerText: `${zone.lat}, ${zone.lng}`,
     radiusText: String(zone.radiusM),
-    alertEnter,
-    alertExit,
-    days,
-    startTime,
-    endTime,
   };
 }

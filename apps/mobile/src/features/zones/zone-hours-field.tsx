@@ -8,15 +8,13 @@ import { StatusLine } from '../../design/status-line';
 import { Text } from '../../design/text';
 import { Toggle } from '../../design/toggle';
 import { spacing } from '../../design/tokens';
-import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { TimeButton } from '../../forms/time-button';
-import type { DeviceProps } from '../devices/device-route';
 import type { ZoneControlProps } from './zone-form';
 
 const DEFAULT_START_TIME = '07:00';
 const DEFAULT_END_TIME = '18:00';
 
-export function ZoneHoursField({ device, control }: DeviceProps & ZoneControlProps): ReactNode {
+export function ZoneHoursField({ control }: ZoneControlProps): ReactNode {
   // The error for equal times belongs to `endTime`, so a change of `startTime` has to validate that field too.
   const { field: startField } = useController({ control, name: 'startTime', rules: { deps: 'endTime' } });
   const { field: endField, fieldState: endState } = useController({ control, name: 'endTime' });
@@ -47,7 +45,6 @@ export function ZoneHoursField({ device, control }: DeviceProps & ZoneControlPro
             {endTime < startTime && (
               <StatusLine icon={Moon} tone="sleep" text="Starts on each chosen day, ends the next day." />
             )}
-            <TimeZoneNote device={device} />
           </Field>
         </View>
       )}

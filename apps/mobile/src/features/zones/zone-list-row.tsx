@@ -8,7 +8,7 @@ import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { useNow } from '../../formatting/use-now';
 import { hasCurrentLocation } from '../devices/describe-location';
 import type { DeviceProps } from '../devices/device-route';
-import { describeZone } from './zone-descriptions';
+import { describeDeadline, describeZone } from './zone-descriptions';
 import { ZONE_ICONS } from './zone-icons';
 
 interface ZoneListRowProps extends DeviceProps {
@@ -18,9 +18,12 @@ interface ZoneListRowProps extends DeviceProps {
 
 export function ZoneListRow({ device, zone, onPress }: ZoneListRowProps): ReactNode {
   const localeSettings = useLocaleSettings();
-  const formatter = useDateFormatter();
+  const formatter = useDateFormatter(device.timeZone);
   const now = useNow();
-  const description = describeZone(zone, localeSettings, formatter);
+  const descriptions = [describeZone(zone, localeSettings, formatter), describeDeadline(zone, now, formatter)].filter(
+    Boolean,
+  );
+  const hasAlerts = zone.alertEnter || zone.alertExit || zone.arrivalDeadline !== null;
   const isLocationCurrent = hasCurrentLocation(device, now);
   const presenceText = `${device.childName} ${isLocationCurrent ? 'is' : 'was'} here`;
   // An imprecise location far from the zone leaves `lastInside` unchanged, but clears `currentZone`.
@@ -28,12 +31,10 @@ export function ZoneListRow({ device, zone, onPress }: ZoneListRowProps): ReactN
 
   return (
     <ListRow
-      label={[zone.name, isChildInside && presenceText, description].filter(Boolean).join(', ')}
-      leading={
-        <IconTile icon={ZONE_ICONS[zone.icon]} tone={zone.alertEnter || zone.alertExit ? 'success' : 'neutral'} />
-      }
+      label={[zone.name, isChildInside && presenceText, ...descriptions].filter(Boolean).join(', ')}
+      leading={<IconTile icon={ZONE_ICONS[zone.icon]} tone={hasAlerts ? 'success' : 'neutral'} />}
       title={zone.name}
-      subtitle={description}
+      subtitle={descriptions.join('\n')}
       annotation={isChildInside && <Chip tone={isLocationCurrent ? 'success' : 'neutral'} hasDot text={presenceText} />}
       onPress={onPress}
     />

@@ -2,6 +2,7 @@ import { HOUR_MS } from '@family-safety/contract/time';
 import type { SafeZone } from '@family-safety/contract/zones';
 import { screen } from '@testing-library/react-native';
 import {
+  buildCurrentZone,
   buildDevice,
   buildFamily,
   buildId,
@@ -48,7 +49,7 @@ test.each([
   async ({ locationAgeMs, expectedText }) => {
     const device = buildDevice({
       lastLocation: buildLocation({ recordedAt: buildInstant(-locationAgeMs) }),
-      currentZone: { ...OCCUPIED_ZONE, enteredAt: null },
+      currentZone: buildCurrentZone(),
     });
 
     await renderZones([OCCUPIED_ZONE], { 'GET /v1/devices': { items: [device] } });

@@ -36,7 +36,9 @@ export function isArrivalAwaited({ missedDeadlineAt }: ArrivalState, recordedAt:
 function findEntryDeadline({ nextDeadlineAt, missedDeadlineAt }: ArrivalState, enteredAt: Date): Date | null {
   const entryDeadline = [nextDeadlineAt, missedDeadlineAt].find(
     (deadline) =>
-      deadline && hasArrivalWindowStarted(deadline, enteredAt) && enteredAt < addMilliseconds(deadline, MAX_LATENESS_MS),
+      deadline &&
+      hasArrivalWindowStarted(deadline, enteredAt) &&
+      enteredAt < addMilliseconds(deadline, MAX_LATENESS_MS),
   );
   return entryDeadline ?? null;
 }

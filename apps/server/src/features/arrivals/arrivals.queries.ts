@@ -7,7 +7,11 @@ import { safeZones } from '../zones/zones.tables';
 const MAX_DEVICES_PER_RUN = 200;
 
 /** Locks the devices that have a zone with a deadline from `since`, if given, to `now`. Returns their ids. */
-export async function lockDevicesWithDueDeadline(transaction: Transaction, since: Date | null, now: Date): Promise<string[]> {
+export async function lockDevicesWithDueDeadline(
+  transaction: Transaction,
+  since: Date | null,
+  now: Date,
+): Promise<string[]> {
   const dueDeviceIds = transaction
     .select({ deviceId: safeZones.deviceId })
     .from(safeZones)

@@ -63,7 +63,7 @@ export function checkDeadlines(
     await raiseAlerts(transaction, jobs, alerts, now);
     // The child may have arrived since the last report, which can be a whole report interval old.
     for (const { device } of missedArrivals) {
- if (isDeviceOnline(device, now)) await requestAutomaticLocate(transaction, device, now);
-}
+      if (isDeviceOnline(device, now)) await requestAutomaticLocate(transaction, device, now);
+    }
   });
 }

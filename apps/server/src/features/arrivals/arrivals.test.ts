@@ -14,7 +14,9 @@ const ALERTS_OFF = { alertEnter: false, alertExit: false };
 
 /** `timeOfDay` is in the watch's time zone, UTC+7. From 07:00, its date is also the UTC date. */
 function buildTimestamp({ clock }: TestServer, timeOfDay: string, dayOffset = 0) {
-  const date = addMilliseconds(clock.now(), dayOffset * DAY_MS).toISOString().slice(0, 10);
+  const date = addMilliseconds(clock.now(), dayOffset * DAY_MS)
+    .toISOString()
+    .slice(0, 10);
   return new Date(`${date}T${timeOfDay}+07:00`).toISOString();
 }
 
@@ -141,7 +143,7 @@ describe('an arrival', () => {
 
     await family.watch.reportLocation({ ...SCHOOL, t: buildTimestamp(server, '07:32') });
 
-    expect(await listAlerts(family)).toMatchObject([{ payload: { arrival: 'on_time' } }, { type: 'arrival_missed' }]);
+    expect(await listAlerts(family)).toMatchObject([{ type: 'arrival_missed' }, { payload: { arrival: 'on_time' } }]);
   });
 });
 
@@ -150,7 +152,9 @@ describe('a change', () => {
     const zone = await createSchool(server, family);
     const expectedDeadline = buildTimestamp(server, '07:45', 1);
 
-    await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, { arrivalPausedUntil: expectedDeadline.slice(0, 10) });
+    await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, {
+      arrivalPausedUntil: expectedDeadline.slice(0, 10),
+    });
     await advanceTo(server, '07:45');
     await advanceTo(server, '07:45', 1);
 

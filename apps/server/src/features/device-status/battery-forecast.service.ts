@@ -6,7 +6,11 @@ import { listPoints } from '../locations/locations.queries';
 import { FORECAST_WINDOW_MS, forecastBatteryEmptyAt } from './battery-forecast';
 import { hasBatteryLevel } from './battery-rule';
 
-export async function getBatteryForecast(database: Database, request: DeviceRequest, now: Date): Promise<BatteryForecast> {
+export async function getBatteryForecast(
+  database: Database,
+  request: DeviceRequest,
+  now: Date,
+): Promise<BatteryForecast> {
   const { id, isCharging, batteryPct, batteryRecordedAt } = await requireDevicePermission(database, request, 'view');
   if (isCharging || batteryPct === null || batteryRecordedAt === null) return { emptyAt: null };
 

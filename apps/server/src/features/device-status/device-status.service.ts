@@ -37,7 +37,7 @@ export function recordStatus(
     const update = calculateStatusUpdate(device, report);
     await updateDeviceRow(transaction, deviceId, { ...update, lastSeenAt: now });
 
-    const lastPoint = await findNewestPoint(transaction, deviceId);
+    const lastPoint = await findNewestPoint(transaction, deviceId, report.recordedAt);
     const alerts = buildStatusAlerts(device, { ...device, ...update }, lastPoint ?? null, report.recordedAt);
     await raiseAlerts(transaction, jobs, alerts, now);
     await publishDeviceChanges(transaction, [device]);

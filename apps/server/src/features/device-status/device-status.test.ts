@@ -39,7 +39,9 @@ describe('battery', () => {
   test('a status below 15% raises an alert without any location', async ({ server, family }) => {
     await reportStatus(family, { t: buildTimestamp(server, 0), bat: 9 });
 
-    expect(await listAlerts(family)).toMatchObject([{ type: 'low_battery', payload: { batteryPct: 9, location: null } }]);
+    expect(await listAlerts(family)).toMatchObject([
+      { type: 'low_battery', payload: { batteryPct: 9, location: null } },
+    ]);
   });
 
   test('the alert is pushed', async ({ server, family }) => {
@@ -191,7 +193,10 @@ describe('offline', () => {
     await family.watch.connect();
 
     const { alert } = await socket.takeEvent('alert_updated');
-    expect(alert.payload).toMatchObject({ offlineSince: buildTimestamp(server, 11), backOnlineAt: buildTimestamp(server, 0) });
+    expect(alert.payload).toMatchObject({
+      offlineSince: buildTimestamp(server, 11),
+      backOnlineAt: buildTimestamp(server, 0),
+    });
   });
 
   test('a watch that an admin powered off raises no alert', async ({ server, family }) => {

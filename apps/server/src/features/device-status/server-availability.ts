@@ -15,7 +15,10 @@ export interface ServerAvailability {
 }
 
 /** Returns a check for a scheduled task to run first. The check rejects while the database is unreachable. */
-export function createAvailabilityCheck(database: Database, startedAt: Date): (now: Date) => Promise<ServerAvailability> {
+export function createAvailabilityCheck(
+  database: Database,
+  startedAt: Date,
+): (now: Date) => Promise<ServerAvailability> {
   let availableSince = startedAt;
   let lastCheckedAt = startedAt;
 

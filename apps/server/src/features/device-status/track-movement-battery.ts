@@ -12,14 +12,12 @@ export interface MovementWithBattery extends DeviceMovement {
 /** The battery stage of a location batch. It needs no query. */
 export function trackMovementBattery({ device, newPoints }: DeviceMovement): MovementWithBattery {
   const { state, alertingReadings } = trackBattery(device, newPoints.filter(hasBatteryLevel));
-  const batteryAlerts = alertingReadings.map(
-    (point): NewAlert => ({
-      familyId: device.familyId,
-      deviceId: device.id,
-      type: 'low_battery',
-      payload: { batteryPct: point.batteryPct, location: serializeLocationPoint(point) },
-      occurredAt: point.recordedAt,
-    }),
-  );
+  const batteryAlerts = alertingReadings.map((point): NewAlert => ({
+    familyId: device.familyId,
+    deviceId: device.id,
+    type: 'low_battery',
+    payload: { batteryPct: point.batteryPct, location: serializeLocationPoint(point) },
+    occurredAt: point.recordedAt,
+  }));
   return { device, newPoints, battery: state, batteryAlerts };
 }

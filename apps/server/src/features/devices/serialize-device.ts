@@ -22,7 +22,16 @@ async function serializeLocation(
   const { id, name, icon, lat, lng, radiusM, enteredAt, expectedAt } = currentZone;
   return {
     lastLocation,
-    currentZone: { id, name, icon, lat, lng, radiusM, enteredAt: enteredAt?.toISOString() ?? null, expectedAt: expectedAt?.toISOString() ?? null },
+    currentZone: {
+      id,
+      name,
+      icon,
+      lat,
+      lng,
+      radiusM,
+      enteredAt: enteredAt?.toISOString() ?? null,
+      expectedAt: expectedAt?.toISOString() ?? null,
+    },
   };
 }
 

@@ -3,7 +3,8 @@ import type { DeviceRow } from '../devices/devices.tables';
 import type { LocationPointRow } from './locations.tables';
 
 /** The columns of a device row that a location batch reads under its lock. */
-export interface BatchDevice extends Pick<DeviceRow, 'id' | 'familyId' | 'imei' | 'timeZone' | 'zoneVersion'>, BatteryState {
+export interface BatchDevice
+  extends Pick<DeviceRow, 'id' | 'familyId' | 'imei' | 'timeZone' | 'zoneVersion'>, BatteryState {
   /** `lastRecordedAt` in Unix milliseconds. */
   lastRecordedAtMs: number | null;
 }

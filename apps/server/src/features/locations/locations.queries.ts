@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, inArray, lt } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lt, lte } from 'drizzle-orm';
 import type { Database, Queryable } from '../../database/database';
 import type { TimeRange } from '../../local-time';
 import { devices } from '../devices/devices.tables';
@@ -6,11 +6,12 @@ import { locationPoints, type LocationPointRow } from './locations.tables';
 
 const DEVICES_PER_DELETE = 100;
 
-export async function findNewestPoint(database: Queryable, deviceId: string): Promise<LocationPointRow | undefined> {
+/** With `until`, only the points recorded up to that time count. */
+export async function findNewestPoint(database: Queryable, deviceId: string, until?: Date): Promise<LocationPointRow | undefined> {
   const [point] = await database
     .select()
     .from(locationPoints)
-    .where(eq(locationPoints.deviceId, deviceId))
+    .where(and(eq(locationPoints.deviceId, deviceId), until && lte(locationPoints.recordedAt, until)))
     .orderBy(desc(locationPoints.recordedAt))
     .limit(1);
   return point;

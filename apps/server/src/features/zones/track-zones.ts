@@ -3,7 +3,13 @@ import { classifyArrival, type Arrival } from '@family-safety/contract/zones';
 import { getWeekTime } from '../../local-time';
 import { calculateArrivalState, isArrivalAwaited } from '../arrivals/arrival-rule';
 import type { LocationPointRow } from '../locations/locations.tables';
-import { calculateZoneState, findZoneTransition, hasZoneStateChanged, isPointInside, type ZoneTransition } from './zone-rule';
+import {
+  calculateZoneState,
+  findZoneTransition,
+  hasZoneStateChanged,
+  isPointInside,
+  type ZoneTransition,
+} from './zone-rule';
 import type { SafeZoneRow } from './zones.tables';
 
 export interface ZoneCrossing {
@@ -48,7 +54,8 @@ function applyPoint(
   // An awaited arrival is an entry even if `lastInside` was unknown, or was true from an old location.
   const isAwaited = isArrivalAwaited(previousZone, recordedAt) && isPointInside(previousZone, point);
   const transition = isAwaited ? 'zone_enter' : findZoneTransition(previousZone, state);
-  if (!transition) return { zone: hasZoneStateChanged(previousZone, state) ? { ...previousZone, ...state } : previousZone };
+  if (!transition)
+    return { zone: hasZoneStateChanged(previousZone, state) ? { ...previousZone, ...state } : previousZone };
 
   const zone = {
     ...previousZone,

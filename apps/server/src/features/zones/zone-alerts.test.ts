@@ -1,4 +1,3 @@
-import type { Alert } from '@family-safety/contract/alerts';
 import type { Command } from '@family-safety/contract/commands';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@family-safety/contract/time';
 import { expect } from 'vitest';
@@ -9,7 +8,6 @@ import {
   createFamilyAdmin,
   createZone,
   getDevice,
-  type FamilyWithWatch,
 } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 

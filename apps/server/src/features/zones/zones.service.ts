@@ -98,7 +98,9 @@ export function updateZone(
     requireValidPause(input.arrivalPausedUntil, now);
     const hasGeometryChanged = input.lat !== zone.lat || input.lng !== zone.lng || input.radiusM !== zone.radiusM;
     const state = hasGeometryChanged ? await initializeZoneState(transaction, device, input, now) : {};
-    const nextDeadlineAt = hasScheduleChanged(zone, input) ? calculateNextDeadline(input, device.timeZone, now) : zone.nextDeadlineAt;
+    const nextDeadlineAt = hasScheduleChanged(zone, input)
+      ? calculateNextDeadline(input, device.timeZone, now)
+      : zone.nextDeadlineAt;
     return updateZoneRow(transaction, zone.id, { ...input, ...state, nextDeadlineAt });
   });
 }

@@ -49,6 +49,11 @@ export const safeZones = pgTable(
     isNearBoundary: boolean().notNull().default(false),
     isUncertain: boolean().notNull().default(false),
   },
-  (table) => [index().on(table.deviceId), index().on(table.nextDeadlineAt).where(sql`next_deadline_at IS NOT NULL`)],
+  (table) => [
+    index().on(table.deviceId),
+    index()
+      .on(table.nextDeadlineAt)
+      .where(sql`next_deadline_at IS NOT NULL`),
+  ],
 );
 export type SafeZoneRow = typeof safeZones.$inferSelect;
