@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@family-safety/contract/time';
 import { within } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 import { advanceTime } from '../../../test/advance-time';
-import { buildCurrentZone, buildDevice, buildId, buildLocation, buildZone, DEVICE_ID } from '../../../test/factories';
+import { buildCurrentZone, buildDevice, buildId, buildInstant, buildLocation, buildZone, DEVICE_ID } from '../../../test/factories';
 import { fakeMap, getCameraCenter, getCircles, getMarkerCoordinates, panMap } from '../../../test/fake-map';
 import { respondWithError, withholdResponse } from '../../../test/fake-server';
 import { renderApp } from '../../../test/render-app';
@@ -34,6 +34,12 @@ describe('the location', () => {
     await renderMap([buildDevice({ currentZone })]);
 
     expect(screen.getByText('Arrived at 10:02, expected by 10:15')).toBeOnTheScreen();
+  });
+
+  test('cannot be refreshed while the watch is powered off', async () => {
+    await renderMap([buildDevice({ online: false, poweredOff: { at: buildInstant(), userId: null } })]);
+
+    expect(screen.getByRole('button', { name: 'Refresh location' })).toBeDisabled();
   });
 
   test('is shown as coordinates when it has no address', async () => {

@@ -12,7 +12,7 @@ export interface LocationRefresh {
 }
 
 /** Sends `locate` to a watch and tracks the result. Each watch keeps its progress while `device` is another one. */
-export function useLocationRefresh({ id: deviceId, lastLocation }: Device): LocationRefresh {
+export function useLocationRefresh({ id: deviceId, lastLocation, poweredOff }: Device): LocationRefresh {
   const locate = useCommand({ deviceId, type: 'locate', timeoutMs: LOCATE_TIMEOUT_MS });
   // `recordedAt` is on the watch's clock, so it is compared with its value at the request, not with a server time.
   const [initialRecordedAtByDeviceId, setInitialRecordedAtByDeviceId] = useState<Partial<Record<string, string>>>({});
@@ -27,7 +27,7 @@ export function useLocationRefresh({ id: deviceId, lastLocation }: Device): Loca
     // An offline phone receives no events, so it cannot know whether the watch has answered.
     state: locate.canSend ? getRefreshState(locate, hasNewLocation) : 'idle',
     requestLocation,
-    canRequest: locate.canSend,
+    canRequest: locate.canSend && poweredOff === null,
     error: locate.error,
   };
 }

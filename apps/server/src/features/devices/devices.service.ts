@@ -8,6 +8,7 @@ import {
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { publishEvents, publishFamilyEvent } from '../../realtime/events';
 import type { FindAddress } from '../addresses/address';
+import { rescheduleDeadlines } from '../arrivals/reschedule-deadlines';
 import { hasSettingsChange } from '../watch-settings/settings-document';
 import { incrementSettingsVersion } from '../watch-settings/settings-sync.service';
 import { requirePastBirthDate } from './birth-date';
@@ -64,6 +65,7 @@ export function updateDevice(
     const device = await lockDeviceRow(transaction, request.deviceId);
     if (update.birthDate) requirePastBirthDate(update.birthDate, update.timeZone ?? device.timeZone, now);
     await updateDeviceRow(transaction, device.id, update);
+    if (update.timeZone && update.timeZone !== device.timeZone) await rescheduleDeadlines(transaction, device.id, now);
     if (hasSettingsChange(device, update)) await incrementSettingsVersion(transaction, device);
     await publishDeviceChanges(transaction, [device]);
   });

@@ -1,4 +1,6 @@
+import { ZoneInputSchema } from '@family-safety/contract/zones';
 import fc from 'fast-check';
+import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { buildPosition, buildZoneInput } from '../../../test/factories';
 import { DEFAULT_START_TIME } from '../../../test/fake-clock';
@@ -10,9 +12,14 @@ import type { SafeZoneRow } from './zones.tables';
 const TIME_ZONE = 'Asia/Ho_Chi_Minh';
 
 /** With the default `accuracyM` of 20, this zone's jitter margin ends at 150 m. */
-function buildZone(overrides: Partial<SafeZoneRow> = {}) {
-  const schedule = { days: [0, 1, 2, 3, 4, 5, 6], startTime: null, endTime: null };
-  return { ...buildZoneInput({ radiusM: 100 }), ...schedule, ...UNKNOWN_ZONE_STATE, ...overrides } as SafeZoneRow;
+function buildZone(overrides: Partial<SafeZoneRow> = {}): SafeZoneRow {
+  return {
+    id: 'zone', sequence: 1, deviceId: 'device',
+    ...v.parse(ZoneInputSchema, buildZoneInput({ radiusM: 100 })),
+    ...UNKNOWN_ZONE_STATE,
+    nextDeadlineAt: null, missedDeadlineAt: null, expectedAt: null,
+    ...overrides,
+  };
 }
 
 function buildPoints(distancesM: number[], overrides: Partial<LocationPointRow> = {}) {
