@@ -121,7 +121,13 @@ test('existing zone', async ({ server, openApp }) => {
 
 test('zone with a paused arrival deadline', async ({ server, openApp }) => {
   const { family, user, path } = await createFamilyWithZones(server);
-  await createZone(family, { name: 'Judo', icon: 'sport', days: [2, 4], arrivalDeadline: '16:30', arrivalPausedUntil: '2027-01-26' });
+  await createZone(family, {
+    name: 'Judo',
+    icon: 'sport',
+    days: [2, 4],
+    arrivalDeadline: '16:30',
+    arrivalPausedUntil: '2027-01-26',
+  });
   const page = await openApp({ user, path: `${path}?withoutMap` });
   await expect(page.getByText('Not expected until 26 Jan')).toBeVisible();
   await captureScreen(page, 'zones-deadlines');

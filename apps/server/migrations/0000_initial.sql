@@ -114,7 +114,14 @@ CREATE TABLE "devices" (
 	"last_seen_at" timestamp (3) with time zone,
 	"powered_off_at" timestamp (3) with time zone,
 	"powered_off_by" uuid,
+	"offline_alert_id" uuid,
 	"battery_pct" smallint,
+	"battery_recorded_at" timestamp (3) with time zone,
+	"is_charging" boolean DEFAULT false NOT NULL,
+	"charging_recorded_at" timestamp (3) with time zone,
+	"removed_at" timestamp (3) with time zone,
+	"worn_recorded_at" timestamp (3) with time zone,
+	"is_battery_low" boolean DEFAULT false NOT NULL,
 	"last_recorded_at" timestamp (3) with time zone,
 	"zone_version" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "devices_points_balance_not_negative" CHECK (points_balance >= 0)
@@ -248,6 +255,11 @@ CREATE TABLE "safe_zones" (
 	"days" smallint[] NOT NULL,
 	"start_time" text,
 	"end_time" text,
+	"arrival_deadline" text,
+	"arrival_paused_until" date,
+	"next_deadline_at" timestamp (3) with time zone,
+	"missed_deadline_at" timestamp (3) with time zone,
+	"expected_at" timestamp (3) with time zone,
 	"last_inside" boolean,
 	"entered_at" timestamp (3) with time zone,
 	"is_near_boundary" boolean DEFAULT false NOT NULL,
@@ -299,6 +311,7 @@ CREATE INDEX "devices_family_id_index" ON "devices" USING btree ("family_id");--
 CREATE UNIQUE INDEX "devices_active_imei_unique" ON "devices" USING btree ("imei") WHERE bind_state IN ('pending', 'bound');--> statement-breakpoint
 CREATE INDEX "devices_bind_expires_at_index" ON "devices" USING btree ("bind_expires_at") WHERE bind_expires_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "devices_online_until_index" ON "devices" USING btree ("online_until");--> statement-breakpoint
+CREATE INDEX "devices_pending_offline_alert_index" ON "devices" USING btree ("id") WHERE online_until IS NULL AND offline_alert_id IS NULL AND powered_off_at IS NULL;--> statement-breakpoint
 CREATE INDEX "imei_claims_imei_index" ON "imei_claims" USING btree ("imei");--> statement-breakpoint
 CREATE INDEX "invite_failures_user_id_index" ON "invite_failures" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "invite_failures_client_address_index" ON "invite_failures" USING btree ("client_address");--> statement-breakpoint
@@ -310,4 +323,5 @@ CREATE INDEX "push_deliveries_next_attempt_at_index" ON "push_deliveries" USING 
 CREATE INDEX "push_tickets_delivery_id_index" ON "push_tickets" USING btree ("delivery_id");--> statement-breakpoint
 CREATE INDEX "push_tickets_receipt_due_at_index" ON "push_tickets" USING btree ("receipt_due_at");--> statement-breakpoint
 CREATE INDEX "sos_escalations_due_at_index" ON "sos_escalations" USING btree ("due_at");--> statement-breakpoint
-CREATE INDEX "safe_zones_device_id_index" ON "safe_zones" USING btree ("device_id");
+CREATE INDEX "safe_zones_device_id_index" ON "safe_zones" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "safe_zones_next_deadline_at_index" ON "safe_zones" USING btree ("next_deadline_at") WHERE next_deadline_at IS NOT NULL;

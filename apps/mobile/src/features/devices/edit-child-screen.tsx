@@ -14,6 +14,7 @@ import { DiscardGuard } from '../../forms/discard-guard';
 import { FormTextField } from '../../forms/form-text-field';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { PermissionGuard } from '../family/permission-guard';
+import { SettingsSyncBanner } from '../watch-settings/settings-sync-banner';
 import { ChildFields } from './child-fields';
 import { DeviceRoute, type DeviceProps } from './device-route';
 import { useUpdateDeviceMutation } from './devices.api';
@@ -66,6 +67,7 @@ function EditChildForm({ device }: DeviceProps): ReactNode {
         <ChildFields photo={photoDraft.photo} onPhotoChange={photoDraft.setPhoto} />
         <TimeZoneField />
       </FormProvider>
+      <SettingsSyncBanner device={device} />
       <FormTextField
         control={form.control}
         name="simNumber"

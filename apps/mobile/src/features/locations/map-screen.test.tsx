@@ -2,7 +2,15 @@ import { MINUTE_MS } from '@family-safety/contract/time';
 import { within } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 import { advanceTime } from '../../../test/advance-time';
-import { buildCurrentZone, buildDevice, buildId, buildInstant, buildLocation, buildZone, DEVICE_ID } from '../../../test/factories';
+import {
+  buildCurrentZone,
+  buildDevice,
+  buildId,
+  buildInstant,
+  buildLocation,
+  buildZone,
+  DEVICE_ID,
+} from '../../../test/factories';
 import { fakeMap, getCameraCenter, getCircles, getMarkerCoordinates, panMap } from '../../../test/fake-map';
 import { respondWithError, withholdResponse } from '../../../test/fake-server';
 import { renderApp } from '../../../test/render-app';

@@ -88,7 +88,9 @@ function ZoneList({ device, zones, canManageZones }: ZoneListProps): ReactNode {
           />
         ))}
       </ListCard>
-      {zones.some((zone) => zone.startTime !== null || zone.arrivalDeadline !== null) && <TimeZoneNote device={device} />}
+      {zones.some((zone) => zone.startTime !== null || zone.arrivalDeadline !== null) && (
+        <TimeZoneNote device={device} />
+      )}
       {!canManageZones && (
         <StatusLine icon={Lock} tone="neutral" text="Only a family admin can change safe zones." isCentered />
       )}

@@ -7,7 +7,11 @@ import { locationPoints, type LocationPointRow } from './locations.tables';
 const DEVICES_PER_DELETE = 100;
 
 /** With `until`, only the points recorded up to that time count. */
-export async function findNewestPoint(database: Queryable, deviceId: string, until?: Date): Promise<LocationPointRow | undefined> {
+export async function findNewestPoint(
+  database: Queryable,
+  deviceId: string,
+  until?: Date,
+): Promise<LocationPointRow | undefined> {
   const [point] = await database
     .select()
     .from(locationPoints)

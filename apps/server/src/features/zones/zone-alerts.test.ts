@@ -3,12 +3,7 @@ import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@family-safety/contract/tim
 import { expect } from 'vitest';
 import { buildPosition } from '../../../test/factories';
 import { listAlertTypes } from '../../../test/list-alerts';
-import {
-  addFamilyMember,
-  createFamilyAdmin,
-  createZone,
-  getDevice,
-} from '../../../test/scenarios';
+import { addFamilyMember, createFamilyAdmin, createZone, getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 
 const INSIDE = buildPosition(0);

@@ -14,10 +14,14 @@ const TIME_ZONE = 'Asia/Ho_Chi_Minh';
 /** With the default `accuracyM` of 20, this zone's jitter margin ends at 150 m. */
 function buildZone(overrides: Partial<SafeZoneRow> = {}): SafeZoneRow {
   return {
-    id: 'zone', sequence: 1, deviceId: 'device',
+    id: 'zone',
+    sequence: 1,
+    deviceId: 'device',
     ...v.parse(ZoneInputSchema, buildZoneInput({ radiusM: 100 })),
     ...UNKNOWN_ZONE_STATE,
-    nextDeadlineAt: null, missedDeadlineAt: null, expectedAt: null,
+    nextDeadlineAt: null,
+    missedDeadlineAt: null,
+    expectedAt: null,
     ...overrides,
   };
 }
