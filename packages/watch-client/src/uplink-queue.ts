@@ -9,18 +9,19 @@ interface QueuedUplink {
 export class UplinkQueue {
   /** By `id`, in order of submission. */
   private readonly reports = new Map<string, QueuedUplink>();
+  private readonly sosUplinks = new Map<string, QueuedUplink>();
   private readonly otherUplinks = new Map<string, QueuedUplink>();
   private readonly sentIds = new Set<string>();
 
   add(uplink: Uplink): Promise<UplinkResult> {
     const id = uplink.id ?? crypto.randomUUID();
-    const queue = uplink.type === 'location' ? this.reports : this.otherUplinks;
+    const queue = this.selectQueue(uplink.type);
     return new Promise((resolve) => queue.set(id, { uplink: { ...uplink, id }, resolve }));
   }
 
-  /** Returns the uplinks to transmit now, and marks them as sent. Other uplinks precede location reports. */
+  /** Returns the uplinks to transmit now, and marks them as sent. An SOS is first, and location reports are last. */
   takeSendable(): Uplink[] {
-    const uplinks = [...this.otherUplinks.values(), ...this.listOldestReports()]
+    const uplinks = [...this.sosUplinks.values(), ...this.otherUplinks.values(), ...this.listOldestReports()]
       .map(({ uplink }) => uplink)
       .filter(({ id }) => !this.sentIds.has(id));
     for (const { id } of uplinks) this.sentIds.add(id);
@@ -28,15 +29,29 @@ export class UplinkQueue {
   }
 
   settle(id: string, result: UplinkResult): void {
-    const queue = this.reports.has(id) ? this.reports : this.otherUplinks;
-    queue.get(id)?.resolve(result);
-    queue.delete(id);
+    for (const queue of [this.reports, this.sosUplinks, this.otherUplinks]) {
+      queue.get(id)?.resolve(result);
+      queue.delete(id);
+    }
     this.sentIds.delete(id);
   }
 
   /** Makes every unanswered uplink sendable again. */
   markAllUnsent(): void {
     this.sentIds.clear();
+  }
+
+  hasSos(): boolean {
+    return this.sosUplinks.size > 0;
+  }
+
+  markSosUnsent(): void {
+    for (const id of this.sosUplinks.keys()) this.sentIds.delete(id);
+  }
+
+  private selectQueue(type: Uplink['type']): Map<string, QueuedUplink> {
+    if (type === 'location') return this.reports;
+    return type === 'sos' ? this.sosUplinks : this.otherUplinks;
   }
 
   private listOldestReports(): QueuedUplink[] {

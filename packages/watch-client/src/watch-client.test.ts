@@ -5,7 +5,7 @@ import { createSocketFactory } from '@family-safety/socket-client/test/create-so
 import type { FakeSocket } from '@family-safety/socket-client/test/fake-socket';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { generateWatchCredentials } from './credentials';
-import { SERVER_ERROR_RETRY_DELAY_MS, WatchClient } from './watch-client';
+import { SERVER_ERROR_RETRY_DELAY_MS, SOS_RESEND_INTERVAL_MS, WatchClient } from './watch-client';
 
 beforeEach(() => {
   vi.useFakeTimers();
@@ -96,4 +96,37 @@ test('a superseded client does not reconnect', () => {
   vi.advanceTimersByTime(MAX_BACKOFF_DELAY_MS);
 
   expect(sockets).toHaveLength(1);
+});
+
+test('an SOS is sent ahead of everything that was queued before it', () => {
+  const { client, sockets } = connectClient();
+  client.disconnect();
+  sendBacklog(client);
+  void client.send({ type: 'ping', id: 'ping' });
+  void client.send({ type: 'sos', id: 'sos' });
+
+  client.connect();
+  acceptConnection(sockets[1]);
+
+  expect(listSentIds(sockets[1])[0]).toBe('sos');
+});
+
+test('an unacknowledged SOS is sent again every 5 s, without the other uplinks', () => {
+  const { client, sockets } = connectClient();
+  void client.send(buildReport('report'));
+  void client.send({ type: 'sos', id: 'sos' });
+
+  vi.advanceTimersByTime(2 * SOS_RESEND_INTERVAL_MS);
+
+  expect(listSentIds(sockets[0])).toEqual(['report', 'sos', 'sos', 'sos']);
+});
+
+test('an acknowledged SOS is not sent again', () => {
+  const { client, sockets } = connectClient();
+  void client.send({ type: 'sos', id: 'sos' });
+
+  sockets[0].emitFrame({ ack: 'sos', ok: true });
+  vi.advanceTimersByTime(SOS_RESEND_INTERVAL_MS);
+
+  expect(listSentIds(sockets[0])).toEqual(['sos']);
 });

@@ -16,6 +16,7 @@ import { UplinkQueue } from './uplink-queue';
 
 const HEARTBEAT_INTERVAL_MS = 60 * SECOND_MS;
 export const SERVER_ERROR_RETRY_DELAY_MS = 2 * SECOND_MS;
+export const SOS_RESEND_INTERVAL_MS = 5 * SECOND_MS;
 
 export interface WatchClientOptions {
   serverUrl: string;
@@ -39,6 +40,7 @@ export class WatchClient extends EventEmitter<WatchClientEvents> {
   private readonly socket: ReconnectingSocket<Downlink>;
   private readonly uplinkQueue = new UplinkQueue();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private sosResendTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor({ serverUrl, credentials, openSocket }: WatchClientOptions) {
     super();
@@ -63,6 +65,7 @@ export class WatchClient extends EventEmitter<WatchClientEvents> {
   /** Unanswered uplinks stay queued for the next `connect`. */
   disconnect(): void {
     this.isConnected = false;
+    this.cancelSosResend();
     this.socket.stop();
   }
 
@@ -123,8 +126,21 @@ export class WatchClient extends EventEmitter<WatchClientEvents> {
     this.flushUplinks();
   }
 
+  private cancelSosResend(): void {
+    clearTimeout(this.sosResendTimer);
+    this.sosResendTimer = undefined;
+  }
+
+  private resendSos(): void {
+    this.cancelSosResend();
+    this.uplinkQueue.markSosUnsent();
+    this.flushUplinks();
+  }
+
   private flushUplinks(): void {
     if (!this.isConnected) return;
     for (const uplink of this.uplinkQueue.takeSendable()) this.socket.send({ imei: this.credentials.imei, ...uplink });
+    if (this.uplinkQueue.hasSos()) this.sosResendTimer ??= setTimeout(() => this.resendSos(), SOS_RESEND_INTERVAL_MS);
+    else this.cancelSosResend();
   }
 }
