@@ -1,3 +1,10 @@
 export function createFakeSiren() {
-  return {};
+  const siren = {
+    isPlaying: false,
+    start() {
+      siren.isPlaying = true;
+      return () => void (siren.isPlaying = false);
+    },
+  };
+  return siren;
 }

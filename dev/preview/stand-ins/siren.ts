@@ -1,3 +1,14 @@
+import sosSound from '@family-safety/mobile/assets/sounds/sos.wav';
 import type { Siren } from '@family-safety/mobile/src/platform/siren';
+import { Asset } from 'expo-asset';
 
-export const siren: Siren = {};
+const VOLUME = 0.25;
+
+export const siren: Siren = {
+  start() {
+    const audio = Object.assign(new Audio(Asset.fromModule(sosSound).uri), { loop: true, volume: VOLUME });
+    // A browser refuses to play before the first click on the page.
+    audio.play().catch(() => undefined);
+    return () => audio.pause();
+  },
+};

@@ -15,8 +15,9 @@ export function FamilyLayout(): ReactNode {
   useOutboxDelivery();
   return (
     <>
-      <ScreenStack />
-      <SosLayer />
+      <SosLayer>
+        <ScreenStack />
+      </SosLayer>
       <CallLayer />
     </>
   );

@@ -1,5 +1,63 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Sos } from './describe-sos';
+import { SosBanner } from './sos-banner';
+import { SosCard } from './sos-card';
+import { useFamilySos } from './use-family-sos';
+import { useResolutionToast } from './use-resolution-toast';
+import { useSiren } from './use-siren';
+import { SosOpeningsContext, useSosOpenings } from './use-sos-openings';
 
-export function SosLayer(): ReactNode {
-  return null;
+/** Puts a banner above `children` while an SOS is unresolved, and covers them with one that the user has not opened. */
+export function SosLayer({ children }: { children: ReactNode }): ReactNode {
+  const unresolvedSos = useFamilySos();
+  const openings = useSosOpenings();
+  // The card that the user has touched stays until it is closed, also when another child's SOS arrives.
+  const [selectedAlertId, setSelectedAlertId] = useState<string | null>(null);
+  const pathname = usePathname();
+  const insets = useSafeAreaInsets();
+
+  const hasBanner = unresolvedSos.length > 0;
+  const screenInsets = useMemo(() => (hasBanner ? { ...insets, top: 0 } : insets), [hasBanner, insets]);
+  const unopenedSos = unresolvedSos.find(({ alert }) => !openings.isOpened(alert));
+  const selectedSos = unresolvedSos.find(({ alert }) => alert.id === selectedAlertId);
+  const hasRouteCard = unresolvedSos.some(({ alert }) => pathname === `/sos/${alert.id}`);
+  const shownSos = hasRouteCard ? undefined : (selectedSos ?? unopenedSos);
+  // The SOS screen replaces this layer's card, which must not return when that screen is closed.
+  if (hasRouteCard && selectedAlertId !== null) setSelectedAlertId(null);
+  useSiren(unopenedSos !== undefined);
+  useResolutionToast();
+
+  function selectSos({ alert }: Sos): void {
+    openings.openShownPress(alert);
+    setSelectedAlertId(alert.id);
+  }
+
+  function closeSos({ alert }: Sos): void {
+    openings.openShownPress(alert);
+    setSelectedAlertId(null);
+  }
+
+  return (
+    // Without `collapsable`, a change of `aria-hidden` would move the native stack to another parent view.
+    <View collapsable={false} aria-hidden={hasRouteCard || shownSos !== undefined} style={styles.layer}>
+      {hasBanner && <SosBanner unresolvedSos={unresolvedSos} />}
+      <SafeAreaInsetsContext value={screenInsets}>
+        <SosOpeningsContext value={openings}>{children}</SosOpeningsContext>
+      </SafeAreaInsetsContext>
+      {shownSos && (
+        <SosCard
+          sos={shownSos}
+          unresolvedSos={unresolvedSos}
+          onOpen={() => selectSos(shownSos)}
+          onSelect={selectSos}
+          onClose={() => closeSos(shownSos)}
+        />
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ layer: { flex: 1 } });

@@ -1,0 +1,33 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { Button } from '../../design/button';
+import { useShowToast } from '../../design/toast';
+import { usePlatformServices } from '../../platform/platform-services';
+import { selectIsOffline } from '../../store/connectivity.slice';
+import { useAppSelector } from '../../store/hooks';
+import { useStartCall } from '../calls/use-start-call';
+import type { Sos } from './describe-sos';
+import { SOS_BUTTON_COLORS } from './sos-colors';
+
+/** Starts a voice call. If the watch or the phone is offline, it dials the watch's SIM number, where there is one. */
+export function SosCallButton({ sos: { alert, device, childName }, onPress }: { sos: Sos; onPress: () => void }): ReactNode {
+  const { externalApps } = usePlatformServices();
+  const isPhoneOffline = useAppSelector(selectIsOffline);
+  const startCall = useStartCall();
+  const showToast = useShowToast();
+
+  function dialNumber(simNumber: string): void {
+    externalApps.dialNumber(simNumber).catch(() => {
+      showToast({ icon: CircleAlert, tone: 'danger', title: "We couldn't open the dialler", message: `Call ${simNumber}` });
+    });
+  }
+
+  function callChild(): void {
+    onPress();
+    if (device?.simNumber && (isPhoneOffline || !device.online)) dialNumber(device.simNumber);
+    else startCall({ id: alert.deviceId }, 'voice');
+  }
+
+  return <Button label={`Call ${childName}`} icon={Phone} variant={SOS_BUTTON_COLORS.primary} onPress={callChild} />;
+}

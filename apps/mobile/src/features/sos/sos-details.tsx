@@ -1,0 +1,82 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Radar from 'lucide-react-native/icons/radar';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../design/card';
+import { IconIllustration } from '../../design/illustrations/icon-illustration';
+import { StatusLine } from '../../design/status-line';
+import { Text } from '../../design/text';
+import { spacing } from '../../design/tokens';
+import { TimeZoneNote } from '../../formatting/time-zone-note';
+import { useNow } from '../../formatting/use-now';
+import { usePlatformServices } from '../../platform/platform-services';
+import { selectIsOffline } from '../../store/connectivity.slice';
+import { useAppSelector } from '../../store/hooks';
+import { formatCoordinates } from '../devices/describe-location';
+import { BatteryChip } from '../devices/device-chips';
+import { describeSosLocation, type Sos, type SosLocationDescription } from './describe-sos';
+import { SosMap } from './sos-map';
+import { SosResponses } from './sos-responses';
+
+function ConnectionWarning({ device }: Pick<Sos, 'device'>): ReactNode {
+  const isPhoneOffline = useAppSelector(selectIsOffline);
+  if (isPhoneOffline) return <StatusLine icon={WifiOff} tone="warning" text="You're offline, so this can't update" />;
+  return device?.online === false && <StatusLine icon={WifiOff} tone="warning" text="The watch is offline" />;
+}
+
+function LocationTexts({ description }: { description: SosLocationDescription | null }): ReactNode {
+  const { map } = usePlatformServices();
+  const coordinates = description && formatCoordinates(description.location);
+  return (
+    <View style={styles.texts}>
+      <Text variant="bodyStrong" selectable>
+        {description?.title ?? 'No location yet'}
+      </Text>
+      {!map && description && description.title !== coordinates && <Text selectable>{coordinates}</Text>}
+      <Text variant="label" color="textMuted">
+        {description?.detail ?? 'It appears here as soon as the watch sends one.'}
+      </Text>
+    </View>
+  );
+}
+
+/** Where the child is, the state of the watch, and what the family has done. */
+export function SosDetails({ sos }: { sos: Sos }): ReactNode {
+  const { map } = usePlatformServices();
+  const description = describeSosLocation(sos, useNow());
+  const { alert, device } = sos;
+  const hasMap = map && device && description;
+
+  return (
+    <Card style={[styles.card, (hasMap || !description) && styles.cardWithPicture]}>
+      {hasMap && <SosMap device={device} location={description.location} />}
+      {!description && (
+        <View style={styles.illustration}>
+          <IconIllustration icon={Radar} tone="danger" />
+        </View>
+      )}
+      <View style={styles.facts}>
+        <View style={styles.locationRow}>
+          <LocationTexts description={description} />
+          {device && <BatteryChip device={device} />}
+        </View>
+        {description?.isOutdated && (
+          <StatusLine icon={ClockAlert} tone="warning" text={`Last known location. ${sos.childName} may have moved.`} />
+        )}
+        <ConnectionWarning device={device} />
+        {device && <TimeZoneNote device={device} />}
+        <SosResponses alert={alert} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  cardWithPicture: { flexGrow: 1 },
+  illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: spacing.large },
+  facts: { gap: 10, paddingHorizontal: spacing.large, paddingVertical: 14 },
+  locationRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
+  texts: { flexGrow: 1, flexBasis: 190 },
+});

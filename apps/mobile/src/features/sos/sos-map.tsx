@@ -1,0 +1,39 @@
+import type { LocationPoint } from '@family-safety/contract/locations';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../design/theme';
+import type { DeviceProps } from '../devices/device-route';
+import { calculateLocationBounds } from '../locations/location-bounds';
+import { ChildPin } from '../locations/map-pin';
+import { useMap } from '../locations/use-map';
+
+const MIN_VISIBLE_RADIUS_M = 90;
+
+/** 16% opacity, as the suffix of a #RRGGBB color. */
+const FILL_ALPHA_HEX = '29';
+
+/** Follows `location`. It is not interactive, so that a drag on it scrolls the card. */
+export function SosMap({ device, location }: DeviceProps & { location: LocationPoint }): ReactNode {
+  const map = useMap();
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.map, { backgroundColor: colors.surfaceMuted }]}>
+      <map.View
+        label="Map of the SOS"
+        bounds={calculateLocationBounds(location, null, MIN_VISIBLE_RADIUS_M)}
+        isInteractive={false}
+      >
+        <map.Circle
+          center={location}
+          radiusM={location.accuracyM}
+          fillColor={colors.danger + FILL_ALPHA_HEX}
+          strokeColor={colors.danger}
+          strokeWidth={2}
+        />
+        <ChildPin device={device} label={`${device.childName} on the SOS map`} coordinates={location} size="large" />
+      </map.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ map: { flexGrow: 1, minHeight: 160 } });

@@ -1,0 +1,41 @@
+import type { SosOutcome } from '@family-safety/contract/sos';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../design/button';
+import { Card } from '../../design/card';
+import { Text } from '../../design/text';
+import { useBackButton } from '../../design/use-back-button';
+import { ErrorBanner } from '../../errors/error-banner';
+import type { Sos } from './describe-sos';
+import { useResolveSosMutation } from './sos.api';
+
+/** It is part of the card, because the card covers every sheet. */
+export function SosOutcomeChoice({ sos, onCancel }: { sos: Sos; onCancel: () => void }): ReactNode {
+  const [resolveSos, { isLoading, error, originalArgs }] = useResolveSosMutation();
+  useBackButton(onCancel);
+
+  function buildOutcomeProps(outcome: SosOutcome): Omit<ComponentProps<typeof Button>, 'label'> {
+    const isChosen = originalArgs?.outcome === outcome;
+    return {
+      isBusy: isLoading && isChosen,
+      isDisabled: isLoading && !isChosen,
+      onPress: () => void resolveSos({ alertId: sos.alert.id, outcome }),
+    };
+  }
+
+  return (
+    <Card>
+      <View>
+        <Text role="heading" variant="title">
+          Is everything all right?
+        </Text>
+        <Text color="textMuted">This ends the SOS and tells the whole family.</Text>
+      </View>
+      <ErrorBanner error={error} />
+      <Button label={`${sos.childName} is safe`} icon={ShieldCheck} {...buildOutcomeProps('safe')} />
+      <Button label="It was a false alarm" variant="secondary" {...buildOutcomeProps('false_alarm')} />
+      <Button label="Not yet" variant="plain" onPress={onCancel} />
+    </Card>
+  );
+}

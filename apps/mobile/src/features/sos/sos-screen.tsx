@@ -1,0 +1,48 @@
+import { Redirect, router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { StackHeader } from '../../design/headers';
+import { ScrollScreen } from '../../design/screen';
+import { useGetAlertQuery } from '../alerts/alerts.api';
+import { MissingAlert } from '../alerts/missing-alert';
+import { useBoundDevices } from '../devices/use-bound-devices';
+import { buildSos } from './describe-sos';
+import { ResolvedSos } from './resolved-sos';
+import { SosCard } from './sos-card';
+import { useFamilySos } from './use-family-sos';
+import { SosOpeningsContext } from './use-sos-openings';
+
+/** The user gets here only by a tap, on a notification, the banner or the Alerts list, so arriving opens the SOS. */
+export function SosScreen(): ReactNode {
+  const { alertId } = useLocalSearchParams<{ alertId: string }>();
+  const alertQuery = useGetAlertQuery(alertId);
+  const unresolvedSos = useFamilySos();
+  const { devices } = useBoundDevices();
+  const isFocused = useIsFocused();
+  const openings = use(SosOpeningsContext);
+  const openNewestPress = useEffectEvent((id: string) => openings?.openNewestPress(id));
+  useEffect(() => openNewestPress(alertId), [alertId]);
+
+  const alert = unresolvedSos.find((sos) => sos.alert.id === alertId)?.alert ?? alertQuery.currentData;
+  if (!alert) {
+    return (
+      <ScrollScreen header={<StackHeader title="SOS" />}>
+        <MissingAlert query={alertQuery} />
+      </ScrollScreen>
+    );
+  }
+  if (alert.type !== 'sos') return <Redirect href={`/alerts/${alert.id}`} />;
+
+  const sos = buildSos(alert, devices);
+  if (alert.payload.resolution) return <ResolvedSos sos={sos} resolution={alert.payload.resolution} />;
+  // The card is in a portal, where it would also cover a screen that is pushed over this one.
+  if (!isFocused) return null;
+  return (
+    <SosCard
+      sos={sos}
+      unresolvedSos={unresolvedSos}
+      onOpen={() => openings?.openShownPress(alert)}
+      onSelect={(otherSos) => router.setParams({ alertId: otherSos.alert.id })}
+      onClose={() => router.back()}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { formatSosOutcome } from '@family-safety/contract/sos';
+import { usePathname } from 'expo-router';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useShowToast } from '../../design/toast';
+import { useAppEvent } from '../../realtime/use-app-event';
+import { devicesApi } from '../devices/devices.api';
+import { buildSos, describeResolver } from './describe-sos';
+import { useMemberName } from './use-member-name';
+
+/** Explains why a card or banner has gone. The SOS screen shows the outcome itself. */
+export function useResolutionToast(): void {
+  const { data: devices } = devicesApi.endpoints.listDevices.useQueryState();
+  const getMemberName = useMemberName();
+  const pathname = usePathname();
+  const showToast = useShowToast();
+
+  useAppEvent('alert_updated', ({ alert }) => {
+    if (alert.type !== 'sos' || !alert.payload.resolution || pathname === `/sos/${alert.id}`) return;
+    const { outcome, userId } = alert.payload.resolution;
+    showToast({
+      icon: ShieldCheck,
+      tone: 'success',
+      title: formatSosOutcome(outcome, buildSos(alert, devices).childName),
+      message: describeResolver(getMemberName(userId)),
+    });
+  });
+}
