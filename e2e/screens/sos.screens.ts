@@ -1,0 +1,86 @@
+import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
+import { addFamilyMember, bindWatch, createFamilyWithWatch, disconnectWatch } from '@family-safety/server/test/scenarios';
+import { pressSos } from '@family-safety/server/test/sos';
+import { expect } from '@playwright/test';
+import { failRequests } from '../fixtures/api-faults';
+import { test } from '../fixtures/app-test';
+import { captureScreen } from '../fixtures/capture-screen';
+
+const POSITION = { lat: 10.77297, lng: 106.70038, acc: 20, src: 'gps' } as const;
+
+test('an SOS from the press to its resolution', async ({ server, openApp }) => {
+  const family = await createFamilyWithWatch(server);
+  const member = await addFamilyMember(server, family.admin);
+  await family.watch.reportLocation({ ...POSITION, bat: 41 });
+  const alert = await pressSos(family, POSITION);
+  await member.post(`/v1/alerts/${alert.id}/openings`, {});
+  const page = await openApp({ user: family.admin, path: '/alerts' });
+  await expect(page.getByText('Grandma has seen this')).toBeVisible();
+  await captureScreen(page, 'sos-card');
+
+  await member.post(`/v1/alerts/${alert.id}/responses`);
+  await page.getByRole('button', { name: "I'm on it" }).click();
+  await expect(page.getByText("You're on it")).toBeVisible();
+  await captureScreen(page, 'sos-responding');
+
+  await page.getByRole('button', { name: 'Close' }).click();
+  await captureScreen(page, 'sos-banner');
+
+  await page.getByRole('button', { name: 'Open the SOS from Mai' }).click();
+  await page.getByRole('button', { name: 'Resolve' }).click();
+  await captureScreen(page, 'sos-outcome');
+
+  await page.getByRole('button', { name: 'Mai is safe' }).click();
+  await expect(page.getByRole('heading', { name: 'Mai is safe' })).toBeVisible();
+  await captureScreen(page, 'sos-resolved');
+});
+
+test('two children, one without a location and one with an old one', async ({ server, openApp }) => {
+  const mai = await createFamilyWithWatch(server);
+  const sibling = await bindWatch(server, mai.admin, { childName: 'Maximilian-Alexander' });
+  await addFamilyMember(server, mai.admin);
+  const t = new Date(server.clock.now().getTime() - 18 * MINUTE_MS).toISOString();
+  await sibling.watch.reportLocation({ ...POSITION, t, bat: 19 });
+  for (const child of [mai, sibling]) await pressSos(child);
+  await disconnectWatch(sibling);
+  const page = await openApp({ user: mai.admin, path: '/alerts' });
+  await expect(page.getByText('No location yet')).toBeVisible();
+  await captureScreen(page, 'sos-no-location');
+
+  await page.getByRole('button', { name: 'Maximilian-Alexander needs help too' }).click();
+  await expect(page.getByText('The watch is offline')).toBeVisible();
+  await captureScreen(page, 'sos-old-location');
+});
+
+test('an SOS over the map, and with failing requests', async ({ server, openApp }) => {
+  const family = await createFamilyWithWatch(server);
+  await pressSos(family, { lat: POSITION.lat, lng: POSITION.lng });
+  const page = await openApp({ user: family.admin, path: '/map' });
+  await page.getByRole('button', { name: 'Close' }).click();
+  await captureScreen(page, 'sos-banner-map');
+
+  await page.getByRole('button', { name: 'Open the SOS from Mai' }).click();
+  await expect(page.getByLabel('Mai on the SOS map')).toBeVisible();
+  await failRequests(page, '**/responses');
+  await page.getByRole('button', { name: "I'm on it" }).click();
+  await expect(page.getByRole('alertdialog').getByRole('alert')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText("You're offline, so this can't update")).toBeVisible();
+  await captureScreen(page, 'sos-offline');
+});
+
+test('an SOS on the simulated watch', async ({ server, openWatch, advanceTime }) => {
+  const { admin, watch, devicePath } = await createFamilyWithWatch(server);
+  await admin.post(`${devicePath}/contacts`, { name: 'Mum', phone: '+84901234567', relation: 'Mother', isSos: true });
+  const page = await openWatch(watch);
+  await page.getByRole('button', { name: 'Press SOS' }).click();
+  await expect(page.getByText('SOS sent to your family')).toBeVisible();
+  await page.getByRole('region', { name: 'Watch face' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'watch-sos-sent');
+
+  await page.getByRole('button', { name: 'Lose connection' }).click();
+  await page.getByRole('button', { name: 'Press SOS' }).click();
+  await advanceTime(30 * SECOND_MS);
+  await page.getByText('Calling Mum…').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'watch-sos-dialing');
+});
