@@ -1,5 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
-import { addFamilyMember, bindWatch, createFamilyWithWatch, disconnectWatch } from '@family-safety/server/test/scenarios';
+import {
+  addFamilyMember,
+  bindWatch,
+  createFamilyWithWatch,
+  disconnectWatch,
+} from '@family-safety/server/test/scenarios';
 import { pressSos } from '@family-safety/server/test/sos';
 import { expect } from '@playwright/test';
 import { failRequests } from '../fixtures/api-faults';

@@ -16,7 +16,11 @@ function buildContact(name: string, isSos: boolean) {
 function startWatch() {
   const { sockets, openSocket } = createSocketFactory();
   const credentials = generateWatchCredentials();
-  const watch = new SimulatedWatch(parseTown(routesGeoJson), { serverUrl: 'http://localhost', credentials, openSocket });
+  const watch = new SimulatedWatch(parseTown(routesGeoJson), {
+    serverUrl: 'http://localhost',
+    credentials,
+    openSocket,
+  });
   const contacts = [buildContact('Coach', false), buildContact('Mum', true), buildContact('Grandma', true)];
   watch.settings.store.setState({ contacts });
   watch.core.start();

@@ -28,9 +28,9 @@ export function createAudioSiren({ audio, vibration, sound }: SirenDependencies)
         if (!isStopped) player.play();
       }
       // If the mode is refused, the siren still plays in the current mode.
-      void Promise.allSettled([audio.setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' })]).then(
-        playUnlessStopped,
-      );
+      void Promise.allSettled([
+        audio.setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' }),
+      ]).then(playUnlessStopped);
 
       return () => {
         isStopped = true;

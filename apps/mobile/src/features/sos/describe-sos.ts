@@ -4,8 +4,8 @@ import type { SosAlert } from '@family-safety/contract/sos';
 import type { DateFormatter } from '../../formatting/date-formatter';
 import { formatAge } from '../../formatting/durations';
 import { formatCoordinates } from '../devices/describe-location';
+import type { MemberName } from '../family/use-member-name';
 import { describeAccuracy } from '../locations/describe-accuracy';
-import type { MemberName } from './use-member-name';
 
 /** During an SOS, a location ages as fast as that of a watch that reports every minute. */
 const SOS_REPORT_INTERVAL_MIN = 1;
@@ -54,7 +54,8 @@ function isSamePoint(first: LocationPoint, second: LocationPoint | null): boolea
 /** Describes the newer of the alert's location and the watch's last one. Null if neither exists. */
 export function describeSosLocation({ alert: { payload }, device }: Sos, now: Date): SosLocationDescription | null {
   const lastLocation = device?.lastLocation ?? null;
-  const isLastLocationNewer = lastLocation && (!payload.location || lastLocation.recordedAt > payload.location.recordedAt);
+  const isLastLocationNewer =
+    lastLocation && (!payload.location || lastLocation.recordedAt > payload.location.recordedAt);
   const location = isLastLocationNewer ? lastLocation : payload.location;
   if (!location) return null;
 

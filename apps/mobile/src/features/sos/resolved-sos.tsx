@@ -14,8 +14,8 @@ import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
 import { AlertLocationCard } from '../alerts/alert-location-card';
 import { useMarkReadWhenShown } from '../alerts/use-mark-read-when-shown';
+import { useMemberName } from '../family/use-member-name';
 import { describeResolver, type Sos } from './describe-sos';
-import { useMemberName } from './use-member-name';
 
 interface ResolvedSosProps {
   sos: Sos;

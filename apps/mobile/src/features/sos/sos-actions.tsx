@@ -38,9 +38,13 @@ export function SosActions({ sos, onOpen, onResolve }: SosActionsProps): ReactNo
       <ErrorBanner error={error} />
       <SosCallButton sos={sos} onPress={onOpen} />
       <View style={styles.secondaryButtons}>
-        {!hasResponded && <Button label="I'm on it" icon={Hand} isBusy={isLoading} onPress={sendResponse} {...secondaryProps} />}
+        {!hasResponded && (
+          <Button label="I'm on it" icon={Hand} isBusy={isLoading} onPress={sendResponse} {...secondaryProps} />
+        )}
         {location && <DirectionsButton destination={location} {...secondaryProps} />}
-        {respondedBy.length > 0 && <Button label="Resolve" icon={ShieldCheck} onPress={onResolve} {...secondaryProps} />}
+        {respondedBy.length > 0 && (
+          <Button label="Resolve" icon={ShieldCheck} onPress={onResolve} {...secondaryProps} />
+        )}
       </View>
     </View>
   );

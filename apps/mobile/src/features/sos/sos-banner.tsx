@@ -8,8 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../design/text';
 import { lightColors, MIN_TOUCH_TARGET, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
+import { useMemberName } from '../family/use-member-name';
 import { describeResponder, type Sos } from './describe-sos';
-import { useMemberName } from './use-member-name';
 
 /** The banner takes its height from every screen, so its text grows less than other text. */
 const MAX_BANNER_FONT_SCALE = 1.2;
@@ -20,7 +20,11 @@ function SosBannerRow({ sos: { alert, childName } }: { sos: Sos }): ReactNode {
   const title = `SOS from ${childName}`;
   const status = responderId === undefined ? 'Not resolved yet' : describeResponder(getMemberName(responderId));
   return (
-    <Touchable label={`Open the ${title}. ${status}`} onPress={() => router.navigate(`/sos/${alert.id}`)} style={styles.row}>
+    <Touchable
+      label={`Open the ${title}. ${status}`}
+      onPress={() => router.navigate(`/sos/${alert.id}`)}
+      style={styles.row}
+    >
       <Siren size={20} color={lightColors.onAccent} />
       <View style={styles.texts}>
         <Text variant="bodyStrong" color="onAccent" numberOfLines={1} maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}>

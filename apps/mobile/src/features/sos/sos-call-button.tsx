@@ -11,7 +11,13 @@ import type { Sos } from './describe-sos';
 import { SOS_BUTTON_COLORS } from './sos-colors';
 
 /** Starts a voice call. If the watch or the phone is offline, it dials the watch's SIM number, where there is one. */
-export function SosCallButton({ sos: { alert, device, childName }, onPress }: { sos: Sos; onPress: () => void }): ReactNode {
+export function SosCallButton({
+  sos: { alert, device, childName },
+  onPress,
+}: {
+  sos: Sos;
+  onPress: () => void;
+}): ReactNode {
   const { externalApps } = usePlatformServices();
   const isPhoneOffline = useAppSelector(selectIsOffline);
   const startCall = useStartCall();
@@ -19,7 +25,12 @@ export function SosCallButton({ sos: { alert, device, childName }, onPress }: { 
 
   function dialNumber(simNumber: string): void {
     externalApps.dialNumber(simNumber).catch(() => {
-      showToast({ icon: CircleAlert, tone: 'danger', title: "We couldn't open the dialler", message: `Call ${simNumber}` });
+      showToast({
+        icon: CircleAlert,
+        tone: 'danger',
+        title: "We couldn't open the dialler",
+        message: `Call ${simNumber}`,
+      });
     });
   }
 

@@ -35,7 +35,14 @@ export function SosHeading({ sos, isCompact }: { sos: Sos; isCompact: boolean })
   return (
     <View style={styles.heading}>
       <PulsingBadge size={isCompact ? 64 : 96} />
-      <Text role="heading" variant="display" color="onAccent" isCentered maxFontSizeMultiplier={1.1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="display"
+        color="onAccent"
+        isCentered
+        maxFontSizeMultiplier={1.1}
+        style={styles.title}
+      >
         {sos.childName} needs help
       </Text>
       <Text color="onAccent" isCentered maxFontSizeMultiplier={1.3}>

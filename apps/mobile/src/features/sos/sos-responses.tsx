@@ -10,8 +10,8 @@ import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
 import { useGetFamilyQuery } from '../family/family.api';
 import { MemberAvatar } from '../family/member-avatar';
+import { useMemberName } from '../family/use-member-name';
 import { describeResponder } from './describe-sos';
-import { useMemberName } from './use-member-name';
 
 function ResponseRow({ userId, hasResponded }: { userId: string; hasResponded: boolean }): ReactNode {
   const name = useMemberName()(userId);

@@ -12,7 +12,9 @@ import { OPENING_RETRY_INTERVAL_MS } from './use-sos-openings';
 
 const SOS = buildSosAlert();
 const OPENED_SOS = buildSosAlert({ openedBy: [USER_ID] });
-const RESOLVED_SOS = buildSosAlert({ resolution: { outcome: 'safe', userId: OTHER_USER_ID, resolvedAt: buildInstant() } });
+const RESOLVED_SOS = buildSosAlert({
+  resolution: { outcome: 'safe', userId: OTHER_USER_ID, resolvedAt: buildInstant() },
+});
 const SIM_NUMBER = '+84901234567';
 
 const LIST_ROUTE = 'GET /v1/sos/unresolved';

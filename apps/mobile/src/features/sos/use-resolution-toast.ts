@@ -4,8 +4,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useShowToast } from '../../design/toast';
 import { useAppEvent } from '../../realtime/use-app-event';
 import { devicesApi } from '../devices/devices.api';
+import { useMemberName } from '../family/use-member-name';
 import { buildSos, describeResolver } from './describe-sos';
-import { useMemberName } from './use-member-name';
 
 /** Explains why a card or banner has gone. The SOS screen shows the outcome itself. */
 export function useResolutionToast(): void {

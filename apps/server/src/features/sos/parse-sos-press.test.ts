@@ -28,8 +28,18 @@ test.for([
 
 test('any field values give either no position or a valid location report', () => {
   const coordinate = fc.oneof(fc.jsonValue(), fc.constant(0), fc.double({ min: -200, max: 200 }));
-  const time = fc.oneof(fc.jsonValue(), fc.date({ noInvalidDate: true }).map((date) => date.toISOString()));
-  const fields = { id: fc.jsonValue(), t: time, lat: coordinate, lng: coordinate, acc: coordinate, src: fc.jsonValue() };
+  const time = fc.oneof(
+    fc.jsonValue(),
+    fc.date({ noInvalidDate: true }).map((date) => date.toISOString()),
+  );
+  const fields = {
+    id: fc.jsonValue(),
+    t: time,
+    lat: coordinate,
+    lng: coordinate,
+    acc: coordinate,
+    src: fc.jsonValue(),
+  };
 
   fc.assert(
     fc.property(fc.record(fields, { requiredKeys: [] }), (values) => {

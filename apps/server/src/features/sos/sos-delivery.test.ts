@@ -27,7 +27,9 @@ async function collectPushesAfter(server: TestServer, token: string, durationMs:
   const earlierCount = listPushes(server, token, 'sos').length;
   await server.clock.advance(durationMs);
   await waitForPushJobs(server);
-  return listPushes(server, token, 'sos').slice(earlierCount).map(({ body }) => body);
+  return listPushes(server, token, 'sos')
+    .slice(earlierCount)
+    .map(({ body }) => body);
 }
 
 /** Counts the jobs, which exist as soon as the clock has advanced. The mails follow later. */
@@ -37,7 +39,13 @@ async function countMailJobs({ database }: TestServer, { user }: TestUser) {
 }
 
 describe('the first push', () => {
-  test('reaches every member although their toggles are off', async ({ server, family, member, adminToken, memberToken }) => {
+  test('reaches every member although their toggles are off', async ({
+    server,
+    family,
+    member,
+    adminToken,
+    memberToken,
+  }) => {
     await Promise.all([family.admin, member].map(disableNotifications));
 
     const alert = await pressSos(family);
@@ -54,27 +62,35 @@ describe('the first push', () => {
   test("states the time of the press in the child's time zone", async ({ server, family, adminToken }) => {
     await pressSos(family, { t: '2027-01-12T02:42:00Z' });
 
-    expect((await waitForPush(server, adminToken, 'sos')).body).toBe('Mai pressed the SOS button at 9:42. Tap to help.');
+    expect((await waitForPush(server, adminToken, 'sos')).body).toBe(
+      'Mai pressed the SOS button at 9:42. Tap to help.',
+    );
   });
 
-  test.for(['unavailable', 'hanging'] as const)('arrives once a push service that was %s recovers', async (fault, { server, family, adminToken }) => {
-    server.pushSender.setFault(adminToken, fault);
-    await pressSos(family);
-    await expect.poll(() => server.pushSender.attemptedMessages.map(({ to }) => to)).toContain(adminToken);
+  test.for(['unavailable', 'hanging'] as const)(
+    'arrives once a push service that was %s recovers',
+    async (fault, { server, family, adminToken }) => {
+      server.pushSender.setFault(adminToken, fault);
+      await pressSos(family);
+      await expect.poll(() => server.pushSender.attemptedMessages.map(({ to }) => to)).toContain(adminToken);
 
-    server.pushSender.clearFault(adminToken);
+      server.pushSender.clearFault(adminToken);
 
-    expect((await waitForRetriedPush(server, adminToken, 'sos')).body).toContain('Tap to help');
-  });
+      expect((await waitForRetriedPush(server, adminToken, 'sos')).body).toContain('Tap to help');
+    },
+  );
 
-  test.for(['unregistered', 'hanging'] as const)("arrives although another member's token is %s", async (fault, { server, family, adminToken, memberToken, onTestFinished }) => {
-    server.pushSender.setFault(adminToken, fault);
-    onTestFinished(() => server.pushSender.clearFault(adminToken));
+  test.for(['unregistered', 'hanging'] as const)(
+    "arrives although another member's token is %s",
+    async (fault, { server, family, adminToken, memberToken, onTestFinished }) => {
+      server.pushSender.setFault(adminToken, fault);
+      onTestFinished(() => server.pushSender.clearFault(adminToken));
 
-    await pressSos(family);
+      await pressSos(family);
 
-    expect(await waitForPush(server, memberToken, 'sos')).toMatchObject({ title: 'SOS from Mai' });
-  });
+      expect(await waitForPush(server, memberToken, 'sos')).toMatchObject({ title: 'SOS from Mai' });
+    },
+  );
 });
 
 describe('the repeats', () => {
@@ -141,7 +157,9 @@ describe('the e-mail', () => {
     await server.clock.advance(SOS_REPEAT_INTERVAL_MS);
 
     for (const { user } of [family.admin, member]) {
-      await expect.poll(() => server.mailer.sentMails).toContainEqual(expect.objectContaining({ to: user.authId, subject: 'SOS from Mai' }));
+      await expect
+        .poll(() => server.mailer.sentMails)
+        .toContainEqual(expect.objectContaining({ to: user.authId, subject: 'SOS from Mai' }));
     }
   });
 
@@ -197,15 +215,21 @@ describe('a resolution', () => {
   test.for([
     { outcome: 'safe', expectedTitle: 'Mai is safe' },
     { outcome: 'false_alarm', expectedTitle: "Mai's SOS was a false alarm" },
-  ])('as $outcome notifies everyone', async ({ outcome, expectedTitle }, { server, family, member, adminToken, memberToken }) => {
-    const alert = await pressSos(family);
+  ])(
+    'as $outcome notifies everyone',
+    async ({ outcome, expectedTitle }, { server, family, member, adminToken, memberToken }) => {
+      const alert = await pressSos(family);
 
-    await member.post(`/v1/alerts/${alert.id}/resolution`, { outcome });
+      await member.post(`/v1/alerts/${alert.id}/resolution`, { outcome });
 
-    for (const token of [adminToken, memberToken]) {
-      expect(await waitForPush(server, token, 'sos_resolved')).toMatchObject({ title: expectedTitle, body: 'Grandma resolved the SOS.' });
-    }
-  });
+      for (const token of [adminToken, memberToken]) {
+        expect(await waitForPush(server, token, 'sos_resolved')).toMatchObject({
+          title: expectedTitle,
+          body: 'Grandma resolved the SOS.',
+        });
+      }
+    },
+  );
 
   test('ends the repeats and the reminder', async ({ server, family, adminToken }) => {
     const alert = await pressSos(family);
@@ -219,7 +243,9 @@ describe('a resolution', () => {
     const alert = await pressSos(family);
 
     const responses = await Promise.all(
-      [family.admin, member].map((user) => user.request('POST', `/v1/alerts/${alert.id}/resolution`, { outcome: 'safe' })),
+      [family.admin, member].map((user) =>
+        user.request('POST', `/v1/alerts/${alert.id}/resolution`, { outcome: 'safe' }),
+      ),
     );
 
     expect(responses.map(({ errorCode }) => errorCode).sort()).toEqual(['sos_already_resolved', undefined]);
