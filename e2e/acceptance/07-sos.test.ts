@@ -65,7 +65,7 @@ test('one member resolves an SOS for the whole family', async ({ server, openApp
   await memberPage.getByRole('button', { name: 'Resolve' }).click();
   await memberPage.getByRole('button', { name: 'Mai is safe' }).click();
 
-  await expect(adminPage.getByRole('button', { name: 'Mai is safe, Grandma resolved the SOS' })).toBeVisible();
+  await expect(adminPage.getByRole('button', { name: 'Mai is safe, Resolved by Grandma' })).toBeVisible();
   await expect(banner).toBeHidden();
   await expect(getSosCard(memberPage)).toBeHidden();
 });

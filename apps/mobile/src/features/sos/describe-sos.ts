@@ -4,7 +4,6 @@ import type { SosAlert } from '@family-safety/contract/sos';
 import type { DateFormatter } from '../../formatting/date-formatter';
 import { formatAge } from '../../formatting/durations';
 import { formatCoordinates } from '../devices/describe-location';
-import type { MemberName } from '../family/use-member-name';
 import { describeAccuracy } from '../locations/describe-accuracy';
 
 /** During an SOS, a location ages as fast as that of a watch that reports every minute. */
@@ -37,14 +36,6 @@ export function describePress({ payload }: SosAlert, now: Date, { formatMoment }
   const { pressCount, pressedAt } = payload;
   const subject = pressCount > 1 ? `Pressed ${pressCount} times, last` : 'Pressed';
   return `${subject} ${formatMoment(pressedAt, now)} · ${formatAge(pressedAt, now)}`;
-}
-
-export function describeResponder({ displayName, isCurrentUser }: MemberName): string {
-  return isCurrentUser ? "You're on it" : `${displayName} is on it`;
-}
-
-export function describeResolver({ displayName, isCurrentUser }: MemberName): string {
-  return `${isCurrentUser ? 'You' : displayName} resolved the SOS`;
 }
 
 function isSamePoint(first: LocationPoint, second: LocationPoint | null): boolean {

@@ -14,8 +14,8 @@ import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
 import { AlertLocationCard } from '../alerts/alert-location-card';
 import { useMarkReadWhenShown } from '../alerts/use-mark-read-when-shown';
-import { useMemberName } from '../family/use-member-name';
-import { describeResolver, type Sos } from './describe-sos';
+import { useFormatMember } from '../family/use-format-member';
+import type { Sos } from './describe-sos';
 
 interface ResolvedSosProps {
   sos: Sos;
@@ -25,7 +25,7 @@ interface ResolvedSosProps {
 /** The record of an SOS that has ended. */
 export function ResolvedSos({ sos: { alert, device, childName }, resolution }: ResolvedSosProps): ReactNode {
   const { getCalendarDate, formatRelativeDay, formatTime } = useDateFormatter(device?.timeZone);
-  const getMemberName = useMemberName();
+  const formatMember = useFormatMember();
   const now = useNow();
   const { pressCount, location } = alert.payload;
   useMarkReadWhenShown(alert);
@@ -48,7 +48,7 @@ export function ResolvedSos({ sos: { alert, device, childName }, resolution }: R
         />
         <ListRow
           leading={<IconTile icon={ShieldCheck} tone="success" />}
-          title={describeResolver(getMemberName(resolution.userId))}
+          title={`Resolved by ${formatMember(resolution.userId)}`}
           subtitle={formatDayAndTime(resolution.resolvedAt)}
         />
       </ListCard>

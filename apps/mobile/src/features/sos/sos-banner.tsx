@@ -8,17 +8,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../../design/text';
 import { lightColors, MIN_TOUCH_TARGET, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
-import { useMemberName } from '../family/use-member-name';
-import { describeResponder, type Sos } from './describe-sos';
+import type { Sos } from './describe-sos';
+import { useSosResponses } from './use-sos-responses';
 
 /** The banner takes its height from every screen, so its text grows less than other text. */
 const MAX_BANNER_FONT_SCALE = 1.2;
 
 function SosBannerRow({ sos: { alert, childName } }: { sos: Sos }): ReactNode {
-  const getMemberName = useMemberName();
-  const [responderId] = alert.payload.respondedBy;
   const title = `SOS from ${childName}`;
-  const status = responderId === undefined ? 'Not resolved yet' : describeResponder(getMemberName(responderId));
+  const status = useSosResponses(alert).find(({ hasResponded }) => hasResponded)?.text ?? 'Not resolved yet';
   return (
     <Touchable
       label={`Open the ${title}. ${status}`}

@@ -111,7 +111,7 @@ test('a link to a resolved SOS shows its outcome', async () => {
   await renderWithSos([], { url: `/sos/${SOS.id}`, responses: { [`GET /v1/alerts/${SOS.id}`]: RESOLVED_SOS } });
 
   expect(screen.getByRole('heading', { name: 'Mai is safe' })).toBeOnTheScreen();
-  expect(screen.getByText('Grandma resolved the SOS')).toBeOnTheScreen();
+  expect(screen.getByText('Resolved by Grandma')).toBeOnTheScreen();
 });
 
 test('the map follows a newer location', async () => {
@@ -186,7 +186,7 @@ test("another member's resolution replaces the card with a toast", async () => {
   await server.emitEvent({ type: 'alert_updated', alert: RESOLVED_SOS });
 
   expect(queryCard()).toBeNull();
-  expect(screen.getByRole('button', { name: 'Mai is safe, Grandma resolved the SOS' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Mai is safe, Resolved by Grandma' })).toBeOnTheScreen();
 });
 
 test("closing one child's card shows the other child's", async () => {

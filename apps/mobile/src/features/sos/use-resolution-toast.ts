@@ -4,13 +4,13 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useShowToast } from '../../design/toast';
 import { useAppEvent } from '../../realtime/use-app-event';
 import { devicesApi } from '../devices/devices.api';
-import { useMemberName } from '../family/use-member-name';
-import { buildSos, describeResolver } from './describe-sos';
+import { useFormatMember } from '../family/use-format-member';
+import { buildSos } from './describe-sos';
 
 /** Explains why a card or banner has gone. The SOS screen shows the outcome itself. */
 export function useResolutionToast(): void {
   const { data: devices } = devicesApi.endpoints.listDevices.useQueryState();
-  const getMemberName = useMemberName();
+  const formatMember = useFormatMember();
   const pathname = usePathname();
   const showToast = useShowToast();
 
@@ -21,7 +21,7 @@ export function useResolutionToast(): void {
       icon: ShieldCheck,
       tone: 'success',
       title: formatSosOutcome(outcome, buildSos(alert, devices).childName),
-      message: describeResolver(getMemberName(userId)),
+      message: `Resolved by ${formatMember(userId)}`,
     });
   });
 }
