@@ -1,0 +1,1 @@
+export { AllowNotificationsScreen as default } from '../../features/notifications/allow-notifications-screen';

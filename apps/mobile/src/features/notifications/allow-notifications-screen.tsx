@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../design/button';
+import { EmptyState } from '../../design/empty-state';
+import { ScrollScreen } from '../../design/screen';
+import { useAppDispatch } from '../../store/hooks';
+import { requestNotificationPermission } from './notifications.thunks';
+import { SampleNotifications } from './sample-notifications';
+
+/** Explains the permission before the system prompt, which iOS shows only once. */
+export function AllowNotificationsScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const [isPrompting, setIsPrompting] = useState(false);
+
+  function showPrompt(): void {
+    setIsPrompting(true);
+    void dispatch(requestNotificationPermission()).finally(() => router.back());
+  }
+
+  const footer = (
+    <>
+      <Button label="Turn on alerts" icon={BellRing} isBusy={isPrompting} onPress={showPrompt} />
+      <Button variant="secondary" label="Not now" isDisabled={isPrompting} onPress={() => router.back()} />
+    </>
+  );
+  return (
+    <ScrollScreen header={null} footer={footer}>
+      <EmptyState
+        illustration={<SampleNotifications />}
+        title="Know when your child needs you"
+        message="Allow notifications so an SOS reaches you even when the app is closed. You can choose the other alerts in Settings."
+      />
+    </ScrollScreen>
+  );
+}
