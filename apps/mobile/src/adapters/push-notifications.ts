@@ -1,8 +1,7 @@
 import { NOTIFICATION_CHANNEL_IDS, PushDataSchema, type PushData } from '@family-safety/contract/notifications';
 import { PermissionStatus } from 'expo';
-import Constants from 'expo-constants';
-import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import type * as Notifications from 'expo-notifications';
+import { Platform, type Linking } from 'react-native';
 import * as v from 'valibot';
 import type { PermissionState } from '../platform/permission';
 import type { ForegroundFilter, PushNotifications } from '../platform/push-notifications';
@@ -143,8 +142,3 @@ export function createPushNotifications(
     setForegroundFilter: installForegroundHandler(notifications),
   };
 }
-
-export const pushNotifications = createPushNotifications(Notifications, Linking, {
-  androidPackageName: Constants.expoConfig?.android?.package ?? '',
-  hasCriticalAlerts: Constants.expoConfig?.extra?.hasCriticalAlerts === true,
-});
