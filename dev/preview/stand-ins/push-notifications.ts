@@ -1,12 +1,13 @@
 import type { PushData } from '@family-safety/contract/notifications';
+import sosSound from '@family-safety/mobile/assets/sounds/sos.wav';
 import type { ForegroundFilter, PushNotifications } from '@family-safety/mobile/src/platform/push-notifications';
+import { Asset } from 'expo-asset';
 import { externalApps } from './external-apps';
 import { createSimulatedPermission } from './simulated-permission';
-import { siren } from './siren';
 import { showSystemNotice } from './system-notice';
 
 const POLL_INTERVAL_MS = 2000;
-const TEST_SOUND_DURATION_MS = 3000;
+const TEST_SOUND_VOLUME = 0.25;
 
 interface RecordedPush {
   to: string;
@@ -31,7 +32,7 @@ async function showNewPushes(serverUrl: string, shouldShow: ForegroundFilter): P
   handledPushCount = ownPushes.length;
   for (const { title, body, data } of newPushes) {
     if (await shouldShow(data)) await showSystemNotice(`Notification: ${title}. ${body}`);
-    if (data.type === 'test') setTimeout(siren.start(), TEST_SOUND_DURATION_MS);
+    if (data.type === 'test') await Object.assign(new Audio(Asset.fromModule(sosSound).uri), { volume: TEST_SOUND_VOLUME }).play();
   }
 }
 

@@ -14,12 +14,12 @@ export const DEFAULT_NOTIFICATION_SETTINGS: NotificationSettings = {
   calls: true,
 };
 
-export async function getNotificationSettings(database: Queryable, userId: string): Promise<NotificationSettings> {
+export async function findSettings(database: Queryable, userId: string): Promise<NotificationSettings | undefined> {
   const [settings] = await database.select().from(notificationSettings).where(eq(notificationSettings.userId, userId));
-  return settings ?? DEFAULT_NOTIFICATION_SETTINGS;
+  return settings;
 }
 
-export async function updateNotificationSettings(
+export async function upsertSettings(
   database: Queryable,
   userId: string,
   changes: Partial<NotificationSettings>,

@@ -4,12 +4,11 @@ import {
   PushTokenInputSchema,
 } from '@family-safety/contract/notifications';
 import { NoContentSchema } from '@family-safety/contract/primitives';
-import { runTransaction, type Database } from '../../database/database';
+import type { Database } from '../../database/database';
 import type { HttpServer } from '../../http/http-server';
-import { getNotificationSettings, updateNotificationSettings } from './notification-settings.queries';
+import { getNotificationSettings, removePushToken, setPushToken, updateNotificationSettings } from './notifications.service';
 import { createTestDelivery } from './push-deliveries.service';
 import type { PushDispatcher } from './push-dispatcher';
-import { assignPushToken, deleteSessionPushToken } from './push-tokens.queries';
 
 export function registerNotificationRoutes(server: HttpServer, database: Database, dispatcher: PushDispatcher): void {
   server.put(
@@ -22,9 +21,7 @@ export function registerNotificationRoutes(server: HttpServer, database: Databas
       },
     },
     async ({ sessionId, body, now }, reply) => {
-      await runTransaction(database, (transaction) =>
-        assignPushToken(transaction, { sessionId, token: body.token, registeredAt: now }),
-      );
+      await setPushToken(database, { sessionId, token: body.token, registeredAt: now });
       return reply.code(204).send();
     },
   );
@@ -33,7 +30,7 @@ export function registerNotificationRoutes(server: HttpServer, database: Databas
     '/v1/me/push-token',
     { schema: { summary: "Remove this session's push token", response: { 204: NoContentSchema } } },
     async ({ sessionId }, reply) => {
-      await deleteSessionPushToken(database, sessionId);
+      await removePushToken(database, sessionId);
       return reply.code(204).send();
     },
   );

@@ -1,19 +1,20 @@
 import type { NotificationSettings } from '@family-safety/contract/notifications';
 import { and, eq, inArray, lte } from 'drizzle-orm';
-import { lockKey, type Queryable, type Transaction } from '../../database/database';
+import type { Queryable } from '../../database/database';
 import { sessions } from '../auth/auth.tables';
 import { memberships } from '../family/family.tables';
 import { DEFAULT_NOTIFICATION_SETTINGS } from './notification-settings.queries';
 import { notificationSettings, pushTokens, type PushTokenRow } from './notifications.tables';
 
-/** Removes the token from any other session. */
-export async function assignPushToken(transaction: Transaction, row: PushTokenRow): Promise<void> {
-  await lockKey(transaction, `push-token:${row.token}`);
-  await transaction.delete(pushTokens).where(eq(pushTokens.token, row.token));
-  await transaction.insert(pushTokens).values(row).onConflictDoUpdate({ target: pushTokens.sessionId, set: row });
+export async function upsertSessionToken(database: Queryable, row: PushTokenRow): Promise<void> {
+  await database.insert(pushTokens).values(row).onConflictDoUpdate({ target: pushTokens.sessionId, set: row });
 }
 
-export async function deleteSessionPushToken(database: Queryable, sessionId: string): Promise<void> {
+export async function deleteToken(database: Queryable, token: string): Promise<void> {
+  await database.delete(pushTokens).where(eq(pushTokens.token, token));
+}
+
+export async function deleteSessionToken(database: Queryable, sessionId: string): Promise<void> {
   await database.delete(pushTokens).where(eq(pushTokens.sessionId, sessionId));
 }
 
