@@ -32,7 +32,8 @@ async function showNewPushes(serverUrl: string, shouldShow: ForegroundFilter): P
   handledPushCount = ownPushes.length;
   for (const { title, body, data } of newPushes) {
     if (await shouldShow(data)) await showSystemNotice(`Notification: ${title}. ${body}`);
-    if (data.type === 'test') await Object.assign(new Audio(Asset.fromModule(sosSound).uri), { volume: TEST_SOUND_VOLUME }).play();
+    if (data.type === 'test')
+      await Object.assign(new Audio(Asset.fromModule(sosSound).uri), { volume: TEST_SOUND_VOLUME }).play();
   }
 }
 

@@ -6,7 +6,12 @@ import {
 import { NoContentSchema } from '@family-safety/contract/primitives';
 import type { Database } from '../../database/database';
 import type { HttpServer } from '../../http/http-server';
-import { getNotificationSettings, removePushToken, setPushToken, updateNotificationSettings } from './notifications.service';
+import {
+  getNotificationSettings,
+  removePushToken,
+  setPushToken,
+  updateNotificationSettings,
+} from './notifications.service';
 import { createTestDelivery } from './push-deliveries.service';
 import type { PushDispatcher } from './push-dispatcher';
 

@@ -21,6 +21,10 @@ export async function getNotificationSettings(database: Database, userId: string
   return (await findSettings(database, userId)) ?? DEFAULT_NOTIFICATION_SETTINGS;
 }
 
-export function updateNotificationSettings(database: Database, userId: string, changes: Partial<NotificationSettings>): Promise<NotificationSettings> {
+export function updateNotificationSettings(
+  database: Database,
+  userId: string,
+  changes: Partial<NotificationSettings>,
+): Promise<NotificationSettings> {
   return upsertSettings(database, userId, changes);
 }
