@@ -1,8 +1,11 @@
 import { NOTIFICATION_CHANNEL_IDS } from '@family-safety/contract/notifications';
-import { AndroidAudioUsage, AndroidImportance } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { buildId } from '../../test/factories';
 import { createPushNotifications } from './push-notifications';
+
+// The enum values of expo-notifications. Importing it under Jest triggers its warning about Expo Go.
+const AndroidImportance = { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 };
+const AndroidAudioUsage = { ALARM: 4, NOTIFICATION_RINGTONE: 6 };
 
 const IS_ANDROID = Platform.OS === 'android';
 const SOS_DATA = { type: 'sos', deviceId: buildId(1), alertId: buildId(2) };
