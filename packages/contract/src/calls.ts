@@ -12,7 +12,7 @@ export const CALL_HEARTBEAT_INTERVAL_MS = 5 * SECOND_MS;
 /** A call ends after this time without a heartbeat from one of its peers, or without media. */
 export const CALL_RECONNECT_TIMEOUT_MS = 30 * SECOND_MS;
 
-export const MAX_SIGNALS_PER_PEER = 1000;
+const MAX_SIGNALS_PER_PEER = 1000;
 const MAX_SDP_LENGTH = 32_000;
 const MAX_CANDIDATE_LENGTH = 1000;
 
@@ -60,8 +60,7 @@ export type JoinedCall = v.InferOutput<typeof JoinedCallSchema>;
 
 export const CallInputSchema = v.strictObject({ kind: CallKindSchema });
 
-export const CallParamsSchema = v.object({ deviceId: IdSchema, callId: IdSchema });
-export type CallParams = v.InferOutput<typeof CallParamsSchema>;
+export const CallParamsSchema = v.object({ callId: IdSchema });
 
 /** Why a peer leaves. The server derives the call's `endReason` from this and the call's state. */
 const LeaveReasonSchema = v.picklist(['hung_up', 'media_failed']);

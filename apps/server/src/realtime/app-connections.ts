@@ -1,6 +1,7 @@
 import type { AppEvent } from '@family-safety/contract/app-socket';
 import { CLOSE_CODES } from '@family-safety/contract/transport';
 import type { WebSocket } from '@fastify/websocket';
+import type { SessionClaims } from '../features/auth/session-token';
 import { SetMultimap } from '../set-multimap';
 import type { EventListener } from './event-listener';
 import { sendJsonFrame } from './json-socket';
@@ -13,6 +14,8 @@ export interface AppConnection {
   familyId?: string | null;
   /** False until the session has been verified. Such a connection receives no events. */
   isAuthenticated: boolean;
+  /** Resolves when every earlier `sendToSession` has finished. */
+  sessionEventsSent: Promise<void>;
 }
 
 function sendToConnections(connections: AppConnection[], event: AppEvent): void {
@@ -29,6 +32,9 @@ export class AppConnections {
   constructor(events: EventListener) {
     events.subscribe('family_event', ({ familyId, event }) => this.sendToFamily(familyId, event));
     events.subscribe('user_event', ({ userId, event }) => sendToConnections(this.byUserId.get(userId), event));
+    events.subscribe('session_event', ({ userId, sessionId, event }) =>
+      this.sendToSession({ userId, sessionId }, () => Promise.resolve(event)),
+    );
     events.subscribe('membership_changed', ({ userId, familyId }) => {
       for (const connection of this.byUserId.get(userId)) this.setFamilyId(connection, familyId);
     });
@@ -55,6 +61,18 @@ export class AppConnections {
 
   hasFamily(familyId: string): boolean {
     return this.byFamilyId.has(familyId);
+  }
+
+  /** Calls `loadEvent` only if this process holds a socket of the session. Events are sent in the order of the calls. */
+  async sendToSession({ userId, sessionId }: SessionClaims, loadEvent: () => Promise<AppEvent | undefined>): Promise<void> {
+    const connections = this.byUserId.get(userId).filter((connection) => connection.sessionId === sessionId);
+    for (const connection of connections) {
+      connection.sessionEventsSent = connection.sessionEventsSent.then(async () => {
+        const event = await loadEvent();
+        if (event) sendToConnections([connection], event);
+      });
+    }
+    await Promise.all(connections.map((connection) => connection.sessionEventsSent));
   }
 
   sendToFamily(familyId: string, event: AppEvent): void {

@@ -1,13 +1,13 @@
-import { APP_SOCKET_PATH, AppAuthenticateSchema, AppRequestSchema } from '@family-safety/contract/app-socket';
-import { parseJsonFrame } from '@family-safety/contract/transport';
+import { APP_SOCKET_PATH, AppAuthenticateSchema } from '@family-safety/contract/app-socket';
 import type { WebSocket } from '@fastify/websocket';
 import { findMembership } from '../authorization/authorization.queries';
 import { verifySessionToken } from '../features/auth/session-token';
 import { requireActiveSession } from '../features/auth/sessions.service';
 import type { ServerContext } from '../server-context';
 import type { AppConnection } from './app-connections';
+import { serveAppRequests } from './app-requests';
 import { closeAfterError } from './close-after-error';
-import { decodeFrameText, sendJsonFrame } from './json-socket';
+import { sendJsonFrame } from './json-socket';
 
 export function registerAppSocketRoute({
   httpServer,
@@ -23,17 +23,14 @@ export function registerAppSocketRoute({
     if (socket.readyState !== socket.OPEN) return;
 
     // The connection is registered before the queries, so that a concurrent revocation or removal reaches it.
-    const connection: AppConnection = { socket, ...claims, isAuthenticated: false };
+    const connection: AppConnection = { socket, ...claims, isAuthenticated: false, sessionEventsSent: Promise.resolve() };
     appConnections.add(connection);
     await requireActiveSession(database, claims, clock.now());
     const membership = await findMembership(database, claims.userId);
     if (connection.familyId === undefined) appConnections.setFamilyId(connection, membership?.familyId ?? null);
     connection.isAuthenticated = true;
 
-    socket.on('message', (data) => {
-      const request = parseJsonFrame(AppRequestSchema, decodeFrameText(data));
-      if (request?.type === 'ping') sendJsonFrame(socket, { type: 'pong' });
-    });
+    serveAppRequests(connection, { database, clock, logger });
     sendJsonFrame(socket, { type: 'authenticated' });
   }
 

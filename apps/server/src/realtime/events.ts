@@ -13,6 +13,10 @@ export type ServerEvent =
   | { type: 'family_event'; familyId: string; event: AppEvent }
   /** Forwarded to the app sockets of one user. */
   | { type: 'user_event'; userId: string; event: AppEvent }
+  /** Forwarded to the app sockets of one session. */
+  | { type: 'session_event'; userId: string; sessionId: string; event: AppEvent }
+  /** A process that holds a socket of the session loads the watch's signal and sends it. */
+  | { type: 'call_signal_stored'; userId: string; sessionId: string; callId: string; sequence: number }
   /** Forwarded to the connection that is bound to `deviceId`, or to the unbound connections if that is null. */
   | { type: 'watch_event'; imei: string; deviceId: string | null; event: WatchEvent }
   /** A process that holds a socket of the family loads the device and sends `device_updated`. */
