@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { selectIsCallInProgress } from '../features/calls/call.slice';
 import { usePlatformServices } from '../platform/platform-services';
 import { selectHasNetwork, selectIsForeground } from '../store/connectivity.slice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -8,9 +9,9 @@ import { AppSocket } from './app-socket';
 import { AppSocketContext } from './app-socket-context';
 import { applyEventToCache } from './apply-event-to-cache';
 
-/** iOS suspends a background app, and its socket is then dead without a close event. */
+/** iOS suspends a background app, and its socket is then dead without a close event. A call keeps the app running. */
 function selectShouldConnect(state: RootState): boolean {
-  return selectHasNetwork(state) && selectIsForeground(state);
+  return selectHasNetwork(state) && (selectIsForeground(state) || selectIsCallInProgress(state));
 }
 
 /** Keeps the socket connected while the user is signed in, and applies its events to the cache. */

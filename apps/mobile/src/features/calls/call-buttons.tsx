@@ -1,6 +1,27 @@
+import Phone from 'lucide-react-native/icons/phone';
+import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../design/theme';
+import { radius, spacing } from '../../design/tokens';
+import { selectIsOffline } from '../../store/connectivity.slice';
+import { useAppSelector } from '../../store/hooks';
 import type { DeviceProps } from '../devices/device-route';
+import { CallIconButton } from './call-icon-button';
+import { useStartCall } from './use-start-call';
 
-export function CallButtons(_props: DeviceProps): ReactNode {
-  return null;
+export function CallButtons({ device }: DeviceProps): ReactNode {
+  const startCall = useStartCall();
+  const sharedProps = { colors: useTheme().tones.primary, isDisabled: useAppSelector(selectIsOffline), style: styles.button };
+  return (
+    <View style={styles.row}>
+      <CallIconButton label="Voice call" icon={Phone} onPress={() => startCall(device, 'voice')} {...sharedProps} />
+      <CallIconButton label="Video call" icon={Video} onPress={() => startCall(device, 'video')} {...sharedProps} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.small },
+  button: { borderRadius: radius.control },
+});

@@ -1,22 +1,42 @@
-import type { CallKind } from '@family-safety/contract/calls';
+import type { Call, CallKind } from '@family-safety/contract/calls';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { signedOut } from '../../store/session.slice';
+import type { CallOutcome } from './call-outcome';
 
 export interface CallRequest {
   deviceId: string;
   kind: CallKind;
   /** Set for a call from the watch. */
-  incomingCallId?: string;
+  incomingCall?: Call;
+}
+
+export interface CallScreenState {
+  /** Whether the user has pressed Answer. */
+  isAnswered: boolean;
+  isMinimized: boolean;
+  isSpeakerOn: boolean;
+  cameraProblem: 'refused' | 'unavailable' | null;
+  /** Set once the call has ended, while its screen is still open. */
+  outcome: CallOutcome | null;
 }
 
 interface CallSliceState {
   /** The call whose screen is open. `key` differs for every call, also before the server has assigned an id. */
   request: (CallRequest & { key: string }) | null;
-  /** False once the call has ended, while its screen still shows the outcome. */
-  isInProgress: boolean;
+  screen: CallScreenState;
+  /** The incoming calls that have been shown, and so do not ring again. */
+  shownCallIds: string[];
 }
 
-const initialState: CallSliceState = { request: null, isInProgress: false };
+const initialState: CallSliceState = {
+  request: null,
+  screen: { isAnswered: false, isMinimized: false, isSpeakerOn: false, cameraProblem: null, outcome: null },
+  shownCallIds: [],
+};
+
+function isInProgress({ request, screen }: CallSliceState): boolean {
+  return request !== null && screen.outcome === null;
+}
 
 export const callSlice = createSlice({
   name: 'call',
@@ -24,18 +44,33 @@ export const callSlice = createSlice({
   reducers: {
     callOpened: {
       prepare: (request: CallRequest) => ({ payload: { ...request, key: nanoid() } }),
-      reducer: (state, { payload }: PayloadAction<CallRequest & { key: string }>) =>
-        state.isInProgress ? state : { request: payload, isInProgress: true },
+      reducer(state, { payload: request }: PayloadAction<CallRequest & { key: string }>) {
+        if (isInProgress(state)) {
+          state.screen.isMinimized = false;
+          return;
+        }
+        state.request = request;
+        state.screen = { ...initialState.screen, isSpeakerOn: request.kind === 'video' };
+        if (request.incomingCall) state.shownCallIds.push(request.incomingCall.id);
+      },
     },
-    callEnded: (state) => ({ ...state, isInProgress: false }),
-    callClosed: () => initialState,
+    callScreenChanged(state, { payload }: PayloadAction<Partial<CallScreenState>>) {
+      Object.assign(state.screen, payload);
+    },
+    callClosed: (state) => ({ ...state, request: null }),
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
   selectors: {
     selectCallRequest: (state) => state.request,
-    selectIsCallInProgress: (state) => state.isInProgress,
+    selectCallScreen: (state) => state.screen,
+    selectIsCallInProgress: isInProgress,
+    selectShownCallIds: (state) => state.shownCallIds,
   },
 });
 
-export const { callOpened, callEnded, callClosed } = callSlice.actions;
-export const { selectCallRequest, selectIsCallInProgress } = callSlice.selectors;
+export const { callOpened, callScreenChanged, callClosed } = callSlice.actions;
+export const { selectCallRequest, selectCallScreen, selectIsCallInProgress, selectShownCallIds } = callSlice.selectors;
+
+export function openIncomingCall(incomingCall: Call): ReturnType<typeof callOpened> {
+  return callOpened({ deviceId: incomingCall.deviceId, kind: incomingCall.kind, incomingCall });
+}

@@ -1,3 +1,0 @@
-import type { CallTransport } from '../platform/call-transport';
-
-export const callTransport: CallTransport = {};

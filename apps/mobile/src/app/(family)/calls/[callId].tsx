@@ -1,0 +1,1 @@
+export { CallLinkScreen as default } from '../../../features/calls/call-link-screen';

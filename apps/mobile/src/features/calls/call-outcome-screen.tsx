@@ -1,0 +1,103 @@
+import type { CallKind } from '@family-safety/contract/calls';
+import { SECOND_MS } from '@family-safety/contract/time';
+import Phone from 'lucide-react-native/icons/phone';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../design/button';
+import { Text } from '../../design/text';
+import { spacing } from '../../design/tokens';
+import { useNow } from '../../formatting/use-now';
+import { usePlatformServices } from '../../platform/platform-services';
+import { useAppEvent } from '../../realtime/use-app-event';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectUserId } from '../../store/session.slice';
+import type { DeviceProps } from '../devices/device-route';
+import { useGetFamilyQuery } from '../family/family.api';
+import { callColors } from './call-colors';
+import { CallFrame } from './call-frame';
+import { describeOutcome, type CallOutcome } from './call-outcome';
+import { CallPortrait } from './call-portrait';
+import { callClosed } from './call.slice';
+import { useDialWatch } from './use-dial-watch';
+import { useStartCall } from './use-start-call';
+
+const OUTCOME_TIMEOUT_MS = 30 * SECOND_MS;
+
+const CALL_LABELS = { retry: 'Try again', call_again: 'Call again', call_back: 'Call back' };
+
+interface CallOutcomeScreenProps extends DeviceProps {
+  kind: CallKind;
+  outcome: CallOutcome;
+}
+
+/** The screen covers the SOS card, so it closes at a new SOS, and by itself after `OUTCOME_TIMEOUT_MS`. */
+function useAutomaticClose({ endedAtMs }: CallOutcome): void {
+  const dispatch = useAppDispatch();
+  const isExpired = useNow(SECOND_MS).getTime() - endedAtMs >= OUTCOME_TIMEOUT_MS;
+  useAppEvent('alert_created', ({ alert }) => {
+    if (alert.type === 'sos') dispatch(callClosed());
+  });
+  useEffect(() => {
+    if (isExpired) dispatch(callClosed());
+  }, [isExpired, dispatch]);
+}
+
+function useMemberNameGetter(): (userId: string) => string {
+  const ownUserId = useAppSelector(selectUserId);
+  const members = useGetFamilyQuery().data?.members;
+  return (userId) => userId === ownUserId ? 'You' : (members?.find((member) => member.userId === userId)?.displayName ?? 'Someone');
+}
+
+export function CallOutcomeScreen({ device, kind, outcome }: CallOutcomeScreenProps): ReactNode {
+  const { externalApps } = usePlatformServices();
+  const dispatch = useAppDispatch();
+  const startCall = useStartCall();
+  const dialWatch = useDialWatch(device);
+  const getMemberName = useMemberNameGetter();
+  useAutomaticClose(outcome);
+
+  const { title, subtitle, message, action } = describeOutcome(outcome, { childName: device.childName, getMemberName });
+  const canDial = dialWatch !== null && (action === 'retry' || action === 'open_settings');
+  const actionProps = { variant: canDial ? callColors.control : callColors.selected, style: styles.action };
+  const close = (): void => void dispatch(callClosed());
+
+  const footer = (
+    <>
+      {canDial && <Button label="Dial the watch's number" icon={Phone} variant={callColors.selected} onPress={dialWatch} />}
+      <View style={styles.actions}>
+        <Button label="Close" variant={callColors.control} onPress={close} style={styles.action} />
+        {action === 'open_settings' && <Button label="Open Settings" onPress={() => void externalApps.openSettings()} {...actionProps} />}
+        {action && action !== 'open_settings' && <Button label={CALL_LABELS[action]} onPress={() => startCall(device, kind)} {...actionProps} />}
+      </View>
+    </>
+  );
+
+  return (
+    <CallFrame childName={device.childName} footer={footer} onBack={close}>
+      <CallPortrait device={device}>
+        <View accessible role="alert" aria-live="polite" style={styles.description}>
+          <Text variant="title" color="onAccent" isCentered maxFontSizeMultiplier={1.6}>
+            {title}
+          </Text>
+          {subtitle && (
+            <Text variant="bodyStrong" isCentered style={styles.mutedText}>
+              {subtitle}
+            </Text>
+          )}
+          {message && (
+            <Text isCentered style={styles.mutedText}>
+              {message}
+            </Text>
+          )}
+        </View>
+      </CallPortrait>
+    </CallFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { maxWidth: 320, gap: spacing.tiny, paddingTop: spacing.small },
+  mutedText: { color: callColors.textMuted },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.medium },
+  action: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' },
+});

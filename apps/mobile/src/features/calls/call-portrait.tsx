@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Text } from '../../design/text';
+import { radius, spacing } from '../../design/tokens';
+import { usePulse } from '../../design/use-pulse';
+import { ChildAvatar } from '../devices/child-avatar';
+import type { DeviceProps } from '../devices/device-route';
+import { callColors } from './call-colors';
+
+/** The window height, divided by the font scale, below which the avatar is small. */
+const COMPACT_HEIGHT = 660;
+
+interface CallPortraitProps extends DeviceProps {
+  isRinging?: boolean;
+  /** The lines under the child's name. */
+  children: ReactNode;
+}
+
+export function CallPortrait({ device, isRinging = false, children }: CallPortraitProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
+  const ringWidth = isCompact ? 6 : 24;
+  const pulse = usePulse(isRinging);
+  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 + 0.08 * pulse.get() }] }));
+
+  return (
+    <View style={styles.portrait}>
+      <View style={styles.spaceAbove} />
+      <View style={{ padding: 2 * ringWidth, marginBottom: ringWidth - spacing.tiny }}>
+        <Animated.View style={[styles.ring, { inset: 0 }, pulseStyle]} />
+        <Animated.View style={[styles.ring, { inset: ringWidth }, pulseStyle]} />
+        <ChildAvatar device={device} size={isCompact ? 56 : 124} />
+      </View>
+      <Text role="heading" variant={isCompact ? 'title' : 'display'} color="onAccent" isCentered>
+        {device.childName}
+      </Text>
+      {children}
+      <View style={styles.spaceBelow} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { flexGrow: 1, alignItems: 'center', gap: spacing.tiny },
+  ring: { position: 'absolute', borderRadius: radius.pill, backgroundColor: callColors.halo },
+  spaceAbove: { flexGrow: 1 },
+  spaceBelow: { flexGrow: 2 },
+});
