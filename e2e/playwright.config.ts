@@ -1,10 +1,12 @@
 import { defineConfig } from '@playwright/test';
+import { FAKE_MEDIA_ARGUMENTS } from './fixtures/fake-media-arguments';
 import { findChromium } from './fixtures/find-chromium';
 
 export default defineConfig({
   globalSetup: ['@family-safety/server/test/prepare-template-database', './fixtures/build-sites.ts'],
   projects: [
     { name: 'acceptance', testDir: 'acceptance' },
+    { name: 'relay', testDir: 'relay' },
     { name: 'screens', testDir: 'screens', testMatch: '*.screens.ts', use: { deviceScaleFactor: 1.5 } },
   ],
   fullyParallel: true,
@@ -27,9 +29,7 @@ export default defineConfig({
         '--use-angle=swiftshader-webgl',
         '--enable-unsafe-swiftshader',
         '--font-render-hinting=none',
-        '--use-fake-device-for-media-stream',
-        '--use-fake-ui-for-media-stream',
-        '--autoplay-policy=no-user-gesture-required',
+        ...FAKE_MEDIA_ARGUMENTS,
       ],
     },
   },

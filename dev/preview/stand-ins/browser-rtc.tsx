@@ -32,5 +32,13 @@ export function BrowserVideo({ track, isMirrored }: { track: MediaTrack; isMirro
   }, [track]);
 
   const scale = isMirrored ? '-1 1' : undefined;
-  return <video ref={videoRef} autoPlay muted playsInline style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover', scale }} />;
+  return (
+    <video
+      ref={videoRef}
+      autoPlay
+      muted
+      playsInline
+      style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover', scale }}
+    />
+  );
 }

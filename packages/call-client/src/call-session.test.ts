@@ -22,7 +22,13 @@ async function negotiateCall({ isSignalingUp = true } = {}) {
   for (const { session } of [phone, watch]) await session.media.openMicrophone();
   for (const { session } of [phone, watch]) session.connect(CALL_ID, []);
   await vi.advanceTimersByTimeAsync(0);
-  return { signaling, phone, watch, phoneConnection: phone.rtc.connections[0], watchConnection: watch.rtc.connections[0] };
+  return {
+    signaling,
+    phone,
+    watch,
+    phoneConnection: phone.rtc.connections[0],
+    watchConnection: watch.rtc.connections[0],
+  };
 }
 
 async function connectCall() {
@@ -36,7 +42,9 @@ async function connectCall() {
 async function receiveSignals(signals) {
   const watch = createPeer(false);
   watch.session.connect(CALL_ID, []);
-  signals.forEach((signal, index) => watch.session.receiveFrame({ type: 'call_signal', callId: CALL_ID, sequence: index + 1, signal }));
+  signals.forEach((signal, index) =>
+    watch.session.receiveFrame({ type: 'call_signal', callId: CALL_ID, sequence: index + 1, signal }),
+  );
   await vi.advanceTimersByTimeAsync(0);
   return watch;
 }
@@ -44,8 +52,14 @@ async function receiveSignals(signals) {
 test('the peers exchange an offer, an answer and their candidates', async () => {
   const { phoneConnection, watchConnection } = await negotiateCall();
 
-  expect(watchConnection).toMatchObject({ remoteDescription: { type: 'offer' }, remoteCandidates: ['offer candidate'] });
-  expect(phoneConnection).toMatchObject({ remoteDescription: { type: 'answer' }, remoteCandidates: ['answer candidate'] });
+  expect(watchConnection).toMatchObject({
+    remoteDescription: { type: 'offer' },
+    remoteCandidates: ['offer candidate'],
+  });
+  expect(phoneConnection).toMatchObject({
+    remoteDescription: { type: 'answer' },
+    remoteCandidates: ['answer candidate'],
+  });
 });
 
 test('candidates that precede the offer are added after it, in order', async () => {
@@ -135,7 +149,10 @@ test('a camera that is switched on during a call is sent and announced to the pe
   await watch.session.media.setCamera('user');
   await vi.advanceTimersByTimeAsync(0);
 
-  expect(watchConnection.getTransceivers()[1]).toMatchObject({ direction: 'sendrecv', sender: { track: { kind: 'video' } } });
+  expect(watchConnection.getTransceivers()[1]).toMatchObject({
+    direction: 'sendrecv',
+    sender: { track: { kind: 'video' } },
+  });
   expect(phone.session.store.getState().isRemoteCameraOn).toBe(true);
 });
 

@@ -32,7 +32,11 @@ export class Negotiation {
     const { connection, options } = this;
     connection.addEventListener('icecandidate', ({ candidate }) => {
       if (this.isClosed || !candidate?.candidate) return;
-      options.sendSignal({ type: 'candidate', candidate: candidate.candidate, sdpMLineIndex: candidate.sdpMLineIndex ?? 0 });
+      options.sendSignal({
+        type: 'candidate',
+        candidate: candidate.candidate,
+        sdpMLineIndex: candidate.sdpMLineIndex ?? 0,
+      });
     });
     connection.addEventListener('track', ({ track }) => {
       if (!this.isClosed && track?.kind === 'video') options.onRemoteVideoTrack(track);

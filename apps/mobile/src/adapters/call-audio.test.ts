@@ -6,7 +6,10 @@ beforeEach(() => jest.useFakeTimers());
 
 function createAudio() {
   const nativeCalls = [];
-  const nativeModule = new Proxy({}, { get: (_target, name) => async (argument) => void nativeCalls.push({ name, argument }) });
+  const nativeModule = new Proxy(
+    {},
+    { get: (_target, name) => async (argument) => void nativeCalls.push({ name, argument }) },
+  );
   const foregroundService = createCallForegroundService({
     default: nativeModule,
     AndroidCategory: {},
@@ -29,7 +32,10 @@ test.each([
 
   audio.startSession(kind, 'Mai');
 
-  expect(await listNativeCalls('stopRingtone', 'start')).toEqual([{ name: 'stopRingtone' }, { name: 'start', argument: { media } }]);
+  expect(await listNativeCalls('stopRingtone', 'start')).toEqual([
+    { name: 'stopRingtone' },
+    { name: 'start', argument: { media } },
+  ]);
 });
 
 test('only Android starts a microphone service, with the title escaped as HTML', async () => {
@@ -38,7 +44,9 @@ test('only Android starts a microphone service, with the title escaped as HTML',
   audio.startSession('voice', 'Mai <3');
 
   const argument = { title: 'Call with Mai &lt;3', android: { foregroundServiceTypes: ['microphone'] } };
-  expect(await listNativeCalls('displayNotification')).toMatchObject(Platform.select({ android: [{ argument }], ios: [] }));
+  expect(await listNativeCalls('displayNotification')).toMatchObject(
+    Platform.select({ android: [{ argument }], ios: [] }),
+  );
 });
 
 test('a service that is still starting is stopped after it has started', async () => {

@@ -9,7 +9,10 @@ const RING_DURATION_S = CALL_TIMEOUT_MS / SECOND_MS;
 /** Alternating pauses and vibrations. The library plays a pattern once, so it spans the whole ringing time. */
 const VIBRATION_PATTERN_MS = Array.from({ length: RING_DURATION_S }, () => SECOND_MS);
 
-export function createCallAudio(inCallManager: typeof InCallManager, foregroundService: CallForegroundService): CallAudio {
+export function createCallAudio(
+  inCallManager: typeof InCallManager,
+  foregroundService: CallForegroundService,
+): CallAudio {
   return {
     startRingtone: () => inCallManager.startRingtone('_DEFAULT_', VIBRATION_PATTERN_MS, 'default', RING_DURATION_S),
     startSession(kind, childName) {

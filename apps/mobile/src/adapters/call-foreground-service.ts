@@ -9,7 +9,12 @@ export interface CallForegroundService {
   stop(): void;
 }
 
-function createAndroidService({ default: notifee, AndroidCategory, AndroidForegroundServiceType, AndroidImportance }: typeof NotifyKit): CallForegroundService {
+function createAndroidService({
+  default: notifee,
+  AndroidCategory,
+  AndroidForegroundServiceType,
+  AndroidImportance,
+}: typeof NotifyKit): CallForegroundService {
   const enqueueTask = createTaskQueue();
   let finishHeadlessTask: (() => void) | undefined;
   // While this task is pending, JavaScript timers, and so the call's heartbeats, run in the background.

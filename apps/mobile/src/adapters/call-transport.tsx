@@ -21,7 +21,8 @@ async function openTrack(constraints: Parameters<typeof mediaDevices.getUserMedi
 
 const rtc: RtcPlatform = {
   // The constructor modifies each server object, and Redux has frozen the originals.
-  createPeerConnection: (iceServers) => new RTCPeerConnection({ iceServers: iceServers.map((server) => ({ ...server })), bundlePolicy: 'max-bundle' }),
+  createPeerConnection: (iceServers) =>
+    new RTCPeerConnection({ iceServers: iceServers.map((server) => ({ ...server })), bundlePolicy: 'max-bundle' }),
   openMicrophone: () => openTrack({ audio: true }),
   openCamera: (facingMode) => openTrack({ video: { ...CAMERA_CONSTRAINTS, facingMode } }),
   releaseTrack(track: MediaStreamTrack) {
@@ -34,13 +35,24 @@ const rtc: RtcPlatform = {
 function VideoView({ track, isMirrored = false, isOverlay = false }: VideoViewProps): ReactNode {
   const stream = useMemo(() => new MediaStream([track as MediaStreamTrack]), [track]);
   useEffect(() => () => stream.release(false), [stream]);
-  return <RTCView streamURL={stream.toURL()} objectFit="cover" mirror={isMirrored} zOrder={isOverlay ? 1 : 0} style={StyleSheet.absoluteFill} />;
+  return (
+    <RTCView
+      streamURL={stream.toURL()}
+      objectFit="cover"
+      mirror={isMirrored}
+      zOrder={isOverlay ? 1 : 0}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 export const callTransport: CallTransport = {
   rtc,
   audio: createCallAudio(InCallManager, createCallForegroundService(NotifyKit)),
-  microphonePermission: createExpoPermission(Camera.getMicrophonePermissionsAsync, Camera.requestMicrophonePermissionsAsync),
+  microphonePermission: createExpoPermission(
+    Camera.getMicrophonePermissionsAsync,
+    Camera.requestMicrophonePermissionsAsync,
+  ),
   cameraPermission: createExpoPermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
   VideoView,
 };

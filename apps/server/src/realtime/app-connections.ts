@@ -64,7 +64,10 @@ export class AppConnections {
   }
 
   /** Calls `loadEvent` only if this process holds a socket of the session. Events are sent in the order of the calls. */
-  async sendToSession({ userId, sessionId }: SessionClaims, loadEvent: () => Promise<AppEvent | undefined>): Promise<void> {
+  async sendToSession(
+    { userId, sessionId }: SessionClaims,
+    loadEvent: () => Promise<AppEvent | undefined>,
+  ): Promise<void> {
     const connections = this.byUserId.get(userId).filter((connection) => connection.sessionId === sessionId);
     for (const connection of connections) {
       connection.sessionEventsSent = connection.sessionEventsSent.then(async () => {

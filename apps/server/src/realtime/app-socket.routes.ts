@@ -23,7 +23,12 @@ export function registerAppSocketRoute({
     if (socket.readyState !== socket.OPEN) return;
 
     // The connection is registered before the queries, so that a concurrent revocation or removal reaches it.
-    const connection: AppConnection = { socket, ...claims, isAuthenticated: false, sessionEventsSent: Promise.resolve() };
+    const connection: AppConnection = {
+      socket,
+      ...claims,
+      isAuthenticated: false,
+      sessionEventsSent: Promise.resolve(),
+    };
     appConnections.add(connection);
     await requireActiveSession(database, claims, clock.now());
     const membership = await findMembership(database, claims.userId);

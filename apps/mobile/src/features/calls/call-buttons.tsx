@@ -12,7 +12,11 @@ import { useStartCall } from './use-start-call';
 
 export function CallButtons({ device }: DeviceProps): ReactNode {
   const startCall = useStartCall();
-  const sharedProps = { colors: useTheme().tones.primary, isDisabled: useAppSelector(selectIsOffline), style: styles.button };
+  const sharedProps = {
+    colors: useTheme().tones.primary,
+    isDisabled: useAppSelector(selectIsOffline),
+    style: styles.button,
+  };
   return (
     <View style={styles.row}>
       <CallIconButton label="Voice call" icon={Phone} onPress={() => startCall(device, 'voice')} {...sharedProps} />

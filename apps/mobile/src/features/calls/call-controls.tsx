@@ -33,7 +33,13 @@ function Control({ label, icon: Icon, isOn, colors, onPress }: ControlProps): Re
   }
 
   return (
-    <Touchable label={label} role={isOn === undefined ? 'button' : 'switch'} aria-checked={isOn} onPress={handlePress} style={styles.control}>
+    <Touchable
+      label={label}
+      role={isOn === undefined ? 'button' : 'switch'}
+      aria-checked={isOn}
+      onPress={handlePress}
+      style={styles.control}
+    >
       <View style={[styles.circle, { backgroundColor }]}>
         <Icon size={26} color={color} />
       </View>
@@ -52,7 +58,12 @@ export function CallControls({ phoneCall }: PhoneCallProps): ReactNode {
     <View style={styles.row}>
       <Control label="Mute" icon={MicOff} isOn={isMuted} onPress={() => session.media.setMuted(!isMuted)} />
       <Control label="Speaker" icon={Volume2} isOn={isSpeakerOn} onPress={() => devices.setSpeakerOn(!isSpeakerOn)} />
-      <Control label="Video" icon={Video} isOn={isCameraOn} onPress={() => void devices.setCamera(isCameraOn ? null : 'user')} />
+      <Control
+        label="Video"
+        icon={Video}
+        isOn={isCameraOn}
+        onPress={() => void devices.setCamera(isCameraOn ? null : 'user')}
+      />
       <Control label="End" icon={PhoneOff} colors={callColors.end} onPress={() => phoneCall.hangUp()} />
     </View>
   );
@@ -62,7 +73,12 @@ export function IncomingCallControls({ phoneCall, kind }: PhoneCallProps & { kin
   return (
     <View style={styles.row}>
       <Control label="Decline" icon={PhoneOff} colors={callColors.end} onPress={() => phoneCall.hangUp()} />
-      <Control label="Answer" icon={kind === 'video' ? Video : Phone} colors={callColors.accept} onPress={() => phoneCall.answer()} />
+      <Control
+        label="Answer"
+        icon={kind === 'video' ? Video : Phone}
+        colors={callColors.accept}
+        onPress={() => phoneCall.answer()}
+      />
     </View>
   );
 }

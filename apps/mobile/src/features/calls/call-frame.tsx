@@ -39,7 +39,12 @@ export function CallFrame({ childName, video, footer, onBack, children }: CallFr
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <View role="dialog" aria-modal aria-label={`Call with ${childName}`} style={[StyleSheet.absoluteFill, styles.frame]}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={`Call with ${childName}`}
+      style={[StyleSheet.absoluteFill, styles.frame]}
+    >
       <StatusBar style="light" />
       {video}
       <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>

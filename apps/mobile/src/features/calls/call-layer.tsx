@@ -36,7 +36,8 @@ function OpenCall({ request, device }: { request: CallRequest; device: Device })
   const dispatch = useAppDispatch();
   const { outcome, isMinimized } = useAppSelector(selectCallScreen);
   const [phoneCall] = useState(
-    () => new PhoneCall({ request, childName: device.childName, callTransport, foregroundMonitor, appSocket, dispatch }),
+    () =>
+      new PhoneCall({ request, childName: device.childName, callTransport, foregroundMonitor, appSocket, dispatch }),
   );
 
   useEffect(() => {

@@ -27,7 +27,11 @@ export function CallLinkScreen(): ReactNode {
 
   return (
     <ScrollScreen header={<StackHeader title="Call" />}>
-      {query.error ? <ErrorState title="We couldn't load this call" query={query} /> : <ListSkeleton label="Loading the call" />}
+      {query.error ? (
+        <ErrorState title="We couldn't load this call" query={query} />
+      ) : (
+        <ListSkeleton label="Loading the call" />
+      )}
     </ScrollScreen>
   );
 }

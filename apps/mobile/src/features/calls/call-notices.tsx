@@ -16,10 +16,20 @@ export function CallNotices({ device, phoneCall }: DeviceProps & PhoneCallProps)
   return (
     <>
       {phase === 'ringing' && !device.online && (
-        <Banner tone="warning" icon={WifiOff} message="The watch is offline. We'll keep trying." action={dialWatch ? { label: 'Dial its number', onPress: dialWatch } : undefined} />
+        <Banner
+          tone="warning"
+          icon={WifiOff}
+          message="The watch is offline. We'll keep trying."
+          action={dialWatch ? { label: 'Dial its number', onPress: dialWatch } : undefined}
+        />
       )}
       {cameraProblem === 'refused' && (
-        <Banner tone="warning" icon={VideoOff} message={`Camera access is off, so ${device.childName} can only hear you.`} action={{ label: 'Open Settings', onPress: () => void externalApps.openSettings() }} />
+        <Banner
+          tone="warning"
+          icon={VideoOff}
+          message={`Camera access is off, so ${device.childName} can only hear you.`}
+          action={{ label: 'Open Settings', onPress: () => void externalApps.openSettings() }}
+        />
       )}
       {cameraProblem === 'unavailable' && (
         <Banner tone="warning" icon={VideoOff} message="We couldn't start your camera. Another app may be using it." />

@@ -45,7 +45,8 @@ function useAutomaticClose({ endedAtMs }: CallOutcome): void {
 function useMemberNameGetter(): (userId: string) => string {
   const ownUserId = useAppSelector(selectUserId);
   const members = useGetFamilyQuery().data?.members;
-  return (userId) => userId === ownUserId ? 'You' : (members?.find((member) => member.userId === userId)?.displayName ?? 'Someone');
+  return (userId) =>
+    userId === ownUserId ? 'You' : (members?.find((member) => member.userId === userId)?.displayName ?? 'Someone');
 }
 
 export function CallOutcomeScreen({ device, kind, outcome }: CallOutcomeScreenProps): ReactNode {
@@ -63,11 +64,17 @@ export function CallOutcomeScreen({ device, kind, outcome }: CallOutcomeScreenPr
 
   const footer = (
     <>
-      {canDial && <Button label="Dial the watch's number" icon={Phone} variant={callColors.selected} onPress={dialWatch} />}
+      {canDial && (
+        <Button label="Dial the watch's number" icon={Phone} variant={callColors.selected} onPress={dialWatch} />
+      )}
       <View style={styles.actions}>
         <Button label="Close" variant={callColors.control} onPress={close} style={styles.action} />
-        {action === 'open_settings' && <Button label="Open Settings" onPress={() => void externalApps.openSettings()} {...actionProps} />}
-        {action && action !== 'open_settings' && <Button label={CALL_LABELS[action]} onPress={() => startCall(device, kind)} {...actionProps} />}
+        {action === 'open_settings' && (
+          <Button label="Open Settings" onPress={() => void externalApps.openSettings()} {...actionProps} />
+        )}
+        {action && action !== 'open_settings' && (
+          <Button label={CALL_LABELS[action]} onPress={() => startCall(device, kind)} {...actionProps} />
+        )}
       </View>
     </>
   );

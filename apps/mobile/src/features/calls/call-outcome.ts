@@ -42,7 +42,10 @@ export function describeOutcome(outcome: CallOutcome, { childName, getMemberName
     case 'answered_elsewhere':
       return { title: 'Call answered', message: `${getMemberName(outcome.answeredBy)} answered on another phone.` };
     case 'no_answer':
-      return { ...describeFailure('There was no answer. The watch may be switched off or have no signal.'), subtitle: 'Watch offline' };
+      return {
+        ...describeFailure('There was no answer. The watch may be switched off or have no signal.'),
+        subtitle: 'Watch offline',
+      };
     case 'connect_failed':
       return describeFailure("We couldn't connect to the watch. The signal may be too weak.");
     case 'connection_lost':

@@ -28,7 +28,11 @@ export function CallScreen(props: CallScreenProps): ReactNode {
 /** Android's back button does nothing here, so that a call cannot be declined by accident. */
 function IncomingCall({ device, request, phoneCall }: CallScreenProps): ReactNode {
   return (
-    <CallFrame childName={device.childName} footer={<IncomingCallControls phoneCall={phoneCall} kind={request.kind} />} onBack={() => undefined}>
+    <CallFrame
+      childName={device.childName}
+      footer={<IncomingCallControls phoneCall={phoneCall} kind={request.kind} />}
+      onBack={() => undefined}
+    >
       <CallPortrait device={device} isRinging>
         <Text role="alert" color="onAccent" isCentered>
           {request.kind === 'video' ? 'Incoming video call' : 'Incoming voice call'}

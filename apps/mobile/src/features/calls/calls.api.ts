@@ -1,4 +1,11 @@
-import { CallSchema, JoinedCallSchema, type Call, type CallKind, type JoinedCall, type LeaveReason } from '@family-safety/contract/calls';
+import {
+  CallSchema,
+  JoinedCallSchema,
+  type Call,
+  type CallKind,
+  type JoinedCall,
+  type LeaveReason,
+} from '@family-safety/contract/calls';
 import { createListSchema, type List } from '@family-safety/contract/primitives';
 import { api } from '../../store/api';
 

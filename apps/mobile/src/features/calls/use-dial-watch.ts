@@ -14,6 +14,8 @@ export function useDialWatch({ simNumber }: Device): (() => void) | null {
 
   return () => {
     dispatch(callClosed());
-    externalApps.dialNumber(simNumber).catch(() => showToast({ tone: 'danger', icon: PhoneOff, title: `We couldn't dial ${simNumber} on this phone` }));
+    externalApps
+      .dialNumber(simNumber)
+      .catch(() => showToast({ tone: 'danger', icon: PhoneOff, title: `We couldn't dial ${simNumber} on this phone` }));
   };
 }

@@ -52,7 +52,11 @@ export async function lockSessionCall(transaction: Transaction, request: CallReq
   return lockedCall;
 }
 
-export async function lockWatchCall(transaction: Transaction, watch: WatchBinding, callId: string): Promise<LockedCall> {
+export async function lockWatchCall(
+  transaction: Transaction,
+  watch: WatchBinding,
+  callId: string,
+): Promise<LockedCall> {
   const lockedCall = await lockCallOfDevice(transaction, watch.deviceId, callId);
   if (lockedCall.device.bindState !== 'bound') throw createNotFoundError(callId);
   return lockedCall;

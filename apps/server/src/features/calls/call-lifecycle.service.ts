@@ -18,7 +18,12 @@ export type CallDependencies = Pick<ServerContext, 'database' | 'jobs' | 'config
 type NewCall = Pick<CallRow, 'direction' | 'kind'> & Partial<Pick<CallRow, 'id' | 'userId' | 'sessionId'>>;
 
 /** Inserts a ringing call. The caller holds the lock of `device`, and publishes the update. */
-export async function startCall(transaction: Transaction, device: DeviceRow, newCall: NewCall, now: Date): Promise<CallRow> {
+export async function startCall(
+  transaction: Transaction,
+  device: DeviceRow,
+  newCall: NewCall,
+  now: Date,
+): Promise<CallRow> {
   if (device.bindState !== 'bound')
     throw new AppError('device_not_bound', `Device not bound: deviceId=${device.id}, bindState=${device.bindState}`);
   if (await findOpenCall(transaction, device.id))
@@ -28,7 +33,12 @@ export async function startCall(transaction: Transaction, device: DeviceRow, new
 }
 
 /** `session` is the answering member's, or null if the watch answers. The caller publishes the update. */
-export function activateCall(transaction: Transaction, call: CallRow, session: SessionClaims | null, now: Date): Promise<CallRow> {
+export function activateCall(
+  transaction: Transaction,
+  call: CallRow,
+  session: SessionClaims | null,
+  now: Date,
+): Promise<CallRow> {
   const expectedDirection = session ? 'from_watch' : 'to_watch';
   if (call.state !== 'ringing' || call.direction !== expectedDirection) {
     throw new AppError(

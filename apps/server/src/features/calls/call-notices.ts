@@ -60,7 +60,11 @@ export async function recordFinishedCall(
 ): Promise<void> {
   const { callerId } = serializeCall(call);
   const durationS = call.connectedAt && Math.round((now.getTime() - call.connectedAt.getTime()) / SECOND_MS);
-  await appendThreadLine(transaction, { deviceId: device.id, userId: callerId, now }, { type: 'call', kind: call.kind, durationS });
+  await appendThreadLine(
+    transaction,
+    { deviceId: device.id, userId: callerId, now },
+    { type: 'call', kind: call.kind, durationS },
+  );
   if (call.direction === 'from_watch' && call.state === 'missed' && call.endReason !== 'declined')
     await enqueueCallPush(transaction, jobs, { device, call }, 'missed_call');
 }

@@ -31,7 +31,12 @@ async function recordFrame(
   });
 }
 
-export function relayPhoneFrame(database: Database, session: SessionClaims, frame: CallFrame, now: Date): Promise<void> {
+export function relayPhoneFrame(
+  database: Database,
+  session: SessionClaims,
+  frame: CallFrame,
+  now: Date,
+): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const { device, call } = await lockSessionCall(transaction, { ...session, callId: frame.callId });
     await recordFrame(transaction, call, { sender: 'phone', frame, now });

@@ -21,7 +21,11 @@ async function sendRefusedSignal(user: TestUser, callId: string) {
   return (await socket.takeEvent('call_frame_refused')).error;
 }
 
-test('signals larger than an event pass in order, both ways, between two servers', async ({ server, family, onTestFinished }) => {
+test('signals larger than an event pass in order, both ways, between two servers', async ({
+  server,
+  family,
+  onTestFinished,
+}) => {
   const secondServer = await startTestServer({ environment: { DATABASE_URL: server.databaseUrl } });
   onTestFinished(() => secondServer.stop());
   const socket = await new TestUser(secondServer.url, family.admin).openSocket();
@@ -49,7 +53,7 @@ test('a repeated signal is relayed again', async ({ family }) => {
 });
 
 test("the watch's frames reach only the session that answered", async ({ server, family }) => {
-  const otherSession = await signIn(server, family.admin.user.email);
+  const otherSession = await signIn(server, family.admin.user.authId);
   const [socket, otherSocket] = await Promise.all([family.admin.openSocket(), otherSession.openSocket()]);
   const callId = await callFamily(family);
   await family.admin.post(`/v1/calls/${callId}/answer`);
@@ -94,7 +98,7 @@ test('a signal from a member who did not answer is refused as forbidden', async 
 test("a signal from the caller's other session is refused as forbidden", async ({ server, family }) => {
   const callId = await startActiveCall(family);
 
-  expect(await sendRefusedSignal(await signIn(server, family.admin.user.email), callId)).toBe('forbidden');
+  expect(await sendRefusedSignal(await signIn(server, family.admin.user.authId), callId)).toBe('forbidden');
 });
 
 test('a signal before the watch has answered is refused as forbidden', async ({ family }) => {

@@ -8,7 +8,8 @@ import { registerCallRoutes } from './calls.routes';
 import { answerWatchCall, leaveWatchCall, placeWatchCall, takeCallDownlinks } from './watch-calls.service';
 
 export function registerCalls(context: ServerContext): void {
-  const { httpServer, database, jobs, config, uplinks, downlinks, events, appConnections, scheduler, retention } = context;
+  const { httpServer, database, jobs, config, uplinks, downlinks, events, appConnections, scheduler, retention } =
+    context;
   const dependencies = { database, jobs, config };
   registerCallRoutes(httpServer, dependencies);
 

@@ -21,16 +21,28 @@ export async function findCall(database: Queryable, callId: string): Promise<Cal
 }
 
 export async function findOpenCall(database: Queryable, deviceId: string): Promise<CallRow | undefined> {
-  const [call] = await database.select().from(calls).where(and(eq(calls.deviceId, deviceId), isOpen));
+  const [call] = await database
+    .select()
+    .from(calls)
+    .where(and(eq(calls.deviceId, deviceId), isOpen));
   return call;
 }
 
 export function listNewestCalls(database: Queryable, deviceId: string, maxCount: number): Promise<CallRow[]> {
-  return database.select().from(calls).where(eq(calls.deviceId, deviceId)).orderBy(desc(calls.sequence)).limit(maxCount);
+  return database
+    .select()
+    .from(calls)
+    .where(eq(calls.deviceId, deviceId))
+    .orderBy(desc(calls.sequence))
+    .limit(maxCount);
 }
 
 export function listOpenCallsOfUser(database: Queryable, userId: string): Promise<CallRow[]> {
-  return database.select().from(calls).where(and(eq(calls.userId, userId), isOpen)).orderBy(calls.deviceId);
+  return database
+    .select()
+    .from(calls)
+    .where(and(eq(calls.userId, userId), isOpen))
+    .orderBy(calls.deviceId);
 }
 
 export function listCallsRingingUser(database: Queryable, userId: string): Promise<CallRow[]> {

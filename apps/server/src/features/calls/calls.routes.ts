@@ -1,4 +1,10 @@
-import { CallEndInputSchema, CallInputSchema, CallParamsSchema, CallSchema, JoinedCallSchema } from '@family-safety/contract/calls';
+import {
+  CallEndInputSchema,
+  CallInputSchema,
+  CallParamsSchema,
+  CallSchema,
+  JoinedCallSchema,
+} from '@family-safety/contract/calls';
 import { DeviceParamsSchema } from '@family-safety/contract/devices';
 import { createListSchema, NoContentSchema } from '@family-safety/contract/primitives';
 import type { HttpServer } from '../../http/http-server';
@@ -10,20 +16,38 @@ export function registerCallRoutes(server: HttpServer, dependencies: CallDepende
 
   server.post(
     '/v1/devices/:deviceId/calls',
-    { schema: { summary: 'Call a watch', params: DeviceParamsSchema, body: CallInputSchema, response: { 201: JoinedCallSchema } } },
+    {
+      schema: {
+        summary: 'Call a watch',
+        params: DeviceParamsSchema,
+        body: CallInputSchema,
+        response: { 201: JoinedCallSchema },
+      },
+    },
     async ({ userId, sessionId, params, body, now }, reply) =>
       reply.code(201).send(await placeCall(dependencies, { userId, sessionId, ...params }, body.kind, now)),
   );
 
   server.get(
     '/v1/devices/:deviceId/calls',
-    { schema: { summary: 'List the 50 newest calls, newest first', params: DeviceParamsSchema, response: { 200: createListSchema(CallSchema) } } },
+    {
+      schema: {
+        summary: 'List the 50 newest calls, newest first',
+        params: DeviceParamsSchema,
+        response: { 200: createListSchema(CallSchema) },
+      },
+    },
     async ({ userId, params }) => ({ items: await listCalls(database, { userId, ...params }) }),
   );
 
   server.get(
     '/v1/me/incoming-calls',
-    { schema: { summary: 'List the calls that are ringing for the user, oldest first', response: { 200: createListSchema(CallSchema) } } },
+    {
+      schema: {
+        summary: 'List the calls that are ringing for the user, oldest first',
+        response: { 200: createListSchema(CallSchema) },
+      },
+    },
     async ({ userId }) => ({ items: await listIncomingCalls(database, userId) }),
   );
 
@@ -35,13 +59,21 @@ export function registerCallRoutes(server: HttpServer, dependencies: CallDepende
 
   server.post(
     '/v1/calls/:callId/answer',
-    { schema: { summary: 'Answer a call from a watch', params: CallParamsSchema, response: { 200: JoinedCallSchema } } },
+    {
+      schema: { summary: 'Answer a call from a watch', params: CallParamsSchema, response: { 200: JoinedCallSchema } },
+    },
     ({ userId, sessionId, params, now }) => answerCall(dependencies, { userId, sessionId, ...params }, now),
   );
 
   server.post(
     '/v1/calls/:callId/decline',
-    { schema: { summary: 'Decline a call from a watch, for this user only', params: CallParamsSchema, response: { 204: NoContentSchema } } },
+    {
+      schema: {
+        summary: 'Decline a call from a watch, for this user only',
+        params: CallParamsSchema,
+        response: { 204: NoContentSchema },
+      },
+    },
     async ({ userId, sessionId, params, now }, reply) => {
       await declineCall(dependencies, { userId, sessionId, ...params }, now);
       return reply.code(204).send();
@@ -50,7 +82,14 @@ export function registerCallRoutes(server: HttpServer, dependencies: CallDepende
 
   server.post(
     '/v1/calls/:callId/end',
-    { schema: { summary: 'End a call that this session has placed or answered', params: CallParamsSchema, body: CallEndInputSchema, response: { 204: NoContentSchema } } },
+    {
+      schema: {
+        summary: 'End a call that this session has placed or answered',
+        params: CallParamsSchema,
+        body: CallEndInputSchema,
+        response: { 204: NoContentSchema },
+      },
+    },
     async ({ userId, sessionId, params, body, now }, reply) => {
       await leaveCall(dependencies, { userId, sessionId, ...params }, body.reason, now);
       return reply.code(204).send();

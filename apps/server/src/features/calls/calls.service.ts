@@ -33,7 +33,11 @@ export function placeCall(
 }
 
 /** The first answer takes the call. Every later one fails with `call_not_ringing`. */
-export function answerCall({ database, config }: CallDependencies, request: CallRequest, now: Date): Promise<JoinedCall> {
+export function answerCall(
+  { database, config }: CallDependencies,
+  request: CallRequest,
+  now: Date,
+): Promise<JoinedCall> {
   const { userId, sessionId } = request;
   return runTransaction(database, async (transaction) => {
     const { device, call: ringingCall } = await lockFamilyCall(transaction, request);
@@ -60,7 +64,12 @@ export function declineCall({ database, jobs }: CallDependencies, request: CallR
   });
 }
 
-export function leaveCall({ database, jobs }: CallDependencies, request: CallRequest, reason: LeaveReason, now: Date): Promise<void> {
+export function leaveCall(
+  { database, jobs }: CallDependencies,
+  request: CallRequest,
+  reason: LeaveReason,
+  now: Date,
+): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const lockedCall = await lockSessionCall(transaction, request);
     const endReason = classifyLeave(lockedCall.call, 'phone', reason);

@@ -1,6 +1,17 @@
 import type { Call, CallEndReason, CallKind, CallSignal, CallState } from '@family-safety/contract/calls';
 import { sql } from 'drizzle-orm';
-import { bigserial, boolean, index, integer, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigserial,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
 import { users } from '../account/account.tables';
 import { sessions } from '../auth/auth.tables';

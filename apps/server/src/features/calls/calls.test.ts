@@ -3,7 +3,14 @@ import { CALL_RECONNECT_TIMEOUT_MS, CALL_TIMEOUT_MS } from '@family-safety/contr
 import { SECOND_MS } from '@family-safety/contract/time';
 import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
-import { buildHeartbeat, callFamily, callWatch, getCall, startActiveCall, startConnectedCall } from '../../../test/call-scenarios';
+import {
+  buildHeartbeat,
+  callFamily,
+  callWatch,
+  getCall,
+  startActiveCall,
+  startConnectedCall,
+} from '../../../test/call-scenarios';
 import { registerPushToken, waitForPush } from '../../../test/push';
 import { addFamilyMember, createFamilyWithWatch, disconnectWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
@@ -77,7 +84,10 @@ describe('a call to the watch', () => {
   });
 
   test('is refused while the watch is powered off', async ({ server, family }) => {
-    await server.database.update(devices).set({ poweredOffAt: server.clock.now() }).where(eq(devices.id, family.deviceId));
+    await server.database
+      .update(devices)
+      .set({ poweredOffAt: server.clock.now() })
+      .where(eq(devices.id, family.deviceId));
 
     const response = await family.admin.request('POST', `${family.devicePath}/calls`, { kind: 'voice' });
 
@@ -100,7 +110,11 @@ describe('a call from the watch', () => {
 
     const callId = await callFamily(family);
 
-    expect((await socket.takeEvent('call_updated')).call).toMatchObject({ id: callId, callerId: null, state: 'ringing' });
+    expect((await socket.takeEvent('call_updated')).call).toMatchObject({
+      id: callId,
+      callerId: null,
+      state: 'ringing',
+    });
     expect(await waitForPush(server, pushToken, 'call')).toMatchObject({ priority: 'high', data: { callId } });
   });
 
@@ -171,7 +185,10 @@ describe('a call from the watch', () => {
 describe('a connected call', () => {
   const LOST_CALL = { state: 'ended', endReason: 'connection_lost' };
 
-  test('becomes one line in the chat thread, with its duration, when both peers hang up', async ({ server, family }) => {
+  test('becomes one line in the chat thread, with its duration, when both peers hang up', async ({
+    server,
+    family,
+  }) => {
     const callId = await startConnectedCall(family);
     await server.clock.advance(12 * SECOND_MS);
 
@@ -182,7 +199,7 @@ describe('a connected call', () => {
 
     expect(await getCall(family, callId)).toMatchObject({ state: 'ended', endReason: 'hung_up' });
     expect(await family.admin.list(`${family.devicePath}/messages`)).toMatchObject([
-      { line: { type: 'call', durationS: 12 } },
+      { kind: 'voice_call', durationS: 12 },
     ]);
   });
 
@@ -202,7 +219,8 @@ describe('a connected call', () => {
     };
 
     for (let round = 0; round < 3; round += 1) {
-      for (const peer of peers) if ((await getCall(family, heartbeat.callId)).state === 'active') await sendHeartbeat[peer]();
+      for (const peer of peers)
+        if ((await getCall(family, heartbeat.callId)).state === 'active') await sendHeartbeat[peer]();
       await server.clock.advance(20 * SECOND_MS);
     }
 

@@ -5,7 +5,11 @@ import { createIceServers } from './ice-servers';
 const TURN_SECRET = 'the-shared-secret-of-the-test-relay';
 
 function parseConfig(environment: Record<string, string>) {
-  const requiredSettings = { DATABASE_URL: 'postgres://localhost/test', PUBLIC_URL: 'http://localhost', SECRET_KEY: 'k'.repeat(32) };
+  const requiredSettings = {
+    DATABASE_URL: 'postgres://localhost/test',
+    PUBLIC_URL: 'http://localhost',
+    SECRET_KEY: 'k'.repeat(32),
+  };
   return parseServerConfig({ ...requiredSettings, ...environment });
 }
 
