@@ -14,7 +14,7 @@ async function captureCall(page: Page, expectedText: string, name: string) {
 }
 
 test('a connected call', async ({ peers: { phone, face, probes } }) => {
-  await pressButtons(phone, 'Voice call');
+  await pressButtons(phone, 'Call');
   await expect(face.getByText('Incoming voice call')).toBeVisible();
   await captureScreen(face, 'watch-call-incoming');
   await pressButtons(face, 'Answer');
@@ -42,18 +42,18 @@ test('a call that does not connect', async ({ server, openApp }) => {
   const family = await createFamilyWithWatch(server, { simNumber: SIM_NUMBER });
   const page = await openApp({
     user: family.admin,
-    path: `/chat/${family.deviceId}`,
     permissionStates: { camera: 'blocked' },
   });
   const takeRingingCall = () => family.watch.events.take((event) => event.state === 'ringing');
 
-  await pressButtons(page, 'Video call');
+  await pressButtons(page, 'Call');
+  await page.getByRole('switch', { name: 'Video' }).click();
   await family.watch.client.send({ type: 'call_answer', callId: (await takeRingingCall()).callId });
   await captureCall(page, 'Connecting…', 'connecting-camera-refused');
 
   await pressButtons(page, 'End');
   await family.watch.events.take((event) => event.state === 'missed');
-  await pressButtons(page, 'Voice call');
+  await pressButtons(page, 'Call');
   await captureCall(page, 'Ringing the watch…', 'ringing');
   await family.watch.client.send({ type: 'call_end', callId: (await takeRingingCall()).callId, reason: 'hung_up' });
   await captureCall(page, 'Call declined', 'declined');
@@ -78,17 +78,17 @@ test('an incoming call', async ({ server, openApp }) => {
   const secondCallId = await callFamily(family);
   await expect(page.getByText('Incoming voice call')).toBeVisible();
   await grandma.post(`/v1/calls/${secondCallId}/answer`);
-  await captureCall(page, 'Grandma answered', 'answered-elsewhere');
+  await captureCall(page, 'Answered by Grandma', 'answered-elsewhere');
 
   await pressButtons(page, 'Close', 'Call');
   await captureCall(page, 'Watch busy', 'busy');
 });
 
 test('a refused microphone', async ({ server, openApp }) => {
-  const { admin, deviceId } = await createFamilyWithWatch(server);
-  const page = await openApp({ user: admin, path: `/chat/${deviceId}`, permissionStates: { microphone: 'blocked' } });
+  const { admin } = await createFamilyWithWatch(server);
+  const page = await openApp({ user: admin, permissionStates: { microphone: 'blocked' } });
 
-  await pressButtons(page, 'Voice call');
+  await pressButtons(page, 'Call');
 
   await captureCall(page, 'Microphone access is off', 'microphone-refused');
 });

@@ -52,6 +52,35 @@ CREATE TABLE "sign_in_challenges" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "call_signals" (
+	"call_id" uuid NOT NULL,
+	"sender" text NOT NULL,
+	"sequence" integer NOT NULL,
+	"signal" jsonb NOT NULL,
+	"is_sent_to_watch" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "call_signals_call_id_sender_sequence_pk" PRIMARY KEY("call_id","sender","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"direction" text NOT NULL,
+	"kind" text NOT NULL,
+	"state" text DEFAULT 'ringing' NOT NULL,
+	"device_id" uuid NOT NULL,
+	"user_id" uuid,
+	"session_id" uuid,
+	"watch_connection_id" uuid,
+	"declined_user_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"connected_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"end_reason" text,
+	"expires_at" timestamp (3) with time zone,
+	"phone_expires_at" timestamp (3) with time zone,
+	"watch_expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"device_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -268,6 +297,10 @@ CREATE TABLE "safe_zones" (
 --> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "call_signals" ADD CONSTRAINT "call_signals_call_id_calls_id_fk" FOREIGN KEY ("call_id") REFERENCES "public"."calls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calls" ADD CONSTRAINT "calls_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_user_id_users_id_fk" FOREIGN KEY ("sender_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -300,6 +333,10 @@ CREATE INDEX "alerts_device_id_index" ON "alerts" USING btree ("device_id");--> 
 CREATE INDEX "alerts_occurred_at_index" ON "alerts" USING btree ("occurred_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_challenges_account_key_created_at_index" ON "sign_in_challenges" USING btree ("account_key","created_at");--> statement-breakpoint
+CREATE INDEX "calls_device_id_sequence_index" ON "calls" USING btree ("device_id","sequence");--> statement-breakpoint
+CREATE INDEX "calls_user_id_index" ON "calls" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "calls_session_id_index" ON "calls" USING btree ("session_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "calls_open_device_id_unique" ON "calls" USING btree ("device_id") WHERE ended_at IS NULL;--> statement-breakpoint
 CREATE INDEX "messages_device_id_sequence_index" ON "messages" USING btree ("device_id","sequence");--> statement-breakpoint
 CREATE INDEX "messages_sender_user_id_index" ON "messages" USING btree ("sender_user_id");--> statement-breakpoint
 CREATE INDEX "messages_awaiting_delivery_index" ON "messages" USING btree ("device_id") WHERE status = 'sent' AND sender_type = 'user' AND kind IN ('text', 'voice');--> statement-breakpoint

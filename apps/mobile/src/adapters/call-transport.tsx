@@ -1,10 +1,10 @@
-import { CAMERA_CONSTRAINTS, type RtcPlatform } from '@family-safety/call-client/rtc-platform';
+import { CAMERA_CONSTRAINTS, type MediaTrack, type RtcPlatform } from '@family-safety/call-client/rtc-platform';
 import { Camera } from 'expo-camera';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import * as NotifyKit from 'react-native-notify-kit';
-import { mediaDevices, MediaStream, RTCPeerConnection, RTCView, type MediaStreamTrack } from 'react-native-webrtc';
+import { mediaDevices, MediaStream, MediaStreamTrack, RTCPeerConnection, RTCView } from 'react-native-webrtc';
 import type { CallTransport, VideoViewProps } from '../platform/call-transport';
 import { createCallAudio } from './call-audio';
 import { createCallForegroundService } from './call-foreground-service';
@@ -32,8 +32,13 @@ const rtc: RtcPlatform = {
   },
 };
 
+function createStream(track: MediaTrack): MediaStream {
+  if (track instanceof MediaStreamTrack) return new MediaStream([track]);
+  throw new TypeError('Invalid track: expected a MediaStreamTrack of react-native-webrtc');
+}
+
 function VideoView({ track, isMirrored = false, isOverlay = false }: VideoViewProps): ReactNode {
-  const stream = useMemo(() => new MediaStream([track as MediaStreamTrack]), [track]);
+  const stream = useMemo(() => createStream(track), [track]);
   useEffect(() => () => stream.release(false), [stream]);
   return (
     <RTCView

@@ -1,13 +1,14 @@
 import { SECOND_MS } from '@family-safety/contract/time';
 import { browserRtc, BrowserVideo } from '@family-safety/preview/stand-ins/browser-rtc';
-import { startRingingTone, stopRingingTone } from '@family-safety/preview/stand-ins/ringing-tone';
 import type { WatchCall, WatchCallEnding } from '@family-safety/simulated-watch/features/calls';
 import { Phone, PhoneOff, Video } from 'lucide-react';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { FaceFeature, WatchProps } from '../face/face-feature';
+import { useRingtone } from '../face/use-ringtone';
 import './calls.css';
 
+const RINGTONE_FREQUENCY_HZ = 520;
 const ENDING_DURATION_MS = 3 * SECOND_MS;
 
 const PHASE_TEXTS = {
@@ -49,10 +50,7 @@ function CallMenu({ watch }: WatchProps): ReactNode {
 
 /** A call from the family rings in quiet hours too. */
 function IncomingCall({ watch, call }: CallProps): ReactNode {
-  useEffect(() => {
-    startRingingTone();
-    return stopRingingTone;
-  }, []);
+  useRingtone(RINGTONE_FREQUENCY_HZ);
 
   return (
     <div className="overlay centered">

@@ -9,10 +9,9 @@ import { spacing } from '../../design/tokens';
 import { useNow } from '../../formatting/use-now';
 import { usePlatformServices } from '../../platform/platform-services';
 import { useAppEvent } from '../../realtime/use-app-event';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectUserId } from '../../store/session.slice';
+import { useAppDispatch } from '../../store/hooks';
 import type { DeviceProps } from '../devices/device-route';
-import { useGetFamilyQuery } from '../family/family.api';
+import { useFormatMember } from '../family/use-format-member';
 import { callColors } from './call-colors';
 import { CallFrame } from './call-frame';
 import { describeOutcome, type CallOutcome } from './call-outcome';
@@ -42,22 +41,15 @@ function useAutomaticClose({ endedAtMs }: CallOutcome): void {
   }, [isExpired, dispatch]);
 }
 
-function useMemberNameGetter(): (userId: string) => string {
-  const ownUserId = useAppSelector(selectUserId);
-  const members = useGetFamilyQuery().data?.members;
-  return (userId) =>
-    userId === ownUserId ? 'You' : (members?.find((member) => member.userId === userId)?.displayName ?? 'Someone');
-}
-
 export function CallOutcomeScreen({ device, kind, outcome }: CallOutcomeScreenProps): ReactNode {
   const { externalApps } = usePlatformServices();
   const dispatch = useAppDispatch();
   const startCall = useStartCall();
   const dialWatch = useDialWatch(device);
-  const getMemberName = useMemberNameGetter();
+  const formatMember = useFormatMember();
   useAutomaticClose(outcome);
 
-  const { title, subtitle, message, action } = describeOutcome(outcome, { childName: device.childName, getMemberName });
+  const { title, subtitle, message, action } = describeOutcome(outcome, { childName: device.childName, formatMember });
   const canDial = dialWatch !== null && (action === 'retry' || action === 'open_settings');
   const actionProps = { variant: canDial ? callColors.control : callColors.selected, style: styles.action };
   const close = (): void => void dispatch(callClosed());

@@ -21,15 +21,14 @@ interface OutcomeDescription {
 
 interface OutcomeNames {
   childName: string;
-  /** Returns the subject of a sentence, such as "Grandma" or "You". */
-  getMemberName: (userId: string) => string;
+  formatMember: (userId: string) => string;
 }
 
 function describeFailure(message: string): OutcomeDescription {
   return { title: 'Call failed', message, action: 'retry' };
 }
 
-export function describeOutcome(outcome: CallOutcome, { childName, getMemberName }: OutcomeNames): OutcomeDescription {
+export function describeOutcome(outcome: CallOutcome, { childName, formatMember }: OutcomeNames): OutcomeDescription {
   const duration = outcome.durationMs === null ? undefined : formatTimer(outcome.durationMs);
   switch (outcome.reason) {
     case 'hung_up':
@@ -40,7 +39,7 @@ export function describeOutcome(outcome: CallOutcome, { childName, getMemberName
     case 'missed':
       return { title: 'Missed call', message: `${childName} tried to call you.`, action: 'call_back' };
     case 'answered_elsewhere':
-      return { title: 'Call answered', message: `${getMemberName(outcome.answeredBy)} answered on another phone.` };
+      return { title: 'Call answered', message: `Answered by ${formatMember(outcome.answeredBy)} on another phone.` };
     case 'no_answer':
       return {
         ...describeFailure('There was no answer. The watch may be switched off or have no signal.'),

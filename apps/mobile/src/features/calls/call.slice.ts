@@ -64,12 +64,20 @@ export const callSlice = createSlice({
     selectCallRequest: (state) => state.request,
     selectCallScreen: (state) => state.screen,
     selectIsCallInProgress: isInProgress,
+    /** Whether the call covers the app. A minimized call does not. */
+    selectIsCallScreenOpen: ({ request, screen }) => request !== null && !screen.isMinimized,
     selectShownCallIds: (state) => state.shownCallIds,
   },
 });
 
 export const { callOpened, callScreenChanged, callClosed } = callSlice.actions;
-export const { selectCallRequest, selectCallScreen, selectIsCallInProgress, selectShownCallIds } = callSlice.selectors;
+export const {
+  selectCallRequest,
+  selectCallScreen,
+  selectIsCallInProgress,
+  selectIsCallScreenOpen,
+  selectShownCallIds,
+} = callSlice.selectors;
 
 export function openIncomingCall(incomingCall: Call): ReturnType<typeof callOpened> {
   return callOpened({ deviceId: incomingCall.deviceId, kind: incomingCall.kind, incomingCall });

@@ -11,9 +11,10 @@ import { api } from '../../store/api';
 
 export const callsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listIncomingCalls: build.query<List<Call>, void>({
+    listIncomingCalls: build.query<Call[], void>({
       query: () => '/v1/me/incoming-calls',
-      responseSchema: createListSchema(CallSchema),
+      rawResponseSchema: createListSchema(CallSchema),
+      transformResponse: ({ items }: List<Call>) => items,
       providesTags: ['Calls'],
     }),
     getCall: build.query<Call, string>({

@@ -8,7 +8,7 @@ export function useIncomingCalls(): void {
   const dispatch = useAppDispatch();
   const isCallInProgress = useAppSelector(selectIsCallInProgress);
   const shownCallIds = useAppSelector(selectShownCallIds);
-  const nextCall = useListIncomingCallsQuery().data?.items.find(({ id }) => !shownCallIds.includes(id));
+  const nextCall = useListIncomingCallsQuery().data?.find(({ id }) => !shownCallIds.includes(id));
 
   useEffect(() => {
     if (nextCall && !isCallInProgress) dispatch(openIncomingCall(nextCall));
