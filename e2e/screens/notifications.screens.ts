@@ -31,7 +31,7 @@ test('notifications that work', async ({ server, openApp }) => {
 test('the permission explanation, and Home without the permission', async ({ server, openApp }) => {
   const { admin } = await createFamilyWithWatch(server);
   const page = await openApp({ user: admin, permissionStates: { notifications: 'requestable' } });
-  await expect(page.getByText('Know when your child needs you')).toBeVisible();
+  await expect(page.getByText("Don't miss an SOS")).toBeVisible();
   await captureScreen(page, 'notifications-explanation');
 
   await page.getByRole('button', { name: 'Not now' }).click();

@@ -33,8 +33,8 @@ export function AllowNotificationsScreen(): ReactNode {
     <ScrollScreen header={null} footer={footer}>
       <EmptyState
         illustration={<SampleNotifications />}
-        title="Know when your child needs you"
-        message="Allow notifications so an SOS reaches you even when the app is closed. You can choose the other alerts in Settings."
+        title="Don't miss an SOS"
+        message="Allow notifications so your child can reach you even when the app is closed. You can choose the other alerts in Settings."
       />
     </ScrollScreen>
   );

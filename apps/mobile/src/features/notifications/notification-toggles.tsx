@@ -40,7 +40,7 @@ const SAFETY_SETTINGS: SettingDescription[] = [
 const WATCH_SETTINGS: SettingDescription[] = [
   { name: 'lowBattery', icon: BatteryLow, tone: 'warning', title: 'Low battery', subtitle: 'Time to charge' },
   { name: 'offline', icon: WifiOff, tone: 'neutral', title: 'Watch offline', subtitle: 'No signal for a while' },
-  { name: 'watchRemoved', icon: Watch, tone: 'sleep', title: 'Watch taken off', subtitle: 'No longer on the wrist' },
+  { name: 'watchRemoved', icon: Watch, tone: 'warning', title: 'Watch taken off', subtitle: 'No longer on the wrist' },
 ];
 
 const CONTACT_SETTINGS: SettingDescription[] = [

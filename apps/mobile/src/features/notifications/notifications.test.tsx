@@ -107,9 +107,10 @@ describe('permission', () => {
 describe('a push that arrives while the app is open', () => {
   test.each([
     ['zone_enter', false],
+    ['chat', true],
     ['sos', true],
     ['test', true],
-  ] as const)('with a live socket and type=%s has isShown=%s', async (type, isShown) => {
+  ] as const)('on Home, with a live socket and type=%s has isShown=%s', async (type, isShown) => {
     const { services } = await renderApp();
 
     expect(await services.pushNotifications.receivePush({ type, ...IDS })).toBe(isShown);

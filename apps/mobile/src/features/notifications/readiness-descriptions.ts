@@ -32,7 +32,7 @@ export const PROBLEM_DESCRIPTIONS: Record<NotificationProblem, ProblemDescriptio
     icon: BellOff,
     tone: 'warning',
     title: 'Off on this phone',
-    message: "You won't hear an SOS while the app is closed. Allow notifications in your phone's settings.",
+    message: "You could miss an SOS. Allow notifications in your phone's settings.",
     summary: 'Notifications are off. You could miss an SOS.',
     actionLabel: 'Open Settings',
   },
@@ -74,7 +74,7 @@ export const READINESS_DESCRIPTIONS: Record<NotificationReadiness, ReadinessDesc
     icon: BellRing,
     tone: 'success',
     title: 'On for this phone',
-    message: 'Alerts reach you even when the app is closed.',
+    message: 'Alerts arrive even with the app closed.',
   },
 };
 

@@ -11,7 +11,8 @@ import { Text } from '../../design/text';
 import type { Tone } from '../../design/theme';
 import { shadows, spacing } from '../../design/tokens';
 
-const SIZE = 280;
+const HALO_SIZE = 236;
+const STACK_WIDTH = 272;
 
 const SAMPLES: { icon: LucideIcon; tone: Tone; title: string; scale: number }[] = [
   { icon: LogIn, tone: 'success', title: 'Arrived at school', scale: 0.84 },
@@ -22,7 +23,7 @@ const SAMPLES: { icon: LucideIcon; tone: Tone; title: string; scale: number }[] 
 /** An illustration: three notifications, with an SOS in front. */
 export function SampleNotifications(): ReactNode {
   return (
-    <Halo size={SIZE} tone="primary">
+    <Halo size={HALO_SIZE} tone="primary">
       <View aria-hidden style={styles.stack}>
         {SAMPLES.map(({ icon, tone, title, scale }) => (
           <Card key={title} style={[styles.sample, { transform: [{ scale }] }]}>
@@ -38,6 +39,6 @@ export function SampleNotifications(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stack: { width: SIZE, gap: spacing.tiny },
+  stack: { width: STACK_WIDTH },
   sample: { flexDirection: 'row', alignItems: 'center', padding: spacing.medium, boxShadow: shadows.floating },
 });

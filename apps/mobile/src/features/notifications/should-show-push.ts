@@ -1,7 +1,9 @@
 import type { PushData } from '@family-safety/contract/notifications';
 import { SECOND_MS } from '@family-safety/contract/time';
 import type { AppSocket } from '../../realtime/app-socket';
+import { getPushPath } from './open-push-screen';
 
+const CHAT_TAB_PATH = '/chat';
 const PING_TIMEOUT_MS = SECOND_MS;
 
 /** A socket can be dead without a close event, so only an answer shows that it delivers events. */
@@ -18,10 +20,21 @@ function pingSocket(appSocket: AppSocket): Promise<boolean> {
   });
 }
 
-/**
- * The open app shows each event that its socket delivers, so the push would duplicate it. An SOS is the exception:
- * during a call, and for a reminder, the push is the only signal.
- */
-export async function shouldShowPush({ type }: PushData, appSocket: AppSocket): Promise<boolean> {
-  return type === 'sos' || type === 'test' || !(await pingSocket(appSocket));
+/** Whether the app, with `pathname` open, shows the push's event when the socket delivers it. */
+function isShownByApp(data: PushData, pathname: string): boolean {
+  switch (data.type) {
+    // During a call, and for a reminder, the push is the only signal of an SOS.
+    case 'sos':
+    case 'test':
+      return false;
+    case 'chat':
+    case 'missed_call':
+      return pathname === CHAT_TAB_PATH || pathname === getPushPath(data);
+    default:
+      return true;
+  }
+}
+
+export async function shouldShowPush(data: PushData, pathname: string, appSocket: AppSocket): Promise<boolean> {
+  return !isShownByApp(data, pathname) || !(await pingSocket(appSocket));
 }

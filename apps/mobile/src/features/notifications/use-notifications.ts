@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { usePlatformServices } from '../../platform/platform-services';
 import { useAppSocket } from '../../realtime/app-socket-context';
@@ -14,6 +15,7 @@ export function useNotifications(): void {
   const { pushNotifications } = usePlatformServices();
   const dispatch = useAppDispatch();
   const appSocket = useAppSocket();
+  const pathname = usePathname();
   const isForeground = useAppSelector(selectIsForeground);
   usePushRegistration();
   usePermissionExplanation();
@@ -24,8 +26,8 @@ export function useNotifications(): void {
   }, [isForeground, dispatch]);
 
   useEffect(
-    () => pushNotifications.setForegroundFilter((data) => shouldShowPush(data, appSocket)),
-    [pushNotifications, appSocket],
+    () => pushNotifications.setForegroundFilter((data) => shouldShowPush(data, pathname, appSocket)),
+    [pushNotifications, pathname, appSocket],
   );
 
   useEffect(() => pushNotifications.subscribeToTaps(openPushScreen), [pushNotifications]);

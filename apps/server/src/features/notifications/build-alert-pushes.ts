@@ -1,4 +1,5 @@
 import { formatAlertTitle } from '@family-safety/contract/alert-titles';
+import type { Alert } from '@family-safety/contract/alerts';
 import { HOUR_MS, MINUTE_MS } from '@family-safety/contract/time';
 import { DateTime } from 'luxon';
 import type { AlertRow } from '../alerts/alerts.tables';
@@ -12,13 +13,20 @@ const LATE_ALERT_DELAY_MS = 2 * MINUTE_MS;
 /** From this delay, a push is silent. */
 const STALE_ALERT_DELAY_MS = 2 * HOUR_MS;
 
-const DEFAULT_PROMPT = 'Tap to see it on the map.';
-const PROMPTS: Partial<Record<PushKind, string>> = {
-  arrival_missed: 'Tap to see the last known location.',
-  offline: 'Tap to see the last known location.',
-  low_battery: 'Charge it soon so you can stay in touch.',
-  stale_alert: 'The watch has only just sent this.',
-};
+/** Omits `placeName`, which can be an address. */
+function formatAlertDetail({ type, payload }: Alert): string {
+  switch (type) {
+    case 'arrival_missed':
+      if (!payload.isReporting) return "The watch isn't reporting.";
+      return payload.currentZoneName === null ? 'Tap to see where they are.' : `Still at ${payload.currentZoneName}.`;
+    case 'low_battery':
+      return `${payload.batteryPct}% left. Charge the watch soon.`;
+    case 'offline':
+      return payload.cause === 'flat_battery' ? 'The battery is probably flat.' : 'It probably has no signal.';
+    default:
+      return 'Tap to see it on the map.';
+  }
+}
 
 function calculateDelayMs({ occurredAt, createdAt }: AlertRow): number {
   return createdAt.getTime() - occurredAt.getTime();
@@ -38,14 +46,14 @@ function formatOccurrence({ alert, timeZone }: ChildAlert): string {
 
 function buildAlertPush(childAlert: ChildAlert): AddressedPush {
   const { alert, childName } = childAlert;
-  const kind = getPushKind(alert);
-  const prompt = PROMPTS[kind] ?? DEFAULT_PROMPT;
+  const serializedAlert = serializeAlert(alert);
+  const detail = formatAlertDetail(serializedAlert);
   return {
     familyId: alert.familyId,
     content: {
-      kind,
-      title: formatAlertTitle(serializeAlert(alert), childName),
-      body: calculateDelayMs(alert) >= LATE_ALERT_DELAY_MS ? `${formatOccurrence(childAlert)} ${prompt}` : prompt,
+      kind: getPushKind(alert),
+      title: formatAlertTitle(serializedAlert, childName),
+      body: calculateDelayMs(alert) >= LATE_ALERT_DELAY_MS ? `${formatOccurrence(childAlert)} ${detail}` : detail,
       data: { type: alert.type, deviceId: alert.deviceId, alertId: alert.id },
     },
   };
