@@ -1,4 +1,4 @@
-import { runTransaction, type Database, type Transaction } from '../../database/database';
+import { runTransaction, type Database } from '../../database/database';
 import type { JobQueue } from '../../scheduler/job-queue';
 import type { FindAddress } from '../addresses/address';
 import { raiseAlerts } from '../alerts/raise-alerts';
