@@ -11,6 +11,7 @@ export function buildDefaultResponses(): Record<string, FakeResponse> {
     'GET /v1/devices/*/commands': { items: [] },
     'GET /v1/alerts': { items: [], nextCursor: null },
     'GET /v1/alerts/unread-count': { unreadCount: 0 },
+    'GET /v1/sos/unresolved': { items: [] },
     'GET /v1/threads': { items: [] },
     'GET /v1/devices/*/messages': { items: [], nextCursor: null },
     'PUT /v1/me/push-token': null,

@@ -49,7 +49,7 @@ export function AlertDetails({ alert, device }: { alert: Alert; device: Device }
         <View style={styles.heading}>
           <IconTile icon={icon} tone={tone} />
           <View style={styles.headingTexts}>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
             <Text variant="label" color="textMuted">

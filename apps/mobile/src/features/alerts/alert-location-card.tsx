@@ -18,6 +18,9 @@ import { useListZonesQuery } from '../zones/zones.api';
 
 const MIN_VISIBLE_RADIUS_M = 100;
 
+/** The pin extends above its position, which is at the edge of the bounds when the zone is far to the south. */
+const MAP_PADDING = { top: 64, bottom: 0 };
+
 interface AlertLocationCardProps extends DeviceProps {
   location: LocationPoint;
   /** The zone to outline on the map. */
@@ -36,7 +39,11 @@ export function AlertLocationCard({ device, location, zoneId }: AlertLocationCar
     <Card style={[styles.card, map && styles.cardWithMap]}>
       {map && (
         <View style={styles.map}>
-          <map.View label="Map of the alert" bounds={calculateLocationBounds(location, zone, MIN_VISIBLE_RADIUS_M)}>
+          <map.View
+            label="Map of the alert"
+            bounds={calculateLocationBounds(location, zone, MIN_VISIBLE_RADIUS_M)}
+            padding={MAP_PADDING}
+          >
             {zone && <ZoneCircle zone={zone} />}
             <AccuracyCircle location={location} />
             <ChildPin device={device} label={title} coordinates={location} size="large" />

@@ -1,6 +1,7 @@
 import type { Alert } from '@family-safety/contract/alerts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@family-safety/contract/time';
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
+import { screen } from 'expo-router/testing-library';
 import { RefreshControl } from 'react-native';
 import { advanceTime } from '../../../test/advance-time';
 import { buildAlert, buildZoneAlert } from '../../../test/alert-factory';
@@ -8,6 +9,7 @@ import { buildDevice, buildId, buildInstant, DEVICE_ID, OTHER_USER_ID, USER_ID }
 import { respondWithError, withholdResponse, type FakeServer, type RecordedRequest } from '../../../test/fake-server';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
 import { buildSosAlert } from '../../../test/sos-factory';
+import { pressButton } from '../../../test/user-actions';
 import { ALERT_BATCH_WINDOW_MS } from './use-alert-batches';
 
 const SCHOOL_ENTRY = buildZoneAlert();
@@ -44,6 +46,15 @@ function getDaysAndTitles() {
 }
 
 describe('the list', () => {
+  test("an SOS row opens the SOS's own screen", async () => {
+    const alert = buildSosAlert({ resolution: { outcome: 'safe', userId: OTHER_USER_ID, resolvedAt: buildInstant() } });
+    await renderAlerts([alert]);
+
+    await pressButton(/SOS from Mai, 10:24, Resolved by Grandma · safe/);
+
+    expect(screen).toHavePathname(`/sos/${alert.id}`);
+  });
+
   test.each([
     { batteryPct: 12, expectedText: '14% · should last until about 13:00' },
     { batteryPct: 30, expectedText: '14% left' },

@@ -1,8 +1,8 @@
 import { LOW_BATTERY_PCT } from '@family-safety/contract/device-status';
+import ClockFading from 'lucide-react-native/icons/clock-fading';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Power from 'lucide-react-native/icons/power';
 import Watch from 'lucide-react-native/icons/watch';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StatusLine } from '../../design/status-line';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
@@ -32,7 +32,7 @@ function ConnectionLine({ device: { online, lastSeenAt, poweredOff, timeZone } }
     return <StatusLine icon={Power} tone="neutral" text={text} />;
   }
   if (online || lastSeenAt === null) return null;
-  return <StatusLine icon={WifiOff} tone="warning" text={`Watch last seen ${formatMoment(lastSeenAt, now)}`} />;
+  return <StatusLine icon={ClockFading} tone="warning" text={`Watch last seen ${formatMoment(lastSeenAt, now)}`} />;
 }
 
 function RemovalLine({ device: { online, removedAt, isCharging, timeZone } }: DeviceProps): ReactNode {

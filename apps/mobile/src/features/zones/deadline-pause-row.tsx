@@ -1,7 +1,5 @@
 import { MAX_ARRIVAL_PAUSE_DAYS } from '@family-safety/contract/zones';
 import { useState, type ReactNode } from 'react';
-import { ListRow } from '../../design/list-row';
-import { Toggle } from '../../design/toggle';
 import { ValueButton } from '../../design/value-button';
 import { addCalendarDays } from '../../formatting/date-formatter';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
@@ -9,6 +7,7 @@ import { useNow } from '../../formatting/use-now';
 import { usePlatformServices } from '../../platform/platform-services';
 import type { DeviceProps } from '../devices/device-route';
 import { isDeadlinePaused } from './is-deadline-paused';
+import { ToggleRow } from './toggle-row';
 
 const LABEL = 'Pause for a holiday';
 const DATE_LABEL = 'Start again on';
@@ -40,9 +39,9 @@ export function DeadlinePauseRow({ device, pausedUntil, onChange }: DeadlinePaus
 
   return (
     <>
-      <ListRow
-        title={isPaused ? 'Paused, back on' : LABEL}
-        annotation={
+      <ToggleRow
+        title={isPaused ? 'Paused until' : LABEL}
+        valueButton={
           isPaused && (
             <ValueButton
               label={DATE_LABEL}
@@ -51,7 +50,9 @@ export function DeadlinePauseRow({ device, pausedUntil, onChange }: DeadlinePaus
             />
           )
         }
-        control={<Toggle label={LABEL} isOn={isPaused} onChange={togglePause} />}
+        label={LABEL}
+        isOn={isPaused}
+        onChange={togglePause}
       />
       {isPickerOpen && (
         <DateTimePicker

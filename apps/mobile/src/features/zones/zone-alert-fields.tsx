@@ -3,11 +3,10 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Divider } from '../../design/divider';
 import { Field } from '../../design/field';
-import { ListRow } from '../../design/list-row';
-import { Toggle } from '../../design/toggle';
 import { WeekdayPicker } from '../../design/weekday-picker';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import type { DeviceProps } from '../devices/device-route';
+import { ToggleRow } from './toggle-row';
 import { ZoneDeadlineField } from './zone-deadline-field';
 import type { ZoneControlProps } from './zone-form';
 import { ZoneHoursField } from './zone-hours-field';
@@ -39,5 +38,5 @@ interface AlertToggleRowProps extends ZoneControlProps {
 
 function AlertToggleRow({ control, name, label }: AlertToggleRowProps): ReactNode {
   const { field } = useController({ control, name });
-  return <ListRow title={label} control={<Toggle label={label} isOn={field.value} onChange={field.onChange} />} />;
+  return <ToggleRow label={label} isOn={field.value} onChange={field.onChange} />;
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { ListRow } from '../../design/list-row';
-import { Toggle } from '../../design/toggle';
 import { TimeButton } from '../../forms/time-button';
 import type { DeviceProps } from '../devices/device-route';
 import { DeadlinePauseRow } from './deadline-pause-row';
+import { ToggleRow } from './toggle-row';
 import type { ZoneControlProps } from './zone-form';
 
 const LABEL = 'Tell me if not there by';
@@ -24,12 +23,14 @@ export function ZoneDeadlineField({ device, control }: DeviceProps & ZoneControl
 
   return (
     <>
-      <ListRow
+      <ToggleRow
         title={hasDeadline ? LABEL : LABEL_WITHOUT_TIME}
-        annotation={
+        valueButton={
           hasDeadline && <TimeButton label="Arrival time" timeOfDay={deadline} onChange={deadlineField.onChange} />
         }
-        control={<Toggle label={LABEL_WITHOUT_TIME} isOn={hasDeadline} onChange={toggleDeadline} />}
+        label={LABEL_WITHOUT_TIME}
+        isOn={hasDeadline}
+        onChange={toggleDeadline}
       />
       {hasDeadline && (
         <DeadlinePauseRow device={device} pausedUntil={pauseField.value} onChange={pauseField.onChange} />

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../design/field';
-import { ListRow } from '../../design/list-row';
 import { StatusLine } from '../../design/status-line';
 import { Text } from '../../design/text';
-import { Toggle } from '../../design/toggle';
 import { spacing } from '../../design/tokens';
 import { TimeButton } from '../../forms/time-button';
+import { ToggleRow } from './toggle-row';
 import type { ZoneControlProps } from './zone-form';
 
 const DEFAULT_START_TIME = '07:00';
@@ -29,10 +28,7 @@ export function ZoneHoursField({ control }: ZoneControlProps): ReactNode {
 
   return (
     <>
-      <ListRow
-        title="Only during set hours"
-        control={<Toggle label="Only during set hours" isOn={hasHours} onChange={toggleHours} />}
-      />
+      <ToggleRow label="Only during set hours" isOn={hasHours} onChange={toggleHours} />
       {hasHours && (
         <View style={styles.hours}>
           <Field error={endState.error?.message}>
