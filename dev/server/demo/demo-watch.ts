@@ -7,6 +7,7 @@ import { DateTime } from 'luxon';
 import { WebSocket } from 'ws';
 import { getScheduledPlace, isChargingScheduled } from './daily-schedule';
 import { DEMO_TOWN } from './demo-town';
+import { restoreActivity } from './restore-activity';
 import type { SeededChild } from './seed-context';
 
 /** The time after any departure during which the schedule starts no trip, so that an unscheduled trip is completed. */
@@ -36,6 +37,7 @@ export async function createDemoWatch(server: RunningServer, child: SeededChild)
     watch.movement.store.setState({ path: [{ lat, lng }] });
     if (batteryPct !== null) watch.battery.store.setState({ batteryPct });
   }
+  await restoreActivity(server.database, watch, child);
   watch.core.onTick(() => applySchedule(watch, child));
   return watch;
 }

@@ -1,0 +1,56 @@
+import { and, desc, eq, gt, gte, lt, sum } from 'drizzle-orm';
+import type { DeviceRequest } from '../../authorization/require-permission';
+import type { Queryable } from '../../database/database';
+import { getSingleRow } from '../../database/results';
+import type { TimeRange } from '../../local-time';
+import { rewardEntries, type NewRewardEntry, type RewardEntryRow } from './rewards.tables';
+
+export async function insertRewardEntry(database: Queryable, entry: NewRewardEntry): Promise<void> {
+  await database.insert(rewardEntries).values(entry);
+}
+
+export async function findRewardEntry(
+  database: Queryable,
+  { deviceId, id }: Pick<RewardEntryRow, 'deviceId' | 'id'>,
+): Promise<RewardEntryRow | undefined> {
+  const [entry] = await database
+    .select()
+    .from(rewardEntries)
+    .where(and(eq(rewardEntries.deviceId, deviceId), eq(rewardEntries.id, id)));
+  return entry;
+}
+
+/** Newest first. */
+export function listRewardEntryRows(
+  database: Queryable,
+  deviceId: string,
+  { beforeSequence, limit }: { beforeSequence: number; limit: number },
+): Promise<RewardEntryRow[]> {
+  return database
+    .select()
+    .from(rewardEntries)
+    .where(and(eq(rewardEntries.deviceId, deviceId), lt(rewardEntries.sequence, beforeSequence)))
+    .orderBy(desc(rewardEntries.sequence))
+    .limit(limit);
+}
+
+/** Excludes redemptions. */
+export async function sumSentPoints(
+  database: Queryable,
+  { userId, deviceId }: DeviceRequest,
+  { start, end }: TimeRange,
+): Promise<number> {
+  const rows = await database
+    .select({ sentPoints: sum(rewardEntries.points) })
+    .from(rewardEntries)
+    .where(
+      and(
+        eq(rewardEntries.fromUserId, userId),
+        eq(rewardEntries.deviceId, deviceId),
+        gte(rewardEntries.createdAt, start),
+        lt(rewardEntries.createdAt, end),
+        gt(rewardEntries.points, 0),
+      ),
+    );
+  return Number(getSingleRow(rows).sentPoints ?? 0);
+}
