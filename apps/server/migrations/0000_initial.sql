@@ -187,6 +187,18 @@ CREATE TABLE "memberships" (
 	"joined_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "health_days" (
+	"device_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"steps" integer,
+	"exercise_min" smallint,
+	"sleep_deep_min" smallint,
+	"sleep_light_min" smallint,
+	"awake_min" smallint,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "health_days_device_id_date_pk" PRIMARY KEY("device_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "location_points" (
 	"device_id" uuid NOT NULL,
 	"recorded_at" timestamp (3) with time zone NOT NULL,
@@ -243,6 +255,25 @@ CREATE TABLE "push_tokens" (
 	"token" text NOT NULL,
 	"registered_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "reward_accounts" (
+	"device_id" uuid PRIMARY KEY NOT NULL,
+	"earned_total" integer DEFAULT 0 NOT NULL,
+	"latest_reward_id" uuid,
+	"goal" jsonb,
+	"sent_connection_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "reward_entries" (
+	"id" uuid NOT NULL,
+	"device_id" uuid NOT NULL,
+	"from_user_id" uuid,
+	"points" integer NOT NULL,
+	"note" text,
+	"sequence" bigserial NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reward_entries_device_id_id_pk" PRIMARY KEY("device_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "sos_escalations" (
@@ -313,6 +344,7 @@ ALTER TABLE "families" ADD CONSTRAINT "families_admin_user_id_users_id_fk" FOREI
 ALTER TABLE "invite_failures" ADD CONSTRAINT "invite_failures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "health_days" ADD CONSTRAINT "health_days_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "location_points" ADD CONSTRAINT "location_points_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_settings" ADD CONSTRAINT "notification_settings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -321,6 +353,9 @@ ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_family_id_families
 ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_delivery_id_push_deliveries_id_fk" FOREIGN KEY ("delivery_id") REFERENCES "public"."push_deliveries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reward_accounts" ADD CONSTRAINT "reward_accounts_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sos_escalations" ADD CONSTRAINT "sos_escalations_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sos_uplinks" ADD CONSTRAINT "sos_uplinks_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "watch_settings" ADD CONSTRAINT "watch_settings_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -359,6 +394,8 @@ CREATE INDEX "push_deliveries_tag_index" ON "push_deliveries" USING btree ("tag"
 CREATE INDEX "push_deliveries_next_attempt_at_index" ON "push_deliveries" USING btree ("next_attempt_at") WHERE next_attempt_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "push_tickets_delivery_id_index" ON "push_tickets" USING btree ("delivery_id");--> statement-breakpoint
 CREATE INDEX "push_tickets_receipt_due_at_index" ON "push_tickets" USING btree ("receipt_due_at");--> statement-breakpoint
+CREATE INDEX "reward_entries_device_id_sequence_index" ON "reward_entries" USING btree ("device_id","sequence");--> statement-breakpoint
+CREATE INDEX "reward_entries_from_user_id_device_id_created_at_index" ON "reward_entries" USING btree ("from_user_id","device_id","created_at");--> statement-breakpoint
 CREATE INDEX "sos_escalations_due_at_index" ON "sos_escalations" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "safe_zones_device_id_index" ON "safe_zones" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "safe_zones_next_deadline_at_index" ON "safe_zones" USING btree ("next_deadline_at") WHERE next_deadline_at IS NOT NULL;

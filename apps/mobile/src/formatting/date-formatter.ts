@@ -1,3 +1,4 @@
+import { getCalendarDate as getCalendarDateInZone } from '@family-safety/contract/calendar-date';
 import { addMilliseconds, DAY_MS } from '@family-safety/contract/time';
 import type { LocaleSettings } from '../platform/locale-settings';
 
@@ -39,15 +40,9 @@ export function createDateFormatter({
   };
   const timeFormat = new Intl.DateTimeFormat(languageTag, { ...timeOptions, timeZone });
   const utcTimeFormat = new Intl.DateTimeFormat(languageTag, { ...timeOptions, timeZone: 'UTC' });
-  const numericDateFormat = new Intl.DateTimeFormat('en-US', {
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    timeZone,
-  });
 
   function getCalendarDate(instant: Instant): string {
-    return numericDateFormat.format(new Date(instant)).replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2');
+    return getCalendarDateInZone(new Date(instant), timeZone);
   }
 
   function formatTime(instant: Instant): string {

@@ -16,7 +16,11 @@ export default {
   'GET /v1/devices/:deviceId/rewards': { role: 'member' },
   'GET /v1/devices/:deviceId/rewards/summary': { role: 'member' },
   'POST /v1/devices/:deviceId/rewards': { role: 'member', body: buildEntryBody },
-  'POST /v1/devices/:deviceId/rewards/redemptions': { role: 'admin', body: buildEntryBody, createParams: createBalance },
+  'POST /v1/devices/:deviceId/rewards/redemptions': {
+    role: 'admin',
+    body: buildEntryBody,
+    createParams: createBalance,
+  },
   'PUT /v1/devices/:deviceId/rewards/goal': { role: 'admin', body: { name: 'Zoo', points: 100 } },
   'DELETE /v1/devices/:deviceId/rewards/goal': { role: 'admin' },
 } satisfies AccessRules;

@@ -47,7 +47,8 @@ async function seedChildHealth(
     const report = generateReport(profile.imei, getDate(dayAge), dayAge === 0 ? calculateDayProgress(localNow) : 1);
     const isNewDate = !newestDay || report.date > newestDay.date;
     const addsSteps = report.date === newestDay?.date && report.steps > (newestDay.steps ?? 0);
-    if (dayAge !== UNWORN_DAY_AGE && (isNewDate || addsSteps)) await recordHealthReport(database, deviceId, report, now);
+    if (dayAge !== UNWORN_DAY_AGE && (isNewDate || addsSteps))
+      await recordHealthReport(database, deviceId, report, now);
   }
 }
 

@@ -1,6 +1,22 @@
+import { router } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
+import { StatTile } from '../../design/stat-tile';
+import { useNumberFormatter } from '../../formatting/use-number-formatter';
 import type { DeviceProps } from '../devices/device-route';
+import { useStepsToday } from './use-steps-today';
 
-export function HealthTile(_props: DeviceProps): ReactNode {
-  return null;
+export function HealthTile({ device }: DeviceProps): ReactNode {
+  const steps = useStepsToday(device) ?? null;
+  const formatNumber = useNumberFormatter();
+  return (
+    <StatTile
+      icon={Footprints}
+      tone="success"
+      title="Health"
+      value={steps === null ? '–' : formatNumber(steps)}
+      unit="steps today"
+      onPress={() => router.push(`/devices/${device.id}/health`)}
+    />
+  );
 }

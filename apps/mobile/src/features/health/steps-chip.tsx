@@ -1,6 +1,14 @@
+import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
+import { Chip } from '../../design/chip';
+import { useNumberFormatter } from '../../formatting/use-number-formatter';
 import type { DeviceProps } from '../devices/device-route';
+import { useStepsToday } from './use-steps-today';
 
-export function StepsChip(_props: DeviceProps): ReactNode {
-  return null;
+export function StepsChip({ device }: DeviceProps): ReactNode {
+  const steps = useStepsToday(device);
+  const formatNumber = useNumberFormatter();
+  if (steps === undefined) return null;
+  if (steps === null) return <Chip icon={Footprints} text="–" label="No steps reported today" />;
+  return <Chip icon={Footprints} text={formatNumber(steps)} label={`${formatNumber(steps)} steps today`} />;
 }

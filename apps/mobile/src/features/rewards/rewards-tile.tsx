@@ -1,6 +1,21 @@
+import { router } from 'expo-router';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
+import { StatTile } from '../../design/stat-tile';
+import { useNumberFormatter } from '../../formatting/use-number-formatter';
 import type { DeviceProps } from '../devices/device-route';
+import { getPointsUnit } from './format-points';
 
-export function RewardsTile(_props: DeviceProps): ReactNode {
-  return null;
+export function RewardsTile({ device }: DeviceProps): ReactNode {
+  const formatNumber = useNumberFormatter();
+  return (
+    <StatTile
+      icon={Star}
+      tone="warning"
+      title="Rewards"
+      value={formatNumber(device.pointsBalance)}
+      unit={getPointsUnit(device.pointsBalance)}
+      onPress={() => router.push(`/devices/${device.id}/rewards`)}
+    />
+  );
 }

@@ -79,7 +79,11 @@ export function sendPoints(
       );
     }
     await addEarnedPoints(transaction, entry);
-    await appendThreadLine(transaction, { ...request, now }, { type: 'points', points: entry.points, note: entry.note });
+    await appendThreadLine(
+      transaction,
+      { ...request, now },
+      { type: 'points', points: entry.points, note: entry.note },
+    );
     return applyEntry(transaction, device, entry);
   });
 }

@@ -103,14 +103,17 @@ describe('a redemption', () => {
   test.for([
     { completesGoal: true, expectedGoal: null },
     { completesGoal: false, expectedGoal: ZOO_GOAL },
-  ])('with completesGoal=$completesGoal leaves the goal $expectedGoal', async ({ completesGoal, expectedGoal }, { family }) => {
-    await postReward(family, { points: 10 });
-    await setZooGoal(family);
+  ])(
+    'with completesGoal=$completesGoal leaves the goal $expectedGoal',
+    async ({ completesGoal, expectedGoal }, { family }) => {
+      await postReward(family, { points: 10 });
+      await setZooGoal(family);
 
-    await postRedemption(family, { points: 10, completesGoal });
+      await postRedemption(family, { points: 10, completesGoal });
 
-    expect(await getGoal(family)).toEqual(expectedGoal);
-  });
+      expect(await getGoal(family)).toEqual(expectedGoal);
+    },
+  );
 });
 
 test('a deleted goal is no longer in the summary', async ({ family }) => {

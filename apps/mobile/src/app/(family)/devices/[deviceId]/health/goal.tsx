@@ -1,0 +1,1 @@
+export { StepGoalScreen as default } from '../../../../../features/health/step-goal-screen';

@@ -1,0 +1,1 @@
+export { RewardGoalScreen as default } from '../../../../../features/rewards/reward-goal-screen';

@@ -1,0 +1,1 @@
+export { RedeemScreen as default } from '../../../../../features/rewards/redeem-screen';

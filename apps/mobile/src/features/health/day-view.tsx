@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { Text } from '../../design/text';
+import { useTheme } from '../../design/theme';
+import { useNumberFormatter } from '../../formatting/use-number-formatter';
+import type { DeviceProps } from '../devices/device-route';
+import { DayRing, ProgressRing } from './day-ring';
+import { calculateSleepMin, type DayTotals } from './health-week';
+import { MetricCard } from './metric-card';
+import { buildSleepSegments, SleepStageRows } from './sleep-stages';
+import { StepGoalChip } from './step-goal-chip';
+
+/** The World Health Organization's guideline for ages 5 to 17. */
+const RECOMMENDED_EXERCISE_MIN = 60;
+
+interface DayViewProps extends DeviceProps {
+  day: DayTotals;
+  isToday: boolean;
+}
+
+export function DayView({ device, day, isToday }: DayViewProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <>
+      <MetricCard metric="steps" title="Steps" value={day.steps} action={<StepGoalChip device={device} />}>
+        {day.steps !== null && <StepProgress steps={day.steps} stepGoal={device.stepGoal} isToday={isToday} />}
+      </MetricCard>
+      <MetricCard metric="sleep" title={isToday ? 'Sleep last night' : 'Sleep'} value={calculateSleepMin(day)}>
+        <DayRing segments={buildSleepSegments(day, colors)}>
+          <SleepStageRows day={day} />
+        </DayRing>
+      </MetricCard>
+      <MetricCard metric="exercise" title="Exercise" value={day.exerciseMin}>
+        {day.exerciseMin !== null && <ExerciseProgress exerciseMin={day.exerciseMin} />}
+      </MetricCard>
+    </>
+  );
+}
+
+function StepProgress({ steps, stepGoal, isToday }: { steps: number; stepGoal: number; isToday: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const formatNumber = useNumberFormatter();
+  const remainderText = `${formatNumber(stepGoal - steps)} ${isToday ? 'to go' : 'short of the goal'}`;
+  return (
+    <ProgressRing value={steps} target={stepGoal} color={colors.chartSteps}>
+      <Text variant="bodyStrong">{steps >= stepGoal ? 'Goal reached' : remainderText}</Text>
+      <Text variant="label" color="textMuted">
+        {formatNumber(steps)} of {formatNumber(stepGoal)} steps
+      </Text>
+    </ProgressRing>
+  );
+}
+
+function ExerciseProgress({ exerciseMin }: { exerciseMin: number }): ReactNode {
+  const { colors } = useTheme();
+  const remainingMin = RECOMMENDED_EXERCISE_MIN - exerciseMin;
+  return (
+    <ProgressRing value={exerciseMin} target={RECOMMENDED_EXERCISE_MIN} color={colors.chartExercise}>
+      <Text variant="bodyStrong">{remainingMin > 0 ? `${remainingMin} min short of an hour` : 'An active day'}</Text>
+      <Text variant="label" color="textMuted">
+        An hour a day is recommended for children
+      </Text>
+    </ProgressRing>
+  );
+}

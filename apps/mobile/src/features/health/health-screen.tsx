@@ -1,0 +1,109 @@
+import type { HealthDay } from '@family-safety/contract/health';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Watch from 'lucide-react-native/icons/watch';
+import type { ReactNode } from 'react';
+import { ChipRow } from '../../design/chip';
+import { EmptyState } from '../../design/empty-state';
+import { StackHeader } from '../../design/headers';
+import { IconButton } from '../../design/icon-button';
+import { IconIllustration } from '../../design/illustrations/icon-illustration';
+import { ScrollScreen } from '../../design/screen';
+import { StatusLine } from '../../design/status-line';
+import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { TimeZoneNote } from '../../formatting/time-zone-note';
+import { useDateFormatter } from '../../formatting/use-date-formatter';
+import { useNow } from '../../formatting/use-now';
+import { DeviceRoute, type DeviceProps } from '../devices/device-route';
+import { SettingsSyncBanner } from '../watch-settings/settings-sync-banner';
+import { useGetWatchSettingsQuery } from '../watch-settings/watch-settings.api';
+import { DayView } from './day-view';
+import { HealthFallback } from './health-fallback';
+import { getDayTotals, hasKnownTotal, listWeekTotals } from './health-week';
+import { useListHealthDaysQuery, useListRecentHealthDaysQuery } from './health.api';
+import { PeriodSelector } from './period-selector';
+import { StepGoalChip } from './step-goal-chip';
+import { useHealthPeriod, type HealthPeriod } from './use-health-period';
+import { WeekView } from './week-view';
+
+interface PeriodProps extends DeviceProps {
+  period: HealthPeriod;
+}
+
+export function HealthScreen(): ReactNode {
+  return <DeviceRoute screen={HealthOverview} />;
+}
+
+function HealthOverview({ device }: DeviceProps): ReactNode {
+  const period = useHealthPeriod(device);
+  const currentWeekQuery = useListRecentHealthDaysQuery(device.id);
+  const earlierWeekQuery = useListHealthDaysQuery(
+    { deviceId: device.id, range: period.weekRange },
+    { skip: period.isCurrentWeek },
+  );
+  const query = period.isCurrentWeek ? currentWeekQuery : earlierWeekQuery;
+  const days = query.currentData;
+  const { currentData: settings } = useGetWatchSettingsQuery(device.id);
+
+  return (
+    <ScrollScreen header={<HealthHeader device={device} period={period} />} onRefresh={query.refetch}>
+      {days ? (
+        <>
+          <StaleDataBanner query={query} />
+          {settings?.syncState !== 'synced' && <SettingsSyncBanner device={device} />}
+          <PeriodCards device={device} period={period} days={days} />
+          {period.includesToday && <LastReportLine days={days} timeZone={device.timeZone} />}
+          <TimeZoneNote device={device} />
+        </>
+      ) : (
+        <HealthFallback query={query} unit={period.unit} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+function HealthHeader({ device, period }: PeriodProps): ReactNode {
+  const todayButton = <IconButton label="Go to today" icon={CalendarCheck} onPress={period.selectToday} />;
+  return (
+    <>
+      <StackHeader title={`${device.childName}'s health`} action={!period.includesToday && todayButton} />
+      <PeriodSelector period={period} timeZone={device.timeZone} />
+    </>
+  );
+}
+
+function PeriodCards({ device, period, days }: PeriodProps & { days: HealthDay[] }): ReactNode {
+  const day = getDayTotals(days, period.date);
+  const week = listWeekTotals(days, period.weekRange);
+  if (period.unit === 'day' && hasKnownTotal(day)) {
+    return <DayView device={device} day={day} isToday={period.includesToday} />;
+  }
+  if (period.unit === 'week' && week.some(hasKnownTotal)) {
+    return <WeekView device={device} week={week} onSelectDate={period.selectDay} />;
+  }
+  return (
+    <EmptyState
+      illustration={<IconIllustration icon={Footprints} tone="success" />}
+      title={period.includesToday ? 'Nothing recorded yet' : `No data for this ${period.unit}`}
+      message={
+        period.includesToday
+          ? `Steps, exercise and sleep appear here as ${device.childName} wears the watch.`
+          : "The watch didn't report anything. It may have been switched off or not worn."
+      }
+    >
+      <ChipRow isCentered>
+        <StepGoalChip device={device} />
+      </ChipRow>
+    </EmptyState>
+  );
+}
+
+function LastReportLine({ days, timeZone }: { days: HealthDay[]; timeZone: string }): ReactNode {
+  const { formatMoment } = useDateFormatter(timeZone);
+  const now = useNow();
+  const newestDay = days.at(-1);
+  if (!newestDay) return null;
+  return (
+    <StatusLine icon={Watch} tone="neutral" text={`Updated ${formatMoment(newestDay.updatedAt, now)}`} isCentered />
+  );
+}

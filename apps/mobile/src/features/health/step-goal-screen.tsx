@@ -1,0 +1,72 @@
+import { StepGoalSchema } from '@family-safety/contract/devices';
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactNode } from 'react';
+import * as v from 'valibot';
+import { Button } from '../../design/button';
+import { ChipRow } from '../../design/chip';
+import { FormIntro } from '../../design/form-intro';
+import { StackHeader } from '../../design/headers';
+import { ScrollScreen } from '../../design/screen';
+import { ValueButton } from '../../design/value-button';
+import { ErrorBanner } from '../../errors/error-banner';
+import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { useNumberFormatter } from '../../formatting/use-number-formatter';
+import { DiscardGuard } from '../../forms/discard-guard';
+import { FormTextField } from '../../forms/form-text-field';
+import { createTypedIntegerSchema } from '../../forms/typed-integer-schema';
+import { useCloseScreen } from '../../forms/use-close-screen';
+import { useValidatedForm } from '../../forms/use-validated-form';
+import { DeviceRoute, type DeviceProps } from '../devices/device-route';
+import { useUpdateDeviceMutation } from '../devices/devices.api';
+import { PermissionGuard } from '../family/permission-guard';
+
+const SUGGESTED_STEP_GOALS = [4000, 6000, 8000, 10_000];
+
+const StepGoalFormSchema = v.object({ stepGoal: createTypedIntegerSchema(StepGoalSchema) });
+
+export function StepGoalScreen(): ReactNode {
+  return (
+    <PermissionGuard permission="manage_devices">
+      <DeviceRoute screen={StepGoalForm} />
+    </PermissionGuard>
+  );
+}
+
+function StepGoalForm({ device }: DeviceProps): ReactNode {
+  const [updateDevice] = useUpdateDeviceMutation();
+  const closeScreen = useCloseScreen();
+  const formatNumber = useNumberFormatter();
+  const { control, formState, setValue, submit, submitError } = useValidatedForm({
+    schema: StepGoalFormSchema,
+    defaultValues: { stepGoal: String(device.stepGoal) },
+    async onSubmit(update) {
+      await updateDevice({ deviceId: device.id, update }).unwrap();
+      closeScreen();
+    },
+  });
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title="Step goal" />}
+      footer={<Button label="Save goal" isBusy={formState.isSubmitting} onPress={submit} />}
+    >
+      <StaleDataBanner />
+      <ErrorBanner error={submitError} />
+      <FormIntro icon={Footprints} title="A daily goal">
+        {device.childName} sees it on the watch.
+      </FormIntro>
+      <FormTextField control={control} name="stepGoal" label="Steps a day" inputMode="numeric" selectTextOnFocus />
+      <ChipRow>
+        {SUGGESTED_STEP_GOALS.map((stepGoal) => (
+          <ValueButton
+            key={stepGoal}
+            label="Suggested goal"
+            text={formatNumber(stepGoal)}
+            onPress={() => setValue('stepGoal', String(stepGoal), { shouldDirty: true, shouldValidate: true })}
+          />
+        ))}
+      </ChipRow>
+      <DiscardGuard formState={formState} />
+    </ScrollScreen>
+  );
+}

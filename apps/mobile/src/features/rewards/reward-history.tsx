@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../design/button';
+import { CardSegment } from '../../design/card-segment';
+import { IconTile } from '../../design/icon-tile';
+import { ListCard } from '../../design/list-card';
+import { ListRow } from '../../design/list-row';
+import { SectionHeader } from '../../design/section-header';
+import { ListSkeleton } from '../../design/skeleton';
+import { spacing } from '../../design/tokens';
+import { useRefreshControl } from '../../design/use-refresh-control';
+import { ErrorBanner } from '../../errors/error-banner';
+import { ErrorState } from '../../errors/error-state';
+import { TimeZoneNote } from '../../formatting/time-zone-note';
+import type { DeviceProps } from '../devices/device-route';
+import { RewardEntryRow } from './reward-entry-row';
+import { useListRewardEntriesInfiniteQuery } from './rewards.api';
+
+/** Keeps the Send button, which follows the two fields, visible above the keyboard. */
+const FOCUSED_FIELD_MARGIN = 160;
+
+function FormScrollView(props: ScrollViewProps): ReactNode {
+  return <KeyboardAwareScrollView {...props} bottomOffset={FOCUSED_FIELD_MARGIN} />;
+}
+
+interface RewardHistoryProps extends DeviceProps {
+  onRefresh: () => Promise<unknown>;
+  /** The cards that scroll above the history. */
+  children: ReactNode;
+}
+
+export function RewardHistory({ device, onRefresh, children }: RewardHistoryProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const query = useListRewardEntriesInfiniteQuery(device.id);
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh()]));
+  const entries = query.currentData?.pages.flatMap((page) => page.items) ?? [];
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item: entry, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
+          <RewardEntryRow entry={entry} timeZone={device.timeZone} />
+        </CardSegment>
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          <SectionHeader title="History" />
+          <TimeZoneNote device={device} />
+          {entries.length === 0 && <HistoryFallback device={device} />}
+        </View>
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {query.isFetchNextPageError && <ErrorBanner error={query.error} />}
+          {query.hasNextPage && (
+            <Button
+              variant="secondary"
+              label="Show earlier rewards"
+              isBusy={query.isFetchingNextPage}
+              onPress={() => void query.fetchNextPage()}
+            />
+          )}
+        </View>
+      }
+      onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderScrollComponent={FormScrollView}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={{ paddingHorizontal: spacing.large, paddingBottom: insets.bottom + spacing.large }}
+    />
+  );
+}
+
+function HistoryFallback({ device }: DeviceProps): ReactNode {
+  const query = useListRewardEntriesInfiniteQuery(device.id);
+  if (query.currentData) {
+    return (
+      <ListCard>
+        <ListRow
+          leading={<IconTile icon={Sparkles} tone="warning" />}
+          title="No points yet"
+          subtitle={`Send the first ones, and ${device.childName}'s watch will celebrate.`}
+        />
+      </ListCard>
+    );
+  }
+  if (query.error) return <ErrorState title="We couldn't load the history" query={query} />;
+  return <ListSkeleton label="Loading history" />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.medium, paddingTop: spacing.tiny },
+  footer: { gap: spacing.medium },
+});
