@@ -10,6 +10,7 @@ export function buildCommand(overrides: Partial<Command> = {}): Command {
     requestedBy: USER_ID,
     createdAt: buildInstant(),
     expiresAt: buildInstant(COMMAND_TIMEOUT_MS),
+    resultUrl: null,
     ...overrides,
   };
 }

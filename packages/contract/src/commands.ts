@@ -7,7 +7,7 @@ export const COMMAND_TIMEOUT_MS = 5 * MINUTE_MS;
 /** The time after which the app shows "Watch did not answer". The command stays open until `COMMAND_TIMEOUT_MS`. */
 export const LOCATE_TIMEOUT_MS = MINUTE_MS;
 
-const CommandTypeSchema = v.picklist(['locate']);
+const CommandTypeSchema = v.picklist(['locate', 'ring', 'photo', 'power_off']);
 export type CommandType = v.InferOutput<typeof CommandTypeSchema>;
 
 const CommandStateSchema = v.picklist(['queued', 'sent', 'done', 'failed', 'expired']);
@@ -25,6 +25,8 @@ export const CommandSchema = v.object({
   requestedBy: v.nullable(IdSchema),
   createdAt: InstantSchema,
   expiresAt: InstantSchema,
+  /** The media path of the photo that the watch uploaded for a `photo` command. It gives 404 once that is deleted. */
+  resultUrl: v.nullable(v.string()),
 });
 export type Command = v.InferOutput<typeof CommandSchema>;
 

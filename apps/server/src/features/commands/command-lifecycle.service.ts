@@ -5,29 +5,37 @@ import type { UplinkOfType, WatchCommand } from '@family-safety/contract/watch-p
 import * as v from 'valibot';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { publishEvents, type ServerEvent } from '../../realtime/events';
+import { publishDeviceChanges } from '../devices/device-events';
+import { lockDeviceRow, updateDeviceRow } from '../devices/devices.queries';
 import type { DeviceRow } from '../devices/devices.tables';
 import type { BoundWatch } from '../devices/watch-identity';
-import { closeOpenCommand, insertCommand, markCommandsSent, markOverdueCommandsExpired } from './commands.queries';
+import { closeOpenCommand, insertCommand, markCommandsSent, markOverdueCommandsExpired, setCommandResult } from './commands.queries';
 import type { CommandRow } from './commands.tables';
 import { serializeCommand } from './serialize-command';
 
 export type CommandTarget = Pick<DeviceRow, 'id' | 'familyId' | 'imei'>;
 
+interface NewCommand {
+  type: CommandType;
+  /** Null for a command that the server issues by itself. */
+  requestedBy: string | null;
+  requiredConnectionId?: string;
+  now: Date;
+}
+
 function buildUpdateEvent(familyId: string, command: CommandRow): ServerEvent {
   return { type: 'family_event', familyId, event: { type: 'command_updated', command: serializeCommand(command) } };
 }
 
-/** `requestedBy` is null for a command that the server issues by itself. */
 export async function queueCommand(
   transaction: Transaction,
   device: CommandTarget,
-  { type, requestedBy, now }: { type: CommandType; requestedBy: string | null; now: Date },
+  { now, ...fields }: NewCommand,
 ): Promise<CommandRow> {
   const expiresAt = addMilliseconds(now, COMMAND_TIMEOUT_MS);
   const command = await insertCommand(transaction, {
     deviceId: device.id,
-    type,
-    requestedBy,
+    ...fields,
     createdAt: now,
     expiresAt,
   });
@@ -40,13 +48,26 @@ export async function queueCommand(
 
 export function takePendingCommands(database: Database, watch: BoundWatch, now: Date): Promise<WatchCommand[]> {
   return runTransaction(database, async (transaction) => {
-    const sentCommands = await markCommandsSent(transaction, watch, now);
+    const updatedCommands = await markCommandsSent(transaction, watch, now);
     await publishEvents(
       transaction,
-      sentCommands.map((command) => buildUpdateEvent(watch.familyId, command)),
+      updatedCommands.map((command) => buildUpdateEvent(watch.familyId, command)),
     );
-    return sentCommands.map(({ type, id }) => ({ cmd: type, id }));
+    return updatedCommands.filter(({ state }) => state === 'sent').map(({ type, id }) => ({ cmd: type, id }));
   });
+}
+
+/** Does nothing if the watch has already opened another connection, which shows that it is on. */
+async function recordPowerOff(transaction: Transaction, device: DeviceRow, command: CommandRow, now: Date): Promise<void> {
+  if (device.connectionId !== null && device.connectionId !== command.requiredConnectionId) return;
+  await updateDeviceRow(transaction, device.id, {
+    poweredOffAt: now,
+    poweredOffBy: command.requestedBy,
+    lastSeenAt: now,
+    connectionId: null,
+    onlineUntil: null,
+  });
+  await publishDeviceChanges(transaction, [device]);
 }
 
 /** Ignores the answer to a command that is unknown, another watch's, already answered or expired. */
@@ -58,14 +79,26 @@ export async function completeCommand(
 ): Promise<void> {
   if (!v.is(IdSchema, ack)) return;
   await runTransaction(database, async (transaction) => {
+    // Every transaction locks the device before its commands.
+    const device = await lockDeviceRow(transaction, watch.deviceId);
     const command = await closeOpenCommand(
       transaction,
       { deviceId: watch.deviceId, commandId: ack },
       ok ? 'done' : 'failed',
       now,
     );
-    if (command) await publishEvents(transaction, [buildUpdateEvent(watch.familyId, command)]);
+    if (!command) return;
+    if (command.type === 'power_off' && ok) await recordPowerOff(transaction, device, command, now);
+    await publishEvents(transaction, [buildUpdateEvent(watch.familyId, command)]);
   });
+}
+
+export async function completeCommandWithMedia(
+  transaction: Transaction,
+  { familyId, commandId, mediaId }: { familyId: string; commandId: string; mediaId: string },
+): Promise<void> {
+  const command = await setCommandResult(transaction, commandId, mediaId);
+  await publishEvents(transaction, [buildUpdateEvent(familyId, command)]);
 }
 
 export function expireCommands(database: Database, now: Date): Promise<void> {

@@ -1,5 +1,5 @@
 import { OPEN_COMMAND_STATES, type CommandState } from '@family-safety/contract/commands';
-import { and, desc, eq, getTableColumns, gt, inArray, isNull, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, inArray, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { devices } from '../devices/devices.tables';
@@ -51,19 +51,26 @@ export async function hasAutomaticLocateSince(database: Queryable, deviceId: str
   );
 }
 
-/** Marks the unexpired open commands that `watch.connectionId` has not received as sent. Returns them oldest first. */
+/**
+ * Marks the unexpired open commands that `watch.connectionId` has not received as sent, or as failed if they required a
+ * connection that has ended. Returns both kinds, oldest first.
+ */
 export async function markCommandsSent(
   database: Queryable,
   { deviceId, connectionId }: BoundWatch,
   now: Date,
 ): Promise<CommandRow[]> {
   const isUnsent = sql`${commands.sentConnectionId} IS DISTINCT FROM ${connectionId}`;
-  const sentCommands = await database
+  const isDeliverable = sql`coalesce(${commands.requiredConnectionId} = ${connectionId}, true)`;
+  // The caller can be a superseded connection, which must not fail a command for the current one.
+  const currentConnectionId = database.select({ id: devices.connectionId }).from(devices).where(eq(devices.id, deviceId));
+  const hasRequiredConnectionEnded = sql`${commands.requiredConnectionId} IS DISTINCT FROM ${currentConnectionId}`;
+  const updatedCommands = await database
     .update(commands)
-    .set({ state: 'sent', sentConnectionId: connectionId })
-    .where(and(eq(commands.deviceId, deviceId), isOpen, gt(commands.expiresAt, now), isUnsent))
+    .set({ state: sql`CASE WHEN ${isDeliverable} THEN 'sent' ELSE 'failed' END`, sentConnectionId: connectionId })
+    .where(and(eq(commands.deviceId, deviceId), isOpen, gt(commands.expiresAt, now), isUnsent, or(isDeliverable, hasRequiredConnectionEnded)))
     .returning();
-  return sentCommands.toSorted((first, second) => first.sequence - second.sequence);
+  return updatedCommands.toSorted((first, second) => first.sequence - second.sequence);
 }
 
 /** Returns the updated command, or undefined if it is unknown, already closed or past `expiresAt`. */
@@ -79,6 +86,12 @@ export async function closeOpenCommand(
     .where(and(eq(commands.id, commandId), eq(commands.deviceId, deviceId), isOpen, gt(commands.expiresAt, now)))
     .returning();
   return command;
+}
+
+export async function setCommandResult(database: Queryable, commandId: string, resultMediaId: string): Promise<CommandRow> {
+  return getSingleRow(
+    await database.update(commands).set({ state: 'done', resultMediaId }).where(eq(commands.id, commandId)).returning(),
+  );
 }
 
 export function markOverdueCommandsExpired(

@@ -4,6 +4,9 @@ import { AppError } from '../../app-error';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { lockDeviceRow } from '../devices/devices.queries';
+import type { DeviceRow } from '../devices/devices.tables';
+import { isDeviceOnline } from '../devices/serialize-device';
+import { hasUnresolvedSos } from '../sos/sos.queries';
 import { queueCommand, type CommandTarget } from './command-lifecycle.service';
 import {
   countOpenCommands,
@@ -18,18 +21,11 @@ const MAX_OPEN_COMMANDS_PER_DEVICE = 20;
 const MAX_LISTED_COMMANDS = 50;
 const AUTOMATIC_LOCATE_INTERVAL_MS = 5 * MINUTE_MS;
 
-export function requestCommand(
-  database: Database,
-  request: DeviceRequest,
-  { type }: CommandInput,
-  now: Date,
-): Promise<Command> {
-  return runTransaction(database, async (transaction) => {
-    await requireDevicePermission(transaction, request, 'send_command');
-    const device = await lockDeviceRow(transaction, request.deviceId);
+async function requireCommandsAccepted(transaction: Transaction, device: DeviceRow): Promise<void> {
     if (device.bindState !== 'bound') {
       throw new AppError('device_not_bound', `Device not bound: deviceId=${device.id}, bindState=${device.bindState}`);
     }
+    if (device.poweredOffAt) throw new AppError('watch_powered_off', `Watch powered off: deviceId=${device.id}`);
     const openCommandCount = await countOpenCommands(transaction, device.id);
     if (openCommandCount >= MAX_OPEN_COMMANDS_PER_DEVICE) {
       throw new AppError(
@@ -37,7 +33,32 @@ export function requestCommand(
         `Command limit reached: deviceId=${device.id}, openCommandCount=${openCommandCount}`,
       );
     }
-    return serializeCommand(await queueCommand(transaction, device, { type, requestedBy: request.userId, now }));
+}
+
+/** Returns the id of the watch's current connection. On a later one, `power_off` could arrive during an emergency. */
+async function requirePowerOffConnection(transaction: Transaction, device: DeviceRow, now: Date): Promise<string> {
+  if (await hasUnresolvedSos(transaction, device.id)) {
+    throw new AppError('sos_unresolved', `Power off refused: deviceId=${device.id} has an unresolved SOS`);
+  }
+  if (device.connectionId === null || !isDeviceOnline(device, now)) {
+    throw new AppError('watch_offline', `Power off refused: deviceId=${device.id} is offline`);
+  }
+  return device.connectionId;
+}
+
+export function requestCommand(
+  database: Database,
+  request: DeviceRequest,
+  { type }: CommandInput,
+  now: Date,
+): Promise<Command> {
+  return runTransaction(database, async (transaction) => {
+    const isPowerOff = type === 'power_off';
+    await requireDevicePermission(transaction, request, isPowerOff ? 'power_off' : 'send_command');
+    const device = await lockDeviceRow(transaction, request.deviceId);
+    await requireCommandsAccepted(transaction, device);
+    const requiredConnectionId = isPowerOff ? await requirePowerOffConnection(transaction, device, now) : undefined;
+    return serializeCommand(await queueCommand(transaction, device, { type, requestedBy: request.userId, requiredConnectionId, now }));
   });
 }
 

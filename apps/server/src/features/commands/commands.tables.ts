@@ -19,6 +19,10 @@ export const commands = pgTable(
     requestedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** The connection on which the command was last sent. An open command is sent once per connection. */
     sentConnectionId: uuid(),
+    /** If set, the command is sent on this connection only, and fails when the watch opens another. */
+    requiredConnectionId: uuid(),
+    /** It has no foreign key and outlives the photo, so that a repeated upload cannot restore a deleted photo. */
+    resultMediaId: uuid(),
     createdAt: timestamptz().notNull(),
     expiresAt: timestamptz().notNull(),
   },

@@ -1,4 +1,5 @@
 import type { Command } from '@family-safety/contract/commands';
+import { buildMediaUrl } from '../media/media-url';
 import type { CommandRow } from './commands.tables';
 
 export function serializeCommand({
@@ -9,6 +10,7 @@ export function serializeCommand({
   requestedBy,
   createdAt,
   expiresAt,
+  resultMediaId,
 }: CommandRow): Command {
   return {
     id,
@@ -18,5 +20,6 @@ export function serializeCommand({
     requestedBy,
     createdAt: createdAt.toISOString(),
     expiresAt: expiresAt.toISOString(),
+    resultUrl: resultMediaId && buildMediaUrl(resultMediaId),
   };
 }
