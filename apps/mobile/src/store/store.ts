@@ -12,6 +12,7 @@ import { notificationsSlice } from '../features/notifications/notifications.slic
 import type { PlatformServices } from '../platform/platform-services';
 import { api } from './api';
 import { connectivitySlice } from './connectivity.slice';
+import { createOfflineCacheMiddleware } from './offline-cache.listeners';
 import { offlineCacheSlice } from './offline-cache.slice';
 import { sessionSlice } from './session.slice';
 
@@ -39,7 +40,7 @@ export function createStore(services: PlatformServices): AppStore {
         thunk: { extraArgument: services },
         serializableCheck: false,
         immutableCheck: false,
-      }).concat(api.middleware),
+      }).prepend(createOfflineCacheMiddleware(services)).concat(api.middleware),
     // The default waits for an animation frame, and Android draws none while the app is in the background.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

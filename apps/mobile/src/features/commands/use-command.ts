@@ -1,5 +1,5 @@
 import type { Command, CommandType } from '@family-safety/contract/commands';
-import { useEffect, useState } from 'react';
+import { useIsPastDeadline } from '../../formatting/use-is-past-deadline';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
 import { useCreateCommandMutation, useListCommandsQuery } from './commands.api';
@@ -25,18 +25,6 @@ interface CommandControl extends CommandProgress {
   canSend: boolean;
   /** Why the server did not accept the last request. */
   error: unknown;
-}
-
-function useIsPastDeadline(deadlineMs: number | null): boolean {
-  const [reachedTimeMs, setReachedTimeMs] = useState(() => Date.now());
-
-  useEffect(() => {
-    if (deadlineMs === null) return;
-    const timer = setTimeout(() => setReachedTimeMs(deadlineMs), Math.max(0, deadlineMs - Date.now()));
-    return () => clearTimeout(timer);
-  }, [deadlineMs]);
-
-  return deadlineMs !== null && reachedTimeMs >= deadlineMs;
 }
 
 /** Sends a command to a watch and tracks it. The progress is in the store, so it outlives the calling component. */

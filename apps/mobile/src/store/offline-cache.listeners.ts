@@ -1,0 +1,139 @@
+import { HISTORY_RETENTION_MS } from '@family-safety/contract/locations';
+import { SECOND_MS } from '@family-safety/contract/time';
+import { createListenerMiddleware, isAnyOf, type Middleware, type TypedStartListening, type UnknownAction } from '@reduxjs/toolkit';
+import { QueryStatus } from '@reduxjs/toolkit/query';
+import { shallowEqual } from 'react-redux';
+import { deleteAllRows } from '../database/delete-all-rows';
+import { devicesApi } from '../features/devices/devices.api';
+import type { PlatformServices } from '../platform/platform-services';
+import { api } from './api';
+import { foregroundChanged, selectIsForeground, selectLastUpdatedAtMs } from './connectivity.slice';
+import { OfflineCache, type QueryResult } from './offline-cache';
+import { localDataErased, queryRestored } from './offline-cache.slice';
+import { PERSISTED_ENDPOINTS, type RetentionScope } from './persisted-endpoints';
+import { selectIsSessionRestored, selectToken, sessionRestored } from './session.slice';
+import type { AppDispatch, RootState } from './store';
+
+/** All the changes within this time share one write. */
+export const SAVE_DELAY_MS = SECOND_MS;
+
+type StartListening = TypedStartListening<RootState, AppDispatch>;
+
+// The type of `api` lacks the endpoints that the features inject.
+const upsertQueryEntries = api.util.upsertQueryEntries as (
+  entries: { endpointName: string; arg: unknown; value: unknown }[],
+  options: { keepRequestState: boolean },
+) => UnknownAction;
+
+const selectDevicesResult = devicesApi.endpoints.listDevices.select();
+
+function selectDeviceIds(state: RootState): string[] | undefined {
+  return selectDevicesResult(state).data?.map(({ id }) => id);
+}
+
+/** True once the user is known to be signed out, or to have no family. */
+function selectHasAccessEnded(state: RootState): boolean {
+  const hasNoFamily = state.api.queries['getFamily(undefined)']?.data === null;
+  return selectIsSessionRestored(state) && (selectToken(state) === null || hasNoFamily);
+}
+
+/** Omits a query whose last request is pending or has failed: its data may be older than the last server contact. */
+function selectCurrentResults(state: RootState): QueryResult[] {
+  return Object.entries(state.api.queries).flatMap(([cacheKey, query]) =>
+    query?.status === QueryStatus.fulfilled && query.endpointName in PERSISTED_ENDPOINTS
+      ? [{ cacheKey, endpointName: query.endpointName, argument: query.originalArgs, data: query.data }]
+      : [],
+  );
+}
+
+function getRetentionScope(state: RootState): RetentionScope {
+  return { cutoffMs: Date.now() - HISTORY_RETENTION_MS, deviceIds: selectDeviceIds(state) };
+}
+
+function haveQueriesChanged(_action: unknown, state: RootState, previousState: RootState): boolean {
+  return state.api.queries !== previousState.api.queries;
+}
+
+/** Gives a query its stored result while its first request is in flight. The request continues, and replaces it. */
+function startRestoring(startListening: StartListening, cache: OfflineCache): void {
+  startListening({
+    predicate: haveQueriesChanged,
+    effect(_action, listenerApi) {
+      const previousQueries = listenerApi.getOriginalState().api.queries;
+      for (const [cacheKey, query] of Object.entries(listenerApi.getState().api.queries)) {
+        if (cacheKey in previousQueries || query?.status !== QueryStatus.pending) continue;
+        const result = query.endpointName in PERSISTED_ENDPOINTS && cache.readResult(cacheKey);
+        if (!result) continue;
+        const entry = { endpointName: query.endpointName, arg: query.originalArgs, value: result.data };
+        listenerApi.dispatch(queryRestored({ cacheKey, updatedAtMs: result.updatedAtMs }));
+        listenerApi.dispatch(upsertQueryEntries([entry], { keepRequestState: true }));
+      }
+    },
+  });
+}
+
+function startSaving(startListening: StartListening, cache: OfflineCache): void {
+  let savedDataByKey = new Map<string, unknown>();
+
+  function saveChangedResults(state: RootState): void {
+    const lastUpdatedAtMs = selectLastUpdatedAtMs(state);
+    if (lastUpdatedAtMs === null || selectHasAccessEnded(state)) return;
+    const results = selectCurrentResults(state);
+    const changedResults = results.filter(({ cacheKey, data }) => savedDataByKey.get(cacheKey) !== data);
+    cache.writeResults(changedResults, lastUpdatedAtMs, getRetentionScope(state));
+    savedDataByKey = new Map(results.map(({ cacheKey, data }) => [cacheKey, data]));
+  }
+
+  startListening({
+    predicate: haveQueriesChanged,
+    async effect(_action, listenerApi) {
+      listenerApi.unsubscribe();
+      await listenerApi.delay(SAVE_DELAY_MS);
+      listenerApi.subscribe();
+      saveChangedResults(listenerApi.getState());
+    },
+  });
+  // The system can kill a background app without notice. Unchanged results are saved too, to advance `updatedAtMs`.
+  startListening({
+    predicate: (_action, state, previousState) => selectIsForeground(previousState) && !selectIsForeground(state),
+    effect(_action, listenerApi) {
+      savedDataByKey.clear();
+      saveChangedResults(listenerApi.getState());
+    },
+  });
+  startListening({ actionCreator: localDataErased, effect: () => savedDataByKey.clear() });
+}
+
+function startPruning(startListening: StartListening, cache: OfflineCache): void {
+  const isLifecycleAction = isAnyOf(sessionRestored, foregroundChanged);
+  startListening({
+    predicate: (action, state, previousState) =>
+      isLifecycleAction(action)
+        ? selectIsSessionRestored(state)
+        : !shallowEqual(selectDeviceIds(state), selectDeviceIds(previousState)),
+    effect: (_action, listenerApi) => cache.pruneResults(getRetentionScope(listenerApi.getState())),
+  });
+}
+
+function startErasing(startListening: StartListening, { localDatabase, voiceAudio }: PlatformServices): void {
+  startListening({
+    predicate: (_action, state, previousState) => selectHasAccessEnded(state) && !selectHasAccessEnded(previousState),
+    effect(_action, listenerApi) {
+      deleteAllRows(localDatabase.getConnection());
+      listenerApi.dispatch(localDataErased());
+      voiceAudio.deleteClipsExcept([]);
+    },
+  });
+}
+
+/** Keeps the offline cache in step with the store. A listener's error, such as a full disk, is logged and not thrown. */
+export function createOfflineCacheMiddleware(services: PlatformServices): Middleware {
+  const { middleware, startListening } = createListenerMiddleware();
+  const startAppListening = startListening.withTypes<RootState, AppDispatch>();
+  const cache = new OfflineCache(services.localDatabase);
+  startErasing(startAppListening, services);
+  startPruning(startAppListening, cache);
+  startRestoring(startAppListening, cache);
+  startSaving(startAppListening, cache);
+  return middleware;
+}
