@@ -25,6 +25,8 @@ export class WatchCore {
     isBound: null,
   }));
   readonly featureStores = new FeatureStores();
+  /** A feature store, so that the watch stays off when it moves between Node and the browser. */
+  readonly powerStore = this.featureStores.createDeviceStore('power', { isPoweredOff: false });
   private readonly tickListeners: ((elapsedMs: number) => void)[] = [];
   private tickTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -41,8 +43,9 @@ export class WatchCore {
     });
   }
 
+  /** Does nothing while the watch is powered off. */
   start(): void {
-    if (this.store.getState().isRunning) return;
+    if (this.store.getState().isRunning || this.powerStore.getState().isPoweredOff) return;
     this.store.setState({ isRunning: true, hasSignal: true });
     this.client.connect();
     this.scheduleTick();
@@ -54,8 +57,19 @@ export class WatchCore {
     this.store.setState({ isRunning: false, isConnected: false });
   }
 
+  powerOff(): void {
+    this.powerStore.setState({ isPoweredOff: true });
+    this.stop();
+  }
+
+  powerOn(): void {
+    this.powerStore.setState({ isPoweredOff: false });
+    this.start();
+  }
+
   /** Without signal the watch keeps running, and `client` queues its uplinks as a backlog. */
   setSignal(hasSignal: boolean): void {
+    if (!this.store.getState().isRunning) return;
     if (hasSignal) this.client.connect();
     else this.client.disconnect();
     this.store.setState({ hasSignal, isConnected: this.client.isConnected });

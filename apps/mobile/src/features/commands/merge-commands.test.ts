@@ -23,3 +23,10 @@ test('merged commands are ordered newest first', () => {
 
   expect(commands).toEqual([newerCommand, olderCommand]);
 });
+
+test('a resultUrl that arrives after the state done is kept', () => {
+  const acknowledgedCommand = buildCommand({ type: 'photo', state: 'done' });
+  const uploadedCommand = { ...acknowledgedCommand, resultUrl: '/v1/media/1' };
+
+  expect(mergeCommands([acknowledgedCommand], [uploadedCommand])).toEqual([uploadedCommand]);
+});

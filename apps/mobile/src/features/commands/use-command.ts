@@ -3,6 +3,7 @@ import { useIsPastDeadline } from '../../formatting/use-is-past-deadline';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
 import { useCreateCommandMutation, useListCommandsQuery } from './commands.api';
+import { mergeCommands } from './merge-commands';
 
 interface CommandOptions {
   deviceId: string;
@@ -21,6 +22,8 @@ export interface CommandProgress {
 
 interface CommandControl extends CommandProgress {
   sendCommand: () => void;
+  /** The newest command of this type from any phone. */
+  newestCommand: Command | undefined;
   /** False while the phone is offline. */
   canSend: boolean;
   /** Why the server did not accept the last request. */
@@ -42,6 +45,7 @@ export function useCommand({ deviceId, type, timeoutMs }: CommandOptions): Comma
     error: request.error,
     // The response has the initial state, and events for later states can arrive before it.
     command: commands?.find(({ id }) => id === request.data?.id) ?? request.data,
+    newestCommand: mergeCommands(commands ?? [], request.data ? [request.data] : []).find((command) => command.type === type),
     hasTimeoutElapsed,
   };
 }

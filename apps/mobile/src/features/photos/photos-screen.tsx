@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Images from 'lucide-react-native/icons/images';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../design/button';
+import { EmptyState } from '../../design/empty-state';
+import { StackHeader } from '../../design/headers';
+import { IconIllustration } from '../../design/illustrations/icon-illustration';
+import { Screen, ScrollScreen } from '../../design/screen';
+import { Text } from '../../design/text';
+import { spacing } from '../../design/tokens';
+import { useRefreshControl } from '../../design/use-refresh-control';
+import { ErrorBanner } from '../../errors/error-banner';
+import { ErrorState } from '../../errors/error-state';
+import type { QueryStatus } from '../../errors/query-status';
+import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { TimeZoneNote } from '../../formatting/time-zone-note';
+import type { DeviceProps } from '../devices/device-route';
+import { GalleryViewer } from './gallery-viewer';
+import { COLUMN_COUNT, PhotoGridSkeleton, PhotoTile, TILE_MARGIN } from './photo-tile';
+import { useListPhotosInfiniteQuery } from './photos.api';
+
+export function PhotosScreen({ device }: DeviceProps): ReactNode {
+  const query = useListPhotosInfiniteQuery(device.id);
+  const refreshControl = useRefreshControl(query.refetch);
+  const insets = useSafeAreaInsets();
+  const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
+  const photos = query.currentData?.pages.flatMap((page) => page.items) ?? [];
+  const openPhoto = photos.find(({ id }) => id === openPhotoId);
+  const header = <StackHeader title={`Photos from ${device.childName}'s watch`} />;
+
+  function loadNextPage(): void {
+    if (query.hasNextPage) void query.fetchNextPage();
+  }
+
+  function selectPhoto(photoId: string | null): void {
+    setOpenPhotoId(photoId);
+    if (photoId === photos.at(-1)?.id) loadNextPage();
+  }
+
+  if (photos.length === 0) {
+    return (
+      <ScrollScreen header={header}>
+        <GalleryFallback device={device} query={query} hasLoaded={query.currentData !== undefined} />
+      </ScrollScreen>
+    );
+  }
+  return (
+    <Screen header={header}>
+      <FlashList
+        data={photos}
+        numColumns={COLUMN_COUNT}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <PhotoTile photo={item} timeZone={device.timeZone} onPress={() => selectPhoto(item.id)} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        onEndReached={loadNextPage}
+        ListHeaderComponent={
+          <View style={styles.notes}>
+            <StaleDataBanner query={query.isFetchNextPageError ? undefined : query} />
+            <TimeZoneNote device={device} />
+          </View>
+        }
+        ListFooterComponent={
+          <View style={[styles.notes, styles.footer, { marginBottom: insets.bottom }]}>
+            {query.isFetchNextPageError && <ErrorBanner error={query.error} />}
+            {query.hasNextPage ? (
+              <Button variant="secondary" label="Show earlier photos" isBusy={query.isFetchingNextPage} onPress={loadNextPage} />
+            ) : (
+              <Text variant="label" color="textMuted" isCentered>
+                Photos are kept until an admin deletes them.
+              </Text>
+            )}
+          </View>
+        }
+        contentContainerStyle={styles.list}
+      />
+      {openPhoto && <GalleryViewer photo={openPhoto} photos={photos} timeZone={device.timeZone} onSelect={selectPhoto} />}
+    </Screen>
+  );
+}
+
+function GalleryFallback({ device, query, hasLoaded }: DeviceProps & { query: QueryStatus; hasLoaded: boolean }): ReactNode {
+  if (!hasLoaded && query.error !== undefined) return <ErrorState title="We couldn't load the photos" query={query} />;
+  if (!hasLoaded) return <PhotoGridSkeleton rowCount={4} />;
+  return (
+    <EmptyState
+      illustration={<IconIllustration icon={Images} tone="primary" />}
+      title="No photos yet"
+      message={`Ask the watch for a photo to see what's around ${device.childName}.`}
+    >
+      <Button label="Go to Remote control" onPress={() => router.dismissTo(`/devices/${device.id}/remote-control`)} />
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.large - TILE_MARGIN },
+  notes: { gap: spacing.small, paddingHorizontal: TILE_MARGIN, paddingBottom: spacing.tiny },
+  footer: { paddingTop: spacing.large, paddingBottom: spacing.xxlarge },
+});

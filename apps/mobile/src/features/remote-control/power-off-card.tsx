@@ -1,0 +1,49 @@
+import type { Device } from '@family-safety/contract/devices';
+import Power from 'lucide-react-native/icons/power';
+import { useState, type ReactNode } from 'react';
+import { ConfirmSheet } from '../../design/confirm-sheet';
+import type { DeviceProps } from '../devices/device-route';
+import { useUnresolvedSos } from '../sos/use-unresolved-sos';
+import { CommandCard } from './command-card';
+import { useRemoteCommand } from './use-remote-command';
+
+function describeRestriction({ online, poweredOff }: Device, hasUnresolvedSos: boolean): string | null {
+  if (poweredOff) return 'The watch is already off';
+  if (hasUnresolvedSos) return 'Not possible during an SOS';
+  return online ? null : 'Not possible while the watch is offline';
+}
+
+export function PowerOffCard({ device }: DeviceProps): ReactNode {
+  const command = useRemoteCommand(device, 'power_off');
+  const restriction = describeRestriction(device, useUnresolvedSos(device.id) !== undefined);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function confirmPowerOff(): void {
+    setIsConfirming(false);
+    command.sendCommand();
+  }
+
+  return (
+    <>
+      <CommandCard
+        command={command}
+        title="Power off"
+        subtitle={restriction ?? 'Stays off until switched on by hand'}
+        icon={Power}
+        tone="danger"
+        isDisabled={restriction !== null}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={`Power off ${device.childName}'s watch?`}
+          message={`You won't see where ${device.childName} is, and calls, messages and SOS will stop working. The app can't switch it back on: someone has to do that by hand.`}
+          confirmLabel="Power off the watch"
+          cancelLabel="Keep it on"
+          onConfirm={confirmPowerOff}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

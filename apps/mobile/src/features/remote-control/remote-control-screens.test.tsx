@@ -1,0 +1,202 @@
+import type { Command, CommandType } from '@family-safety/contract/commands';
+import type { Photo } from '@family-safety/contract/photos';
+import { HOUR_MS } from '@family-safety/contract/time';
+import { screen } from '@testing-library/react-native';
+import { buildCommand } from '../../../test/command-factory';
+import { buildDevice, buildFamily, buildId, buildInstant, DEVICE_ID, OTHER_USER_ID, USER_ID } from '../../../test/factories';
+import { respondWithError, type FakeResponse, type FakeServer, type RecordedRequest } from '../../../test/fake-server';
+import { renderApp } from '../../../test/render-app';
+import { buildSosAlert } from '../../../test/sos-factory';
+import { pressButton } from '../../../test/user-actions';
+import { buildQuietBlock, buildWatchSettings, SETTINGS_ROUTE } from '../../../test/watch-settings-factory';
+
+const COMMAND_ROUTE = 'POST /v1/devices/*/commands';
+const PHOTOS_ROUTE = 'GET /v1/devices/*/photos';
+const DELETE_ROUTE = `DELETE /v1/devices/${DEVICE_ID}/photos/${buildId(1)}`;
+
+const AS_MEMBER = { 'GET /v1/family': buildFamily({ role: 'member' }) };
+const DURING_SOS = { 'GET /v1/sos/unresolved': { items: [buildSosAlert()] } };
+const DURING_QUIET_HOURS = { [SETTINGS_ROUTE]: buildWatchSettings({ quietBlocks: [buildQuietBlock()] }) };
+
+const NEWER_PHOTO: Photo = {
+  id: buildId(1),
+  deviceId: DEVICE_ID,
+  url: '/v1/media/1',
+  thumbnailUrl: '/v1/media/2',
+  requestedBy: OTHER_USER_ID,
+  requesterName: 'Grandma',
+  createdAt: buildInstant(),
+};
+const OLDER_PHOTO = { ...NEWER_PHOTO, id: buildId(2), requestedBy: USER_ID, createdAt: buildInstant(-HOUR_MS) };
+
+function renderScreen(responses: Record<string, FakeResponse> = {}, url = `/devices/${DEVICE_ID}/remote-control`) {
+  return renderApp({
+    url,
+    responses: {
+      [COMMAND_ROUTE]: ({ body }: RecordedRequest) => buildCommand(body as Partial<Command>),
+      [PHOTOS_ROUTE]: { items: [NEWER_PHOTO, OLDER_PHOTO], nextCursor: null },
+      ...responses,
+    },
+  });
+}
+
+function listSentTypes(server: FakeServer) {
+  return server.getRequests(COMMAND_ROUTE).map(({ body }) => (body as { type: CommandType }).type);
+}
+
+test.each([
+  ['Ring watch', 'ring'],
+  ['Take photo', 'photo'],
+])('%s sends the command %s and shows it as queued', async (label, type) => {
+  const { server } = await renderScreen();
+
+  await pressButton(new RegExp(`^${label}`));
+
+  expect(listSentTypes(server)).toEqual([type]);
+  expect(screen.getByText(/^Queued/)).toBeOnTheScreen();
+});
+
+test("another member's command shows its live state", async () => {
+  const { server } = await renderScreen();
+
+  await server.emitEvent({
+    type: 'command_updated',
+    command: buildCommand({ type: 'ring', state: 'done', requestedBy: OTHER_USER_ID }),
+  });
+
+  expect(screen.getByText('Done. The watch started ringing.')).toBeOnTheScreen();
+});
+
+test('a refused command shows the reason', async () => {
+  await renderScreen({ [COMMAND_ROUTE]: respondWithError('command_limit_reached') });
+
+  await pressButton(/^Ring watch/);
+
+  expect(screen.getByText(/Many requests are already waiting/)).toBeOnTheScreen();
+});
+
+test('during quiet hours, a photo is requested only after the warning is confirmed', async () => {
+  const { server } = await renderScreen(DURING_QUIET_HOURS);
+
+  await pressButton(/^Take photo/);
+  const typesBeforeConfirmation = listSentTypes(server);
+  await pressButton('Take photo anyway');
+
+  expect([typesBeforeConfirmation, listSentTypes(server)]).toEqual([[], ['photo']]);
+});
+
+test('during an SOS, Ring warns instead of sending', async () => {
+  const { server } = await renderScreen(DURING_SOS);
+  await pressButton('Close');
+
+  await pressButton(/^Ring watch/);
+
+  expect(screen.getByText(/If Mai is hiding/)).toBeOnTheScreen();
+  expect(listSentTypes(server)).toEqual([]);
+});
+
+test('Power off is sent only after its confirmation', async () => {
+  const { server } = await renderScreen();
+
+  await pressButton(/^Power off/);
+  const typesBeforeConfirmation = listSentTypes(server);
+  await pressButton('Power off the watch');
+
+  expect([typesBeforeConfirmation, listSentTypes(server)]).toEqual([[], ['power_off']]);
+});
+
+test('Power off is disabled, with the reason, while the watch is offline', async () => {
+  await renderScreen({ 'GET /v1/devices': { items: [buildDevice({ online: false })] } });
+
+  expect(screen.getByRole('button', { name: 'Power off, Not possible while the watch is offline' })).toBeDisabled();
+});
+
+test('a powered-off watch blocks commands and says that it must be switched on by hand', async () => {
+  const device = buildDevice({ online: false, poweredOff: { at: buildInstant(), userId: OTHER_USER_ID } });
+
+  await renderScreen({ 'GET /v1/devices': { items: [device] } });
+
+  expect(screen.getByText(/^Powered off by Grandma at 10:24.*switched on by hand/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Ring watch/ })).toBeDisabled();
+});
+
+test('every command is disabled while the phone is offline', async () => {
+  const { services } = await renderScreen();
+
+  await services.networkMonitor.setValue(false);
+
+  expect(screen.getAllByRole('button', { name: /^(Ring watch|Take photo|Power off)/, disabled: true })).toHaveLength(3);
+});
+
+test('Find on Home rings the watch', async () => {
+  const { server } = await renderScreen({}, '/');
+
+  await pressButton('Find');
+  await pressButton('Ring watch');
+
+  expect(listSentTypes(server)).toEqual(['ring']);
+});
+
+test('Find warns during quiet hours', async () => {
+  await renderScreen(DURING_QUIET_HOURS, '/');
+
+  await pressButton('Find');
+
+  expect(screen.getByText(/^Quiet hours are on/)).toBeOnTheScreen();
+});
+
+test('the viewer says who requested the photo and when', async () => {
+  await renderScreen();
+
+  await pressButton(/Requested by Grandma/);
+
+  expect(screen.getByText('Today at 10:24')).toBeOnTheScreen();
+  expect(screen.getByText('Requested by Grandma')).toBeOnTheScreen();
+});
+
+test('Next photo shows the older photo', async () => {
+  await renderScreen();
+  await pressButton(/Requested by Grandma/);
+
+  await pressButton('Next photo');
+
+  expect(screen.getByText('Requested by you')).toBeOnTheScreen();
+});
+
+test('an admin deletes a photo after a confirmation', async () => {
+  const { server } = await renderScreen({ [DELETE_ROUTE]: null });
+  await pressButton(/Requested by Grandma/);
+
+  await pressButton('Delete photo');
+  await pressButton('Delete for everyone');
+
+  expect(server.getRequests(DELETE_ROUTE)).toHaveLength(1);
+  expect(screen.queryByRole('button', { name: 'Close photo' })).toBeNull();
+});
+
+test('a member sees no Delete photo', async () => {
+  await renderScreen(AS_MEMBER);
+
+  await pressButton(/Requested by Grandma/);
+
+  expect(screen.getByRole('button', { name: 'Close photo' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
+});
+
+test('a new photo appears in the empty gallery', async () => {
+  const { server } = await renderScreen({ [PHOTOS_ROUTE]: { items: [], nextCursor: null } }, `/devices/${DEVICE_ID}/photos`);
+  server.setResponse(PHOTOS_ROUTE, { items: [NEWER_PHOTO], nextCursor: null });
+
+  await server.emitEvent({ type: 'photos_updated', deviceId: DEVICE_ID });
+
+  expect(screen.getByRole('button', { name: /Requested by Grandma/ })).toBeOnTheScreen();
+});
+
+test('the gallery loads the next page at the end of the list', async () => {
+  const respondWithPage = ({ url }: RecordedRequest) =>
+    url.searchParams.has('cursor') ? { items: [OLDER_PHOTO], nextCursor: null } : { items: [NEWER_PHOTO], nextCursor: '7' };
+
+  await renderScreen({ [PHOTOS_ROUTE]: respondWithPage }, `/devices/${DEVICE_ID}/photos`);
+
+  expect(screen.getAllByRole('button', { name: /^Photo,/ })).toHaveLength(2);
+});
