@@ -51,9 +51,22 @@ const PLAYGROUND = `<g fill="none" stroke-linecap="round" stroke-linejoin="round
 const SCENES: Record<PlaceId | 'street', { skyColors: [string, string]; subject: string }> = {
   home: { skyColors: ['#8e9df0', '#ffd9b8'], subject: drawHouse('#fff3e0', '#e8604c') + drawTree(346, 316, 1.1) },
   school: { skyColors: ['#5db5f5', '#e2f5ff'], subject: SCHOOL + drawTree(34, 322, 0.95) + drawTree(370, 320, 0.85) },
-  park: { skyColors: ['#4fc3e8', '#eafbf0'], subject: PLAYGROUND + drawTree(46, 322, 1.3) + drawTree(350, 312, 1.05, '#4aa85a') },
-  grandparent: { skyColors: ['#ffa98f', '#fff0c7'], subject: drawHouse('#ffe08a', '#2f7f8f') + drawTree(56, 322, 1.25, '#ff9db5') },
-  street: { skyColors: ['#7cc4fa', '#fff6dc'], subject: drawTree(140, 296, 0.7) + drawTree(262, 298, 0.8, '#f2a33c') + drawTree(60, 330, 1.4) + drawTree(346, 330, 1.3, '#4aa85a') },
+  park: {
+    skyColors: ['#4fc3e8', '#eafbf0'],
+    subject: PLAYGROUND + drawTree(46, 322, 1.3) + drawTree(350, 312, 1.05, '#4aa85a'),
+  },
+  grandparent: {
+    skyColors: ['#ffa98f', '#fff0c7'],
+    subject: drawHouse('#ffe08a', '#2f7f8f') + drawTree(56, 322, 1.25, '#ff9db5'),
+  },
+  street: {
+    skyColors: ['#7cc4fa', '#fff6dc'],
+    subject:
+      drawTree(140, 296, 0.7) +
+      drawTree(262, 298, 0.8, '#f2a33c') +
+      drawTree(60, 330, 1.4) +
+      drawTree(346, 330, 1.3, '#4aa85a'),
+  },
 };
 
 /** What the watch's camera sees at `placeId`, or between places without one, as an SVG document. */

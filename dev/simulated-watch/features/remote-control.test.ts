@@ -10,7 +10,11 @@ function receiveCommand(cmd: string) {
   onTestFinished(() => void vi.useRealTimers());
   const socket = new FakeSocket();
   const onSend = (socket.onSend = vi.fn());
-  const core = new WatchCore({ serverUrl: 'http://localhost', credentials: generateWatchCredentials(), openSocket: () => socket });
+  const core = new WatchCore({
+    serverUrl: 'http://localhost',
+    credentials: generateWatchCredentials(),
+    openSocket: () => socket,
+  });
   const remoteControl = attachRemoteControl(core);
   core.start();
   socket.emitOpen();

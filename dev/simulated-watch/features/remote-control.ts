@@ -45,7 +45,8 @@ export function attachRemoteControl(core: WatchCore): RemoteControl {
   core.onTick(() => {
     const { ringEndsAtMs, photoNoticeEndsAtMs } = store.getState();
     if (ringEndsAtMs !== null && ringEndsAtMs <= Date.now()) store.setState({ ringEndsAtMs: null });
-    if (photoNoticeEndsAtMs !== null && photoNoticeEndsAtMs <= Date.now()) store.setState({ photoNoticeEndsAtMs: null });
+    if (photoNoticeEndsAtMs !== null && photoNoticeEndsAtMs <= Date.now())
+      store.setState({ photoNoticeEndsAtMs: null });
   });
   core.store.subscribe(({ isRunning }) => {
     if (!isRunning) store.setState(IDLE_STATE);

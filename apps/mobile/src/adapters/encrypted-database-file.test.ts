@@ -9,7 +9,11 @@ function createFile({ storedKey = null as string | null, hasSqlCipher = true } =
     closeAsync: jest.fn(),
   };
   const sqlite = { openDatabaseAsync: jest.fn().mockResolvedValue(client), deleteDatabaseAsync: jest.fn() };
-  const secureStore = { getItem: () => storedKey, setItem: jest.fn(), AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: THIS_DEVICE_ONLY };
+  const secureStore = {
+    getItem: () => storedKey,
+    setItem: jest.fn(),
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: THIS_DEVICE_ONLY,
+  };
   const file = createEncryptedDatabaseFile({ sqlite, secureStore, getRandomValues: (bytes) => bytes.fill(0x0a) });
   return { file, client, sqlite, secureStore };
 }
@@ -19,7 +23,9 @@ test('the first open stores a 32-byte key that stays on this phone', async () =>
 
   await file.open();
 
-  expect(secureStore.setItem).toHaveBeenCalledWith('database-key', '0a'.repeat(32), { keychainAccessible: THIS_DEVICE_ONLY });
+  expect(secureStore.setItem).toHaveBeenCalledWith('database-key', '0a'.repeat(32), {
+    keychainAccessible: THIS_DEVICE_ONLY,
+  });
 });
 
 test('a later open uses the stored key', async () => {

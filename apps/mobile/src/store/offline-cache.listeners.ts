@@ -1,6 +1,12 @@
 import { HISTORY_RETENTION_MS } from '@family-safety/contract/locations';
 import { SECOND_MS } from '@family-safety/contract/time';
-import { createListenerMiddleware, isAnyOf, type Middleware, type TypedStartListening, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  createListenerMiddleware,
+  isAnyOf,
+  type Middleware,
+  type TypedStartListening,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { shallowEqual } from 'react-redux';
 import { deleteAllRows } from '../database/delete-all-rows';
@@ -37,13 +43,18 @@ function selectHasAccessEnded(state: RootState): boolean {
   return selectIsSessionRestored(state) && (selectToken(state) === null || hasNoFamily);
 }
 
-/** Omits a query whose last request is pending or has failed: its data may be older than the last server contact. */
-function selectCurrentResults(state: RootState): QueryResult[] {
-  return Object.entries(state.api.queries).flatMap(([cacheKey, query]) =>
-    query?.status === QueryStatus.fulfilled && query.endpointName in PERSISTED_ENDPOINTS
-      ? [{ cacheKey, endpointName: query.endpointName, argument: query.originalArgs, data: query.data }]
-      : [],
-  );
+/** Omits data that was only restored. */
+function selectFetchedResults(state: RootState): QueryResult[] {
+  const lastContactMs = selectLastUpdatedAtMs(state);
+  return Object.entries(state.api.queries).flatMap(([cacheKey, query]) => {
+    if (query?.fulfilledTimeStamp === undefined || !(query.endpointName in PERSISTED_ENDPOINTS)) return [];
+    // Socket events keep a result current, until a refetch is pending or has failed.
+    const isCurrent = query.status === QueryStatus.fulfilled && lastContactMs !== null;
+    const updatedAtMs = isCurrent ? lastContactMs : query.fulfilledTimeStamp;
+    return [
+      { cacheKey, endpointName: query.endpointName, argument: query.originalArgs, data: query.data, updatedAtMs },
+    ];
+  });
 }
 
 function getRetentionScope(state: RootState): RetentionScope {
@@ -76,11 +87,10 @@ function startSaving(startListening: StartListening, cache: OfflineCache): void 
   let savedDataByKey = new Map<string, unknown>();
 
   function saveChangedResults(state: RootState): void {
-    const lastUpdatedAtMs = selectLastUpdatedAtMs(state);
-    if (lastUpdatedAtMs === null || selectHasAccessEnded(state)) return;
-    const results = selectCurrentResults(state);
+    if (selectHasAccessEnded(state)) return;
+    const results = selectFetchedResults(state);
     const changedResults = results.filter(({ cacheKey, data }) => savedDataByKey.get(cacheKey) !== data);
-    cache.writeResults(changedResults, lastUpdatedAtMs, getRetentionScope(state));
+    cache.writeResults(changedResults, getRetentionScope(state));
     savedDataByKey = new Map(results.map(({ cacheKey, data }) => [cacheKey, data]));
   }
 

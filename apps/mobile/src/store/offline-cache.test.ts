@@ -12,7 +12,10 @@ async function createCacheWith(endpointName: string, data: unknown, argument?: u
   const localDatabase = createFakeLocalDatabase();
   await localDatabase.open();
   const cache = new OfflineCache(localDatabase);
-  cache.writeResults([{ cacheKey: CACHE_KEY, endpointName, argument, data }], NOW.getTime(), UNLIMITED_SCOPE);
+  cache.writeResults(
+    [{ cacheKey: CACHE_KEY, endpointName, argument, data, updatedAtMs: NOW.getTime() }],
+    UNLIMITED_SCOPE,
+  );
   return cache;
 }
 
@@ -27,7 +30,10 @@ test("data that does not match the endpoint's schema is not restored", async () 
 });
 
 test('only the first page of alerts is stored', async () => {
-  const cache = await createCacheWith('listAlerts', buildAlertPages([buildZoneAlert()], [buildZoneAlert({ id: buildId(2) })]));
+  const cache = await createCacheWith(
+    'listAlerts',
+    buildAlertPages([buildZoneAlert()], [buildZoneAlert({ id: buildId(2) })]),
+  );
 
   expect(cache.readResult(CACHE_KEY)?.data).toMatchObject(buildAlertPages([{ id: ALERT_ID }]));
 });
@@ -36,7 +42,10 @@ test.each([
   ['older than 30 days', { occurredAt: buildInstant(-HISTORY_RETENTION_MS - 1) }],
   ['of a removed watch', { deviceId: buildId(1) }],
 ])('pruning drops an alert %s', async (_description, overrides) => {
-  const cache = await createCacheWith('listAlerts', buildAlertPages([buildZoneAlert(), buildZoneAlert({ id: buildId(2), ...overrides })]));
+  const cache = await createCacheWith(
+    'listAlerts',
+    buildAlertPages([buildZoneAlert(), buildZoneAlert({ id: buildId(2), ...overrides })]),
+  );
 
   cache.pruneResults(CURRENT_SCOPE);
 

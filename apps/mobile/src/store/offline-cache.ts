@@ -27,6 +27,7 @@ export interface QueryResult {
   endpointName: string;
   argument: unknown;
   data: unknown;
+  updatedAtMs: number;
 }
 
 function parseArgument(argument: unknown): Pick<CachedQuery, 'deviceId' | 'date'> {
@@ -52,15 +53,15 @@ export class OfflineCache {
 
   constructor(private readonly localDatabase: LocalDatabase) {}
 
-  readResult(cacheKey: string): { data: unknown; updatedAtMs: number } | undefined {
+  readResult(cacheKey: string): Pick<QueryResult, 'data' | 'updatedAtMs'> | undefined {
     const row = findCachedQuery(this.localDatabase.getConnection(), cacheKey);
     if (!row) return undefined;
     const data = parseData(row);
     return data === undefined ? undefined : { data, updatedAtMs: row.updatedAtMs };
   }
 
-  writeResults(results: QueryResult[], updatedAtMs: number, scope: RetentionScope): void {
-    const rows = results.map(({ cacheKey, endpointName, argument, data }) => ({
+  writeResults(results: QueryResult[], scope: RetentionScope): void {
+    const rows = results.map(({ cacheKey, endpointName, argument, data, updatedAtMs }) => ({
       cacheKey,
       endpointName,
       ...parseArgument(argument),

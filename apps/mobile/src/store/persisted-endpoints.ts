@@ -4,9 +4,11 @@ import { MessageSchema, ThreadSchema } from '@family-safety/contract/chat';
 import { DeviceSchema, type Device } from '@family-safety/contract/devices';
 import { FamilySchema } from '@family-safety/contract/family';
 import { LocationPointSchema } from '@family-safety/contract/locations';
+import { NotificationSettingsSchema } from '@family-safety/contract/notifications';
 import { createPageSchema } from '@family-safety/contract/primitives';
 import { SosAlertSchema } from '@family-safety/contract/sos';
 import { TimelineSegmentSchema } from '@family-safety/contract/timeline';
+import { WatchSettingsSchema } from '@family-safety/contract/watch-settings';
 import { SafeZoneSchema } from '@family-safety/contract/zones';
 import * as v from 'valibot';
 
@@ -52,6 +54,7 @@ function dropExpiredLocation(device: Device, { cutoffMs }: RetentionScope): Devi
  */
 export const PERSISTED_ENDPOINTS: Partial<Record<string, PersistedEndpoint>> = {
   getProfile: { schema: UserSchema },
+  getNotificationSettings: { schema: NotificationSettingsSchema },
   getFamily: { schema: FamilySchema },
   listDevices: defineEndpoint({
     schema: v.array(DeviceSchema),
@@ -59,6 +62,7 @@ export const PERSISTED_ENDPOINTS: Partial<Record<string, PersistedEndpoint>> = {
       devices.filter(({ id }) => isDeviceRetained(id, scope)).map((device) => dropExpiredLocation(device, scope)),
   }),
   listZones: { schema: v.array(SafeZoneSchema) },
+  getWatchSettings: { schema: WatchSettingsSchema },
   listAlerts: defineEndpoint({
     schema: v.object({ pages: v.array(createPageSchema(AlertSchema)), pageParams: v.array(v.nullable(v.string())) }),
     prune: ({ pages, pageParams }, scope) => ({

@@ -40,7 +40,9 @@ export function createStore(services: PlatformServices): AppStore {
         thunk: { extraArgument: services },
         serializableCheck: false,
         immutableCheck: false,
-      }).prepend(createOfflineCacheMiddleware(services)).concat(api.middleware),
+      })
+        .prepend(createOfflineCacheMiddleware(services))
+        .concat(api.middleware),
     // The default waits for an animation frame, and Android draws none while the app is in the background.
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

@@ -45,7 +45,9 @@ export function useCommand({ deviceId, type, timeoutMs }: CommandOptions): Comma
     error: request.error,
     // The response has the initial state, and events for later states can arrive before it.
     command: commands?.find(({ id }) => id === request.data?.id) ?? request.data,
-    newestCommand: mergeCommands(commands ?? [], request.data ? [request.data] : []).find((command) => command.type === type),
+    newestCommand: mergeCommands(commands ?? [], request.data ? [request.data] : []).find(
+      (command) => command.type === type,
+    ),
     hasTimeoutElapsed,
   };
 }

@@ -20,11 +20,21 @@ interface PhotoViewerProps {
   /** A `ViewerButton` at the end of the header. */
   action?: ReactNode;
   paging?: PhotoPaging;
+  /** Set while a sheet is open above the viewer. Two modal siblings would hide each other from screen readers. */
+  isCovered?: boolean;
   onClose: () => void;
 }
 
 /** A photo over the whole app, open while it is mounted. */
-export function PhotoViewer({ mediaPath, title, subtitle, action, paging, onClose }: PhotoViewerProps): ReactNode {
+export function PhotoViewer({
+  mediaPath,
+  title,
+  subtitle,
+  action,
+  paging,
+  isCovered = false,
+  onClose,
+}: PhotoViewerProps): ReactNode {
   const { top: paddingTop, bottom: paddingBottom } = useSafeAreaInsets();
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
@@ -33,7 +43,7 @@ export function PhotoViewer({ mediaPath, title, subtitle, action, paging, onClos
     <Portal>
       <Animated.View
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
         aria-label="Photo"
         onAccessibilityEscape={onClose}
         entering={FadeIn.duration(FADE_DURATION_MS)}

@@ -37,9 +37,12 @@ export function GalleryViewer({ photo, photos, timeZone, onSelect }: GalleryView
           onPrevious: previousPhoto && (() => onSelect(previousPhoto.id)),
           onNext: nextPhoto && (() => onSelect(nextPhoto.id)),
         }}
+        isCovered={isConfirming}
         onClose={closeViewer}
       />
-      {isConfirming && <DeletePhotoSheet photo={photo} onDeleted={closeViewer} onCancel={() => setIsConfirming(false)} />}
+      {isConfirming && (
+        <DeletePhotoSheet photo={photo} onDeleted={closeViewer} onCancel={() => setIsConfirming(false)} />
+      )}
     </>
   );
 }

@@ -53,7 +53,9 @@ export function PhotosScreen({ device }: DeviceProps): ReactNode {
         data={photos}
         numColumns={COLUMN_COUNT}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <PhotoTile photo={item} timeZone={device.timeZone} onPress={() => selectPhoto(item.id)} />}
+        renderItem={({ item }) => (
+          <PhotoTile photo={item} timeZone={device.timeZone} onPress={() => selectPhoto(item.id)} />
+        )}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         onEndReached={loadNextPage}
@@ -67,7 +69,12 @@ export function PhotosScreen({ device }: DeviceProps): ReactNode {
           <View style={[styles.notes, styles.footer, { marginBottom: insets.bottom }]}>
             {query.isFetchNextPageError && <ErrorBanner error={query.error} />}
             {query.hasNextPage ? (
-              <Button variant="secondary" label="Show earlier photos" isBusy={query.isFetchingNextPage} onPress={loadNextPage} />
+              <Button
+                variant="secondary"
+                label="Show earlier photos"
+                isBusy={query.isFetchingNextPage}
+                onPress={loadNextPage}
+              />
             ) : (
               <Text variant="label" color="textMuted" isCentered>
                 Photos are kept until an admin deletes them.
@@ -77,12 +84,18 @@ export function PhotosScreen({ device }: DeviceProps): ReactNode {
         }
         contentContainerStyle={styles.list}
       />
-      {openPhoto && <GalleryViewer photo={openPhoto} photos={photos} timeZone={device.timeZone} onSelect={selectPhoto} />}
+      {openPhoto && (
+        <GalleryViewer photo={openPhoto} photos={photos} timeZone={device.timeZone} onSelect={selectPhoto} />
+      )}
     </Screen>
   );
 }
 
-function GalleryFallback({ device, query, hasLoaded }: DeviceProps & { query: QueryStatus; hasLoaded: boolean }): ReactNode {
+function GalleryFallback({
+  device,
+  query,
+  hasLoaded,
+}: DeviceProps & { query: QueryStatus; hasLoaded: boolean }): ReactNode {
   if (!hasLoaded && query.error !== undefined) return <ErrorState title="We couldn't load the photos" query={query} />;
   if (!hasLoaded) return <PhotoGridSkeleton rowCount={4} />;
   return (

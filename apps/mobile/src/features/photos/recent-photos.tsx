@@ -23,21 +23,31 @@ export function RecentPhotos({ device: { id: deviceId, timeZone } }: DeviceProps
     return <Banner tone="neutral" icon={CloudAlert} message="We couldn't load the photos" action={action} />;
   }
   if (!photos) return <PhotoGridSkeleton rowCount={1} />;
-  if (photos.length === 0) return <StatusLine icon={Images} tone="neutral" text="Photos appear here for the whole family" />;
+  if (photos.length === 0)
+    return <StatusLine icon={Images} tone="neutral" text="Photos appear here for the whole family" />;
 
   const openPhoto = photos.find(({ id }) => id === openPhotoId);
   const tiles = photos
     .slice(0, COLUMN_COUNT)
-    .map((photo) => <PhotoTile key={photo.id} photo={photo} timeZone={timeZone} onPress={() => setOpenPhotoId(photo.id)} />);
+    .map((photo) => (
+      <PhotoTile key={photo.id} photo={photo} timeZone={timeZone} onPress={() => setOpenPhotoId(photo.id)} />
+    ));
   return (
     <>
       <PhotoTileRow tiles={tiles} />
       {photos.length > COLUMN_COUNT && (
-        <Button variant="plain" label="See all photos" onPress={() => router.push(`/devices/${deviceId}/photos`)} style={styles.link} />
+        <Button
+          variant="plain"
+          label="See all photos"
+          onPress={() => router.push(`/devices/${deviceId}/photos`)}
+          style={styles.link}
+        />
       )}
       {openPhoto && <GalleryViewer photo={openPhoto} photos={photos} timeZone={timeZone} onSelect={setOpenPhotoId} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ link: { minHeight: MIN_TOUCH_TARGET, marginTop: -spacing.small, marginBottom: -spacing.medium } });
+const styles = StyleSheet.create({
+  link: { minHeight: MIN_TOUCH_TARGET, marginTop: -spacing.small, marginBottom: -spacing.medium },
+});

@@ -20,7 +20,11 @@ export function usePhotoCaption({ createdAt, requestedBy, requesterName }: Photo
   const date = getCalendarDate(createdAt);
   const today = getCalendarDate(now);
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  const shortDate = formatCalendarDate(date, { day: 'numeric', month: 'short', ...(!isThisYear && { year: 'numeric' }) });
+  const shortDate = formatCalendarDate(date, {
+    day: 'numeric',
+    month: 'short',
+    ...(!isThisYear && { year: 'numeric' }),
+  });
   return {
     time: `${isThisYear ? formatRelativeDay(date, now) : shortDate} at ${formatTime(createdAt)}`,
     shortTime: date === today ? formatTime(createdAt) : shortDate,

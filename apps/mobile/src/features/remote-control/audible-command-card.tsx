@@ -23,7 +23,11 @@ export function AudibleCommandCard({ device, ...cardProps }: AudibleCommandCardP
 
   return (
     <>
-      <CommandCard {...cardProps} tone="primary" onPress={warning === null ? sendCommand : () => setShownWarning(warning)} />
+      <CommandCard
+        {...cardProps}
+        tone="primary"
+        onPress={warning === null ? sendCommand : () => setShownWarning(warning)}
+      />
       {shownWarning !== null && (
         <ModalSheet title="The watch will make a sound" onClose={closeSheet}>
           <Banner tone="warning" icon={Volume2} message={shownWarning} />

@@ -21,7 +21,15 @@ interface CommandCardProps {
   children?: ReactNode;
 }
 
-export function CommandCard({ command, icon, tone, isDisabled = false, onPress, children, ...texts }: CommandCardProps): ReactNode {
+export function CommandCard({
+  command,
+  icon,
+  tone,
+  isDisabled = false,
+  onPress,
+  children,
+  ...texts
+}: CommandCardProps): ReactNode {
   const { colors } = useTheme();
   const hasDetails = command.status !== 'idle' || command.error !== undefined || children !== undefined;
   return (

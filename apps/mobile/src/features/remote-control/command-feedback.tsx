@@ -40,7 +40,13 @@ export function CommandFeedback({ command: { type, status, error } }: { command:
     case 'sending':
       return <Banner tone="neutral" icon={Hourglass} message="Sending…" />;
     case 'queued':
-      return <Banner tone="neutral" icon={Hourglass} message={`Queued. Waiting up to ${TIMEOUT_TEXT} for the watch to connect.`} />;
+      return (
+        <Banner
+          tone="neutral"
+          icon={Hourglass}
+          message={`Queued. Waiting up to ${TIMEOUT_TEXT} for the watch to connect.`}
+        />
+      );
     case 'sent':
       return <Banner tone="primary" icon={Send} message={MESSAGES[type].sent} />;
     case 'done':

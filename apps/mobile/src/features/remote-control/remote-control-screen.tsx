@@ -24,8 +24,20 @@ export function RemoteControlScreen({ device }: DeviceProps): ReactNode {
     <ScrollScreen header={<StackHeader title="Remote control" />}>
       <StaleDataBanner query={commandsQuery} />
       <WatchHero device={device} ringCommand={ringCommand} />
-      <AudibleCommandCard device={device} command={ringCommand} title="Ring watch" subtitle={`Find ${device.childName}'s watch by its sound`} icon={BellRing} />
-      <AudibleCommandCard device={device} command={photoCommand} title="Take photo" subtitle={`${device.childName} will see and hear it`} icon={Camera}>
+      <AudibleCommandCard
+        device={device}
+        command={ringCommand}
+        title="Ring watch"
+        subtitle={`Find ${device.childName}'s watch by its sound`}
+        icon={BellRing}
+      />
+      <AudibleCommandCard
+        device={device}
+        command={photoCommand}
+        title="Take photo"
+        subtitle={`${device.childName} will see and hear it`}
+        icon={Camera}
+      >
         <RecentPhotos device={device} />
       </AudibleCommandCard>
       {canPowerOff && <PowerOffCard device={device} />}

@@ -3,7 +3,15 @@ import type { Photo } from '@family-safety/contract/photos';
 import { HOUR_MS } from '@family-safety/contract/time';
 import { screen } from '@testing-library/react-native';
 import { buildCommand } from '../../../test/command-factory';
-import { buildDevice, buildFamily, buildId, buildInstant, DEVICE_ID, OTHER_USER_ID, USER_ID } from '../../../test/factories';
+import {
+  buildDevice,
+  buildFamily,
+  buildId,
+  buildInstant,
+  DEVICE_ID,
+  OTHER_USER_ID,
+  USER_ID,
+} from '../../../test/factories';
 import { respondWithError, type FakeResponse, type FakeServer, type RecordedRequest } from '../../../test/fake-server';
 import { renderApp } from '../../../test/render-app';
 import { buildSosAlert } from '../../../test/sos-factory';
@@ -184,7 +192,10 @@ test('a member sees no Delete photo', async () => {
 });
 
 test('a new photo appears in the empty gallery', async () => {
-  const { server } = await renderScreen({ [PHOTOS_ROUTE]: { items: [], nextCursor: null } }, `/devices/${DEVICE_ID}/photos`);
+  const { server } = await renderScreen(
+    { [PHOTOS_ROUTE]: { items: [], nextCursor: null } },
+    `/devices/${DEVICE_ID}/photos`,
+  );
   server.setResponse(PHOTOS_ROUTE, { items: [NEWER_PHOTO], nextCursor: null });
 
   await server.emitEvent({ type: 'photos_updated', deviceId: DEVICE_ID });
@@ -194,7 +205,9 @@ test('a new photo appears in the empty gallery', async () => {
 
 test('the gallery loads the next page at the end of the list', async () => {
   const respondWithPage = ({ url }: RecordedRequest) =>
-    url.searchParams.has('cursor') ? { items: [OLDER_PHOTO], nextCursor: null } : { items: [NEWER_PHOTO], nextCursor: '7' };
+    url.searchParams.has('cursor')
+      ? { items: [OLDER_PHOTO], nextCursor: null }
+      : { items: [NEWER_PHOTO], nextCursor: '7' };
 
   await renderScreen({ [PHOTOS_ROUTE]: respondWithPage }, `/devices/${DEVICE_ID}/photos`);
 

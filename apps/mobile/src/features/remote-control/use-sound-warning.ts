@@ -9,5 +9,7 @@ export function useSoundWarning(device: Device): string | null {
   if (hasUnresolvedSos) {
     return `${device.childName} has sent an SOS. If ${device.childName} is hiding, a sound from the watch could draw attention.`;
   }
-  return isQuietNow ? `Quiet hours are on. A sound from the watch could disturb ${device.childName} in class or asleep.` : null;
+  return isQuietNow
+    ? `Quiet hours are on. A sound from the watch could disturb ${device.childName} in class or asleep.`
+    : null;
 }

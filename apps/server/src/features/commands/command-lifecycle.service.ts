@@ -9,7 +9,13 @@ import { publishDeviceChanges } from '../devices/device-events';
 import { lockDeviceRow, updateDeviceRow } from '../devices/devices.queries';
 import type { DeviceRow } from '../devices/devices.tables';
 import type { BoundWatch } from '../devices/watch-identity';
-import { closeOpenCommand, insertCommand, markCommandsSent, markOverdueCommandsExpired, setCommandResult } from './commands.queries';
+import {
+  closeOpenCommand,
+  insertCommand,
+  markCommandsSent,
+  markOverdueCommandsExpired,
+  setCommandResult,
+} from './commands.queries';
 import type { CommandRow } from './commands.tables';
 import { serializeCommand } from './serialize-command';
 
@@ -58,7 +64,12 @@ export function takePendingCommands(database: Database, watch: BoundWatch, now: 
 }
 
 /** Does nothing if the watch has already opened another connection, which shows that it is on. */
-async function recordPowerOff(transaction: Transaction, device: DeviceRow, command: CommandRow, now: Date): Promise<void> {
+async function recordPowerOff(
+  transaction: Transaction,
+  device: DeviceRow,
+  command: CommandRow,
+  now: Date,
+): Promise<void> {
   if (device.connectionId !== null && device.connectionId !== command.requiredConnectionId) return;
   await updateDeviceRow(transaction, device.id, {
     poweredOffAt: now,

@@ -63,12 +63,23 @@ export async function markCommandsSent(
   const isUnsent = sql`${commands.sentConnectionId} IS DISTINCT FROM ${connectionId}`;
   const isDeliverable = sql`coalesce(${commands.requiredConnectionId} = ${connectionId}, true)`;
   // The caller can be a superseded connection, which must not fail a command for the current one.
-  const currentConnectionId = database.select({ id: devices.connectionId }).from(devices).where(eq(devices.id, deviceId));
+  const currentConnectionId = database
+    .select({ id: devices.connectionId })
+    .from(devices)
+    .where(eq(devices.id, deviceId));
   const hasRequiredConnectionEnded = sql`${commands.requiredConnectionId} IS DISTINCT FROM ${currentConnectionId}`;
   const updatedCommands = await database
     .update(commands)
     .set({ state: sql`CASE WHEN ${isDeliverable} THEN 'sent' ELSE 'failed' END`, sentConnectionId: connectionId })
-    .where(and(eq(commands.deviceId, deviceId), isOpen, gt(commands.expiresAt, now), isUnsent, or(isDeliverable, hasRequiredConnectionEnded)))
+    .where(
+      and(
+        eq(commands.deviceId, deviceId),
+        isOpen,
+        gt(commands.expiresAt, now),
+        isUnsent,
+        or(isDeliverable, hasRequiredConnectionEnded),
+      ),
+    )
     .returning();
   return updatedCommands.toSorted((first, second) => first.sequence - second.sequence);
 }
@@ -88,7 +99,11 @@ export async function closeOpenCommand(
   return command;
 }
 
-export async function setCommandResult(database: Queryable, commandId: string, resultMediaId: string): Promise<CommandRow> {
+export async function setCommandResult(
+  database: Queryable,
+  commandId: string,
+  resultMediaId: string,
+): Promise<CommandRow> {
   return getSingleRow(
     await database.update(commands).set({ state: 'done', resultMediaId }).where(eq(commands.id, commandId)).returning(),
   );

@@ -22,17 +22,17 @@ const MAX_LISTED_COMMANDS = 50;
 const AUTOMATIC_LOCATE_INTERVAL_MS = 5 * MINUTE_MS;
 
 async function requireCommandsAccepted(transaction: Transaction, device: DeviceRow): Promise<void> {
-    if (device.bindState !== 'bound') {
-      throw new AppError('device_not_bound', `Device not bound: deviceId=${device.id}, bindState=${device.bindState}`);
-    }
-    if (device.poweredOffAt) throw new AppError('watch_powered_off', `Watch powered off: deviceId=${device.id}`);
-    const openCommandCount = await countOpenCommands(transaction, device.id);
-    if (openCommandCount >= MAX_OPEN_COMMANDS_PER_DEVICE) {
-      throw new AppError(
-        'command_limit_reached',
-        `Command limit reached: deviceId=${device.id}, openCommandCount=${openCommandCount}`,
-      );
-    }
+  if (device.bindState !== 'bound') {
+    throw new AppError('device_not_bound', `Device not bound: deviceId=${device.id}, bindState=${device.bindState}`);
+  }
+  if (device.poweredOffAt) throw new AppError('watch_powered_off', `Watch powered off: deviceId=${device.id}`);
+  const openCommandCount = await countOpenCommands(transaction, device.id);
+  if (openCommandCount >= MAX_OPEN_COMMANDS_PER_DEVICE) {
+    throw new AppError(
+      'command_limit_reached',
+      `Command limit reached: deviceId=${device.id}, openCommandCount=${openCommandCount}`,
+    );
+  }
 }
 
 /** Returns the id of the watch's current connection. On a later one, `power_off` could arrive during an emergency. */
@@ -58,7 +58,9 @@ export function requestCommand(
     const device = await lockDeviceRow(transaction, request.deviceId);
     await requireCommandsAccepted(transaction, device);
     const requiredConnectionId = isPowerOff ? await requirePowerOffConnection(transaction, device, now) : undefined;
-    return serializeCommand(await queueCommand(transaction, device, { type, requestedBy: request.userId, requiredConnectionId, now }));
+    return serializeCommand(
+      await queueCommand(transaction, device, { type, requestedBy: request.userId, requiredConnectionId, now }),
+    );
   });
 }
 

@@ -29,7 +29,10 @@ test('power_off is refused while an SOS is unresolved', async ({ family }) => {
   expect(await getRefusalCode(family, 'power_off')).toBe('sos_unresolved');
 });
 
-test('a watch that acknowledges and closes its socket at once is powered off by the requester', async ({ server, family }) => {
+test('a watch that acknowledges and closes its socket at once is powered off by the requester', async ({
+  server,
+  family,
+}) => {
   await powerOffWatch(family);
 
   expect(await getDevice(family)).toMatchObject({

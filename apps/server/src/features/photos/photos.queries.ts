@@ -29,7 +29,10 @@ export function listNewestPhotos(
     .limit(maxCount);
 }
 
-export async function deletePhotoRow(database: Queryable, { deviceId, photoId }: PhotoKey): Promise<PhotoRow | undefined> {
+export async function deletePhotoRow(
+  database: Queryable,
+  { deviceId, photoId }: PhotoKey,
+): Promise<PhotoRow | undefined> {
   const [photo] = await database
     .delete(photos)
     .where(and(eq(photos.id, photoId), eq(photos.deviceId, deviceId)))
