@@ -114,6 +114,8 @@ CREATE TABLE "commands" (
 	"state" text DEFAULT 'queued' NOT NULL,
 	"requested_by" uuid,
 	"sent_connection_id" uuid,
+	"required_connection_id" uuid,
+	"result_media_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
@@ -257,6 +259,16 @@ CREATE TABLE "push_tokens" (
 	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"device_id" uuid NOT NULL,
+	"sequence" bigserial NOT NULL,
+	"media_id" uuid NOT NULL,
+	"thumbnail_media_id" uuid NOT NULL,
+	"requested_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reward_accounts" (
 	"device_id" uuid PRIMARY KEY NOT NULL,
 	"earned_total" integer DEFAULT 0 NOT NULL,
@@ -353,6 +365,10 @@ ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_family_id_families
 ALTER TABLE "push_deliveries" ADD CONSTRAINT "push_deliveries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tickets" ADD CONSTRAINT "push_tickets_delivery_id_push_deliveries_id_fk" FOREIGN KEY ("delivery_id") REFERENCES "public"."push_deliveries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_media_id_media_files_id_fk" FOREIGN KEY ("media_id") REFERENCES "public"."media_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_thumbnail_media_id_media_files_id_fk" FOREIGN KEY ("thumbnail_media_id") REFERENCES "public"."media_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reward_accounts" ADD CONSTRAINT "reward_accounts_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reward_entries" ADD CONSTRAINT "reward_entries_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -394,6 +410,10 @@ CREATE INDEX "push_deliveries_tag_index" ON "push_deliveries" USING btree ("tag"
 CREATE INDEX "push_deliveries_next_attempt_at_index" ON "push_deliveries" USING btree ("next_attempt_at") WHERE next_attempt_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "push_tickets_delivery_id_index" ON "push_tickets" USING btree ("delivery_id");--> statement-breakpoint
 CREATE INDEX "push_tickets_receipt_due_at_index" ON "push_tickets" USING btree ("receipt_due_at");--> statement-breakpoint
+CREATE INDEX "photos_device_id_sequence_index" ON "photos" USING btree ("device_id","sequence");--> statement-breakpoint
+CREATE INDEX "photos_media_id_index" ON "photos" USING btree ("media_id");--> statement-breakpoint
+CREATE INDEX "photos_thumbnail_media_id_index" ON "photos" USING btree ("thumbnail_media_id");--> statement-breakpoint
+CREATE INDEX "photos_requested_by_index" ON "photos" USING btree ("requested_by");--> statement-breakpoint
 CREATE INDEX "reward_entries_device_id_sequence_index" ON "reward_entries" USING btree ("device_id","sequence");--> statement-breakpoint
 CREATE INDEX "reward_entries_from_user_id_device_id_created_at_index" ON "reward_entries" USING btree ("from_user_id","device_id","created_at");--> statement-breakpoint
 CREATE INDEX "sos_escalations_due_at_index" ON "sos_escalations" USING btree ("due_at");--> statement-breakpoint

@@ -31,7 +31,7 @@ export function CommandCard({
   ...texts
 }: CommandCardProps): ReactNode {
   const { colors } = useTheme();
-  const hasDetails = command.status !== 'idle' || command.error !== undefined || children !== undefined;
+  const hasDetails = command.status !== 'idle' || command.error !== undefined || Boolean(children);
   return (
     <Card style={styles.card}>
       <ListRow

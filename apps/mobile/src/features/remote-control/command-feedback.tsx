@@ -12,7 +12,7 @@ import type { RemoteCommand, RemoteCommandType } from './use-remote-command';
 
 const TIMEOUT_TEXT = `${COMMAND_TIMEOUT_MS / MINUTE_MS} minutes`;
 
-const MESSAGES: Record<RemoteCommandType, Record<'sent' | 'done' | 'failed', string>> = {
+const MESSAGES: Record<RemoteCommandType, { sent: string; done: string | null; failed: string }> = {
   ring: {
     sent: 'Sent. Waiting for the watch to ring…',
     done: 'Done. The watch started ringing.',
@@ -25,8 +25,8 @@ const MESSAGES: Record<RemoteCommandType, Record<'sent' | 'done' | 'failed', str
   },
   power_off: {
     sent: 'Sent. Waiting for the watch to power off…',
-    // No status is shown while the watch is powered off.
-    done: 'The watch has been switched on again.',
+    // The watch's own state shows that it is powered off.
+    done: null,
     failed: "The watch didn't power off. It is still on.",
   },
 };
@@ -34,6 +34,7 @@ const MESSAGES: Record<RemoteCommandType, Record<'sent' | 'done' | 'failed', str
 /** The live state of `command`, or why the server refused it. */
 export function CommandFeedback({ command: { type, status, error } }: { command: RemoteCommand }): ReactNode {
   if (error !== undefined) return <ErrorBanner error={error} />;
+  const messages = MESSAGES[type];
   switch (status) {
     case 'idle':
       return null;
@@ -48,11 +49,11 @@ export function CommandFeedback({ command: { type, status, error } }: { command:
         />
       );
     case 'sent':
-      return <Banner tone="primary" icon={Send} message={MESSAGES[type].sent} />;
+      return <Banner tone="primary" icon={Send} message={messages.sent} />;
     case 'done':
-      return <Banner tone="success" icon={CircleCheck} message={MESSAGES[type].done} />;
+      return messages.done !== null && <Banner tone="success" icon={CircleCheck} message={messages.done} />;
     case 'failed':
-      return <Banner tone="warning" icon={CircleAlert} message={MESSAGES[type].failed} />;
+      return <Banner tone="warning" icon={CircleAlert} message={messages.failed} />;
     case 'expired':
       return (
         <Banner

@@ -8,6 +8,7 @@ export type CommandStatus = 'idle' | 'sending' | CommandState;
 export function getCommandStatus(command: Command | undefined, now: Date): CommandStatus {
   if (!command) return 'idle';
   if (command.state === 'queued' || command.state === 'sent') return command.state;
+  if (command.type === 'power_off' && command.state === 'done') return 'idle';
 
   const timeSinceExpiryMs = now.getTime() - Date.parse(command.expiresAt);
   if (timeSinceExpiryMs > OUTCOME_DURATION_MS) return 'idle';

@@ -1,7 +1,9 @@
 import type { Device } from '@family-safety/contract/devices';
+import Info from 'lucide-react-native/icons/info';
 import Power from 'lucide-react-native/icons/power';
 import { useState, type ReactNode } from 'react';
 import { ConfirmSheet } from '../../design/confirm-sheet';
+import { StatusLine } from '../../design/status-line';
 import type { DeviceProps } from '../devices/device-route';
 import { useUnresolvedSos } from '../sos/use-unresolved-sos';
 import { CommandCard } from './command-card';
@@ -28,12 +30,14 @@ export function PowerOffCard({ device }: DeviceProps): ReactNode {
       <CommandCard
         command={command}
         title="Power off"
-        subtitle={restriction ?? 'Stays off until switched on by hand'}
+        subtitle="Stays off until switched on by hand"
         icon={Power}
         tone="danger"
         isDisabled={restriction !== null}
         onPress={() => setIsConfirming(true)}
-      />
+      >
+        {restriction !== null && <StatusLine icon={Info} tone="neutral" text={restriction} />}
+      </CommandCard>
       {isConfirming && (
         <ConfirmSheet
           title={`Power off ${device.childName}'s watch?`}

@@ -1,7 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Power from 'lucide-react-native/icons/power';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../design/banner';
 import { ChipRow } from '../../design/chip';
 import { WatchIllustration } from '../../design/illustrations/watch-illustration';
@@ -14,8 +14,43 @@ import type { DeviceProps } from '../devices/device-route';
 import { useFormatMember } from '../family/use-format-member';
 import type { RemoteCommand } from './use-remote-command';
 
+/** In a shorter window, the picture would push the commands out of view. */
+const MIN_WINDOW_HEIGHT_FOR_PICTURE = 750;
+
+type WatchHeroProps = DeviceProps & { ringCommand: RemoteCommand };
+
 /** A picture of the watch, above whether it can be reached. */
-export function WatchHero({ device, ringCommand }: DeviceProps & { ringCommand: RemoteCommand }): ReactNode {
+export function WatchHero({ device, ringCommand }: WatchHeroProps): ReactNode {
+  const hasPicture = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_PICTURE;
+  return (
+    <>
+      {hasPicture && (
+        <View style={styles.picture}>
+          <WatchPicture device={device} ringCommand={ringCommand} />
+        </View>
+      )}
+      <WatchAvailability device={device} />
+    </>
+  );
+}
+
+function WatchPicture({ device, ringCommand }: WatchHeroProps): ReactNode {
+  if (device.poweredOff) {
+    return (
+      <WatchIllustration tone="neutral">
+        <Power size={44} color={darkColors.controlMuted} />
+      </WatchIllustration>
+    );
+  }
+  const hasRung = ringCommand.status === 'done';
+  return (
+    <WatchIllustration tone={hasRung ? 'success' : 'primary'} isPulsing={ringCommand.isInProgress}>
+      {hasRung ? <BellRing size={48} color={darkColors.reward} /> : <ChildAvatar device={device} size={64} />}
+    </WatchIllustration>
+  );
+}
+
+function WatchAvailability({ device }: DeviceProps): ReactNode {
   const { formatMoment } = useDateFormatter(device.timeZone);
   const formatMember = useFormatMember();
   const now = useNow();
@@ -23,34 +58,14 @@ export function WatchHero({ device, ringCommand }: DeviceProps & { ringCommand: 
   if (device.poweredOff) {
     const { userId, at } = device.poweredOff;
     const message = `Powered off by ${formatMember(userId)} ${formatMoment(at, now)}. The watch must be switched on by hand, with its power button.`;
-    return (
-      <>
-        <View style={styles.hero}>
-          <WatchIllustration tone="neutral">
-            <Power size={44} color={darkColors.controlMuted} />
-          </WatchIllustration>
-        </View>
-        <Banner tone="warning" icon={Power} message={message} />
-      </>
-    );
+    return <Banner tone="warning" icon={Power} message={message} />;
   }
-  const hasRung = ringCommand.status === 'done';
   return (
-    <View style={styles.hero}>
-      <WatchIllustration tone={hasRung ? 'success' : 'primary'} isPulsing={hasRung || ringCommand.isInProgress}>
-        {hasRung ? <BellRing size={48} color={darkColors.reward} /> : <ChildAvatar device={device} size={64} />}
-      </WatchIllustration>
-      <View style={styles.chips}>
-        <ChipRow isCentered>
-          <PresenceChips device={device} />
-          <BatteryChip device={device} />
-        </ChipRow>
-      </View>
-    </View>
+    <ChipRow isCentered>
+      <PresenceChips device={device} />
+      <BatteryChip device={device} />
+    </ChipRow>
   );
 }
 
-const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: spacing.large, paddingVertical: spacing.tiny },
-  chips: { alignSelf: 'stretch' },
-});
+const styles = StyleSheet.create({ picture: { alignItems: 'center', paddingVertical: spacing.tiny } });
