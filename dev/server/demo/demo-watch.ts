@@ -7,6 +7,7 @@ import { DateTime } from 'luxon';
 import { WebSocket } from 'ws';
 import { getScheduledPlace, isChargingScheduled } from './daily-schedule';
 import { DEMO_TOWN } from './demo-town';
+import { renderScene } from './render-scene';
 import { restoreActivity } from './restore-activity';
 import type { SeededChild } from './seed-context';
 
@@ -39,5 +40,6 @@ export async function createDemoWatch(server: RunningServer, child: SeededChild)
   }
   await restoreActivity(server.database, watch, child);
   watch.core.onTick(() => applySchedule(watch, child));
+  watch.remoteControl.setCamera(() => renderScene(findPlaceAt(DEMO_TOWN, watch.movement.getPosition())));
   return watch;
 }
