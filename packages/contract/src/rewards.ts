@@ -66,10 +66,6 @@ export const RewardSummarySchema = v.object({
 });
 export type RewardSummary = v.InferOutput<typeof RewardSummarySchema>;
 
-export const RewardPageQuerySchema = v.object({
-  cursor: v.optional(v.pipe(v.string(), v.regex(/^\d{1,15}$/, 'Expected the nextCursor of a page'))),
-});
-
 /** Server to watch, after each change and at each connection. It is a snapshot, so a repeat changes nothing. */
 export const PointsEventSchema = v.object({
   type: v.literal('points'),

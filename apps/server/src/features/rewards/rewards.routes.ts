@@ -6,9 +6,9 @@ import {
   RewardGoalInputSchema,
   RewardGoalSchema,
   RewardInputSchema,
-  RewardPageQuerySchema,
   RewardSummarySchema,
 } from '@family-safety/contract/rewards';
+import { SequencePageQuerySchema } from '@family-safety/contract/sequence-cursor';
 import type { Database } from '../../database/database';
 import type { HttpServer } from '../../http/http-server';
 import { redeemPoints, sendPoints, setRewardGoal } from './reward-changes.service';
@@ -21,7 +21,7 @@ export function registerRewardRoutes(server: HttpServer, database: Database): vo
       schema: {
         summary: "List a child's rewards and redemptions, newest first",
         params: DeviceParamsSchema,
-        querystring: RewardPageQuerySchema,
+        querystring: SequencePageQuerySchema,
         response: { 200: createPageSchema(RewardEntrySchema) },
       },
     },

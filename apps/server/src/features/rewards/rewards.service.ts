@@ -11,10 +11,10 @@ import { serializeRewardEntry } from './serialize-reward-entry';
 export async function listRewardEntries(
   database: Database,
   request: DeviceRequest,
-  cursor?: string,
+  cursor?: number,
 ): Promise<Page<RewardEntry>> {
   await requireDevicePermission(database, request, 'view');
-  const beforeSequence = Number(cursor ?? Number.MAX_SAFE_INTEGER);
+  const beforeSequence = cursor ?? Number.MAX_SAFE_INTEGER;
   // The extra row shows whether another page exists.
   const rows = await listRewardEntryRows(database, request.deviceId, { beforeSequence, limit: REWARD_PAGE_SIZE + 1 });
   const cursorRow = rows.length > REWARD_PAGE_SIZE ? rows[REWARD_PAGE_SIZE - 1] : undefined;
