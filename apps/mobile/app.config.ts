@@ -28,6 +28,13 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 
+/** The expo-notifications plugin copies these into the native projects, where incall-manager also finds its own. */
+const NATIVE_SOUND_PATHS = [
+  './assets/sounds/sos.wav',
+  './assets/sounds/incallmanager_ringback.mp3',
+  './assets/sounds/incallmanager_ringtone.mp3',
+];
+
 const config: ExpoConfig = {
   name: 'Family Safety Tracker',
   slug: 'family-safety-tracker',
@@ -90,7 +97,7 @@ const config: ExpoConfig = {
     ['react-native-notify-kit', { android: { foregroundService: { types: ['microphone'] } } }],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, sounds: ['./assets/sounds/sos.wav'] },
+      { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, sounds: NATIVE_SOUND_PATHS },
     ],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: false }],

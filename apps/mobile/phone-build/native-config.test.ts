@@ -165,13 +165,16 @@ test('GOOGLE_SERVICES_JSON sets the Firebase configuration file', () => {
   expect(config.googleServicesFile).toBe('./google-services.json');
 });
 
-test('the sound that an SOS push names is bundled', () => {
-  const [, { sounds }] = config.plugins.find(([pluginName]) => pluginName === 'expo-notifications');
-  const soundPath = `./assets/sounds/${SOS_SOUND_FILE_NAME}`;
+test.each([SOS_SOUND_FILE_NAME, 'incallmanager_ringback.mp3', 'incallmanager_ringtone.mp3'])(
+  '%s is bundled as a native resource',
+  (fileName) => {
+    const [, { sounds }] = config.plugins.find(([pluginName]) => pluginName === 'expo-notifications');
+    const soundPath = `./assets/sounds/${fileName}`;
 
-  expect(sounds).toContain(soundPath);
-  expect(existsSync(path.join(__dirname, '..', soundPath))).toBe(true);
-});
+    expect(sounds).toContain(soundPath);
+    expect(existsSync(path.join(__dirname, '..', soundPath))).toBe(true);
+  },
+);
 
 test('Android notifications have the monochrome icon', () => {
   expect(findMetaData(config, 'expo.modules.notifications.default_notification_icon')).toMatchObject({

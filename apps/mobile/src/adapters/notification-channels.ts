@@ -32,6 +32,7 @@ function buildChannels({
     [NOTIFICATION_CHANNEL_IDS.calls]: {
       name: 'Incoming calls',
       importance: AndroidImportance.MAX,
+      sound: 'incallmanager_ringtone.mp3',
       audioAttributes: { usage: AndroidAudioUsage.NOTIFICATION_RINGTONE },
       vibrationPattern: CALL_VIBRATION_PATTERN_MS,
     },

@@ -134,6 +134,14 @@ describe('a tap', () => {
     expect(screen).toHavePathname('/settings');
   });
 
+  test('on an SOS passes its time to the SOS screen', async () => {
+    const { services } = await renderApp();
+
+    await services.pushNotifications.tapPush({ type: 'sos', ...IDS });
+
+    expect(screen).toHavePathnameWithParams(`/sos/${IDS.alertId}?tappedAt=${Date.now()}`);
+  });
+
   test("that launched the app opens the push's screen above Home", async () => {
     await renderWithPhone({ launchData: { type: 'zone_exit', ...IDS } });
     expect(screen).toHavePathname(`/alerts/${IDS.alertId}`);

@@ -26,5 +26,7 @@ export function getPushPath(data: PushData): string {
 export function openPushScreen(data: PushData): void {
   const path = getPushPath(data);
   if (path === SETTINGS_TAB_PATH) openTab(path);
+  // A new `tappedAt` makes the SOS screen record an opening, also when that screen is already open.
+  else if (data.type === 'sos') router.navigate(`${path}?tappedAt=${Date.now()}`);
   else router.navigate(path);
 }
