@@ -66,7 +66,8 @@ test('alarms at the limit, on a 12-hour phone in another time zone', async ({ se
   await expect(page.getByText('5 of 5')).toBeVisible();
   await captureScreen(page, 'alarms-limit');
 
-  await page.getByText('Games are off').scrollIntoViewIfNeeded();
+  await page.setViewportSize({ width: 390, height: 480 });
+  await page.getByText('Today', { exact: true }).evaluate((element) => element.scrollIntoView());
   await captureScreen(page, 'alarms-overnight');
 });
 

@@ -23,6 +23,15 @@ export function attachSimCalls(
     ringingCall: null,
     mutedCallCount: 0,
   });
+
+  function endCall(): void {
+    store.setState({ ringingCall: null });
+  }
+
+  core.store.subscribe(({ isRunning, hasSignal }) => {
+    if (!isRunning || !hasSignal) endCall();
+  });
+
   return {
     store,
     receiveCall(phone) {
@@ -33,6 +42,6 @@ export function attachSimCalls(
       if (isQuiet && !caller) store.setState(({ mutedCallCount }) => ({ mutedCallCount: mutedCallCount + 1 }));
       else store.setState({ ringingCall: { phone, contactName: caller?.name ?? null } });
     },
-    endCall: () => store.setState({ ringingCall: null }),
+    endCall,
   };
 }

@@ -47,6 +47,7 @@ export function isQuietAt({ quietBlocks, timeZone }: QuietSchedule, instant: Dat
 
 /**
  * The end of the quiet period that includes `now`. Adjoining and overlapping blocks form one period.
+ * An end in the repeated hour of a daylight-saving change resolves to its first occurrence.
  * Returns null if the blocks cover the whole week.
  */
 export function findQuietEnd({ quietBlocks, timeZone }: QuietSchedule, now: Date): Date | null {

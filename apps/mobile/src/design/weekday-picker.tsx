@@ -73,8 +73,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   circle: {
-    width: 40,
-    height: 40,
+    width: '92%',
+    maxWidth: 40,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,

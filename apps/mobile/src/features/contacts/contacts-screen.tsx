@@ -50,7 +50,7 @@ export function ContactsScreen({ device }: DeviceProps): ReactNode {
             <EmptyState
               illustration={<IconIllustration icon={ContactIcon} tone="primary" />}
               title="No contacts yet"
-              message={`Contacts are the people ${device.childName} can phone from the watch, and whose calls always ring.`}
+              message={`Contacts appear on ${device.childName}'s watch, and their calls ring even in quiet hours.`}
             />
           ) : (
             <ContactList device={device} contacts={contacts} canEdit={canEdit} />

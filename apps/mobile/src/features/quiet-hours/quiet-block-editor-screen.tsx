@@ -71,7 +71,7 @@ function QuietBlockEditor({ device, item: block }: ItemEditorProps<QuietBlock>):
         </Field>
         <DayBar spans={listPreviewSpans(startField.value, endField.value)} />
         {endField.value < startField.value && (
-          <StatusLine icon={Moon} tone="sleep" text="Starts on each chosen day, ends the next day." />
+          <StatusLine icon={Moon} tone="sleep" text="Runs overnight into the next day" />
         )}
         <TimeZoneNote device={device} />
         <DaysField days={daysField.value} error={daysState.error?.message} onChange={daysField.onChange} />

@@ -14,6 +14,15 @@ test('a block across midnight is split between the day on which it starts and th
   ]);
 });
 
+test('overlapping blocks form one span', () => {
+  const blocks = [
+    { start: '08:00', end: '12:00', days: [FRIDAY], enabled: true },
+    { start: '11:00', end: '15:00', days: [FRIDAY], enabled: true },
+  ];
+
+  expect(listQuietSpans(blocks, FRIDAY)).toEqual([{ startMin: 8 * 60, endMin: 15 * 60 }]);
+});
+
 test('a quiet minute lies in exactly one span, and any other minute in none', () => {
   const timeArbitrary = fc.nat(24 * 60 - 1).map((minute) => new Date(minute * 60_000).toISOString().slice(11, 16));
   const blocksArbitrary = fc.array(

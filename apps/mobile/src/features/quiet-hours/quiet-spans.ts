@@ -12,12 +12,17 @@ export function convertToMinutes(timeOfDay: string): number {
   return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
 }
 
-/** The quiet parts of `weekday`, in order and without overlap, including the end of a block from the day before. */
+/** The quiet parts of `weekday` in order, including the end of a block from the day before. Adjoining blocks merge. */
 export function listQuietSpans(quietBlocks: QuietBlockInput[], weekday: number): QuietSpan[] {
   const boundaries = [...new Set(['00:00', ...quietBlocks.flatMap(({ start, end }) => [start, end])])].sort();
-  return boundaries.flatMap((timeOfDay, index) =>
-    isQuietWeekTime(quietBlocks, { weekday, timeOfDay })
-      ? { startMin: convertToMinutes(timeOfDay), endMin: convertToMinutes(boundaries[index + 1] ?? '24:00') }
-      : [],
-  );
+  const spans: QuietSpan[] = [];
+  for (const [index, timeOfDay] of boundaries.entries()) {
+    if (!isQuietWeekTime(quietBlocks, { weekday, timeOfDay })) continue;
+    const startMin = convertToMinutes(timeOfDay);
+    const endMin = convertToMinutes(boundaries[index + 1] ?? '24:00');
+    const previousSpan = spans.at(-1);
+    if (previousSpan?.endMin === startMin) previousSpan.endMin = endMin;
+    else spans.push({ startMin, endMin });
+  }
+  return spans;
 }
