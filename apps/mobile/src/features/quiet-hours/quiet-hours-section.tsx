@@ -4,7 +4,7 @@ import type { WatchSettings } from '@family-safety/contract/watch-settings';
 import { router } from 'expo-router';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconTile } from '../../design/icon-tile';
 import { ListCard } from '../../design/list-card';
 import { ListRow } from '../../design/list-row';
@@ -23,6 +23,9 @@ import type { SettingsProps } from '../watch-settings/settings-loader';
 import { DayBar } from './day-bar';
 import { QuietHoursNote } from './quiet-hours-note';
 import { convertToMinutes, listQuietSpans } from './quiet-spans';
+
+/** Below this window width per unit of `fontScale`, a row omits its icon so that its words do not break. */
+const MIN_WIDTH_WITH_ICON = 330;
 
 export function QuietHoursSection({ device, settings }: SettingsProps): ReactNode {
   const canEdit = useHasPermission('manage_watch_settings');
@@ -72,11 +75,13 @@ function UpcomingQuietDay({ settings: { quietBlocks, timeZone } }: { settings: W
 
 function QuietBlockRow({ device, block, canEdit }: DeviceProps & { block: QuietBlock; canEdit: boolean }): ReactNode {
   const { formatTimeOfDay } = useDateFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_WITH_ICON;
   const hours = `${formatTimeOfDay(block.start)} – ${formatTimeOfDay(block.end)}`;
   const days = formatWeekdays(block.days, useLocaleSettings());
   return (
     <ListRow
-      leading={<IconTile icon={Moon} tone={block.enabled ? 'sleep' : 'neutral'} />}
+      leading={hasIcon && <IconTile icon={Moon} tone={block.enabled ? 'sleep' : 'neutral'} />}
       title={hours}
       titleColor={block.enabled ? 'text' : 'textMuted'}
       subtitle={block.end < block.start ? `${days} · overnight` : days}
