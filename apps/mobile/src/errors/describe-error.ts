@@ -3,6 +3,7 @@ import { MAX_CONTACTS_PER_DEVICE, MAX_SOS_CONTACTS_PER_DEVICE } from '@family-sa
 import { MAX_DEVICES_PER_FAMILY } from '@family-safety/contract/devices';
 import { MAX_MEMBERS_PER_FAMILY } from '@family-safety/contract/family';
 import { MAX_QUIET_BLOCKS_PER_DEVICE } from '@family-safety/contract/quiet-hours';
+import { MAX_DAILY_POINTS } from '@family-safety/contract/rewards';
 import { MAX_ZONES_PER_DEVICE } from '@family-safety/contract/zones';
 import { getErrorCode, type ApiErrorCode } from './api-error';
 
@@ -54,7 +55,7 @@ const USER_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   sos_contact_limit_reached: `Up to ${MAX_SOS_CONTACTS_PER_DEVICE} SOS contacts`,
   alarm_limit_reached: `A watch can have up to ${MAX_ALARMS_PER_DEVICE} alarms. Remove one to add another.`,
   quiet_block_limit_reached: `A watch can have up to ${MAX_QUIET_BLOCKS_PER_DEVICE} quiet times. Remove one to add another.`,
-  daily_points_limit_reached: 'You can send up to 50 points a day to each watch.',
+  daily_points_limit_reached: `You can send up to ${MAX_DAILY_POINTS} points a day to each watch.`,
   points_insufficient: "There aren't enough points for that yet.",
 
   // Nothing that a parent does causes these.
