@@ -68,3 +68,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone, nothing shrinks unless its style says so. */
+svg {
+  flex-shrink: 0;
+}
