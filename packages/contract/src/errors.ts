@@ -22,6 +22,8 @@ export const ERROR_STATUSES = {
   invite_code_invalid: 404,
   invite_attempts_exhausted: 429,
   member_limit_reached: 409,
+  successor_required: 409,
+  owner_role_fixed: 409,
 
   imei_already_bound: 409,
   bind_in_progress: 409,

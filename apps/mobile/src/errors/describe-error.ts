@@ -33,6 +33,8 @@ const USER_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   invite_code_invalid: "That code isn't right, or it has expired. Ask your family's admin for a new one.",
   invite_attempts_exhausted: 'That was too many wrong codes. Try again in an hour.',
   member_limit_reached: `This family already has ${MAX_MEMBERS_PER_FAMILY} members.`,
+  successor_required: 'Choose who takes over the family first.',
+  owner_role_fixed: "The family's owner is always an admin.",
 
   imei_already_bound: 'This watch already belongs to a family. Its admin has to unbind it first.',
   bind_in_progress: 'This watch is already being added. Try again in 2 minutes.',
