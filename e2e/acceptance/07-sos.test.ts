@@ -50,6 +50,13 @@ test("an SOS covers every member's screen with a map and Call, and repeats until
 
     expect(listPushes(server, lockedPhoneToken, 'sos')).toHaveLength(2);
   });
+
+  await test.step('Call rings the watch and connects', async () => {
+    await memberPage.getByRole('button', { name: 'Call Mai' }).click();
+    await watchPage.getByRole('button', { name: 'Answer' }).click();
+
+    await expect(memberPage.getByRole('timer')).toBeVisible();
+  });
 });
 
 test('one member resolves an SOS for the whole family', async ({ server, openApp }) => {

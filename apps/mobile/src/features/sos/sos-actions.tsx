@@ -1,10 +1,12 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hand from 'lucide-react-native/icons/hand';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../design/button';
+import { useShowToast } from '../../design/toast';
 import { spacing } from '../../design/tokens';
-import { ErrorBanner } from '../../errors/error-banner';
+import { describeError } from '../../errors/describe-error';
 import { useNow } from '../../formatting/use-now';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/session.slice';
@@ -22,35 +24,50 @@ interface SosActionsProps {
 
 export function SosActions({ sos, onOpen, onResolve }: SosActionsProps): ReactNode {
   const userId = useAppSelector(selectUserId);
-  const [respondToSos, { isLoading, error }] = useRespondToSosMutation();
+  const [respondToSos, { isLoading }] = useRespondToSosMutation();
+  const showToast = useShowToast();
   const location = describeSosLocation(sos, useNow())?.location;
   const { respondedBy } = sos.alert.payload;
   const hasResponded = respondedBy.some((responderId) => responderId === userId);
   const secondaryProps = { variant: SOS_BUTTON_COLORS.secondary, style: styles.secondaryButton };
 
-  function sendResponse(): void {
+  async function sendResponse(): Promise<void> {
     onOpen();
-    void respondToSos(sos.alert.id);
+    const { error } = await respondToSos(sos.alert.id);
+    if (!error) return;
+    showToast({
+      icon: CircleAlert,
+      tone: 'danger',
+      title: "We couldn't tell your family",
+      message: describeError(error),
+    });
   }
 
   return (
-    <View style={styles.actions}>
-      <ErrorBanner error={error} />
+    <ScrollView bounces={false} style={styles.footer} contentContainerStyle={styles.actions}>
       <SosCallButton sos={sos} onPress={onOpen} />
       <View style={styles.secondaryButtons}>
         {!hasResponded && (
-          <Button label="I'm on it" icon={Hand} isBusy={isLoading} onPress={sendResponse} {...secondaryProps} />
+          <Button
+            label="I'm on it"
+            icon={Hand}
+            isBusy={isLoading}
+            onPress={() => void sendResponse()}
+            {...secondaryProps}
+          />
         )}
         {location && <DirectionsButton destination={location} {...secondaryProps} />}
         {respondedBy.length > 0 && (
           <Button label="Resolve" icon={ShieldCheck} onPress={onResolve} {...secondaryProps} />
         )}
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // With large text, the buttons scroll instead of displacing the location.
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
   actions: { gap: spacing.small, paddingHorizontal: spacing.large, paddingVertical: spacing.medium },
   secondaryButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   secondaryButton: { flexGrow: 1, minWidth: '45%' },

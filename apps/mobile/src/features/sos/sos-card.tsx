@@ -11,7 +11,7 @@ import { Touchable } from '../../design/touchable';
 import { useBackButton } from '../../design/use-back-button';
 import { PORTAL_HOSTS } from '../../navigation/portal-hosts';
 import { useAppSelector } from '../../store/hooks';
-import { selectCallRequest } from '../calls/call.slice';
+import { selectIsCallScreenOpen } from '../calls/call.slice';
 import type { Sos } from './describe-sos';
 import { SosActions } from './sos-actions';
 import { SOS_BUTTON_COLORS } from './sos-colors';
@@ -94,7 +94,7 @@ function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCa
 
 /** The full-screen card of an unresolved SOS. It covers every screen and sheet, and yields to the call screen. */
 export function SosCard(props: SosCardProps): ReactNode {
-  const isCallScreenOpen = useAppSelector(selectCallRequest) !== null;
+  const isCallScreenOpen = useAppSelector(selectIsCallScreenOpen);
   const { id, payload } = props.sos.alert;
   // Beneath the call screen, the card would still take Android's back button and the screen reader's focus.
   if (isCallScreenOpen) return null;

@@ -4,9 +4,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../design/card';
-import { IconIllustration } from '../../design/illustrations/icon-illustration';
+import { Halo } from '../../design/illustrations/halo';
 import { StatusLine } from '../../design/status-line';
 import { Text } from '../../design/text';
+import { useTheme } from '../../design/theme';
 import { spacing } from '../../design/tokens';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { useNow } from '../../formatting/use-now';
@@ -44,6 +45,7 @@ function LocationTexts({ description }: { description: SosLocationDescription | 
 /** Where the child is, the state of the watch, and what the family has done. */
 export function SosDetails({ sos }: { sos: Sos }): ReactNode {
   const { map } = usePlatformServices();
+  const { colors } = useTheme();
   const description = describeSosLocation(sos, useNow());
   const { alert, device } = sos;
   const hasMap = map && device && description;
@@ -53,7 +55,9 @@ export function SosDetails({ sos }: { sos: Sos }): ReactNode {
       {hasMap && <SosMap device={device} location={description.location} />}
       {!description && (
         <View style={styles.illustration}>
-          <IconIllustration icon={Radar} tone="danger" />
+          <Halo size={128} tone="danger" isPulsing>
+            <Radar size={48} color={colors.danger} />
+          </Halo>
         </View>
       )}
       <View style={styles.facts}>

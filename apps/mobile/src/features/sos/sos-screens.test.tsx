@@ -167,7 +167,7 @@ test('a failed "I\'m on it" is shown, so that nobody relies on it', async () => 
 
   await pressButton("I'm on it");
 
-  expect(screen.getByText(/We can't reach the server/)).toBeOnTheScreen();
+  expect(screen.getByText("We couldn't tell your family")).toBeOnTheScreen();
 });
 
 test('once someone is on it, Resolve sends the chosen outcome', async () => {
