@@ -19,11 +19,16 @@ test("an SOS covers every member's screen with a map and Call, and repeats until
   const { admin, watch } = await createFamilyWithWatch(server);
   const member = await addFamilyMember(server, admin);
   const lockedPhoneToken = await registerPushToken(await signIn(server, admin.user.authId));
-  const [adminPage, memberPage] = await Promise.all([admin, member].map((user) => openApp({ user, path: '/alerts' })));
-  for (const page of [adminPage, memberPage]) await expect(page.getByText('No alerts yet')).toBeVisible();
+  const [adminPage, memberPage] = await Promise.all(
+    [admin, member].map((user) => openApp({ user, path: '/settings' })),
+  );
+  for (const page of [adminPage, memberPage]) {
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+  }
   const watchPage = await openWatch(watch);
 
-  await test.step('the card appears on both phones', async () => {
+  await test.step('the card appears on both phones, over the open sheet', async () => {
     await watchPage.getByRole('button', { name: 'Press SOS' }).click();
 
     await expect(watchPage.getByText('SOS sent to your family')).toBeVisible();

@@ -40,5 +40,13 @@ export function SosCallButton({
     else startCall({ id: alert.deviceId }, 'voice');
   }
 
-  return <Button label={`Call ${childName}`} icon={Phone} variant={SOS_BUTTON_COLORS.primary} onPress={callChild} />;
+  return (
+    <Button
+      label={`Call ${childName}`}
+      icon={Phone}
+      variant={SOS_BUTTON_COLORS.primary}
+      isBusy={device === undefined}
+      onPress={callChild}
+    />
+  );
 }

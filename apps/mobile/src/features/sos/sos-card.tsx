@@ -11,7 +11,7 @@ import { Touchable } from '../../design/touchable';
 import { useBackButton } from '../../design/use-back-button';
 import { PORTAL_HOSTS } from '../../navigation/portal-hosts';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsCallScreenOpen } from '../calls/call.slice';
+import { selectIsCallInProgress, selectIsCallScreenOpen } from '../calls/call.slice';
 import type { Sos } from './describe-sos';
 import { SosActions } from './sos-actions';
 import { SOS_BUTTON_COLORS } from './sos-colors';
@@ -43,6 +43,7 @@ function CloseButton({ onPress }: { onPress: () => void }): ReactNode {
 function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCardProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const isCallInProgress = useAppSelector(selectIsCallInProgress);
   const [isChoosingOutcome, setIsChoosingOutcome] = useState(false);
   const otherSos = unresolvedSos.filter(({ alert }) => alert.id !== sos.alert.id);
   const label = `SOS from ${sos.childName}`;
@@ -61,7 +62,8 @@ function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCa
   return (
     <View
       role="alertdialog"
-      aria-modal
+      // A modal card would hide the button of a minimized call from VoiceOver.
+      aria-modal={!isCallInProgress}
       aria-label={label}
       onStartShouldSetResponderCapture={observeTouch}
       style={[StyleSheet.absoluteFill, styles.card, { paddingTop: insets.top, paddingBottom: insets.bottom }]}

@@ -13,14 +13,15 @@ import { SosOpeningsContext } from './use-sos-openings';
 
 /** The user gets here only by a tap, on a notification, the banner or the Alerts list, so arriving opens the SOS. */
 export function SosScreen(): ReactNode {
-  const { alertId } = useLocalSearchParams<{ alertId: string }>();
+  // `tappedAt` differs for each notification tap, so that a tap also counts while this screen is already showing.
+  const { alertId, tappedAt } = useLocalSearchParams<{ alertId: string; tappedAt?: string }>();
   const alertQuery = useGetAlertQuery(alertId);
   const unresolvedSos = useFamilySos();
   const { devices } = useBoundDevices();
   const isFocused = useIsFocused();
   const openings = use(SosOpeningsContext);
   const openNewestPress = useEffectEvent((id: string) => openings?.openNewestPress(id));
-  useEffect(() => openNewestPress(alertId), [alertId]);
+  useEffect(() => openNewestPress(alertId), [alertId, tappedAt]);
 
   const alert = unresolvedSos.find((sos) => sos.alert.id === alertId)?.alert ?? alertQuery.currentData;
   if (!alert) {
