@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import type { Sos } from './describe-sos';
 import { SosBanner } from './sos-banner';
 import { SosCard } from './sos-card';
+import { useCloseCallOutcome } from './use-close-call-outcome';
 import { useFamilySos } from './use-family-sos';
 import { useResolutionToast } from './use-resolution-toast';
 import { useSiren } from './use-siren';
@@ -28,6 +29,7 @@ export function SosLayer({ children }: { children: ReactNode }): ReactNode {
   // The SOS screen replaces this layer's card, which must not return when that screen is closed.
   if (hasRouteCard && selectedAlertId !== null) setSelectedAlertId(null);
   useSiren(unopenedSos !== undefined);
+  useCloseCallOutcome(unopenedSos?.alert);
   useResolutionToast();
 
   function selectSos({ alert }: Sos): void {
