@@ -82,9 +82,7 @@ function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCa
           />
         ))}
         {isChoosingOutcome ? (
-          <View style={styles.outcomeChoice}>
-            <SosOutcomeChoice sos={sos} onCancel={() => setIsChoosingOutcome(false)} />
-          </View>
+          <SosOutcomeChoice sos={sos} onCancel={() => setIsChoosingOutcome(false)} />
         ) : (
           <SosDetails sos={sos} />
         )}
@@ -127,5 +125,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: SOS_BUTTON_COLORS.secondary.backgroundColor,
   },
-  outcomeChoice: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: spacing.small },
 });

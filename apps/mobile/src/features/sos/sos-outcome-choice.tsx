@@ -1,10 +1,13 @@
 import type { SosOutcome } from '@family-safety/contract/sos';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../design/button';
 import { Card } from '../../design/card';
+import { Halo } from '../../design/illustrations/halo';
 import { Text } from '../../design/text';
+import { useTheme } from '../../design/theme';
+import { spacing } from '../../design/tokens';
 import { useBackButton } from '../../design/use-back-button';
 import { ErrorBanner } from '../../errors/error-banner';
 import type { Sos } from './describe-sos';
@@ -13,6 +16,7 @@ import { useResolveSosMutation } from './sos.api';
 /** It is part of the card, because the card covers every sheet. */
 export function SosOutcomeChoice({ sos, onCancel }: { sos: Sos; onCancel: () => void }): ReactNode {
   const [resolveSos, { isLoading, error, originalArgs }] = useResolveSosMutation();
+  const { colors } = useTheme();
   useBackButton(onCancel);
 
   function buildOutcomeProps(outcome: SosOutcome): Omit<ComponentProps<typeof Button>, 'label'> {
@@ -25,12 +29,17 @@ export function SosOutcomeChoice({ sos, onCancel }: { sos: Sos; onCancel: () => 
   }
 
   return (
-    <Card>
-      <View>
-        <Text role="heading" variant="title">
+    <Card style={styles.card}>
+      <View style={styles.question}>
+        <Halo size={112} tone="success">
+          <ShieldCheck size={44} color={colors.success} />
+        </Halo>
+        <Text role="heading" variant="headline" isCentered maxFontSizeMultiplier={1.3}>
           Is everything all right?
         </Text>
-        <Text color="textMuted">This ends the SOS and tells the whole family.</Text>
+        <Text color="textMuted" isCentered>
+          This ends the SOS and tells the whole family.
+        </Text>
       </View>
       <ErrorBanner error={error} />
       <Button label={`${sos.childName} is safe`} icon={ShieldCheck} {...buildOutcomeProps('safe')} />
@@ -39,3 +48,8 @@ export function SosOutcomeChoice({ sos, onCancel }: { sos: Sos; onCancel: () => 
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, marginBottom: spacing.small },
+  question: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.small },
+});
