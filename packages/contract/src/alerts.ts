@@ -82,7 +82,6 @@ export const AlertFilterSchema = v.strictObject({ deviceId: v.optional(IdSchema)
 export type AlertFilter = v.InferOutput<typeof AlertFilterSchema>;
 
 export const AlertPageQuerySchema = v.object({ ...AlertFilterSchema.entries, cursor: v.optional(v.string()) });
-export type AlertPageQuery = v.InferOutput<typeof AlertPageQuerySchema>;
 
 export const UnreadAlertCountSchema = v.object({ unreadCount: v.number() });
 export type UnreadAlertCount = v.InferOutput<typeof UnreadAlertCountSchema>;

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@family-safety/contract/time';
 import type { DateFormatter } from '../../formatting/date-formatter';
 import { formatDuration } from '../../formatting/durations';
 
-export interface SummaryContext {
+interface SummaryContext {
   /** In the time zone of the alert's watch. */
   formatter: DateFormatter;
   formatMember: (userId: string) => string;
