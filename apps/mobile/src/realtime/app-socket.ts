@@ -46,6 +46,13 @@ export class AppSocket {
     this.isAuthenticated = false;
   }
 
+  /** Replaces the connection now. After a network change, its heartbeat needs up to 30 s to find it dead. */
+  reconnect(): void {
+    this.isAuthenticated = false;
+    this.socket?.stop();
+    this.socket?.start();
+  }
+
   /** Returns false, and drops `request`, unless the socket is authenticated. */
   send(request: AppRequest): boolean {
     return this.isAuthenticated && this.socket !== null && this.socket.send(request);

@@ -201,6 +201,16 @@ describe('a connected call', () => {
     expect(rtc.listOpenTracks()).toMatchObject([{ kind: 'audio' }]);
   });
 
+  test('opens a new socket when its media disconnects', async () => {
+    const { server, rtc } = await connectCall();
+
+    act(() => rtc.connections[0].setConnectionState('disconnected'));
+    await advanceTime();
+
+    expect(screen.getByText('Reconnecting…')).toBeVisible();
+    expect(server.sockets.map(({ isClosed }) => isClosed)).toEqual([true, false]);
+  });
+
   test('releases the microphone and the audio session on End', async () => {
     const { server, rtc, audio } = await connectCall();
 

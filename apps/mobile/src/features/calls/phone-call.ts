@@ -49,6 +49,9 @@ export class PhoneCall {
     this.subscriptions = [
       appSocket.subscribe((event) => this.handleEvent(event)),
       foregroundMonitor.subscribe((isForeground) => this.devices.handleForegroundChange(isForeground)),
+      this.session.store.subscribe(({ phase }, { phase: previousPhase }) => {
+        if (phase === 'reconnecting' && previousPhase === 'connected') appSocket.reconnect();
+      }),
     ];
     if (!request.incomingCall) {
       void this.join(() => dispatch(placeCall.initiate(request, { track: false })).unwrap());
