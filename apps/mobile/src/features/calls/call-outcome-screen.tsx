@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../design/button';
 import { Text } from '../../design/text';
-import { spacing } from '../../design/tokens';
+import { radius, spacing } from '../../design/tokens';
 import { useNow } from '../../formatting/use-now';
 import { usePlatformServices } from '../../platform/platform-services';
 import { useAppEvent } from '../../realtime/use-app-event';
@@ -56,9 +56,7 @@ export function CallOutcomeScreen({ device, kind, outcome }: CallOutcomeScreenPr
 
   const footer = (
     <>
-      {canDial && (
-        <Button label="Dial the watch's number" icon={Phone} variant={callColors.selected} onPress={dialWatch} />
-      )}
+      {canDial && <Button label="Dial SIM number" icon={Phone} variant={callColors.selected} onPress={dialWatch} />}
       <View style={styles.actions}>
         <Button label="Close" variant={callColors.control} onPress={close} style={styles.action} />
         {action === 'open_settings' && (
@@ -79,7 +77,7 @@ export function CallOutcomeScreen({ device, kind, outcome }: CallOutcomeScreenPr
             {title}
           </Text>
           {subtitle && (
-            <Text variant="bodyStrong" isCentered style={styles.mutedText}>
+            <Text variant="labelStrong" isCentered style={styles.subtitle}>
               {subtitle}
             </Text>
           )}
@@ -95,7 +93,13 @@ export function CallOutcomeScreen({ device, kind, outcome }: CallOutcomeScreenPr
 }
 
 const styles = StyleSheet.create({
-  description: { maxWidth: 320, gap: spacing.tiny, paddingTop: spacing.small },
+  description: { maxWidth: 320, alignItems: 'center', gap: spacing.small, paddingTop: spacing.small },
+  subtitle: {
+    ...callColors.control,
+    paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.tiny,
+    borderRadius: radius.pill,
+  },
   mutedText: { color: callColors.textMuted },
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.medium },
   action: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' },

@@ -39,7 +39,10 @@ export function describeOutcome(outcome: CallOutcome, { childName, formatMember 
     case 'missed':
       return { title: 'Missed call', message: `${childName} tried to call you.`, action: 'call_back' };
     case 'answered_elsewhere':
-      return { title: 'Call answered', message: `Answered by ${formatMember(outcome.answeredBy)} on another phone.` };
+      return {
+        title: `Answered by ${formatMember(outcome.answeredBy)}`,
+        message: 'The call was taken on another phone.',
+      };
     case 'no_answer':
       return {
         ...describeFailure('There was no answer. The watch may be switched off or have no signal.'),

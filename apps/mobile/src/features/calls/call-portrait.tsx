@@ -8,8 +8,9 @@ import { ChildAvatar } from '../devices/child-avatar';
 import type { DeviceProps } from '../devices/device-route';
 import { callColors } from './call-colors';
 
-/** The window height, divided by the font scale, below which the avatar is small. */
+// Window heights, divided by the font scale. Below them, the avatar shrinks and then gives its room to the text.
 const COMPACT_HEIGHT = 660;
+const TEXT_ONLY_HEIGHT = 380;
 
 interface CallPortraitProps extends DeviceProps {
   isRinging?: boolean;
@@ -20,18 +21,20 @@ interface CallPortraitProps extends DeviceProps {
 export function CallPortrait({ device, isRinging = false, children }: CallPortraitProps): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < COMPACT_HEIGHT;
-  const ringWidth = isCompact ? 6 : 24;
+  const ringWidth = isCompact ? 12 : 24;
   const pulse = usePulse(isRinging);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 + 0.08 * pulse.get() }] }));
 
   return (
     <View style={styles.portrait}>
       <View style={styles.spaceAbove} />
-      <View style={{ padding: 2 * ringWidth, marginBottom: ringWidth - spacing.tiny }}>
-        <Animated.View style={[styles.ring, { inset: 0 }, pulseStyle]} />
-        <Animated.View style={[styles.ring, { inset: ringWidth }, pulseStyle]} />
-        <ChildAvatar device={device} size={isCompact ? 56 : 124} />
-      </View>
+      {height / fontScale >= TEXT_ONLY_HEIGHT && (
+        <View style={{ padding: 2 * ringWidth, marginBottom: ringWidth - spacing.tiny }}>
+          <Animated.View style={[styles.ring, { inset: 0 }, pulseStyle]} />
+          <Animated.View style={[styles.ring, { inset: ringWidth }, pulseStyle]} />
+          <ChildAvatar device={device} size={isCompact ? 80 : 124} />
+        </View>
+      )}
       <Text role="heading" variant={isCompact ? 'title' : 'display'} color="onAccent" isCentered>
         {device.childName}
       </Text>

@@ -102,7 +102,7 @@ describe('an outgoing call', () => {
   test('that fails offers to dial the SIM number', async () => {
     const { services } = await placeCall({ responses: { [PLACE_ROUTE]: respondWithError('internal_error') } });
 
-    await pressButton("Dial the watch's number");
+    await pressButton('Dial SIM number');
 
     expect(services.externalApps.dialNumber).toHaveBeenCalledWith(SIM_NUMBER);
   });
@@ -201,6 +201,15 @@ describe('a connected call', () => {
     expect(rtc.listOpenTracks()).toMatchObject([{ kind: 'audio' }]);
   });
 
+  test('continues while it is minimized', async () => {
+    const { rtc } = await connectCall();
+
+    await pressButton('Minimise call');
+
+    expect(screen.getByRole('button', { name: 'Return to the call with Mai' })).toBeVisible();
+    expect(rtc.connections[0].connectionState).toBe('connected');
+  });
+
   test('opens a new socket when its media disconnects', async () => {
     const { server, rtc } = await connectCall();
 
@@ -256,7 +265,7 @@ describe('an incoming call', () => {
 
     await pressButton('Answer');
 
-    expect(screen.getByText('Answered by you on another phone.')).toBeVisible();
+    expect(screen.getByText('Answered by you')).toBeVisible();
   });
 
   test.each([

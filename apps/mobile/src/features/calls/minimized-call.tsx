@@ -1,7 +1,9 @@
 import Phone from 'lucide-react-native/icons/phone';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_TARGET, radius, shadows, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
@@ -13,36 +15,48 @@ import { CallStatus } from './call-status';
 import { callScreenChanged } from './call.slice';
 import { useCallState, type PhoneCallProps } from './use-call-state';
 
-/** Floats over the app, so that a parent can follow the map during a call. */
+/** Keeps the pill clear of a screen's header and of the tab bar. */
+const BAR_CLEARANCE = 84;
+
+/** Floats over the app, so that a parent can follow the map during a call. It can be dragged up and down. */
 export function MinimizedCall({ device, phoneCall }: DeviceProps & PhoneCallProps): ReactNode {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const Icon = useCallState(phoneCall).cameraFacing ? Video : Phone;
+  const minTop = insets.top + BAR_CLEARANCE;
+  const maxTop = useWindowDimensions().height - insets.bottom - BAR_CLEARANCE - MIN_TOUCH_TARGET;
+  const top = useSharedValue(minTop);
+  const drag = Gesture.Pan().onChange(({ changeY }) => top.set(clamp(top.get() + changeY, minTop, maxTop)));
+  const positionStyle = useAnimatedStyle(() => ({ top: top.get() }));
+
   return (
-    <Touchable
-      label={`Return to the call with ${device.childName}`}
-      onPress={() => dispatch(callScreenChanged({ isMinimized: false }))}
-      style={[styles.pill, { top: insets.top + spacing.tiny }]}
-    >
-      <ChildAvatar device={device} size={32} />
-      <CallStatus phoneCall={phoneCall} />
-      <Icon size={18} color={callColors.accept.color} />
-    </Touchable>
+    <GestureDetector gesture={drag}>
+      <Animated.View style={[styles.dock, positionStyle]}>
+        <Touchable
+          label={`Return to the call with ${device.childName}`}
+          onPress={() => dispatch(callScreenChanged({ isMinimized: false }))}
+          style={styles.pill}
+        >
+          <ChildAvatar device={device} size={32} />
+          <CallStatus phoneCall={phoneCall} />
+          <Icon size={18} color={callColors.accept.color} />
+        </Touchable>
+      </Animated.View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
+  dock: { position: 'absolute', right: 0, maxWidth: '90%' },
   pill: {
-    position: 'absolute',
-    alignSelf: 'center',
-    maxWidth: '90%',
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,
     paddingLeft: spacing.small,
     paddingRight: spacing.large,
-    borderRadius: radius.pill,
+    borderTopLeftRadius: radius.pill,
+    borderBottomLeftRadius: radius.pill,
     backgroundColor: callColors.accept.backgroundColor,
     boxShadow: shadows.floating,
   },
