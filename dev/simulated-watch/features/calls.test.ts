@@ -22,6 +22,7 @@ afterEach(() => void vi.useRealTimers());
 
 function ringWatch({ hasMedia = true } = {}) {
   const socket = new FakeSocket();
+  socket.onSend = ({ id }) => id && socket.emitFrame({ ack: id, ok: true });
   const rtc = createFakeRtc();
   const core = new WatchCore({
     serverUrl: 'http://localhost',
