@@ -21,7 +21,7 @@ interface CallPortraitProps extends DeviceProps {
 export function CallPortrait({ device, isRinging = false, children }: CallPortraitProps): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < COMPACT_HEIGHT;
-  const ringWidth = isCompact ? 12 : 24;
+  const ringWidth = isCompact ? 6 : 24;
   const pulse = usePulse(isRinging);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: 1 + 0.08 * pulse.get() }] }));
 
@@ -32,7 +32,7 @@ export function CallPortrait({ device, isRinging = false, children }: CallPortra
         <View style={{ padding: 2 * ringWidth, marginBottom: ringWidth - spacing.tiny }}>
           <Animated.View style={[styles.ring, { inset: 0 }, pulseStyle]} />
           <Animated.View style={[styles.ring, { inset: ringWidth }, pulseStyle]} />
-          <ChildAvatar device={device} size={isCompact ? 80 : 124} />
+          <ChildAvatar device={device} size={isCompact ? 56 : 124} />
         </View>
       )}
       <Text role="heading" variant={isCompact ? 'title' : 'display'} color="onAccent" isCentered>
