@@ -1,27 +1,27 @@
-export interface BatchQueue<Item> {
+export interface BatchQueue<Item, Result = void> {
   /** Settles with the result of the batch that contains `item`. */
-  enqueue(item: Item): Promise<void>;
+  enqueue(item: Item): Promise<Result>;
   /** Resolves when every item enqueued so far has been processed. */
   drain(): Promise<void>;
 }
 
-interface Batch<Item> {
+interface Batch<Item, Result> {
   items: Item[];
-  result: Promise<void>;
+  result: Promise<Result>;
 }
 
 /**
  * Processes items in order, one batch at a time. A batch holds the items that arrived while the previous batch was
  * being processed, up to `maxBatchSize`, so an idle queue adds no delay.
  */
-export function createBatchQueue<Item>(
+export function createBatchQueue<Item, Result = void>(
   maxBatchSize: number,
-  processBatch: (items: Item[]) => Promise<void>,
-): BatchQueue<Item> {
-  let openBatch: Batch<Item> | undefined;
+  processBatch: (items: Item[]) => Promise<Result>,
+): BatchQueue<Item, Result> {
+  let openBatch: Batch<Item, Result> | undefined;
   let lastBatchSettled: Promise<unknown> = Promise.resolve();
 
-  function scheduleBatch(): Batch<Item> {
+  function scheduleBatch(): Batch<Item, Result> {
     const items: Item[] = [];
     const result = lastBatchSettled.then(() => {
       if (openBatch?.items === items) openBatch = undefined;

@@ -1,11 +1,13 @@
 import type { ServerContext } from '../server-context';
+import { createConnectionStarter } from './connection-starter';
 import { sendHeartbeats } from './heartbeat';
 import { registerJsonGateway } from './json/json-gateway';
 import { WatchConnections } from './watch-connections';
 
 export function registerGateway(context: ServerContext): void {
   const { database, clock, logger, uplinks, downlinks, events, scheduler, httpServer, admitSocket } = context;
-  const connections = new WatchConnections({ database, clock, logger, uplinks, downlinks }, events);
+  const starter = createConnectionStarter({ database, clock, downlinks });
+  const connections = new WatchConnections({ database, clock, logger, uplinks, downlinks, starter }, events);
   registerJsonGateway(httpServer, { connections, admitSocket, logger });
   scheduler.addTask('sendHeartbeats', (now) => sendHeartbeats(database, connections.list(), now));
   context.addShutdownStep(() => connections.drain());

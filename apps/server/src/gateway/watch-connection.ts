@@ -1,13 +1,13 @@
-import type { Uplink, UplinkOfType } from '@family-safety/contract/watch-protocol';
+import type { Downlink, Uplink, UplinkOfType } from '@family-safety/contract/watch-protocol';
 import { AppError } from '../app-error';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
 import { answerBindRequest, listBindCommands } from '../features/devices/binding.service';
-import { connectWatch } from '../features/devices/presence.service';
 import type { BoundWatch, WatchIdentity } from '../features/devices/watch-identity';
 import type { Logger } from '../logger';
 import { closeAfterError } from '../realtime/close-after-error';
-import type { DownlinkSources } from './downlink-sources';
+import type { ConnectionStarter } from './connection-starter';
+import type { DownlinkSource, DownlinkSources } from './downlink-sources';
 import type { UplinkRouter } from './uplink-router';
 import type { WatchTransport } from './watch-transport';
 
@@ -17,6 +17,7 @@ export interface WatchConnectionDependencies {
   logger: Logger;
   uplinks: UplinkRouter;
   downlinks: DownlinkSources;
+  starter: ConnectionStarter;
 }
 
 /** The protocol-independent state of one watch connection: authentication, binding and the order of its messages. */
@@ -24,6 +25,7 @@ export class WatchConnection {
   /** Null while the connection is unbound or not yet authenticated. */
   watch: BoundWatch | null = null;
   isAuthenticated = false;
+  isClosed = false;
   lastSeenAt: Date;
   lastPingAt: Date;
   unansweredPingCount = 0;
@@ -62,25 +64,39 @@ export class WatchConnection {
     }
   }
 
-  sendPendingDownlinks(): void {
-    if (!this.isAuthenticated) return;
-    const { database, downlinks, clock } = this.dependencies;
+  /** Resolves, and never rejects, when the downlinks have been passed to the transport. */
+  sendPendingDownlinks(sources = this.dependencies.downlinks.sources): Promise<void> {
     this.downlinksSent = this.downlinksSent
       .then(async () => {
-        const pendingDownlinks = this.watch
-          ? await downlinks.takeDownlinks(this.watch, clock.now())
-          : await listBindCommands(database, this.identity.imei, clock.now());
-        for (const downlink of pendingDownlinks) this.transport.send(downlink);
+        if (!this.isAuthenticated || this.isClosed) return;
+        for (const downlink of await this.takeDownlinks(sources)) this.transport.send(downlink);
       })
       .catch((error: unknown) => this.handleError(error));
+    return this.downlinksSent;
+  }
+
+  private async takeDownlinks(sources: DownlinkSource[]): Promise<Downlink[]> {
+    const { watch } = this;
+    const { database, clock } = this.dependencies;
+    if (!watch) return listBindCommands(database, this.identity.imei, clock.now());
+    const downlinksBySource = await Promise.all(sources.map((source) => source.takeDownlinks(watch, clock.now())));
+    return downlinksBySource.flat();
+  }
+
+  /** The delivery is not awaited, so that no uplink waits for a backlog of downlinks. */
+  private startDelivery(): void {
+    const delivery = this.watch
+      ? this.dependencies.starter.deliverBacklog(this.watch, (sources) => this.sendPendingDownlinks(sources))
+      : this.sendPendingDownlinks();
+    delivery.catch((error: unknown) => this.handleError(error));
   }
 
   private async authenticate(): Promise<void> {
-    const { database, clock } = this.dependencies;
-    this.watch = await connectWatch(database, this.identity, clock.now());
+    const { starter, clock } = this.dependencies;
+    this.watch = await starter.authenticate(this.identity);
     this.isAuthenticated = true;
     this.transport.send({ type: 'authenticated', isBound: this.watch !== null, serverTime: clock.now().toISOString() });
-    this.sendPendingDownlinks();
+    this.startDelivery();
   }
 
   private async handleBindAnswer(answer: UplinkOfType<'ack'>): Promise<void> {
@@ -88,7 +104,7 @@ export class WatchConnection {
     const { database, clock } = this.dependencies;
     this.watch = await answerBindRequest(database, { identity: this.identity, answer, now: clock.now() });
     this.transport.send({ type: 'bind_result', isBound: this.watch !== null });
-    this.sendPendingDownlinks();
+    void this.sendPendingDownlinks();
   }
 
   private routeUplink(uplink: Uplink): Promise<void> {

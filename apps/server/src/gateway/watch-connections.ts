@@ -34,6 +34,7 @@ export class WatchConnections {
 
   /** Called when the transport of `connection` has closed. */
   remove(connection: WatchConnection): void {
+    connection.isClosed = true;
     this.byImei.delete(connection.identity.imei, connection);
     this.disconnectQueue
       .enqueue(connection)
@@ -51,7 +52,7 @@ export class WatchConnections {
 
   private subscribeToEvents(events: EventListener): void {
     events.subscribe('downlink_pending', ({ imei }) => {
-      for (const connection of this.byImei.get(imei)) connection.sendPendingDownlinks();
+      for (const connection of this.byImei.get(imei)) void connection.sendPendingDownlinks();
     });
     events.subscribe('watch_event', ({ imei, deviceId, event }) => {
       for (const { isAuthenticated, watch, transport } of this.byImei.get(imei)) {

@@ -3,7 +3,7 @@ import { calculateRetentionCutoff } from '../locations/retention-cutoff';
 import { expireCalls } from './call-lifecycle.service';
 import { relayWatchFrame } from './call-relay.service';
 import { findWatchSignal } from './call-signals.queries';
-import { deleteCallsEndedBefore } from './calls.queries';
+import { deleteCallsEndedBefore, listDevicesWithOpenCall } from './calls.queries';
 import { registerCallRoutes } from './calls.routes';
 import { answerWatchCall, leaveWatchCall, placeWatchCall, takeCallDownlinks } from './watch-calls.service';
 
@@ -18,7 +18,10 @@ export function registerCalls(context: ServerContext): void {
   uplinks.addHandler('call_end', (watch, uplink, now) => leaveWatchCall(dependencies, watch, uplink, now));
   uplinks.addHandler('call_signal', (watch, frame, now) => relayWatchFrame(database, watch, frame, now));
   uplinks.addHandler('call_heartbeat', (watch, frame, now) => relayWatchFrame(database, watch, frame, now));
-  downlinks.addSource((watch, now) => takeCallDownlinks(dependencies, watch, now));
+  downlinks.addSource({
+    takeDownlinks: (watch, now) => takeCallDownlinks(dependencies, watch, now),
+    listPendingDevices: (deviceIds) => listDevicesWithOpenCall(database, deviceIds),
+  });
   events.subscribe('call_signal_stored', ({ userId, sessionId, callId, sequence }) =>
     appConnections.sendToSession({ userId, sessionId }, () => findWatchSignal(database, callId, sequence)),
   );

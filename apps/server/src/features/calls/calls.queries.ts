@@ -1,4 +1,4 @@
-import { and, arrayContains, desc, eq, getTableColumns, isNull, lte, ne, not, or } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, getTableColumns, inArray, isNull, lte, ne, not, or } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { devices } from '../devices/devices.tables';
@@ -75,4 +75,11 @@ export function lockExpiredCalls(database: Queryable, now: Date): Promise<Pick<C
 
 export async function deleteCallsEndedBefore(database: Queryable, cutoff: Date): Promise<void> {
   await database.delete(calls).where(lte(calls.endedAt, cutoff));
+}
+
+export function listDevicesWithOpenCall(database: Queryable, deviceIds: string[]): Promise<{ deviceId: string }[]> {
+  return database
+    .selectDistinct({ deviceId: calls.deviceId })
+    .from(calls)
+    .where(and(inArray(calls.deviceId, deviceIds), isNull(calls.endedAt)));
 }

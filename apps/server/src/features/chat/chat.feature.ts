@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../server-context';
 import { registerChatRoutes } from './chat.routes';
+import { listDevicesWithUndeliveredMessages } from './messages.queries';
 import { registerWatchChatRoutes } from './watch-chat.routes';
 import { receiveWatchText, recordReceipt, takeUndeliveredMessages } from './watch-chat.service';
 
@@ -7,7 +8,10 @@ export function registerChat({ httpServer, database, fileStorage, jobs, uplinks,
   const dependencies = { database, fileStorage, jobs };
   registerChatRoutes(httpServer, dependencies);
   registerWatchChatRoutes(httpServer, dependencies);
-  downlinks.addSource((watch) => takeUndeliveredMessages(database, watch));
+  downlinks.addSource({
+    takeDownlinks: (watch) => takeUndeliveredMessages(database, watch),
+    listPendingDevices: (deviceIds) => listDevicesWithUndeliveredMessages(database, deviceIds),
+  });
   uplinks.addHandler('chat', (watch, { id, body }, now) =>
     receiveWatchText(dependencies, { watch, uplinkId: id, now }, body),
   );

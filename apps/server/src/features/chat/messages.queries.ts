@@ -84,3 +84,13 @@ export async function findSecretHash(database: Queryable, deviceId: string): Pro
     .where(eq(devices.id, deviceId));
   return device?.secretHash ?? null;
 }
+
+export function listDevicesWithUndeliveredMessages(
+  database: Queryable,
+  deviceIds: string[],
+): Promise<{ deviceId: string }[]> {
+  return database
+    .selectDistinct({ deviceId: messages.deviceId })
+    .from(messages)
+    .where(and(inArray(messages.deviceId, deviceIds), IS_AWAITING_DELIVERY));
+}

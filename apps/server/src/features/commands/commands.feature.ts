@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../server-context';
 import { calculateRetentionCutoff } from '../locations/retention-cutoff';
 import { completeCommand, expireCommands, takePendingCommands } from './command-lifecycle.service';
-import { deleteCommandsBefore } from './commands.queries';
+import { deleteCommandsBefore, listDevicesWithOpenCommands } from './commands.queries';
 import { registerCommandRoutes } from './commands.routes';
 
 export function registerCommands({
@@ -13,7 +13,10 @@ export function registerCommands({
   retention,
 }: ServerContext): void {
   registerCommandRoutes(httpServer, database);
-  downlinks.addSource((watch, now) => takePendingCommands(database, watch, now));
+  downlinks.addSource({
+    takeDownlinks: (watch, now) => takePendingCommands(database, watch, now),
+    listPendingDevices: (deviceIds) => listDevicesWithOpenCommands(database, deviceIds),
+  });
   uplinks.addHandler('ack', (watch, answer, now) => completeCommand(database, watch, answer, now));
   scheduler.addTask('expireCommands', (now) => expireCommands(database, now));
   retention.addTask('deleteOldCommands', (now) => deleteCommandsBefore(database, calculateRetentionCutoff(now)));

@@ -129,3 +129,10 @@ export function markOverdueCommandsExpired(
 export async function deleteCommandsBefore(database: Queryable, cutoff: Date): Promise<void> {
   await database.delete(commands).where(lte(commands.createdAt, cutoff));
 }
+
+export function listDevicesWithOpenCommands(database: Queryable, deviceIds: string[]): Promise<{ deviceId: string }[]> {
+  return database
+    .selectDistinct({ deviceId: commands.deviceId })
+    .from(commands)
+    .where(and(inArray(commands.deviceId, deviceIds), isOpen));
+}

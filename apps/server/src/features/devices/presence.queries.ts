@@ -1,7 +1,7 @@
-import { and, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/database';
 import { devices, imeiClaims, type DeviceRow } from './devices.tables';
-import type { WatchIdentity } from './watch-identity';
+import type { BoundWatch, WatchIdentity } from './watch-identity';
 
 export interface PresenceUpdate {
   deviceId: string;
@@ -39,6 +39,30 @@ export async function updatePresence(
     WHERE id = presence."deviceId" AND connection_id = presence."connectionId"
     RETURNING id, family_id AS "familyId", presence."connectionId"`);
   return rows;
+}
+
+/** Locks in id order, like every statement that locks several devices. */
+export function lockBoundDevicesByImei(transaction: Transaction, imeis: string[]): Promise<DeviceRow[]> {
+  return transaction
+    .select()
+    .from(devices)
+    .where(and(inArray(devices.imei, imeis), eq(devices.bindState, 'bound')))
+    .orderBy(devices.id)
+    .for('no key update');
+}
+
+/** A new connection also ends the device's powered-off state and its outage. */
+export async function replaceConnections(
+  transaction: Transaction,
+  watches: BoundWatch[],
+  { now, onlineUntil }: { now: Date; onlineUntil: Date },
+): Promise<void> {
+  await transaction.execute(sql`
+    UPDATE devices
+    SET connection_id = watch."connectionId", online_until = ${onlineUntil}, last_seen_at = ${now},
+        powered_off_at = NULL, powered_off_by = NULL, offline_alert_id = NULL
+    FROM json_to_recordset(${JSON.stringify(watches)}) AS watch("deviceId" uuid, "connectionId" uuid)
+    WHERE id = watch."deviceId"`);
 }
 
 /** Clears the presence that no process has renewed, and returns the affected devices. */

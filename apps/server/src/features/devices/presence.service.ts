@@ -1,17 +1,19 @@
 import { addMilliseconds, SECOND_MS } from '@family-safety/contract/time';
 import { AppError } from '../../app-error';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
+import { getSingleRow } from '../../database/results';
 import { publishEvents } from '../../realtime/events';
 import { closeOfflineAlert } from '../device-status/offline-alerts.service';
 import { lockActiveDevice } from './binding.queries';
 import { publishDeviceChanges } from './device-events';
-import { updateDeviceRow } from './devices.queries';
 import type { DeviceRow } from './devices.tables';
 import {
   clearOverduePresence,
   deleteClaims,
   insertClaim,
+  lockBoundDevicesByImei,
   renewClaims,
+  replaceConnections,
   updatePresence,
   type PresenceUpdate,
 } from './presence.queries';
@@ -38,27 +40,67 @@ function listUnboundConnectionIds(connections: ConnectionState[]): string[] {
   return connections.filter(({ watch }) => !watch).map(({ identity }) => identity.connectionId);
 }
 
-/** Makes `connectionId` the current connection of `device`, whose row the caller has locked. */
+interface NewConnection {
+  device: DeviceRow;
+  connectionId: string;
+}
+
+/** Makes each connection the current one of its device, whose row the caller has locked. */
+async function setWatchesOnline(
+  transaction: Transaction,
+  connections: NewConnection[],
+  now: Date,
+): Promise<BoundWatch[]> {
+  if (connections.length === 0) return [];
+  const watches = connections.map(({ device: { id, familyId, imei }, connectionId }) => ({
+    connectionId,
+    imei,
+    deviceId: id,
+    familyId,
+  }));
+  await replaceConnections(transaction, watches, { now, onlineUntil: addMilliseconds(now, PRESENCE_TIMEOUT_MS) });
+
+  const previousRows = connections.map(({ device }) => device);
+  for (const { offlineAlertId } of previousRows) {
+    if (offlineAlertId) await closeOfflineAlert(transaction, offlineAlertId, now);
+  }
+  await publishEvents(
+    transaction,
+    previousRows.flatMap(({ imei, connectionId }) =>
+      connectionId ? [{ type: 'watch_superseded', imei, connectionId }] : [],
+    ),
+  );
+  await publishDeviceChanges(transaction, previousRows);
+  return watches;
+}
+
 export async function setWatchOnline(
   transaction: Transaction,
   device: DeviceRow,
   connectionId: string,
   now: Date,
 ): Promise<BoundWatch> {
-  const { id: deviceId, familyId, imei } = device;
-  await updateDeviceRow(transaction, deviceId, {
-    connectionId,
-    onlineUntil: addMilliseconds(now, PRESENCE_TIMEOUT_MS),
-    lastSeenAt: now,
-    poweredOffAt: null,
-    poweredOffBy: null,
-    offlineAlertId: null,
+  return getSingleRow(await setWatchesOnline(transaction, [{ device, connectionId }], now));
+}
+
+/**
+ * Connects, in one transaction, the first of `identities` that has each bound watch's secret. The others, which are
+ * unbound, repeated or have a wrong secret, are absent from the result and need `connectWatch`.
+ */
+export function connectKnownWatches(database: Database, identities: WatchIdentity[], now: Date): Promise<BoundWatch[]> {
+  return runTransaction(database, async (transaction) => {
+    const boundDevices = await lockBoundDevicesByImei(
+      transaction,
+      identities.map(({ imei }) => imei),
+    );
+    const connections = boundDevices.flatMap((device) => {
+      const identity = identities.find(
+        ({ imei, secretHash }) => imei === device.imei && secretHash === device.secretHash,
+      );
+      return identity ? [{ device, connectionId: identity.connectionId }] : [];
+    });
+    return setWatchesOnline(transaction, connections, now);
   });
-  if (device.offlineAlertId) await closeOfflineAlert(transaction, device.offlineAlertId, now);
-  if (device.connectionId)
-    await publishEvents(transaction, [{ type: 'watch_superseded', imei, connectionId: device.connectionId }]);
-  await publishDeviceChanges(transaction, [device]);
-  return { connectionId, imei, deviceId, familyId };
 }
 
 /** Authenticates a new connection. Returns null if `identity.imei` is not bound. */

@@ -1,5 +1,5 @@
 import type { PointsEvent, RewardGoal } from '@family-safety/contract/rewards';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
 import { users } from '../account/account.tables';
 import { devices } from '../devices/devices.tables';
@@ -61,4 +61,11 @@ export async function findPointsEvent(database: Queryable, deviceId: string): Pr
   if (!row) return undefined;
   const { reward, senderName, ...state } = row;
   return { type: 'points', ...state, latestReward: reward && { ...reward, senderName } };
+}
+
+export function listDevicesWithAccount(database: Queryable, deviceIds: string[]): Promise<{ deviceId: string }[]> {
+  return database
+    .selectDistinct({ deviceId: rewardAccounts.deviceId })
+    .from(rewardAccounts)
+    .where(inArray(rewardAccounts.deviceId, deviceIds));
 }

@@ -1,9 +1,13 @@
 import type { ServerContext } from '../../server-context';
 import { recordSyncAnswer, takePendingSettings } from './settings-sync.service';
+import { listDevicesWithUnsyncedSettings } from './watch-settings.queries';
 import { registerWatchSettingsRoutes } from './watch-settings.routes';
 
 export function registerWatchSettings({ httpServer, database, uplinks, downlinks }: ServerContext): void {
   registerWatchSettingsRoutes(httpServer, database);
-  downlinks.addSource((watch) => takePendingSettings(database, watch));
+  downlinks.addSource({
+    takeDownlinks: (watch) => takePendingSettings(database, watch),
+    listPendingDevices: (deviceIds) => listDevicesWithUnsyncedSettings(database, deviceIds),
+  });
   uplinks.addHandler('ack', (watch, answer) => recordSyncAnswer(database, watch, answer));
 }

@@ -1,5 +1,5 @@
 import type { SyncState } from '@family-safety/contract/watch-settings';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/database';
 import { devices, type DeviceRow } from '../devices/devices.tables';
 import { watchSettings, type WatchSettingsRow } from './watch-settings.tables';
@@ -48,4 +48,15 @@ export async function updateSyncState(
     .set({ syncState })
     .where(and(eq(watchSettings.deviceId, deviceId), eq(watchSettings.commandId, commandId)));
   return rowCount === 1;
+}
+
+export function listDevicesWithUnsyncedSettings(
+  database: Queryable,
+  deviceIds: string[],
+): Promise<{ deviceId: string }[]> {
+  return database
+    .select({ deviceId: devices.id })
+    .from(devices)
+    .leftJoin(watchSettings, eq(watchSettings.deviceId, devices.id))
+    .where(and(inArray(devices.id, deviceIds), sql`${watchSettings.syncState} IS DISTINCT FROM 'synced'`));
 }
