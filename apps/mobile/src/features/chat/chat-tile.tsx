@@ -1,6 +1,13 @@
+import { router } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
+import { ActionTile } from '../../design/action-tile';
 import type { DeviceProps } from '../devices/device-route';
+import { useUnreadMessageCount } from './use-unread-message-count';
 
-export function ChatTile(_props: DeviceProps): ReactNode {
-  return null;
+export function ChatTile({ device }: DeviceProps): ReactNode {
+  const unreadCount = useUnreadMessageCount(device.id);
+  return (
+    <ActionTile icon={MessageCircle} label="Chat" badgeCount={unreadCount} onPress={() => router.push(`/chat/${device.id}`)} />
+  );
 }
