@@ -1,0 +1,34 @@
+import { MessageTextSchema } from '@family-safety/contract/chat';
+import { ArrowUp, Camera } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import * as v from 'valibot';
+import type { WatchProps } from '../face/face-feature';
+import { RecordButton } from './chat-voice';
+
+export function ChatComposer({ watch }: WatchProps): ReactNode {
+  const [text, setText] = useState('');
+
+  function sendText(): void {
+    watch.chat.sendText(text);
+    setText('');
+  }
+
+  return (
+    <div className="chat-composer">
+      <form action={sendText}>
+        <input aria-label="Reply" placeholder="Reply" value={text} onChange={(event) => setText(event.target.value)} />
+        {text !== '' && (
+          <button aria-label="Send" disabled={!v.is(MessageTextSchema, text)}>
+            <ArrowUp size={18} />
+          </button>
+        )}
+      </form>
+      {text === '' && (
+        <button aria-label="Send a photo" onClick={() => void capturePhoto(watch).then(watch.chat.sendPhoto)}>
+          <Camera size={18} />
+        </button>
+      )}
+      <RecordButton watch={watch} />
+    </div>
+  );
+}
