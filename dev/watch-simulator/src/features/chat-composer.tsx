@@ -2,6 +2,7 @@ import { MessageTextSchema } from '@family-safety/contract/chat';
 import { ArrowUp, Camera } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
+import drawingUrl from '../../../demo-media/drawing.jpg';
 import type { WatchProps } from '../face/face-feature';
 import { RecordButton } from './chat-voice';
 
@@ -11,6 +12,11 @@ export function ChatComposer({ watch }: WatchProps): ReactNode {
   function sendText(): void {
     watch.chat.sendText(text);
     setText('');
+  }
+
+  async function sendPhoto(): Promise<void> {
+    const response = await fetch(drawingUrl);
+    watch.chat.sendPhoto(await response.blob());
   }
 
   return (
@@ -24,7 +30,7 @@ export function ChatComposer({ watch }: WatchProps): ReactNode {
         )}
       </form>
       {text === '' && (
-        <button aria-label="Send a photo" onClick={() => void capturePhoto(watch).then(watch.chat.sendPhoto)}>
+        <button aria-label="Send a photo" onClick={() => void sendPhoto()}>
           <Camera size={18} />
         </button>
       )}
