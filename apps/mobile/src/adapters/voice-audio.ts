@@ -136,4 +136,3 @@ export function createVoiceAudio(audio: AudioLibrary, fileSystem: FileSystem): V
   };
 }
 
-export const voiceAudio = {} as VoiceAudio;

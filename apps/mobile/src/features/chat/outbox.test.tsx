@@ -1,0 +1,147 @@
+import type { TextMessageInput } from '@family-safety/contract/chat';
+import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
+import { screen } from '@testing-library/react-native';
+import { advanceTime } from '../../../test/advance-time';
+import { respondWithError, type FakeResponse, type FakeServer } from '../../../test/fake-server';
+import { CLIP_BYTES } from '../../../test/fake-voice-audio';
+import { buildOwnMessage, respondWithStoredMessage } from '../../../test/message-factory';
+import { renderApp } from '../../../test/render-app';
+import { fillField, pressButton } from '../../../test/user-actions';
+import { outboxEntries } from './chat.tables';
+
+const TEXT_ROUTE = 'POST /v1/devices/*/messages';
+const VOICE_ROUTE = 'PUT /v1/devices/*/voice-messages/*';
+
+function renderThread(textResponse: FakeResponse = respondWithStoredMessage) {
+  return renderApp({
+    url: '/chat',
+    responses: {
+      'GET /v1/devices/*/messages': { items: [], nextCursor: null },
+      [TEXT_ROUTE]: textResponse,
+      [VOICE_ROUTE]: buildOwnMessage({ kind: 'voice', mediaUrl: '/v1/media/1', durationS: 3 }),
+    },
+  });
+}
+
+async function sendText(text: string) {
+  await fillField('Message', text);
+  await pressButton('Send');
+}
+
+async function sendVoice() {
+  await pressButton('Record a voice message');
+  await advanceTime(3 * SECOND_MS);
+  await pressButton('Send voice message');
+}
+
+/** Each retry is scheduled by the render that follows the previous attempt. */
+async function advanceThroughRetries(retryCount: number) {
+  for (let index = 0; index < retryCount; index += 1) await advanceTime(MINUTE_MS / 2);
+}
+
+function listSentInputs(server: FakeServer) {
+  return server.getRequests(TEXT_ROUTE).map(({ body }) => body as TextMessageInput);
+}
+
+function loseResponse(): never {
+  throw new TypeError('Network request failed');
+}
+
+test('messages queued offline are sent in order after the app restarts', async () => {
+  const { server, services, restartApp } = await renderThread();
+  server.isReachable = false;
+  await sendText('One');
+  await sendVoice();
+  await sendText('Two');
+  server.isReachable = true;
+
+  await restartApp({ url: '/chat' });
+  await advanceTime();
+
+  const sendRequests = server.requests.filter(({ route }) => /^POST.*messages$|^PUT.*voice/.test(route));
+  expect(sendRequests.map(({ body }) => body)).toMatchObject([{ body: 'One' }, CLIP_BYTES, { body: 'Two' }]);
+  expect(services.voiceAudio.clipIds.size).toBe(0);
+});
+
+test('a message whose response was lost is repeated with the same id, and shown once', async () => {
+  const { server } = await renderThread(jest.fn(respondWithStoredMessage).mockImplementationOnce(loseResponse));
+  await sendText('Hello');
+
+  await advanceThroughRetries(1);
+
+  const [firstInput, ...repeatedInputs] = listSentInputs(server);
+  expect(repeatedInputs).toEqual([firstInput]);
+  expect(screen.getAllByText('Hello')).toHaveLength(1);
+});
+
+test('attempts that do not reach the server never fail a message', async () => {
+  const { server } = await renderThread(loseResponse);
+  await sendText('Hello');
+
+  await advanceThroughRetries(4);
+
+  expect(listSentInputs(server).length).toBeGreaterThan(3);
+  expect(screen.getByText('Sending')).toBeOnTheScreen();
+});
+
+test('a retry waits for its backoff delay', async () => {
+  const { server } = await renderThread(respondWithError('internal_error'));
+  await sendText('Hello');
+
+  await advanceTime(SECOND_MS / 2);
+
+  expect(listSentInputs(server)).toHaveLength(1);
+});
+
+test('a message fails after 3 server errors', async () => {
+  const { server } = await renderThread(respondWithError('internal_error'));
+  await sendText('Hello');
+
+  await advanceThroughRetries(3);
+
+  expect(listSentInputs(server)).toHaveLength(3);
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+});
+
+test('Retry sends a failed message', async () => {
+  const { server } = await renderThread(respondWithError('invalid_input'));
+  await sendText('Hello');
+  server.setResponse(TEXT_ROUTE, respondWithStoredMessage);
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('10:24 · Sent')).toBeOnTheScreen();
+});
+
+test('a message that was deleted while offline is never sent', async () => {
+  const { server, services } = await renderThread();
+  await services.networkMonitor.setValue(false);
+  await sendText('Hello');
+  await pressButton("Don't send");
+  await pressButton('Delete message');
+
+  await services.networkMonitor.setValue(true);
+
+  expect(listSentInputs(server)).toEqual([]);
+});
+
+test('a draft survives a restart', async () => {
+  const { restartApp } = await renderThread();
+  await fillField('Message', 'Remember your');
+
+  await restartApp({ url: '/chat' });
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Remember your');
+});
+
+test('the end of the session erases queued messages and their clips', async () => {
+  const { server, services } = await renderThread();
+  await services.networkMonitor.setValue(false);
+  await sendVoice();
+  server.setResponse(VOICE_ROUTE, respondWithError('unauthenticated'));
+
+  await services.networkMonitor.setValue(true);
+
+  expect(services.localDatabase.getConnection().select().from(outboxEntries).all()).toEqual([]);
+  expect(services.voiceAudio.clipIds.size).toBe(0);
+});
