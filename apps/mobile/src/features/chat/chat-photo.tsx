@@ -1,13 +1,11 @@
-import { Image } from 'expo-image';
-import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useTheme } from '../../design/theme';
 import { Touchable } from '../../design/touchable';
 import type { DateFormatter } from '../../formatting/date-formatter';
 import { useNow } from '../../formatting/use-now';
+import { MediaImage } from '../media/media-image';
 import { PhotoViewer } from '../media/photo-viewer';
-import { useMediaSource } from '../media/use-media-source';
 
 interface ChatPhotoProps {
   mediaPath: string;
@@ -19,7 +17,6 @@ interface ChatPhotoProps {
 /** The thumbnail has a fixed size, so the list does not move when it loads. */
 export function ChatPhoto({ mediaPath, senderName, sentAt, formatter }: ChatPhotoProps): ReactNode {
   const { colors } = useTheme();
-  const source = useMediaSource(mediaPath);
   const now = useNow();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
   const title = `Photo from ${senderName}`;
@@ -32,8 +29,7 @@ export function ChatPhoto({ mediaPath, senderName, sentAt, formatter }: ChatPhot
   return (
     <>
       <Touchable label={title} onPress={openViewer} style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}>
-        <ImageIcon size={32} color={colors.textMuted} />
-        <Image source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <MediaImage mediaPath={mediaPath} contentFit="cover" />
       </Touchable>
       {isViewerOpen && (
         <PhotoViewer

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { signedOut } from '../../store/session.slice';
+import { localDataErased } from '../../store/offline-cache.slice';
 import type { ChatDraft, OutboxEntry } from './chat.tables';
 
 /** A copy of the chat tables of the local database, which components subscribe to. */
@@ -18,7 +18,7 @@ export const outboxSlice = createSlice({
     entriesLoaded: (state, { payload }: PayloadAction<OutboxEntry[]>) => ({ ...state, entries: payload }),
     draftsLoaded: (state, { payload }: PayloadAction<ChatDraft[]>) => ({ ...state, drafts: payload }),
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+  extraReducers: (builder) => builder.addCase(localDataErased, () => initialState),
   selectors: {
     selectOutboxEntries: (state) => state.entries,
     /** A failed entry waits for the user, and does not block the entries after it. */
