@@ -26,7 +26,9 @@ function appendLine(
   userId: string | null,
   line: Parameters<typeof appendThreadLine>[2],
 ) {
-  return runTransaction(database, (transaction) => appendThreadLine(transaction, { deviceId, userId, now: clock.now() }, line));
+  return runTransaction(database, (transaction) =>
+    appendThreadLine(transaction, { deviceId, userId, now: clock.now() }, line),
+  );
 }
 
 async function sendConfirmedText(family: FamilyWithWatch, body: string, status: 'delivered' | 'read') {
@@ -106,13 +108,16 @@ test('composer', async ({ server, openApp }) => {
   await captureScreen(page, 'chat-recording-stopped');
   await page.getByRole('button', { name: 'Delete recording' }).click();
 
-  await page.getByRole('textbox', { name: 'Message' }).fill('Remember your coat, your lunch box and your library book. '.repeat(6));
+  await page
+    .getByRole('textbox', { name: 'Message' })
+    .fill('Remember your coat, your lunch box and your library book. '.repeat(6));
   await captureScreen(page, 'chat-too-long');
 });
 
 test('earlier messages', async ({ server, openApp }) => {
   const family = await createFamilyWithWatch(server);
-  for (let index = 1; index <= 60; index += 1) await family.watch.client.send({ type: 'chat', body: `Skip number ${index}!` });
+  for (let index = 1; index <= 60; index += 1)
+    await family.watch.client.send({ type: 'chat', body: `Skip number ${index}!` });
   const page = await openApp({ user: family.admin, path: '/chat' });
   await page.getByText('Skip number 60!').hover();
 

@@ -6,7 +6,11 @@ const VOICE_WAVEFORM = '3,100,55,67,71,86,72,30,100,34,72,42,12,50,77,61,25,58,9
 
 /** The voice message is synthesized speech. */
 const UPLOADS = {
-  voice: { path: `/v1/watch/voice-messages/demo-voice?waveform=${VOICE_WAVEFORM}`, fileName: 'voice-message.m4a', type: 'audio/mp4' },
+  voice: {
+    path: `/v1/watch/voice-messages/demo-voice?waveform=${VOICE_WAVEFORM}`,
+    fileName: 'voice-message.m4a',
+    type: 'audio/mp4',
+  },
   photo: { path: '/v1/watch/photo-messages/demo-photo', fileName: 'drawing.jpg', type: 'image/jpeg' },
 };
 

@@ -72,7 +72,8 @@ export function attachChat(core: WatchCore, _features?: object): Chat {
       queueMessage({ kind: 'voice', durationS }, (id) =>
         uploadFile(core, `/v1/watch/voice-messages/${id}?waveform=${waveform.join()}`, clip),
       ),
-    sendPhoto: (photo) => queueMessage({ kind: 'photo' }, (id) => uploadFile(core, `/v1/watch/photo-messages/${id}`, photo)),
+    sendPhoto: (photo) =>
+      queueMessage({ kind: 'photo' }, (id) => uploadFile(core, `/v1/watch/photo-messages/${id}`, photo)),
     markRead(messageId) {
       setMessageState(messageId, 'read');
       void core.client.send({ type: 'chat_receipt', messageId, status: 'read' });

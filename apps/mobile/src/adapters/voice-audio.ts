@@ -135,4 +135,3 @@ export function createVoiceAudio(audio: AudioLibrary, fileSystem: FileSystem): V
     },
   };
 }
-

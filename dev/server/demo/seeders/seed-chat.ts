@@ -38,7 +38,9 @@ async function writeConversation(
       await transaction.update(messages).set({ createdAt }).where(isUpload);
     } else {
       const { sender, body } = message;
-      await transaction.insert(messages).values({ ...senders[sender], id: randomUUID(), deviceId, kind: 'text', body, createdAt });
+      await transaction
+        .insert(messages)
+        .values({ ...senders[sender], id: randomUUID(), deviceId, kind: 'text', body, createdAt });
     }
   }
 }
@@ -56,7 +58,10 @@ async function sortThread(transaction: Transaction, deviceId: string): Promise<M
 async function seedThread(context: SeedContext, child: SeededChild): Promise<void> {
   const { server, adminUserId, memberUserId, now } = context;
   const { deviceId, profile, client } = child;
-  const textCount = await server.database.$count(messages, and(eq(messages.deviceId, deviceId), eq(messages.kind, 'text')));
+  const textCount = await server.database.$count(
+    messages,
+    and(eq(messages.deviceId, deviceId), eq(messages.kind, 'text')),
+  );
   if (textCount > 0) return;
 
   for (const message of DEMO_CONVERSATIONS[profile.childName] ?? []) {
@@ -65,8 +70,10 @@ async function seedThread(context: SeedContext, child: SeededChild): Promise<voi
   await runTransaction(server.database, async (transaction) => {
     await writeConversation(transaction, context, child);
     const rows = await sortThread(transaction, deviceId);
-    const sequence = rows.findLast(({ createdAt }) => createdAt <= addMilliseconds(now, -MIN_READ_AGE_MS))?.sequence ?? 0;
-    for (const userId of [adminUserId, memberUserId]) await advanceReadMarker(transaction, { userId, deviceId, sequence });
+    const sequence =
+      rows.findLast(({ createdAt }) => createdAt <= addMilliseconds(now, -MIN_READ_AGE_MS))?.sequence ?? 0;
+    for (const userId of [adminUserId, memberUserId])
+      await advanceReadMarker(transaction, { userId, deviceId, sequence });
   });
 }
 

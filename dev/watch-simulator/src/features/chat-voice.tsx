@@ -9,7 +9,10 @@ import type { WatchProps } from '../face/face-feature';
 
 const SAMPLE_INTERVAL_MS = 100;
 
-export function ClipButton({ watch, message }: WatchProps & { message: WatchMessage & { mediaUrl: string } }): ReactNode {
+export function ClipButton({
+  watch,
+  message,
+}: WatchProps & { message: WatchMessage & { mediaUrl: string } }): ReactNode {
   const [playbackState, setPlaybackState] = useState<'idle' | 'playing' | 'failed'>('idle');
 
   async function playClip(): Promise<void> {

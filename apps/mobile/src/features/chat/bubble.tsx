@@ -39,7 +39,12 @@ interface BubbleStatusProps {
   iconColor?: ColorName;
 }
 
-export function BubbleStatus({ text, icon: Icon, color = 'textMuted', iconColor = color }: BubbleStatusProps): ReactNode {
+export function BubbleStatus({
+  text,
+  icon: Icon,
+  color = 'textMuted',
+  iconColor = color,
+}: BubbleStatusProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.status}>

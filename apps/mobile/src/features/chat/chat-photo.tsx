@@ -28,7 +28,11 @@ export function ChatPhoto({ mediaPath, senderName, sentAt, formatter }: ChatPhot
 
   return (
     <>
-      <Touchable label={title} onPress={openViewer} style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}>
+      <Touchable
+        label={title}
+        onPress={openViewer}
+        style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}
+      >
         <MediaImage mediaPath={mediaPath} contentFit="cover" />
       </Touchable>
       {isViewerOpen && (
@@ -44,5 +48,5 @@ export function ChatPhoto({ mediaPath, senderName, sentAt, formatter }: ChatPhot
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: 216, height: 176, alignItems: 'center', justifyContent: 'center' },
+  thumbnail: { width: 216, height: 176 },
 });

@@ -8,6 +8,11 @@ import { useUnreadMessageCount } from './use-unread-message-count';
 export function ChatTile({ device }: DeviceProps): ReactNode {
   const unreadCount = useUnreadMessageCount(device.id);
   return (
-    <ActionTile icon={MessageCircle} label="Chat" badgeCount={unreadCount} onPress={() => router.push(`/chat/${device.id}`)} />
+    <ActionTile
+      icon={MessageCircle}
+      label="Chat"
+      badgeCount={unreadCount}
+      onPress={() => router.push(`/chat/${device.id}`)}
+    />
   );
 }

@@ -25,14 +25,14 @@ export const chatApi = api.injectEndpoints({
     /** Fetches the newest page. The cache entry also accumulates older pages and the messages of socket events. */
     listMessages: build.query<Page<Message>, string>({
       query: (deviceId) => `/v1/devices/${deviceId}/messages`,
-      responseSchema: MessagePageSchema,
+      rawResponseSchema: MessagePageSchema,
       merge: mergeNewestPage,
       providesTags: (_page, _error, deviceId) => [{ type: 'Messages', id: deviceId }],
     }),
     /** A mutation, because its result joins the cache entry of `listMessages`. */
     fetchOlderMessages: build.mutation<Page<Message>, { deviceId: string; cursor: string }>({
       query: ({ deviceId, cursor }) => ({ url: `/v1/devices/${deviceId}/messages`, params: { cursor } }),
-      responseSchema: MessagePageSchema,
+      rawResponseSchema: MessagePageSchema,
     }),
     sendTextMessage: build.mutation<Message, TextMessageInput & { deviceId: string }>({
       query: ({ deviceId, ...body }) => ({ method: 'POST', url: `/v1/devices/${deviceId}/messages`, body }),

@@ -43,7 +43,11 @@ export function ClipPlayer({ clip, source, isOwn = false }: ClipPlayerProps): Re
           <Icon size={16} color={iconColor} fill={iconColor} />
         )}
       </View>
-      <Waveform levels={buildWaveform(clip.waveform)} color={accentColor} progress={(status?.positionMs ?? 0) / durationMs} />
+      <Waveform
+        levels={buildWaveform(clip.waveform)}
+        color={accentColor}
+        progress={(status?.positionMs ?? 0) / durationMs}
+      />
       <Text variant="label" color={isOwn ? 'onPrimary' : 'textMuted'} maxFontSizeMultiplier={1.4} style={styles.timer}>
         {formatTimer(status?.positionMs ?? durationMs)}
       </Text>

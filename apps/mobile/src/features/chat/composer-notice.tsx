@@ -26,7 +26,13 @@ function Hint(statusLineProps: ComponentProps<typeof StatusLine>): ReactNode {
   );
 }
 
-export function RecordingHint({ recording, isCanceling }: { recording: ActiveRecording; isCanceling: boolean }): ReactNode {
+export function RecordingHint({
+  recording,
+  isCanceling,
+}: {
+  recording: ActiveRecording;
+  isCanceling: boolean;
+}): ReactNode {
   const remainingS = Math.ceil(MAX_VOICE_DURATION_S - recording.durationMs / SECOND_MS);
   if (isCanceling) return <Hint icon={Trash} tone="danger" text="Let go to cancel" />;
   if (remainingS <= COUNTDOWN_THRESHOLD_S) return <Hint icon={Timer} tone="warning" text={`${remainingS} s left`} />;

@@ -107,7 +107,9 @@ function ComposerLayout({ notice, button, onDelete, children }: ComposerLayoutPr
       <View style={styles.notice}>{notice}</View>
       <View style={styles.row}>
         {onDelete && <RoundButton label="Delete recording" icon={Trash} variant="plain" onPress={onDelete} />}
-        <View style={[styles.field, { backgroundColor: colors.background, borderColor: colors.border }]}>{children}</View>
+        <View style={[styles.field, { backgroundColor: colors.background, borderColor: colors.border }]}>
+          {children}
+        </View>
         {button}
       </View>
     </View>

@@ -79,7 +79,9 @@ function MessageBody({ message, device, formatter, isOwn }: MessageRowProps & { 
   if (kind === 'photo') {
     return <ChatPhoto mediaPath={mediaUrl} senderName={device.childName} sentAt={createdAt} formatter={formatter} />;
   }
-  return <ClipPlayer clip={{ id, durationS: durationS ?? 0, waveform: waveform ?? [] }} source={source} isOwn={isOwn} />;
+  return (
+    <ClipPlayer clip={{ id, durationS: durationS ?? 0, waveform: waveform ?? [] }} source={source} isOwn={isOwn} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -51,8 +51,10 @@ export function OutboxRow({ entry: { id, content, errorCode } }: { entry: Outbox
       ) : (
         <View style={styles.failure}>
           <BubbleStatus text={FAILURE_TEXTS[errorCode] ?? 'Not sent'} icon={CircleAlert} color="danger" />
-          <PillButton label="Delete" onPress={() => setIsConfirmingDeletion(true)} />
-          <PillButton label="Retry" tone="primary" onPress={() => dispatch(retryEntry(id))} />
+          <View style={styles.actions}>
+            <PillButton label="Delete" onPress={() => setIsConfirmingDeletion(true)} />
+            <PillButton label="Retry" tone="primary" onPress={() => dispatch(retryEntry(id))} />
+          </View>
         </View>
       )}
       {isConfirmingDeletion && (
@@ -72,6 +74,7 @@ export function OutboxRow({ entry: { id, content, errorCode } }: { entry: Outbox
 const styles = StyleSheet.create({
   bubbleLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
   bubble: { flexShrink: 1, opacity: UNSENT_OPACITY },
+  actions: { flexDirection: 'row', gap: spacing.small },
   failure: {
     alignSelf: 'stretch',
     flexDirection: 'row',

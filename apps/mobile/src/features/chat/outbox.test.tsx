@@ -34,9 +34,9 @@ async function sendVoice() {
   await pressButton('Send voice message');
 }
 
-/** Each retry is scheduled by the render that follows the previous attempt. */
-async function advanceThroughRetries(retryCount: number) {
-  for (let index = 0; index < retryCount; index += 1) await advanceTime(MINUTE_MS / 2);
+/** Each attempt is scheduled by the render that follows the previous attempt. */
+async function advanceThroughAttempts(attemptCount: number) {
+  for (let index = 0; index < attemptCount; index += 1) await advanceTime(MINUTE_MS / 2);
 }
 
 function listSentInputs(server: FakeServer) {
@@ -55,8 +55,8 @@ test('messages queued offline are sent in order after the app restarts', async (
   await sendText('Two');
   server.isReachable = true;
 
-  await restartApp({ url: '/chat' });
-  await advanceTime();
+  await restartApp();
+  await advanceThroughAttempts(3);
 
   const sendRequests = server.requests.filter(({ route }) => /^POST.*messages$|^PUT.*voice/.test(route));
   expect(sendRequests.map(({ body }) => body)).toMatchObject([{ body: 'One' }, CLIP_BYTES, { body: 'Two' }]);
@@ -67,7 +67,7 @@ test('a message whose response was lost is repeated with the same id, and shown 
   const { server } = await renderThread(jest.fn(respondWithStoredMessage).mockImplementationOnce(loseResponse));
   await sendText('Hello');
 
-  await advanceThroughRetries(1);
+  await advanceThroughAttempts(1);
 
   const [firstInput, ...repeatedInputs] = listSentInputs(server);
   expect(repeatedInputs).toEqual([firstInput]);
@@ -78,7 +78,7 @@ test('attempts that do not reach the server never fail a message', async () => {
   const { server } = await renderThread(loseResponse);
   await sendText('Hello');
 
-  await advanceThroughRetries(4);
+  await advanceThroughAttempts(4);
 
   expect(listSentInputs(server).length).toBeGreaterThan(3);
   expect(screen.getByText('Sending')).toBeOnTheScreen();
@@ -97,7 +97,7 @@ test('a message fails after 3 server errors', async () => {
   const { server } = await renderThread(respondWithError('internal_error'));
   await sendText('Hello');
 
-  await advanceThroughRetries(3);
+  await advanceThroughAttempts(3);
 
   expect(listSentInputs(server)).toHaveLength(3);
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
@@ -129,7 +129,7 @@ test('a draft survives a restart', async () => {
   const { restartApp } = await renderThread();
   await fillField('Message', 'Remember your');
 
-  await restartApp({ url: '/chat' });
+  await restartApp();
 
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Remember your');
 });

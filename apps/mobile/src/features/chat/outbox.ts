@@ -1,7 +1,14 @@
 import { eq, notInArray } from 'drizzle-orm';
 import { selectToken } from '../../store/session.slice';
 import type { AppThunk } from '../../store/store';
-import { chatDrafts, outboxEntries, type ChatDraft, type OutboxContent, type OutboxEntry, type VoiceClip } from './chat.tables';
+import {
+  chatDrafts,
+  outboxEntries,
+  type ChatDraft,
+  type OutboxContent,
+  type OutboxEntry,
+  type VoiceClip,
+} from './chat.tables';
 import { draftsLoaded, entriesLoaded } from './outbox.slice';
 
 function loadEntries(): AppThunk {

@@ -21,5 +21,11 @@ export function RoundButton({ icon: Icon, variant = 'primary', ...touchableProps
 }
 
 const styles = StyleSheet.create({
-  button: { width: MIN_TOUCH_TARGET, aspectRatio: 1, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: MIN_TOUCH_TARGET,
+    aspectRatio: 1,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

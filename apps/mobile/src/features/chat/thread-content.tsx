@@ -52,7 +52,7 @@ export function ThreadContent({ device }: DeviceProps): ReactNode {
         <MessageList device={device} items={items} olderMessages={olderMessages}>
           <TimeZoneNote device={device} />
           {!device.online && !isOffline && (
-            <StatusLine icon={Watch} tone="neutral" text="Messages will arrive when the watch is back online." />
+            <StatusLine icon={Watch} tone="neutral" text="Messages wait until the watch is online." />
           )}
         </MessageList>
       )}

@@ -52,5 +52,11 @@ export function CallLine({ text, message }: { text: string; message: Message }):
 
 const styles = StyleSheet.create({
   pointsLine: { alignItems: 'center', gap: spacing.tiny },
-  callLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', columnGap: spacing.small },
+  callLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.small,
+  },
 });

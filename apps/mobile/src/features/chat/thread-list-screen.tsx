@@ -26,7 +26,11 @@ export function ThreadListScreen({ devices }: { devices: Device[] }): ReactNode 
           <StaleDataBanner query={query} />
           <ListCard>
             {devices.map((device) => (
-              <ThreadRow key={device.id} device={device} thread={threads.find(({ deviceId }) => deviceId === device.id)} />
+              <ThreadRow
+                key={device.id}
+                device={device}
+                thread={threads.find(({ deviceId }) => deviceId === device.id)}
+              />
             ))}
           </ListCard>
         </>

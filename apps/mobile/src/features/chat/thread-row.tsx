@@ -74,7 +74,13 @@ export function ThreadRow({ device, thread }: { device: Device; thread?: Thread 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium, paddingVertical: spacing.large },
   texts: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.small },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
   previewLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   preview: { flex: 1 },
 });

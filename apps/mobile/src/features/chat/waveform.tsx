@@ -5,7 +5,7 @@ import { radius } from '../../design/tokens';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 28;
-const UNPLAYED_OPACITY = 0.38;
+const UNPLAYED_OPACITY = 0.45;
 
 interface WaveformProps {
   /** From 0 to `MAX_WAVEFORM_LEVEL`. */
@@ -28,6 +28,13 @@ export function Waveform({ levels, color, progress }: WaveformProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  waveform: { flexShrink: 1, height: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 2, overflow: 'hidden' },
+  waveform: {
+    flexShrink: 1,
+    height: MAX_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    overflow: 'hidden',
+  },
   bar: { flexShrink: 1, width: 3, borderRadius: radius.pill },
 });
