@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { Platform } from 'react-native';
 import { createVoiceAudio } from './voice-audio';
 
 const RECORDING_URI = 'cache/recording.m4a';
@@ -50,7 +51,7 @@ function createAdapter(initialFileUris: string[] = []) {
   };
   const audio = {
     AudioModule: { AudioRecorder: jest.fn(() => recorder) },
-    RecordingPresets: { HIGH_QUALITY: { extension: '.m4a', numberOfChannels: 2 } },
+    RecordingPresets: { HIGH_QUALITY: { ios: { outputFormat: 'aac ' }, android: { outputFormat: 'mpeg4' } } },
     createAudioPlayer: jest.fn(() => player),
     setAudioModeAsync: jest.fn().mockResolvedValue(undefined),
   };
@@ -65,6 +66,15 @@ describe('recording', () => {
     await voiceAudio.startRecording();
 
     expect(audio.setAudioModeAsync.mock.lastCall).toMatchObject([{ allowsRecording: true, playsInSilentMode: true }]);
+  });
+
+  test("the recorder is constructed with this platform's output format", async () => {
+    const { voiceAudio, audio } = createAdapter();
+    const outputFormat = Platform.select({ ios: 'aac ', android: 'mpeg4' });
+
+    await voiceAudio.startRecording();
+
+    expect(audio.AudioModule.AudioRecorder.mock.lastCall).toMatchObject([{ outputFormat }]);
   });
 
   test('the recorder stops by itself after 60 s', async () => {

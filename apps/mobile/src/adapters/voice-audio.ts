@@ -2,6 +2,7 @@ import { MAX_VOICE_DURATION_S } from '@family-safety/contract/chat';
 import { SECOND_MS } from '@family-safety/contract/time';
 import type * as ExpoAudio from 'expo-audio';
 import type * as ExpoFileSystem from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { PlaybackStatus, VoiceAudio, VoicePlayback, VoiceRecording } from '../platform/voice-audio';
 import { createExpoPermission } from './expo-permission';
 
@@ -68,8 +69,9 @@ async function startRecorder(
     bitRate: 64_000,
     isMeteringEnabled: true,
   };
-  // Unlike `prepareToRecordAsync`, the constructor does not flatten `ios`, and on iOS it already creates a recorder.
-  const recorder = new audio.AudioModule.AudioRecorder({ ...options, ...options.ios });
+  // Unlike `prepareToRecordAsync`, the constructor expects the platform's options at the top level.
+  const platformOptions = Platform.OS === 'ios' ? options.ios : options.android;
+  const recorder = new audio.AudioModule.AudioRecorder({ ...options, ...platformOptions });
 
   async function releaseRecorder(): Promise<void> {
     recorder.release();

@@ -48,7 +48,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               {tabBarIcon?.({ focused: isSelected, color: colors[colorName], size: 22 })}
               <CountBadge count={Number(tabBarBadge)} style={styles.badge} />
             </View>
-            <Text variant="captionStrong" color={colorName} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text variant="captionStrong" color={colorName} numberOfLines={1} maxFontSizeMultiplier={1.1}>
               {title}
             </Text>
           </Touchable>
