@@ -88,13 +88,6 @@ export const VoiceQuerySchema = v.object({
   ),
 });
 
-/** `cursor` is a `sequence`. The page holds the messages before it. */
-export const MessagePageQuerySchema = v.object({
-  cursor: v.optional(
-    v.pipe(v.string(), v.regex(/^\d{1,15}$/, 'Expected the nextCursor of a page'), v.transform(Number)),
-  ),
-});
-
 export const ReadMarkerInputSchema = v.strictObject({ sequence: createIntegerSchema(0, Number.MAX_SAFE_INTEGER) });
 
 export const ThreadSchema = v.object({

@@ -1,6 +1,5 @@
 import {
   MAX_VOICE_BYTES,
-  MessagePageQuerySchema,
   MessageParamsSchema,
   MessageSchema,
   ReadMarkerInputSchema,
@@ -11,6 +10,7 @@ import {
 import { DeviceParamsSchema } from '@family-safety/contract/devices';
 import { UploadSchema } from '@family-safety/contract/media';
 import { createListSchema, createPageSchema, NoContentSchema } from '@family-safety/contract/primitives';
+import { SequencePageQuerySchema } from '@family-safety/contract/sequence-cursor';
 import type { HttpServer } from '../../http/http-server';
 import { VOICE_CONTENT_TYPES } from '../media/measure-voice-clip';
 import { listMessages, listThreads, markThreadRead, sendTextMessage, sendVoiceMessage } from './chat.service';
@@ -36,7 +36,7 @@ export function registerChatRoutes(server: HttpServer, dependencies: ChatDepende
       schema: {
         summary: 'List messages, newest first',
         params: DeviceParamsSchema,
-        querystring: MessagePageQuerySchema,
+        querystring: SequencePageQuerySchema,
         response: { 200: createPageSchema(MessageSchema) },
       },
     },
