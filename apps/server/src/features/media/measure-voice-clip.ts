@@ -3,7 +3,7 @@ import type { Upload } from '@family-safety/contract/media';
 import { BufferSource, Input, MP4, WEBM, type InputFormat } from 'mediabunny';
 import { AppError } from '../../app-error';
 
-const ENCODINGS_BY_CONTENT_TYPE = new Map([
+const ENCODINGS_BY_CONTENT_TYPE = new Map<string, { container: InputFormat; codec: string }>([
   ['audio/mp4', { container: MP4, codec: 'aac' }],
   ['audio/m4a', { container: MP4, codec: 'aac' }],
   ['audio/x-m4a', { container: MP4, codec: 'aac' }],
