@@ -31,6 +31,8 @@ const ServerConfigSchema = v.object({
   DATABASE_URL: createUrlSchema(/^postgres(ql)?:/, 'expected postgres://user:password@host:port/database'),
   HOST: v.optional(TextSchema, '127.0.0.1'),
   PORT: v.optional(PortSchema, '3000'),
+  SETRACKER_PORT: v.optional(PortSchema),
+  SETRACKER_LISTEN_HOST: v.optional(TextSchema),
   PUBLIC_URL: createUrlSchema(/^https?:/, 'expected an http:// or https:// URL'),
   SECRET_KEY: SecretSchema,
   TRUSTED_PROXIES: v.optional(TextSchema, 'loopback'),
