@@ -57,6 +57,8 @@ export function createFakeServices(server: FakeServer) {
       openSettings: jest.fn().mockResolvedValue(undefined),
       openDirections: jest.fn().mockResolvedValue(undefined),
       dialNumber: jest.fn().mockResolvedValue(undefined),
+      sendSms: jest.fn().mockResolvedValue(undefined),
+      openWebPage: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
     },
     map: fakeMap,

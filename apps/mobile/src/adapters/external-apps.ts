@@ -10,6 +10,12 @@ function buildDirectionsUrl({ lat, lng }: Coordinates): string {
     : `https://www.google.com/maps/dir/?api=1&destination=${destination}`;
 }
 
+/** Messages on iOS expects `&` before `body`, where RFC 5724 and Android have `?`. */
+function buildSmsUrl(phoneNumber: string, text: string): string {
+  const separator = Platform.OS === 'ios' ? '&' : '?';
+  return `sms:${phoneNumber}${separator}body=${encodeURIComponent(text)}`;
+}
+
 export const externalApps: ExternalApps = {
   openSettings: () => Linking.openSettings(),
   async openDirections(destination) {
@@ -17,6 +23,12 @@ export const externalApps: ExternalApps = {
   },
   async dialNumber(phoneNumber) {
     await Linking.openURL(`tel:${phoneNumber}`);
+  },
+  async sendSms(phoneNumber, text) {
+    await Linking.openURL(buildSmsUrl(phoneNumber, text));
+  },
+  async openWebPage(url) {
+    await Linking.openURL(url);
   },
   async shareText(text) {
     await Share.share({ message: text });

@@ -7,5 +7,8 @@ export interface ExternalApps {
   openDirections(destination: Coordinates): Promise<void>;
   /** Opens the phone's dialler with `phoneNumber`, which is in E.164 format. */
   dialNumber(phoneNumber: string): Promise<void>;
+  /** Opens the phone's messaging app with a draft to `phoneNumber`, which is in E.164 format. The user sends it. */
+  sendSms(phoneNumber: string, text: string): Promise<void>;
+  openWebPage(url: string): Promise<void>;
   shareText(text: string): Promise<void>;
 }
