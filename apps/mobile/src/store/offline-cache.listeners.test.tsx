@@ -4,6 +4,7 @@ import { advanceTime } from '../../test/advance-time';
 import { buildZoneAlert } from '../../test/alert-factory';
 import { buildDevice, buildZone, DEVICE_ID } from '../../test/factories';
 import { respondWithError, withholdResponse } from '../../test/fake-server';
+import { buildHealthDay } from '../../test/health-factory';
 import { renderApp, type RenderAppOptions } from '../../test/render-app';
 import { pressButton } from '../../test/user-actions';
 import { cachedQueries } from '../database/cached-queries.tables';
@@ -69,6 +70,26 @@ test('the first page of alerts is restored', async () => {
   await restartOffline(app);
 
   expect(screen.getByText('Mai entered School')).toBeOnTheScreen();
+});
+
+test("today's steps are restored", async () => {
+  const responses = { 'GET /v1/devices/*/health': { items: [buildHealthDay({ steps: 4210 })] } };
+  const app = await renderAndSave({ responses });
+
+  await restartOffline(app);
+
+  expect(screen.getByLabelText('4,210 steps today')).toBeOnTheScreen();
+});
+
+test('a result is saved while its refetch is pending', async () => {
+  const app = await renderApp();
+  app.server.setResponse('GET /v1/family', withholdResponse);
+  await app.server.emitEvent({ type: 'family_updated' });
+  await advanceTime(SAVE_DELAY_MS);
+
+  await restartOffline(app);
+
+  expect(screen.getByText('Tran home')).toBeOnTheScreen();
 });
 
 test('an update from a socket event is restored', async () => {

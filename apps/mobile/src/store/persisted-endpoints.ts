@@ -3,6 +3,7 @@ import { AlertSchema } from '@family-safety/contract/alerts';
 import { MessageSchema, ThreadSchema } from '@family-safety/contract/chat';
 import { DeviceSchema, type Device } from '@family-safety/contract/devices';
 import { FamilySchema } from '@family-safety/contract/family';
+import { HealthDaySchema } from '@family-safety/contract/health';
 import { LocationPointSchema } from '@family-safety/contract/locations';
 import { NotificationSettingsSchema } from '@family-safety/contract/notifications';
 import { createPageSchema } from '@family-safety/contract/primitives';
@@ -63,6 +64,7 @@ export const PERSISTED_ENDPOINTS: Partial<Record<string, PersistedEndpoint>> = {
   }),
   listZones: { schema: v.array(SafeZoneSchema) },
   getWatchSettings: { schema: WatchSettingsSchema },
+  listRecentHealthDays: { schema: v.array(HealthDaySchema) },
   listAlerts: defineEndpoint({
     schema: v.object({ pages: v.array(createPageSchema(AlertSchema)), pageParams: v.array(v.nullable(v.string())) }),
     prune: ({ pages, pageParams }, scope) => ({
