@@ -29,7 +29,11 @@ function convertFeature(feature: TownFeature): MapFeature[] {
 }
 
 /** Imports the demo town's streets and places, unless map data has already been imported. */
-export async function seedMapData({ server: { database } }: Pick<SeedContext, 'server'>): Promise<void> {
+export async function seedMapData({
+  server: { database },
+}: {
+  server: Pick<SeedContext['server'], 'database'>;
+}): Promise<void> {
   if (await hasMapData(database)) return;
   const townJson = await readFile(new URL('../../../demo-town/town.geojson', import.meta.url), 'utf8');
   const { features } = JSON.parse(townJson) as { features: TownFeature[] };
