@@ -42,7 +42,7 @@ export class SimulatedWatch {
     this.settings = attachSettings(this.core, { locations: this.locations });
     this.status = attachStatus(this.core, { battery: this.battery });
     this.sos = attachSos(this.core, { locations: this.locations, settings: this.settings });
-    this.chat = attachChat(this.core, { settings: this.settings });
+    this.chat = attachChat(this.core);
     this.calls = attachCalls(this.core);
     this.remoteControl = attachRemoteControl(this.core);
     this.health = attachHealth(this.core, { movement: this.movement, settings: this.settings });

@@ -30,7 +30,7 @@ async function uploadFile({ client }: WatchCore, path: string, file: Blob): Prom
   }
 }
 
-export function attachChat(core: WatchCore, _features?: object): Chat {
+export function attachChat(core: WatchCore): Chat {
   const store = core.featureStores.createFamilyStore<{ messages: WatchMessage[] }>('chat', { messages: [] });
   let previousMessagesSent = Promise.resolve();
 

@@ -53,11 +53,9 @@ export const chatApi = api.injectEndpoints({
 export function cacheMessage(message: Message): AppThunk {
   const { deviceId } = message;
   return (dispatch, getState) => {
-    if (!chatApi.endpoints.listMessages.select(deviceId)(getState()).data) {
-      // The response to a pending first request can predate `message`.
-      dispatch(api.util.invalidateTags([{ type: 'Messages', id: deviceId }]));
-      return;
-    }
+    const { data: cachedPage, isLoading } = chatApi.endpoints.listMessages.select(deviceId)(getState());
+    // The response to a pending request can predate `message`.
+    if (!cachedPage || isLoading) dispatch(api.util.invalidateTags([{ type: 'Messages', id: deviceId }]));
     dispatch(
       chatApi.util.updateQueryData('listMessages', deviceId, (page) => {
         page.items = mergeMessages(page.items, [message]);

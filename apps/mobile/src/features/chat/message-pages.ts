@@ -15,14 +15,20 @@ export function mergeMessages(cachedMessages: Message[], newMessages: Message[])
   return [...messagesById.values()].sort((first, second) => second.sequence - first.sequence);
 }
 
-/** Keeps the older cached messages only if they overlap `newestPage`. Otherwise the thread could show a gap. */
+/**
+ * The server's page decides which messages exist. Older cached messages are kept only if the cache overlaps the page,
+ * so that the thread has no gap, and holds no message that the server has deleted since.
+ */
 export function mergeNewestPage(cachedPage: Page<Message>, newestPage: Page<Message>): Page<Message> {
   const oldestSequence = newestPage.items.at(-1)?.sequence ?? 0;
-  if (cachedPage.items.some(({ sequence }) => sequence === oldestSequence)) {
+  const newestIds = new Set(newestPage.items.map(({ id }) => id));
+  const hasOverlap = cachedPage.items.some(({ sequence }) => sequence === oldestSequence);
+  const hasDeletion = cachedPage.items.some(({ id, sequence }) => sequence > oldestSequence && !newestIds.has(id));
+  if (newestPage.nextCursor !== null && hasOverlap && !hasDeletion) {
     return { ...cachedPage, items: mergeMessages(cachedPage.items, newestPage.items) };
   }
-  const newerMessages = cachedPage.items.filter(({ sequence }) => sequence > oldestSequence);
-  return { ...newestPage, items: mergeMessages(newerMessages, newestPage.items) };
+  const confirmedMessages = cachedPage.items.filter(({ id }) => newestIds.has(id));
+  return { ...newestPage, items: mergeMessages(confirmedMessages, newestPage.items) };
 }
 
 /** Keeps the newest `messageCount` messages. */
