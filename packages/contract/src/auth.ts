@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { UserSchema } from './account';
 import { parsePhoneNumber } from './phone-number';
-import { IdSchema } from './primitives';
-import { removeSeparators } from './text';
+import { IdSchema, InstantSchema } from './primitives';
+import { MAX_NAME_LENGTH, normalizeLine, removeSeparators } from './text';
 import { MINUTE_MS } from './time';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -45,8 +45,34 @@ export type ChallengeInput = v.InferOutput<typeof ChallengeInputSchema>;
 export const ChallengeSchema = v.object({ challengeId: IdSchema });
 export type Challenge = v.InferOutput<typeof ChallengeSchema>;
 
-export const SessionInputSchema = v.strictObject({ challengeId: IdSchema, code: SignInCodeSchema });
+/** The operating system supplies the name, so a long one is truncated instead of failing the sign-in. */
+const PhoneNameSchema = v.pipe(
+  v.string(),
+  v.transform((name) => Array.from(normalizeLine(name)).slice(0, MAX_NAME_LENGTH).join('') || undefined),
+);
+
+export const SessionInputSchema = v.strictObject({
+  challengeId: IdSchema,
+  code: SignInCodeSchema,
+  phoneName: v.optional(PhoneNameSchema),
+});
 export type SessionInput = v.InferOutput<typeof SessionInputSchema>;
 
 export const SessionSchema = v.object({ token: v.string(), user: UserSchema });
 export type Session = v.InferOutput<typeof SessionSchema>;
+
+export const SessionSummarySchema = v.object({
+  id: IdSchema,
+  phoneName: v.nullable(v.string()),
+  /** True for the session of the request. */
+  isCurrent: v.boolean(),
+  createdAt: InstantSchema,
+  /** Accurate to an hour. */
+  lastUsedAt: InstantSchema,
+});
+export type SessionSummary = v.InferOutput<typeof SessionSummarySchema>;
+
+export const SessionParamsSchema = v.object({ sessionId: IdSchema });
+
+export const SessionUpdateSchema = v.strictObject({ hasNotificationPermission: v.boolean() });
+export type SessionUpdate = v.InferOutput<typeof SessionUpdateSchema>;

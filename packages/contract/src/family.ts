@@ -42,3 +42,31 @@ export const InviteCodeSchema = v.pipe(
 
 export const MembershipInputSchema = v.strictObject({ inviteCode: InviteCodeSchema });
 export type MembershipInput = v.InferOutput<typeof MembershipInputSchema>;
+
+export const MemberDetailsSchema = v.object({
+  ...MemberSchema.entries,
+  /** True if one of the member's sessions has a push token and the permission to show notifications. */
+  canReceiveAlerts: v.boolean(),
+  /** Accurate to an hour. Null if the member has no session. */
+  lastActiveAt: v.nullable(InstantSchema),
+  /** The member's phone alias. Present for admins only. */
+  phone: v.optional(v.nullable(v.string())),
+});
+export type MemberDetails = v.InferOutput<typeof MemberDetailsSchema>;
+
+export const MemberParamsSchema = v.object({ userId: IdSchema });
+
+export const MemberUpdateSchema = v.strictObject({ role: RoleSchema });
+
+/** What happens to the family when its owner leaves or deletes the account. Any other user sends no body. */
+export const SuccessionSchema = v.nullish(
+  v.pipe(
+    v.strictObject({ successorUserId: v.optional(IdSchema), deleteFamily: v.optional(v.boolean()) }),
+    v.check(
+      ({ successorUserId, deleteFamily }) => successorUserId === undefined || !deleteFamily,
+      'Expected successorUserId or deleteFamily, not both',
+    ),
+  ),
+  {},
+);
+export type Succession = v.InferOutput<typeof SuccessionSchema>;

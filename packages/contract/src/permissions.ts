@@ -3,8 +3,12 @@ import * as v from 'valibot';
 export const RoleSchema = v.picklist(['admin', 'member']);
 export type Role = v.InferOutput<typeof RoleSchema>;
 
-/** The lowest role that has each permission. The server enforces this table; the app hides controls by it. */
-const REQUIRED_ROLES = {
+/** In ascending order. The owner is the admin whom the family's `adminUserId` names. */
+const ACCESS_LEVELS = ['member', 'admin', 'owner'] as const;
+export type AccessLevel = (typeof ACCESS_LEVELS)[number];
+
+/** The lowest level that has each permission. The server enforces this table; the app hides controls by it. */
+const REQUIRED_LEVELS = {
   view: 'member',
   chat: 'member',
   call: 'member',
@@ -18,10 +22,23 @@ const REQUIRED_ROLES = {
   manage_members: 'admin',
   delete_photos: 'admin',
   power_off: 'admin',
-} as const satisfies Record<string, Role>;
+  rename_family: 'admin',
+  export_data: 'admin',
+  manage_admins: 'owner',
+  delete_family: 'owner',
+} as const satisfies Record<string, AccessLevel>;
 
-export type Permission = keyof typeof REQUIRED_ROLES;
+export type Permission = keyof typeof REQUIRED_LEVELS;
 
-export function hasPermission(role: Role, permission: Permission): boolean {
-  return role === 'admin' || REQUIRED_ROLES[permission] === 'member';
+export function getAccessLevel({ userId, role }: { userId: string; role: Role }, adminUserId: string): AccessLevel {
+  return userId === adminUserId ? 'owner' : role;
+}
+
+export function hasPermission(accessLevel: AccessLevel, permission: Permission): boolean {
+  return ACCESS_LEVELS.indexOf(accessLevel) >= ACCESS_LEVELS.indexOf(REQUIRED_LEVELS[permission]);
+}
+
+/** The permission that removing another member with `role` requires. */
+export function getRemovalPermission(role: Role): Permission {
+  return role === 'admin' ? 'manage_admins' : 'manage_members';
 }

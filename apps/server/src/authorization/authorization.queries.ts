@@ -1,14 +1,38 @@
-import type { Role } from '@family-safety/contract/permissions';
+import { getAccessLevel, type AccessLevel, type Role } from '@family-safety/contract/permissions';
 import type { WatchCredentials } from '@family-safety/contract/watch-protocol';
 import { and, eq } from 'drizzle-orm';
-import type { Queryable } from '../database/database';
+import { lockKey, type Queryable, type Transaction } from '../database/database';
 import { devices, type DeviceRow } from '../features/devices/devices.tables';
 import { hashWatchSecret, type WatchBinding } from '../features/devices/watch-identity';
-import { memberships, type MembershipRow } from '../features/family/family.tables';
+import { families, memberships, type MembershipRow } from '../features/family/family.tables';
 
 export async function findMembership(database: Queryable, userId: string): Promise<MembershipRow | undefined> {
   const [membership] = await database.select().from(memberships).where(eq(memberships.userId, userId));
   return membership;
+}
+
+export interface FamilyAccess extends MembershipRow {
+  accessLevel: AccessLevel;
+}
+
+export async function findFamilyAccess(database: Queryable, userId: string): Promise<FamilyAccess | undefined> {
+  const [row] = await database
+    .select({ membership: memberships, adminUserId: families.adminUserId })
+    .from(memberships)
+    .innerJoin(families, eq(families.id, memberships.familyId))
+    .where(eq(memberships.userId, userId));
+  return row && { ...row.membership, accessLevel: getAccessLevel(row.membership, row.adminUserId) };
+}
+
+/** Until `transaction` ends, the user joins no family, and the members, roles and owner of the user's family are fixed. */
+export async function lockFamilyAccess(transaction: Transaction, userId: string): Promise<void> {
+  await lockKey(transaction, `membership:${userId}`);
+  await transaction
+    .select({ id: families.id })
+    .from(families)
+    .innerJoin(memberships, eq(memberships.familyId, families.id))
+    .where(eq(memberships.userId, userId))
+    .for('update', { of: families });
 }
 
 /** Returns the device and the user's role in its family, or undefined if the user is not a member of that family. */

@@ -1,9 +1,8 @@
-import { hasPermission, type Permission, type Role } from '@family-safety/contract/permissions';
+import { hasPermission, type AccessLevel, type Permission } from '@family-safety/contract/permissions';
 import { AppError } from '../app-error';
-import type { Queryable } from '../database/database';
+import type { Queryable, Transaction } from '../database/database';
 import type { DeviceRow } from '../features/devices/devices.tables';
-import type { MembershipRow } from '../features/family/family.tables';
-import { findDeviceAccess, findMembership } from './authorization.queries';
+import { findDeviceAccess, findFamilyAccess, lockFamilyAccess, type FamilyAccess } from './authorization.queries';
 
 /** A user's request that concerns one device. */
 export interface DeviceRequest {
@@ -11,20 +10,41 @@ export interface DeviceRequest {
   deviceId: string;
 }
 
-function requireRolePermission(role: Role, permission: Permission): void {
-  if (!hasPermission(role, permission))
-    throw new AppError('forbidden', `Permission denied: permission=${permission}, role=${role}`);
+export function requirePermission(accessLevel: AccessLevel, permission: Permission): void {
+  if (!hasPermission(accessLevel, permission))
+    throw new AppError('forbidden', `Permission denied: permission=${permission}, accessLevel=${accessLevel}`);
 }
 
 export async function requireFamilyPermission(
   database: Queryable,
   userId: string,
   permission: Permission,
-): Promise<MembershipRow> {
-  const membership = await findMembership(database, userId);
-  if (!membership) throw new AppError('not_found', `Family not found: userId=${userId} has no membership`);
-  requireRolePermission(membership.role, permission);
-  return membership;
+): Promise<FamilyAccess> {
+  const access = await findFamilyAccess(database, userId);
+  if (!access) throw new AppError('not_found', `Family not found: userId=${userId} has no membership`);
+  requirePermission(access.accessLevel, permission);
+  return access;
+}
+
+/** Checks under the family's lock, so that a concurrent removal or demotion cannot invalidate the result. */
+export async function lockFamilyWithPermission(
+  transaction: Transaction,
+  userId: string,
+  permission: Permission,
+): Promise<FamilyAccess> {
+  await lockFamilyAccess(transaction, userId);
+  return requireFamilyPermission(transaction, userId, permission);
+}
+
+/** Another family's member gets the same `not_found` error as an unknown `userId`. */
+export async function requireFamilyMember(
+  database: Queryable,
+  familyId: string,
+  userId: string,
+): Promise<FamilyAccess> {
+  const access = await findFamilyAccess(database, userId);
+  if (access?.familyId !== familyId) throw new AppError('not_found', `Member not found: userId=${userId}`);
+  return access;
 }
 
 /** Another family's device gets the same `not_found` error as an unknown `deviceId`. */
@@ -35,6 +55,6 @@ export async function requireDevicePermission(
 ): Promise<DeviceRow> {
   const access = await findDeviceAccess(database, userId, deviceId);
   if (!access) throw new AppError('not_found', `Device not found: deviceId=${deviceId}`);
-  requireRolePermission(access.role, permission);
+  requirePermission(access.role, permission);
   return access.device;
 }

@@ -1,6 +1,6 @@
 import type { User, UserUpdate } from '@family-safety/contract/account';
 import { eq } from 'drizzle-orm';
-import type { Queryable } from '../../database/database';
+import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { users, type UserRow } from './account.tables';
 
@@ -29,4 +29,14 @@ export async function findOrInsertUser(database: Queryable, newUser: typeof user
 
 export async function updateUserRow(database: Queryable, userId: string, update: UserUpdate): Promise<void> {
   if (Object.keys(update).length > 0) await database.update(users).set(update).where(eq(users.id, userId));
+}
+
+/** Blocks the insertion of rows that refer to the user. */
+export async function lockUserRow(transaction: Transaction, userId: string): Promise<UserRow | undefined> {
+  const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('update');
+  return user;
+}
+
+export async function deleteUserRow(database: Queryable, userId: string): Promise<void> {
+  await database.delete(users).where(eq(users.id, userId));
 }

@@ -1,11 +1,16 @@
 import { UserSchema, UserUpdateSchema } from '@family-safety/contract/account';
+import { SuccessionSchema } from '@family-safety/contract/family';
+import { NoContentSchema } from '@family-safety/contract/primitives';
 import type { Database } from '../../database/database';
 import type { HttpServer } from '../../http/http-server';
-import { getProfile, updateProfile } from './account.service';
+import type { JobQueue } from '../../scheduler/job-queue';
+import { getUser } from './account.queries';
+import { updateProfile } from './account.service';
+import { deleteAccount } from './delete-account.service';
 
-export function registerAccountRoutes(server: HttpServer, database: Database): void {
+export function registerAccountRoutes(server: HttpServer, database: Database, jobs: JobQueue): void {
   server.get('/v1/me', { schema: { summary: 'Get the signed-in user', response: { 200: UserSchema } } }, ({ userId }) =>
-    getProfile(database, userId),
+    getUser(database, userId),
   );
 
   server.patch(
@@ -18,5 +23,14 @@ export function registerAccountRoutes(server: HttpServer, database: Database): v
       },
     },
     ({ userId, body }) => updateProfile(database, userId, body),
+  );
+
+  server.delete(
+    '/v1/me',
+    { schema: { summary: 'Delete the account', body: SuccessionSchema, response: { 204: NoContentSchema } } },
+    async ({ userId, body, now }, reply) => {
+      await deleteAccount({ database, jobs }, { userId, succession: body, now });
+      return reply.code(204).send();
+    },
   );
 }

@@ -25,6 +25,9 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    phoneName: text(),
+    /** As last reported by the app. A phone has a push token even while this is false. */
+    hasNotificationPermission: boolean().notNull().default(true),
     createdAt: timestamptz().notNull(),
     lastUsedAt: timestamptz().notNull(),
   },

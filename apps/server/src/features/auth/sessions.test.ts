@@ -1,8 +1,10 @@
+import type { Challenge, Session, SessionSummary } from '@family-safety/contract/auth';
 import { DAY_MS } from '@family-safety/contract/time';
 import { CLOSE_CODES } from '@family-safety/contract/transport';
 import { expect } from 'vitest';
+import { ApiClient } from '../../../test/api-client';
 import { test } from '../../../test/server-test';
-import { signIn } from '../../../test/test-user';
+import { generateEmailAddress, signIn, TestUser } from '../../../test/test-user';
 
 test("signing out closes that session's socket", async ({ server }) => {
   const parent = await signIn(server);
@@ -38,4 +40,32 @@ test('a session survives a server restart', async ({ server }) => {
   await server.restart();
 
   expect((await parent.request('GET', '/v1/me')).status).toBe(200);
+});
+
+test.for([
+  [' Pixel\n8 ', 'Pixel 8'],
+  ['x'.repeat(100), 'x'.repeat(40)],
+  ['', null],
+])('the phoneName %j is listed as %j', async ([phoneName, expectedName], { server }) => {
+  const client = new ApiClient(server.url);
+  const identifier = generateEmailAddress();
+  const { challengeId } = await client.post<Challenge>('/v1/auth/codes', { identifier });
+  const code = server.mailer.getLatestCode(identifier);
+
+  const session = await client.post<Session>('/v1/auth/sessions', { challengeId, code, phoneName });
+
+  expect(await new TestUser(server.url, session).list('/v1/auth/sessions')).toMatchObject([
+    { phoneName: expectedName, isCurrent: true },
+  ]);
+});
+
+test("a remote sign-out closes the other phone's socket", async ({ server }) => {
+  const firstPhone = await signIn(server);
+  const secondPhone = await signIn(server, firstPhone.user.authId);
+  const socket = await secondPhone.openSocket();
+  const sessions = await firstPhone.list<SessionSummary>('/v1/auth/sessions');
+
+  await firstPhone.delete(`/v1/auth/sessions/${sessions.find(({ isCurrent }) => !isCurrent)!.id}`);
+
+  expect(await socket.closed).toBe(CLOSE_CODES.unauthenticated);
 });

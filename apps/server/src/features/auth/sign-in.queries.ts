@@ -45,3 +45,7 @@ export async function countFailuresSince(database: Queryable, accountKey: string
 export async function deleteChallengesBefore(database: Queryable, cutoff: Date): Promise<void> {
   await database.delete(signInChallenges).where(lte(signInChallenges.createdAt, cutoff));
 }
+
+export async function deleteAccountChallenges(database: Queryable, accountKey: string): Promise<void> {
+  await database.delete(signInChallenges).where(eq(signInChallenges.accountKey, accountKey));
+}

@@ -100,7 +100,7 @@ async function getOpenChallenge(transaction: Transaction, challengeId: string, n
 
 export async function signIn(
   { database, secretKey }: ChallengeDependencies,
-  { challengeId, code }: SessionInput,
+  { challengeId, code, phoneName }: SessionInput,
   now: Date,
 ): Promise<Session> {
   const session = await runTransaction(database, async (transaction) => {
@@ -122,7 +122,7 @@ export async function signIn(
       displayName: deriveDisplayName(accountKey),
       createdAt: now,
     });
-    const sessionId = await insertSession(transaction, user.id, now);
+    const sessionId = await insertSession(transaction, { userId: user.id, phoneName }, now);
     return { token: await signSessionToken(secretKey, { userId: user.id, sessionId }), user };
   });
   if (!session) throw new AppError('sign_in_code_incorrect', `Incorrect code: challengeId=${challengeId}`);

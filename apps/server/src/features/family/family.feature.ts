@@ -2,9 +2,13 @@ import type { ServerContext } from '../../server-context';
 import { registerFamilyRoutes } from './family.routes';
 import { deleteOldInviteFailures } from './invites.service';
 import { MEMBER_JOINED_MAIL_JOB, sendMemberJoinedMail } from './member-joined-mail';
+import { registerMemberRoutes } from './members.routes';
+import { MEMBERSHIP_MAIL_JOB, sendMembershipMail } from './membership-mail';
 
 export async function registerFamily({ httpServer, database, jobs, mailer, retention }: ServerContext): Promise<void> {
   registerFamilyRoutes(httpServer, database, jobs);
+  registerMemberRoutes(httpServer, database, jobs);
   retention.addTask('deleteOldInviteFailures', (now) => deleteOldInviteFailures(database, now));
   await jobs.addWorker(MEMBER_JOINED_MAIL_JOB, (data) => sendMemberJoinedMail(database, mailer, data));
+  await jobs.addWorker(MEMBERSHIP_MAIL_JOB, (data) => sendMembershipMail(database, mailer, data));
 }

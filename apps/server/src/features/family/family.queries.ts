@@ -1,9 +1,21 @@
-import type { Member } from '@family-safety/contract/family';
-import { eq } from 'drizzle-orm';
+import type { Member, MemberDetails } from '@family-safety/contract/family';
+import type { Role } from '@family-safety/contract/permissions';
+import { and, count, eq, max } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { users } from '../account/account.tables';
+import { sessions } from '../auth/auth.tables';
+import { devices, type DeviceRow } from '../devices/devices.tables';
+import { pushTokens } from '../notifications/notifications.tables';
 import { families, memberships, type FamilyRow, type MembershipRow } from './family.tables';
+
+const MEMBER_COLUMNS = {
+  userId: users.id,
+  displayName: users.displayName,
+  role: memberships.role,
+  joinedAt: memberships.joinedAt,
+};
+const MEMBER_ORDER = [memberships.joinedAt, memberships.role, users.id];
 
 export async function insertFamily(database: Queryable, family: typeof families.$inferInsert): Promise<FamilyRow> {
   return getSingleRow(await database.insert(families).values(family).returning());
@@ -26,21 +38,56 @@ export async function lockFamilyRow(transaction: Transaction, familyId: string):
   await transaction.select({ id: families.id }).from(families).where(eq(families.id, familyId)).for('no key update');
 }
 
+/** Locks in `id` order, as the location writers do, to avoid a deadlock with them. */
+export function lockFamilyDevices(transaction: Transaction, familyId: string): Promise<DeviceRow[]> {
+  return transaction.select().from(devices).where(eq(devices.familyId, familyId)).orderBy(devices.id).for('update');
+}
+
+export async function deleteFamilyRow(database: Queryable, familyId: string): Promise<void> {
+  await database.delete(families).where(eq(families.id, familyId));
+}
+
 export async function insertMembership(database: Queryable, membership: MembershipRow): Promise<void> {
   await database.insert(memberships).values(membership);
 }
 
+export async function updateMemberRole(database: Queryable, userId: string, role: Role): Promise<void> {
+  await database.update(memberships).set({ role }).where(eq(memberships.userId, userId));
+}
+
+export async function deleteMembership(database: Queryable, userId: string): Promise<void> {
+  await database.delete(memberships).where(eq(memberships.userId, userId));
+}
+
 export async function listMembers(database: Queryable, familyId: string): Promise<Member[]> {
   const rows = await database
-    .select({
-      userId: users.id,
-      displayName: users.displayName,
-      role: memberships.role,
-      joinedAt: memberships.joinedAt,
-    })
+    .select(MEMBER_COLUMNS)
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(eq(memberships.familyId, familyId))
-    .orderBy(memberships.joinedAt, memberships.role, users.id);
+    .orderBy(...MEMBER_ORDER);
   return rows.map((row) => ({ ...row, joinedAt: row.joinedAt.toISOString() }));
+}
+
+export async function listMemberDetails(database: Queryable, familyId: string): Promise<MemberDetails[]> {
+  const rows = await database
+    .select({
+      ...MEMBER_COLUMNS,
+      phone: users.phone,
+      lastActiveAt: max(sessions.lastUsedAt),
+      usableTokenCount: count(pushTokens.token),
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .leftJoin(sessions, eq(sessions.userId, users.id))
+    .leftJoin(pushTokens, and(eq(pushTokens.sessionId, sessions.id), eq(sessions.hasNotificationPermission, true)))
+    .where(eq(memberships.familyId, familyId))
+    .groupBy(users.id, memberships.userId)
+    .orderBy(...MEMBER_ORDER);
+  return rows.map(({ usableTokenCount, ...row }) => ({
+    ...row,
+    joinedAt: row.joinedAt.toISOString(),
+    lastActiveAt: row.lastActiveAt?.toISOString() ?? null,
+    canReceiveAlerts: usableTokenCount > 0,
+  }));
 }

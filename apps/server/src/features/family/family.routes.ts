@@ -1,9 +1,11 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { FamilyInputSchema, FamilySchema, MembershipInputSchema } from '@family-safety/contract/family';
+import { NoContentSchema } from '@family-safety/contract/primitives';
 import type { Database } from '../../database/database';
 import type { HttpServer } from '../../http/http-server';
 import type { JobQueue } from '../../scheduler/job-queue';
-import { createFamily, getFamily, joinFamily, renewInviteCode } from './family.service';
+import { leaveFamily } from './departure.service';
+import { createFamily, getFamily, joinFamily, renameFamily, renewInviteCode } from './family.service';
 
 export function registerFamilyRoutes(server: HttpServer, database: Database, jobs: JobQueue): void {
   server.get(
@@ -17,6 +19,21 @@ export function registerFamilyRoutes(server: HttpServer, database: Database, job
     { schema: { summary: 'Create a family', body: FamilyInputSchema, response: { 201: FamilySchema } } },
     async ({ userId, body, now }, reply) =>
       reply.code(201).send(await createFamily(database, { userId, name: body.name, now })),
+  );
+
+  server.patch(
+    '/v1/family',
+    { schema: { summary: 'Rename the family', body: FamilyInputSchema, response: { 200: FamilySchema } } },
+    ({ userId, body }) => renameFamily(database, userId, body.name),
+  );
+
+  server.delete(
+    '/v1/family',
+    { schema: { summary: 'Delete the family with all of its records', response: { 204: NoContentSchema } } },
+    async ({ userId, now }, reply) => {
+      await leaveFamily({ database, jobs }, { userId, succession: { deleteFamily: true }, now });
+      return reply.code(204).send();
+    },
   );
 
   server.post(

@@ -1,21 +1,14 @@
 import { MAX_MEMBERS_PER_FAMILY, type Family } from '@family-safety/contract/family';
 import { hasPermission } from '@family-safety/contract/permissions';
 import { AppError } from '../../app-error';
-import { findMembership } from '../../authorization/authorization.queries';
-import { requireFamilyPermission } from '../../authorization/require-permission';
-import { lockKey, runTransaction, type Database, type Queryable, type Transaction } from '../../database/database';
+import { findMembership, lockFamilyAccess } from '../../authorization/authorization.queries';
+import { lockFamilyWithPermission, requireFamilyPermission } from '../../authorization/require-permission';
+import { runTransaction, type Database, type Queryable, type Transaction } from '../../database/database';
 import { publishEvents, publishFamilyEvent } from '../../realtime/events';
 import type { JobQueue } from '../../scheduler/job-queue';
 import { getUser } from '../account/account.queries';
 import { enqueuePushes } from '../notifications/enqueue-push';
-import {
-  getFamilyRow,
-  insertFamily,
-  insertMembership,
-  listMembers,
-  lockFamilyRow,
-  updateFamilyRow,
-} from './family.queries';
+import { getFamilyRow, insertFamily, insertMembership, listMembers, updateFamilyRow } from './family.queries';
 import type { FamilyRow, MembershipRow } from './family.tables';
 import { generateInvite, resolveInviteCode, type InviteAttempt } from './invites.service';
 import { MEMBER_JOINED_MAIL_JOB } from './member-joined-mail';
@@ -30,7 +23,7 @@ export async function getFamily(database: Queryable, userId: string): Promise<Fa
 }
 
 async function requireNoMembership(transaction: Transaction, userId: string): Promise<void> {
-  await lockKey(transaction, `membership:${userId}`);
+  await lockFamilyAccess(transaction, userId);
   if (await findMembership(transaction, userId))
     throw new AppError('already_in_family', `User already has a family: userId=${userId}`);
 }
@@ -89,7 +82,6 @@ export async function joinFamily(database: Database, jobs: JobQueue, attempt: In
     // Throwing here would roll back the recorded failure.
     if (!family) return null;
 
-    await lockFamilyRow(transaction, family.id);
     const members = await listMembers(transaction, family.id);
     if (members.length >= MAX_MEMBERS_PER_FAMILY) {
       throw new AppError('member_limit_reached', `Member limit reached: memberCount=${members.length}`);
@@ -105,8 +97,17 @@ export async function joinFamily(database: Database, jobs: JobQueue, attempt: In
 
 export function renewInviteCode(database: Database, userId: string, now: Date): Promise<Family> {
   return runTransaction(database, async (transaction) => {
-    const { familyId } = await requireFamilyPermission(transaction, userId, 'manage_members');
+    const { familyId } = await lockFamilyWithPermission(transaction, userId, 'manage_members');
     await updateFamilyRow(transaction, familyId, await generateInvite(transaction, now));
+    await publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
+    return getFamily(transaction, userId);
+  });
+}
+
+export function renameFamily(database: Database, userId: string, name: string): Promise<Family> {
+  return runTransaction(database, async (transaction) => {
+    const { familyId } = await lockFamilyWithPermission(transaction, userId, 'rename_family');
+    await updateFamilyRow(transaction, familyId, { name });
     await publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
     return getFamily(transaction, userId);
   });

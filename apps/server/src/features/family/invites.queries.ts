@@ -1,5 +1,5 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
-import type { Queryable } from '../../database/database';
+import type { Queryable, Transaction } from '../../database/database';
 import { families, inviteFailures, type FamilyRow } from './family.tables';
 
 export interface InviteRequester {
@@ -7,8 +7,20 @@ export interface InviteRequester {
   clientAddress: string;
 }
 
-export async function findFamilyByInviteCode(database: Queryable, inviteCode: string): Promise<FamilyRow | undefined> {
-  const [family] = await database.select().from(families).where(eq(families.inviteCode, inviteCode));
+export async function isInviteCodeInUse(database: Queryable, inviteCode: string): Promise<boolean> {
+  return (await database.$count(families, eq(families.inviteCode, inviteCode))) > 0;
+}
+
+/** Returns undefined also if the previous holder of the lock has renewed the code or deleted the family. */
+export async function lockFamilyByInviteCode(
+  transaction: Transaction,
+  inviteCode: string,
+): Promise<FamilyRow | undefined> {
+  const [family] = await transaction
+    .select()
+    .from(families)
+    .where(eq(families.inviteCode, inviteCode))
+    .for('no key update');
   return family;
 }
 

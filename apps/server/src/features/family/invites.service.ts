@@ -7,8 +7,9 @@ import type { FamilyRow } from './family.tables';
 import {
   countInviteFailuresSince,
   deleteInviteFailuresBefore,
-  findFamilyByInviteCode,
   insertInviteFailure,
+  isInviteCodeInUse,
+  lockFamilyByInviteCode,
   type InviteRequester,
 } from './invites.queries';
 
@@ -31,7 +32,7 @@ export async function generateInvite(
   now: Date,
 ): Promise<Pick<FamilyRow, 'inviteCode' | 'inviteExpiresAt'>> {
   let inviteCode = generateInviteCode();
-  while (await findFamilyByInviteCode(transaction, inviteCode)) inviteCode = generateInviteCode();
+  while (await isInviteCodeInUse(transaction, inviteCode)) inviteCode = generateInviteCode();
   return { inviteCode, inviteExpiresAt: addMilliseconds(now, INVITE_CODE_LIFETIME_MS) };
 }
 
@@ -40,7 +41,7 @@ export interface InviteAttempt extends InviteRequester {
   now: Date;
 }
 
-/** Returns the inviting family. For an unknown or expired `inviteCode`, records a failure and returns null. */
+/** Locks and returns the inviting family. For an unknown or expired `inviteCode`, records a failure and returns null. */
 export async function resolveInviteCode(transaction: Transaction, attempt: InviteAttempt): Promise<FamilyRow | null> {
   const { inviteCode, clientAddress, now } = attempt;
   await lockKey(transaction, `invite:${clientAddress}`);
@@ -55,7 +56,7 @@ export async function resolveInviteCode(transaction: Transaction, attempt: Invit
       `Invite attempts exhausted: userFailureCount=${userFailureCount}, addressFailureCount=${addressFailureCount}`,
     );
   }
-  const family = await findFamilyByInviteCode(transaction, inviteCode);
+  const family = await lockFamilyByInviteCode(transaction, inviteCode);
   if (family && family.inviteExpiresAt > now) return family;
   await insertInviteFailure(transaction, attempt, now);
   return null;

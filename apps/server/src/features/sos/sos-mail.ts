@@ -11,7 +11,14 @@ import { listMembers } from '../family/family.queries';
 import { describePress } from './sos-pushes';
 import type { SosDevice } from './sos.queries';
 
-const SosMailSchema = v.object({ familyId: IdSchema, userId: IdSchema, subject: v.string(), text: v.string() });
+const SosMailSchema = v.object({
+  familyId: IdSchema,
+  /** Unbinding finds and deletes the job by this id. */
+  deviceId: IdSchema,
+  userId: IdSchema,
+  subject: v.string(),
+  text: v.string(),
+});
 type SosMail = v.InferOutput<typeof SosMailSchema>;
 
 export const SOS_MAIL_JOB: JobType<SosMail> = { name: 'sos-mail', dataSchema: SosMailSchema };
@@ -32,7 +39,7 @@ export async function enqueueSosMails(
   await jobs.enqueue(
     transaction,
     SOS_MAIL_JOB,
-    members.map(({ userId }) => ({ familyId, userId, subject, text })),
+    members.map(({ userId }) => ({ familyId, deviceId: alert.deviceId, userId, subject, text })),
   );
 }
 

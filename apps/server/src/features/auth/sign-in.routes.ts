@@ -1,12 +1,10 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { ChallengeInputSchema, ChallengeSchema, SessionInputSchema, SessionSchema } from '@family-safety/contract/auth';
-import { NoContentSchema } from '@family-safety/contract/primitives';
 import type { FastifyRequest } from 'fastify';
 import type { HttpServer } from '../../http/http-server';
-import { revokeSession } from './sessions.service';
 import { sendSignInCode, signIn, type SignInDependencies } from './sign-in.service';
 
-export function registerAuthRoutes(
+export function registerSignInRoutes(
   server: HttpServer,
   dependencies: SignInDependencies,
   requestsPerMinute: number,
@@ -39,14 +37,5 @@ export function registerAuthRoutes(
       },
     },
     async ({ body, now }, reply) => reply.code(201).send(await signIn(dependencies, body, now)),
-  );
-
-  server.delete(
-    '/v1/auth/sessions/current',
-    { schema: { summary: 'Sign out', response: { 204: NoContentSchema } } },
-    async ({ userId, sessionId }, reply) => {
-      await revokeSession(dependencies.database, { userId, sessionId });
-      return reply.code(204).send();
-    },
   );
 }

@@ -1,0 +1,196 @@
+import type { Family } from '@family-safety/contract/family';
+import { CLOSE_CODES } from '@family-safety/contract/transport';
+import PgBoss from 'pg-boss';
+import { describe, expect } from 'vitest';
+import { listMessages, sendText } from '../../../test/chat';
+import { createMarkedFamily } from '../../../test/marked-family';
+import { registerPushToken, waitForPushJobs, waitForRetriedPush } from '../../../test/push';
+import { postReward } from '../../../test/rewards';
+import {
+  findStoredMediaIds,
+  findTablesContaining,
+  listFamilyTables,
+  runNextRetention,
+} from '../../../test/scan-storage';
+import { addFamilyMember, createFamilyAdmin } from '../../../test/scenarios';
+import { test } from '../../../test/server-test';
+import { pressSos } from '../../../test/sos';
+import type { TestServer } from '../../../test/test-server';
+import { signIn } from '../../../test/test-user';
+
+/** pg-boss archives by PostgreSQL's clock, so the jobs are backdated. */
+async function archiveFinishedJobs({ database }: TestServer) {
+  await database.$client.query(
+    "UPDATE pgboss.job SET completed_on = completed_on - interval '1 day' WHERE state = 'completed'",
+  );
+  await new PgBoss({ db: { executeSql: (text, values) => database.$client.query(text, values) } }).archive();
+}
+
+describe('family deletion', () => {
+  test('a marked family has rows in every table that stores family data', async ({ server }) => {
+    const { familyMarkers } = await createMarkedFamily(server);
+
+    const tableNames = await findTablesContaining(server, familyMarkers);
+
+    expect(tableNames).toEqual(expect.arrayContaining([...(await listFamilyTables(server)), 'pgboss.job']));
+  });
+
+  test('no table contains a marker of the deleted family', async ({ server }) => {
+    const { admin, watch, familyMarkers } = await createMarkedFamily(server);
+    // A connected watch would claim its IMEI again as an unbound watch.
+    watch.client.disconnect();
+
+    await admin.delete('/v1/family');
+
+    expect(await findTablesContaining(server, [...familyMarkers, watch.imei])).toEqual([]);
+  });
+
+  test("the family's archived jobs are deleted", async ({ server, family }) => {
+    await sendText(family);
+    await waitForPushJobs(server);
+    await archiveFinishedJobs(server);
+    expect(await findTablesContaining(server, [family.deviceId])).toContain('pgboss.archive');
+
+    await family.admin.delete('/v1/family');
+
+    expect(await findTablesContaining(server, [family.deviceId])).toEqual([]);
+  });
+
+  test("the next retention run deletes the family's files", async ({ server }) => {
+    const { admin, mediaIds } = await createMarkedFamily(server);
+
+    await admin.delete('/v1/family');
+    await runNextRetention(server);
+
+    expect(await findStoredMediaIds(server, mediaIds)).toEqual([]);
+    expect(await findTablesContaining(server, mediaIds)).toEqual([]);
+  });
+
+  test('another family keeps its rows', async ({ server, family }) => {
+    const { familyMarkers } = await createMarkedFamily(server);
+    const expectedTableNames = await findTablesContaining(server, familyMarkers);
+
+    await family.admin.delete('/v1/family');
+
+    expect(await findTablesContaining(server, familyMarkers)).toEqual(expectedTableNames);
+  });
+
+  test('another family keeps its files', async ({ server, family }) => {
+    const { mediaIds } = await createMarkedFamily(server);
+
+    await family.admin.delete('/v1/family');
+    await runNextRetention(server);
+
+    expect(mediaIds).not.toEqual([]);
+    expect(await findStoredMediaIds(server, mediaIds)).toEqual(mediaIds);
+  });
+
+  test('the watch reconnects as unbound', async ({ family }) => {
+    await family.admin.delete('/v1/family');
+
+    expect(await family.watch.takeEvent('authenticated')).toMatchObject({ isBound: false });
+  });
+
+  test('the other members are told by e-mail', async ({ server, family }) => {
+    const member = await addFamilyMember(server, family.admin);
+
+    await family.admin.delete('/v1/family');
+
+    await expect
+      .poll(() => server.mailer.sentMails)
+      .toContainEqual(
+        expect.objectContaining({ to: member.user.authId, subject: expect.stringMatching(/^Your family was deleted/) }),
+      );
+  });
+});
+
+describe('account deletion', () => {
+  test('no table contains a marker of the deleted account', async ({ server }) => {
+    const { member, memberMarkers } = await createMarkedFamily(server);
+
+    await member.delete('/v1/me');
+
+    expect(await findTablesContaining(server, memberMarkers)).toEqual([]);
+  });
+
+  test("the next retention run deletes the user's voice clips and no other file", async ({ server }) => {
+    const { member, mediaIds, memberMediaIds } = await createMarkedFamily(server);
+
+    await member.delete('/v1/me');
+    await runNextRetention(server);
+
+    const expectedMediaIds = mediaIds.filter((mediaId) => !memberMediaIds.includes(mediaId));
+    expect(memberMediaIds).toHaveLength(1);
+    expect(await findStoredMediaIds(server, mediaIds)).toEqual(expectedMediaIds);
+  });
+
+  test("a former member's messages are deleted, and the others' are kept", async ({ server, family }) => {
+    const member = await addFamilyMember(server, family.admin);
+    await sendText(family, 'From Grandma', member);
+    await sendText(family, 'From Linh');
+    await member.delete(`/v1/family/members/${member.user.id}`);
+
+    await member.delete('/v1/me');
+
+    expect(await listMessages(family)).toMatchObject([{ body: 'From Linh' }]);
+  });
+
+  test("the child keeps the user's points, without sender or note", async ({ server, family }) => {
+    const member = await addFamilyMember(server, family.admin);
+    await postReward(family, { points: 5, note: 'Well done' }, member);
+
+    await member.delete('/v1/me');
+
+    expect(await family.admin.list(`${family.devicePath}/rewards`)).toMatchObject([
+      { points: 5, fromUserId: null, note: null },
+    ]);
+  });
+
+  test("another member's queued SOS push is still sent", async ({ server, family }) => {
+    const member = await addFamilyMember(server, family.admin);
+    const adminToken = await registerPushToken(family.admin);
+    server.pushSender.setFault(adminToken, 'unavailable');
+    const alert = await pressSos(family);
+
+    await member.delete('/v1/me');
+    server.pushSender.clearFault(adminToken);
+
+    expect(await waitForRetriedPush(server, adminToken, 'sos')).toMatchObject({ data: { alertId: alert.id } });
+  });
+
+  test("the socket of the user's other phone is closed", async ({ server }) => {
+    const firstPhone = await signIn(server);
+    const secondPhone = await signIn(server, firstPhone.user.authId);
+    const socket = await secondPhone.openSocket();
+
+    await firstPhone.delete('/v1/me');
+
+    expect(await socket.closed).toBe(CLOSE_CODES.unauthenticated);
+  });
+
+  test('the same e-mail address then signs in to an account without a family', async ({ server }) => {
+    const admin = await createFamilyAdmin(server);
+
+    await admin.delete('/v1/me');
+    const newUser = await signIn(server, admin.user.authId);
+
+    expect((await newUser.request('GET', '/v1/family')).status).toBe(404);
+  });
+
+  test("a sole member's family is deleted with the account", async ({ server, family }) => {
+    const { id: familyId } = await family.admin.get<Family>('/v1/family');
+
+    await family.admin.delete('/v1/me');
+
+    expect(await findTablesContaining(server, [familyId, family.deviceId])).toEqual([]);
+  });
+
+  test('a sole member who names a departed successor keeps the family', async ({ server, family }) => {
+    const member = await addFamilyMember(server, family.admin);
+    await member.delete('/v1/me');
+
+    const response = await family.admin.request('DELETE', '/v1/me', { successorUserId: member.user.id });
+
+    expect(response.errorCode).toBe('successor_required');
+  });
+});
