@@ -85,6 +85,19 @@ test('a lost offer is resent after the next heartbeat', async () => {
   expect(phoneConnection.remoteDescription).toMatchObject({ type: 'answer' });
 });
 
+test('a signal that arrives before connect is resent without waiting for the heartbeat interval', async () => {
+  const phone = createPeer(true, (frame) => queueMicrotask(() => watch.session.receiveFrame(frame)));
+  const watch = createPeer(false, (frame) => queueMicrotask(() => phone.session.receiveFrame(frame)));
+  await watch.session.media.setCamera('user');
+  watch.session.connect(CALL_ID, []);
+  await vi.advanceTimersByTimeAsync(0);
+
+  phone.session.connect(CALL_ID, []);
+  await vi.advanceTimersByTimeAsync(0);
+
+  expect(phone.rtc.connections[0].remoteDescription).toMatchObject({ type: 'answer' });
+});
+
 test('a disconnection starts an ICE restart', async () => {
   const { phone, phoneConnection, watchConnection } = await connectCall();
 

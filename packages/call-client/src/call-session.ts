@@ -92,6 +92,7 @@ export class CallSession {
     });
     this.negotiation = negotiation;
     this.setPhase('connecting');
+    this.sendHeartbeat();
     negotiation.start();
 
     if (this.media.store.getState().cameraFacing) channel.sendSignal({ type: 'camera', isOn: true });
@@ -103,7 +104,7 @@ export class CallSession {
     });
   }
 
-  /** A signal that arrives before `connect` is ignored. The peer resends it after the next heartbeat. */
+  /** A signal that arrives before `connect` is ignored. The peer resends it after the heartbeat that `connect` sends. */
   receiveFrame(frame: CallFrame): void {
     if (!this.channel || !this.negotiation) return;
     clearTimeout(this.peerSilenceTimer);
