@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { createDiskFileStorage } from '@family-safety/server/adapters/disk-file-storage';
+import { createFfmpegTranscoder } from '@family-safety/server/adapters/ffmpeg-transcoder';
 import { loadGeoNamesTowns } from '@family-safety/server/adapters/geonames-towns';
 import { systemClock } from '@family-safety/server/adapters/system-clock';
 import { createTownIndex } from '@family-safety/server/features/addresses/town-index';
@@ -28,6 +29,7 @@ async function main(): Promise<void> {
     pushSender: createFakePushSender(),
     fileStorage: await createDiskFileStorage(path.join(DATA_DIRECTORY, 'media')),
     townIndex: createTownIndex(await loadGeoNamesTowns()),
+    transcoder: createFfmpegTranscoder(),
   };
   const demo = new Demo();
   let isReady = false;

@@ -1,5 +1,6 @@
 import { createDiskFileStorage } from './adapters/disk-file-storage';
 import { createExpoPushSender } from './adapters/expo-push-sender';
+import { createFfmpegTranscoder } from './adapters/ffmpeg-transcoder';
 import { loadGeoNamesTowns } from './adapters/geonames-towns';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
@@ -20,6 +21,7 @@ async function main(): Promise<void> {
     pushSender: createExpoPushSender(config.EXPO_ACCESS_TOKEN),
     fileStorage: await createDiskFileStorage(config.MEDIA_DIRECTORY),
     townIndex: createTownIndex(await loadGeoNamesTowns()),
+    transcoder: createFfmpegTranscoder(),
   });
   stopOnSignal(() => server.stop());
 }

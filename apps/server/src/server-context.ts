@@ -6,6 +6,7 @@ import type { TownIndex } from './features/addresses/town-index';
 import type { FileStorage } from './features/media/file-storage';
 import type { PushSender } from './features/notifications/push-sender';
 import type { DownlinkSources } from './gateway/downlink-sources';
+import type { Transcoder } from './gateway/setracker/transcoder';
 import type { UplinkRouter } from './gateway/uplink-router';
 import type { HttpServer } from './http/http-server';
 import type { Logger } from './logger';
@@ -26,6 +27,7 @@ export interface ServerDependencies {
   pushSender: PushSender;
   fileStorage: FileStorage;
   townIndex: TownIndex;
+  transcoder: Transcoder;
 }
 
 /** Only registration functions take the context. They pass each route, service and task the parts that it uses. */

@@ -3,6 +3,7 @@ import { createAddressFinder } from './features/addresses/address-finder';
 import { registerFeatures } from './features/register-features';
 import { DownlinkSources } from './gateway/downlink-sources';
 import { registerGateway } from './gateway/register-gateway';
+import { startSetrackerGateway } from './gateway/setracker/setracker-gateway';
 import { UplinkRouter } from './gateway/uplink-router';
 import { createHttpServer, type HttpExtension } from './http/create-http-server';
 import { migrateDatabase } from './migrate-database';
@@ -69,8 +70,9 @@ export async function startServer(
   const shutdownSteps: (() => Promise<void>)[] = [];
   const context = await createContext(dependencies, extension, (step) => shutdownSteps.unshift(step));
   registerAppSocketRoute(context);
-  registerGateway(context);
+  const watchConnections = registerGateway(context);
   await registerFeatures(context);
+  await startSetrackerGateway(context, watchConnections);
 
   const { httpServer, config, database, fileStorage, jobs, retention } = context;
   const url = await httpServer.listen({ host: config.HOST, port: config.PORT });

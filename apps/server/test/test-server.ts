@@ -10,6 +10,7 @@ import type { HttpExtension } from '../src/http/create-http-server';
 import { createLogger } from '../src/logger';
 import { startServer, type RunningServer } from '../src/start-server';
 import { createFakeClock, type FakeClock } from './fake-clock';
+import { fakeTranscoder } from './fake-transcoder';
 import { createTestDatabase } from './test-database';
 
 const TEST_TOWNS = [{ name: 'Lotus Town', regionName: null, lat: 10.77, lng: 106.7 }];
@@ -65,6 +66,7 @@ export async function startTestServer({
       logger: createLogger('info', { write: (line) => logLines.push(line) }),
       fileStorage: await createDiskFileStorage(mediaDirectory),
       townIndex: createTownIndex(TEST_TOWNS),
+      transcoder: fakeTranscoder,
     };
     return startServer(dependencies, extension);
   }

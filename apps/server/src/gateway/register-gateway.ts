@@ -4,11 +4,12 @@ import { sendHeartbeats } from './heartbeat';
 import { registerJsonGateway } from './json/json-gateway';
 import { WatchConnections } from './watch-connections';
 
-export function registerGateway(context: ServerContext): void {
+export function registerGateway(context: ServerContext): WatchConnections {
   const { database, clock, logger, uplinks, downlinks, events, scheduler, httpServer, admitSocket } = context;
   const starter = createConnectionStarter({ database, clock, downlinks });
   const connections = new WatchConnections({ database, clock, logger, uplinks, downlinks, starter }, events);
   registerJsonGateway(httpServer, { connections, admitSocket, logger });
   scheduler.addTask('sendHeartbeats', (now) => sendHeartbeats(database, connections.list(), now));
   context.addShutdownStep(() => connections.drain());
+  return connections;
 }
