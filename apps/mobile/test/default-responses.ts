@@ -7,6 +7,8 @@ export function buildDefaultResponses(): Record<string, FakeResponse> {
     'GET /v1/me': buildUser(),
     'GET /v1/family': buildFamily(),
     'GET /v1/devices': { items: [buildDevice()] },
+    'GET /v1/watch-gateways': { items: [] },
+    'GET /v1/devices/*/timeline': { items: [] },
     'GET /v1/devices/*/zones': { items: [] },
     'GET /v1/devices/*/commands': { items: [] },
     'GET /v1/alerts': { items: [], nextCursor: null },

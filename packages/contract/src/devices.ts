@@ -8,6 +8,8 @@ import { ZoneIconSchema } from './zones';
 
 export const MAX_DEVICES_PER_FAMILY = 10;
 export const BIND_TIMEOUT_MS = 120 * SECOND_MS;
+export const BIND_CODE_LENGTH = 6;
+export const MAX_BIND_CODE_ATTEMPTS = 5;
 
 /** The check digit is not verified, because some watches ship with an IMEI that fails it. */
 export const ImeiSchema = v.pipe(
@@ -19,12 +21,17 @@ export const ImeiSchema = v.pipe(
 const BindStateSchema = v.picklist(['pending', 'bound', 'failed', 'unbound']);
 export type BindState = v.InferOutput<typeof BindStateSchema>;
 
-/** `conflict`: connections with different secrets claimed the IMEI. */
-const BindFailureReasonSchema = v.picklist(['declined', 'timeout', 'conflict']);
+/** `conflict`: connections with different secrets claimed the IMEI. `attempts_exhausted`: too many wrong codes. */
+const BindFailureReasonSchema = v.picklist(['declined', 'timeout', 'conflict', 'attempts_exhausted']);
 export type BindFailureReason = v.InferOutput<typeof BindFailureReasonSchema>;
 
-const WatchProtocolSchema = v.picklist(['json']);
+export const WatchProtocolSchema = v.picklist(['json', 'setracker']);
 export type WatchProtocol = v.InferOutput<typeof WatchProtocolSchema>;
+export const DEFAULT_WATCH_PROTOCOL: WatchProtocol = 'json';
+
+/** The public address at which a server accepts the watches of an optional protocol. */
+export const WatchGatewaySchema = v.object({ protocol: WatchProtocolSchema, host: v.string(), port: v.number() });
+export type WatchGateway = v.InferOutput<typeof WatchGatewaySchema>;
 
 const CurrentZoneSchema = v.object({
   id: IdSchema,
@@ -59,6 +66,12 @@ export const DeviceSchema = v.object({
   bindExpiresAt: v.nullable(InstantSchema),
   /** Set while `bindState` is `failed`. */
   bindFailureReason: v.nullable(BindFailureReasonSchema),
+  /** True while the watch of a pending request has received its code. */
+  isBindCodeSent: v.boolean(),
+  /** Set on a pending or failed request whose watch is to replace the watch of that device. */
+  replacesDeviceId: v.nullable(IdSchema),
+  /** The request that last replaced this device's watch. That request was deleted, without a `device_removed` event. */
+  replacementRequestId: v.nullable(IdSchema),
   online: v.boolean(),
   /** The time of the last message of any type. The age of the location is `lastLocation.recordedAt`. */
   lastSeenAt: v.nullable(InstantSchema),
@@ -91,6 +104,18 @@ export const DeviceInputSchema = v.strictObject({
   protocol: v.optional(WatchProtocolSchema),
 });
 export type DeviceInput = v.InferOutput<typeof DeviceInputSchema>;
+
+/** Without a `simNumber`, the device keeps its current one. */
+export const ReplacementInputSchema = v.pick(DeviceInputSchema, ['imei', 'protocol', 'simNumber']);
+export type ReplacementInput = v.InferOutput<typeof ReplacementInputSchema>;
+
+export const BindCodeInputSchema = v.strictObject({
+  code: v.pipe(
+    v.string(),
+    v.transform(removeSeparators),
+    v.regex(new RegExp(`^\\d{${BIND_CODE_LENGTH}}$`), `Enter the ${BIND_CODE_LENGTH} digits that the watch shows`),
+  ),
+});
 
 export const REPORT_INTERVALS_MIN = [1, 5, 15] as const;
 

@@ -30,6 +30,12 @@ export const ERROR_STATUSES = {
   device_limit_reached: 409,
   device_not_bound: 409,
   imei_mismatch: 400,
+  replacement_in_progress: 409,
+  gateway_unavailable: 409,
+  bind_code_incorrect: 400,
+  bind_code_not_sent: 409,
+  bind_request_closed: 409,
+  unsupported_by_watch: 409,
 
   command_limit_reached: 409,
 

@@ -51,7 +51,8 @@ export type UplinkOfType<Type extends Uplink['type']> = Extract<Uplink, { type: 
 
 /** Server to watch. The watch answers each command with `{ ack: id, ok }`. */
 const WatchCommandSchema = v.variant('cmd', [
-  v.object({ cmd: v.literal('bind'), id: v.string(), familyName: v.string() }),
+  // A watch whose `bindMethod` is `code` shows `code` instead of answering.
+  v.object({ cmd: v.literal('bind'), id: v.string(), familyName: v.string(), code: v.optional(v.string()) }),
   CommandFrameSchema,
   SyncSettingsCommandSchema,
 ]);

@@ -1,8 +1,9 @@
+import { CLOSE_CODES } from '@family-safety/contract/transport';
 import type { Downlink, Uplink, UplinkOfType } from '@family-safety/contract/watch-protocol';
 import { AppError } from '../app-error';
 import type { Clock } from '../clock';
 import type { Database } from '../database/database';
-import { answerBindRequest, listBindCommands } from '../features/devices/binding.service';
+import { answerBindRequest, takeBindCommands } from '../features/devices/bind-command.service';
 import type { BoundWatch, WatchIdentity } from '../features/devices/watch-identity';
 import type { Logger } from '../logger';
 import { closeAfterError } from '../realtime/close-after-error';
@@ -66,29 +67,51 @@ export class WatchConnection {
 
   /** Resolves, and never rejects, when the downlinks have been passed to the transport. */
   sendPendingDownlinks(sources = this.dependencies.downlinks.sources): Promise<void> {
+    return this.enqueueDownlinks(async (now) => {
+      const { watch } = this;
+      if (!watch) return [];
+      return (await Promise.all(sources.map((source) => source.takeDownlinks(watch, now)))).flat();
+    });
+  }
+
+  sendBindCommand(): void {
+    // A watch without a secret still connects as bound after a factory reset, and needs the code of its replacement.
+    if (this.watch && this.identity.secretHash !== null) return;
+    if (!this.isAuthenticated) return;
+    void this.enqueueDownlinks((now) => takeBindCommands(this.dependencies.database, this.identity, now));
+  }
+
+  /** Applies a new binding to the open connection. */
+  reauthenticate(): void {
+    this.identityUpdated = this.identityUpdated
+      .then(() => this.authenticate())
+      .catch((error: unknown) => this.handleError(error));
+  }
+
+  closeAfterBindingChange(): void {
+    // A watch without a secret cannot reconnect as unbound, so it has to erase the family's settings now.
+    if (this.watch && this.identity.secretHash === null) this.transport.send({ type: 'bind_result', isBound: false });
+    this.isClosed = true;
+    this.transport.close(CLOSE_CODES.reconnect);
+  }
+
+  private enqueueDownlinks(takeDownlinks: (now: Date) => Promise<Downlink[]>): Promise<void> {
     this.downlinksSent = this.downlinksSent
       .then(async () => {
         if (!this.isAuthenticated || this.isClosed) return;
-        for (const downlink of await this.takeDownlinks(sources)) this.transport.send(downlink);
+        for (const downlink of await takeDownlinks(this.dependencies.clock.now())) this.transport.send(downlink);
       })
       .catch((error: unknown) => this.handleError(error));
     return this.downlinksSent;
   }
 
-  private async takeDownlinks(sources: DownlinkSource[]): Promise<Downlink[]> {
-    const { watch } = this;
-    const { database, clock } = this.dependencies;
-    if (!watch) return listBindCommands(database, this.identity.imei, clock.now());
-    const downlinksBySource = await Promise.all(sources.map((source) => source.takeDownlinks(watch, clock.now())));
-    return downlinksBySource.flat();
-  }
-
   /** The delivery is not awaited, so that no uplink waits for a backlog of downlinks. */
   private startDelivery(): void {
-    const delivery = this.watch
-      ? this.dependencies.starter.deliverBacklog(this.watch, (sources) => this.sendPendingDownlinks(sources))
-      : this.sendPendingDownlinks();
-    delivery.catch((error: unknown) => this.handleError(error));
+    this.sendBindCommand();
+    if (!this.watch) return;
+    this.dependencies.starter
+      .deliverBacklog(this.watch, (sources) => this.sendPendingDownlinks(sources))
+      .catch((error: unknown) => this.handleError(error));
   }
 
   private async authenticate(): Promise<void> {

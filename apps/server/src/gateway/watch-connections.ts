@@ -65,8 +65,17 @@ export class WatchConnections {
       }
     });
     events.subscribe('binding_changed', ({ imei, exceptConnectionId }) => {
-      for (const { identity, transport } of this.byImei.get(imei)) {
-        if (identity.connectionId !== exceptConnectionId) transport.close(CLOSE_CODES.reconnect);
+      for (const connection of this.byImei.get(imei)) {
+        if (connection.identity.connectionId !== exceptConnectionId) connection.closeAfterBindingChange();
+      }
+    });
+    events.subscribe('bind_requested', ({ imei }) => {
+      for (const connection of this.byImei.get(imei)) connection.sendBindCommand();
+    });
+    events.subscribe('bind_code_accepted', ({ imei, protocol }) => {
+      for (const connection of this.byImei.get(imei)) {
+        if (connection.identity.protocol === protocol) connection.reauthenticate();
+        else connection.closeAfterBindingChange();
       }
     });
   }

@@ -1,4 +1,5 @@
 import type { AppEvent } from '@family-safety/contract/app-socket';
+import type { WatchProtocol } from '@family-safety/contract/devices';
 import type { WatchEvent } from '@family-safety/contract/watch-protocol';
 import type { Transaction } from '../database/database';
 
@@ -25,6 +26,9 @@ export type ServerEvent =
   | { type: 'session_revoked'; userId: string; sessionId: string }
   /** The process that holds the watch's connection queries its downlink sources. */
   | { type: 'downlink_pending'; imei: string }
+  | { type: 'bind_requested'; imei: string }
+  /** The connections of `imei` that speak `protocol` become bound without reconnecting. The others are closed. */
+  | { type: 'bind_code_accepted'; imei: string; protocol: WatchProtocol }
   | { type: 'watch_superseded'; imei: string; connectionId: string }
   /** Every connection of `imei`, except `exceptConnectionId`, has to authenticate again. */
   | { type: 'binding_changed'; imei: string; exceptConnectionId?: string };

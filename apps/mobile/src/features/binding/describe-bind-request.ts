@@ -1,6 +1,7 @@
 import type { BindFailureReason, Device } from '@family-safety/contract/devices';
 import { removeSeparators } from '@family-safety/contract/text';
 import type { LucideIcon } from 'lucide-react-native';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import X from 'lucide-react-native/icons/x';
@@ -21,6 +22,11 @@ const FAILURE_DESCRIPTIONS: Record<BindFailureReason, FailureDescription> = {
     icon: TimerOff,
     title: "The watch didn't answer",
     advice: "Check that it's switched on and has a signal, and that the IMEI below is right.",
+  },
+  attempts_exhausted: {
+    icon: KeyRound,
+    title: 'Too many wrong codes',
+    advice: 'Try again, and the watch will show a new code.',
   },
   conflict: {
     icon: ShieldAlert,

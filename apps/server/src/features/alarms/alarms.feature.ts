@@ -2,7 +2,6 @@ import {
   AlarmInputSchema,
   AlarmSchema,
   AlarmUpdateSchema,
-  MAX_ALARMS_PER_DEVICE,
 } from '@family-safety/contract/alarms';
 import type { ServerContext } from '../../server-context';
 import type { SettingsList } from '../watch-settings/settings-list';
@@ -15,7 +14,7 @@ export const ALARM_LIST: SettingsList = {
   inputSchema: AlarmInputSchema,
   updateSchema: AlarmUpdateSchema,
   limits: [
-    { countItems: ({ alarms }) => alarms.length, maxCount: MAX_ALARMS_PER_DEVICE, errorCode: 'alarm_limit_reached' },
+    { countItems: ({ alarms }) => alarms.length, getMaxCount: ({ maxAlarms }) => maxAlarms, errorCode: 'alarm_limit_reached' },
   ],
 };
 

@@ -1,5 +1,6 @@
 import { CALL_TIMEOUT_MS, type CallEndReason } from '@family-safety/contract/calls';
 import { addMilliseconds } from '@family-safety/contract/time';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import { AppError } from '../../app-error';
 import { runTransaction, type Transaction } from '../../database/database';
 import type { JobQueue } from '../../scheduler/job-queue';
@@ -26,6 +27,8 @@ export async function startCall(
 ): Promise<CallRow> {
   if (device.bindState !== 'bound')
     throw new AppError('device_not_bound', `Device not bound: deviceId=${device.id}, bindState=${device.bindState}`);
+  if (!getCapabilities(device).hasInAppCalls)
+    throw new AppError('unsupported_by_watch', `Watch has no in-app calls; dial its simNumber: deviceId=${device.id}`);
   if (await findOpenCall(transaction, device.id))
     throw new AppError('call_busy', `Device already has an open call: deviceId=${device.id}`);
   const expiresAt = addMilliseconds(now, CALL_TIMEOUT_MS);

@@ -3,7 +3,6 @@ import {
   ContactSchema,
   ContactUpdateSchema,
   countSosContacts,
-  MAX_CONTACTS_PER_DEVICE,
   MAX_SOS_CONTACTS_PER_DEVICE,
 } from '@family-safety/contract/contacts';
 import type { ServerContext } from '../../server-context';
@@ -19,12 +18,12 @@ export const CONTACT_LIST: SettingsList = {
   limits: [
     {
       countItems: ({ contacts }) => contacts.length,
-      maxCount: MAX_CONTACTS_PER_DEVICE,
+      getMaxCount: ({ maxContacts }) => maxContacts,
       errorCode: 'contact_limit_reached',
     },
     {
       countItems: ({ contacts }) => countSosContacts(contacts),
-      maxCount: MAX_SOS_CONTACTS_PER_DEVICE,
+      getMaxCount: () => MAX_SOS_CONTACTS_PER_DEVICE,
       errorCode: 'sos_contact_limit_reached',
     },
   ],

@@ -1,29 +1,60 @@
-import { and, eq, gt, inArray, lte, ne } from 'drizzle-orm';
-import type { Queryable, Transaction } from '../../database/database';
+import type { WatchProtocol } from '@family-safety/contract/devices';
+import { and, eq, gt, inArray, lte, ne, or, sql } from 'drizzle-orm';
+import { lockKey, type Queryable, type Transaction } from '../../database/database';
 import { families } from '../family/family.tables';
 import { devices, imeiClaims, type DeviceRow } from './devices.tables';
-import type { WatchIdentity } from './watch-identity';
+import { deriveShortId } from './watch-identity';
 
-/** Locks and returns the one device with `imei` that is pending or bound. */
+const isActive = inArray(devices.bindState, ['pending', 'bound']);
+
+/** Serializes the creation and completion of bind requests for `imei`, and for every IMEI with the same short id. */
+export function lockImei(transaction: Transaction, imei: string): Promise<void> {
+  return lockKey(transaction, `imei:${deriveShortId(imei)}`);
+}
+
+/** Locks and returns the device that is bound to `imei`, or else the pending request for it. */
 export async function lockActiveDevice(transaction: Transaction, imei: string): Promise<DeviceRow | undefined> {
   const [device] = await transaction
     .select()
     .from(devices)
-    .where(and(eq(devices.imei, imei), inArray(devices.bindState, ['pending', 'bound'])))
+    .where(and(eq(devices.imei, imei), isActive))
+    .orderBy(sql`${devices.bindState} = 'bound' DESC`)
+    .limit(1)
     .for('no key update');
   return device;
 }
 
-export function listOpenBindRequests(
+/** The pending and bound devices whose IMEI or short id is `wireId`. */
+export function listActiveDevicesByWireId(database: Queryable, wireId: string): Promise<DeviceRow[]> {
+  const hasWireId = or(eq(devices.imei, wireId), eq(sql`substr(${devices.imei}, 5, 10)`, wireId));
+  return database.select().from(devices).where(and(hasWireId, isActive));
+}
+
+export async function lockPendingRequest(transaction: Transaction, requestId: string): Promise<DeviceRow | undefined> {
+  const [request] = await transaction
+    .select()
+    .from(devices)
+    .where(and(eq(devices.id, requestId), eq(devices.bindState, 'pending')))
+    .for('no key update');
+  return request;
+}
+
+export async function findOpenBindRequest(
   database: Queryable,
-  imei: string,
+  { imei, protocol }: { imei: string; protocol: WatchProtocol },
   now: Date,
-): Promise<{ id: string; familyName: string }[]> {
-  return database
-    .select({ id: devices.bindRequestId, familyName: families.name })
+): Promise<{ request: DeviceRow; familyName: string } | undefined> {
+  const isOpen = and(eq(devices.bindState, 'pending'), gt(devices.bindExpiresAt, now));
+  const [row] = await database
+    .select({ request: devices, familyName: families.name })
     .from(devices)
     .innerJoin(families, eq(families.id, devices.familyId))
-    .where(and(eq(devices.imei, imei), eq(devices.bindState, 'pending'), gt(devices.bindExpiresAt, now)));
+    .where(and(eq(devices.imei, imei), eq(devices.protocol, protocol), isOpen));
+  return row;
+}
+
+export function listReplacementRequests(database: Queryable, deviceId: string): Promise<DeviceRow[]> {
+  return database.select().from(devices).where(eq(devices.replacesDeviceId, deviceId));
 }
 
 export function lockOverdueBindRequests(transaction: Transaction, now: Date): Promise<DeviceRow[]> {
@@ -34,9 +65,10 @@ export function lockOverdueBindRequests(transaction: Transaction, now: Date): Pr
     .for('no key update', { skipLocked: true });
 }
 
+/** A claim without a secret conflicts with nothing, because its connection cannot answer a prompt. */
 export async function hasConflictingClaim(
   database: Queryable,
-  { imei, secretHash }: WatchIdentity,
+  { imei, secretHash }: { imei: string; secretHash: string },
   now: Date,
 ): Promise<boolean> {
   const isConflicting = and(

@@ -1,37 +1,34 @@
-import {
-  BIND_TIMEOUT_MS,
-  MAX_DEVICES_PER_FAMILY,
-  type BindFailureReason,
-  type DeviceInput,
-} from '@family-safety/contract/devices';
+import { DEFAULT_WATCH_PROTOCOL, MAX_DEVICES_PER_FAMILY, type DeviceInput, type ReplacementInput } from '@family-safety/contract/devices';
 import { addMilliseconds, DAY_MS } from '@family-safety/contract/time';
-import type { UplinkOfType, WatchCommand } from '@family-safety/contract/watch-protocol';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import { AppError } from '../../app-error';
-import { requireFamilyPermission } from '../../authorization/require-permission';
-import { lockKey, runTransaction, type Database, type Transaction } from '../../database/database';
+import {
+  requireDevicePermission,
+  requireFamilyPermission,
+  type DeviceRequest,
+} from '../../authorization/require-permission';
+import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
 import { lockFamilyRow } from '../family/family.queries';
+import { generateBindCode } from './bind-code.service';
+import { failBindRequest, isBindRequestOverdue } from './bind-outcome';
 import {
   deleteFailedDevicesBefore,
-  hasConflictingClaim,
-  listOpenBindRequests,
-  lockActiveDevice,
+  listActiveDevicesByWireId,
+  listReplacementRequests,
+  lockImei,
   lockOverdueBindRequests,
 } from './binding.queries';
 import { requirePastBirthDate } from './birth-date';
 import { publishBindCancellation, publishDeviceChanges } from './device-events';
-import { insertDevice, listFamilyDeviceRows, updateDeviceRow } from './devices.queries';
+import { insertDevice, listFamilyDeviceRows, lockDeviceRow } from './devices.queries';
 import { eraseDevice } from './devices.service';
 import type { DeviceRow } from './devices.tables';
-import { deleteClaims } from './presence.queries';
-import { setWatchOnline } from './presence.service';
-import type { BoundWatch, WatchIdentity } from './watch-identity';
+import { deriveShortId } from './watch-identity';
 
 const FAILED_REQUEST_RETENTION_MS = DAY_MS;
 
-function isBindRequestOverdue({ bindExpiresAt }: DeviceRow, now: Date): boolean {
-  return bindExpiresAt !== null && bindExpiresAt <= now;
-}
+type NewBindRequest = DeviceInput & Pick<DeviceRow, 'familyId' | 'colorIndex' | 'replacesDeviceId'>;
 
 function findUnusedColorIndex(familyDevices: DeviceRow[]): number {
   const usedIndexes = new Set(familyDevices.map((device) => device.colorIndex));
@@ -40,23 +37,43 @@ function findUnusedColorIndex(familyDevices: DeviceRow[]): number {
   return colorIndex;
 }
 
-async function failBindRequest(
+async function requireAvailableImei(
   transaction: Transaction,
-  device: DeviceRow,
-  bindFailureReason: BindFailureReason,
+  { imei, protocol, replacesDeviceId }: Pick<DeviceRow, 'imei' | 'protocol' | 'replacesDeviceId'>,
+  now: Date,
 ): Promise<void> {
-  await updateDeviceRow(transaction, device.id, { bindState: 'failed', bindExpiresAt: null, bindFailureReason });
-  await publishDeviceChanges(transaction, [device]);
+  const { hasShortId } = getCapabilities({ protocol });
+  for (const device of await listActiveDevicesByWireId(transaction, deriveShortId(imei))) {
+    const isSameWatch = device.imei === imei || (hasShortId && device.protocol === protocol);
+    const isFactoryReset = device.id === replacesDeviceId && device.imei === imei;
+    if (!isSameWatch || isFactoryReset) continue;
+    if (device.bindState === 'bound') throw new AppError('imei_already_bound', `Watch already bound: imei=${imei}`);
+    if (!isBindRequestOverdue(device, now))
+      throw new AppError('bind_in_progress', `Bind request already pending: imei=${imei}`);
+    await failBindRequest(transaction, device, 'timeout');
+  }
 }
 
-async function requireAvailableImei(transaction: Transaction, imei: string, now: Date): Promise<void> {
-  await lockKey(transaction, `imei:${imei}`);
-  const device = await lockActiveDevice(transaction, imei);
-  if (!device) return;
-  if (device.bindState === 'bound') throw new AppError('imei_already_bound', `Watch already bound: imei=${imei}`);
-  if (!isBindRequestOverdue(device, now))
-    throw new AppError('bind_in_progress', `Bind request already pending: imei=${imei}`);
-  await failBindRequest(transaction, device, 'timeout');
+/** The caller holds the locks of the family and of the IMEI. */
+async function createBindRequest(transaction: Transaction, input: NewBindRequest, now: Date): Promise<string> {
+  const newRequest = { ...input, protocol: input.protocol ?? DEFAULT_WATCH_PROTOCOL };
+  await requireAvailableImei(transaction, newRequest, now);
+  // The new request replaces the family's failed ones, which would otherwise accumulate on Home.
+  for (const device of await listFamilyDeviceRows(transaction, input.familyId)) {
+    if (device.bindState === 'failed') await eraseDevice(transaction, device);
+  }
+
+  const { bindMethod, bindTimeoutMs } = getCapabilities(newRequest);
+  const request = await insertDevice(transaction, {
+    ...newRequest,
+    bindState: 'pending',
+    bindCode: bindMethod === 'code' ? generateBindCode() : null,
+    bindExpiresAt: addMilliseconds(now, bindTimeoutMs),
+    createdAt: now,
+  });
+  await publishDeviceChanges(transaction, [request]);
+  await publishEvents(transaction, [{ type: 'bind_requested', imei: request.imei }]);
+  return request.id;
 }
 
 /** Creates a pending device and asks the watch to confirm. Returns the device's id. */
@@ -65,74 +82,39 @@ export function requestBinding(database: Database, userId: string, input: Device
     const { familyId } = await requireFamilyPermission(transaction, userId, 'manage_devices');
     requirePastBirthDate(input.birthDate, input.timeZone, now);
     await lockFamilyRow(transaction, familyId);
-    await requireAvailableImei(transaction, input.imei, now);
+    await lockImei(transaction, input.imei);
 
-    const familyDevices = await listFamilyDeviceRows(transaction, familyId);
-    const activeDevices = familyDevices.filter((device) => device.bindState !== 'failed');
+    const activeDevices = (await listFamilyDeviceRows(transaction, familyId)).filter(
+      (device) => device.bindState !== 'failed' && !device.replacesDeviceId && !isBindRequestOverdue(device, now),
+    );
     if (activeDevices.length >= MAX_DEVICES_PER_FAMILY) {
       throw new AppError('device_limit_reached', `Device limit reached: deviceCount=${activeDevices.length}`);
     }
-    // The new request replaces the family's failed ones, which would otherwise accumulate on Home.
-    const failedDevices = familyDevices.filter((device) => device.bindState === 'failed');
-    for (const failedDevice of failedDevices) await eraseDevice(transaction, failedDevice);
-
-    const device = await insertDevice(transaction, {
-      ...input,
-      familyId,
-      colorIndex: findUnusedColorIndex(activeDevices),
-      bindState: 'pending',
-      bindExpiresAt: addMilliseconds(now, BIND_TIMEOUT_MS),
-      createdAt: now,
-    });
-    await publishDeviceChanges(transaction, [device]);
-    await publishEvents(transaction, [{ type: 'downlink_pending', imei: device.imei }]);
-    return device.id;
+    const colorIndex = findUnusedColorIndex(activeDevices);
+    return createBindRequest(transaction, { ...input, familyId, colorIndex, replacesDeviceId: null }, now);
   });
 }
 
-export async function listBindCommands(database: Database, imei: string, now: Date): Promise<WatchCommand[]> {
-  const bindRequests = await listOpenBindRequests(database, imei, now);
-  return bindRequests.map((bindRequest) => ({ cmd: 'bind', ...bindRequest }));
-}
-
-interface BindAnswer {
-  identity: WatchIdentity;
-  answer: UplinkOfType<'ack'>;
-  now: Date;
-}
-
-async function findFailureReason(
-  transaction: Transaction,
-  device: DeviceRow,
-  { identity, answer, now }: BindAnswer,
-): Promise<BindFailureReason | null> {
-  if (isBindRequestOverdue(device, now)) return 'timeout';
-  if (await hasConflictingClaim(transaction, identity, now)) return 'conflict';
-  return answer.ok ? null : 'declined';
-}
-
-/** Applies an unbound watch's answer to its `bind` command. Returns null if the watch stays unbound. */
-export function answerBindRequest(database: Database, bindAnswer: BindAnswer): Promise<BoundWatch | null> {
-  const { identity, answer, now } = bindAnswer;
+/** Creates a pending device whose watch, once confirmed, replaces that of `request.deviceId`. Returns its id. */
+export function requestReplacement(
+  database: Database,
+  request: DeviceRequest,
+  input: ReplacementInput,
+  now: Date,
+): Promise<string> {
   return runTransaction(database, async (transaction) => {
-    const device = await lockActiveDevice(transaction, identity.imei);
-    if (device?.bindState !== 'pending' || device.bindRequestId !== answer.ack) return null;
+    const { familyId } = await requireDevicePermission(transaction, request, 'manage_devices');
+    await lockFamilyRow(transaction, familyId);
+    await lockImei(transaction, input.imei);
+    const { id, bindState, childName, birthDate, timeZone, colorIndex } = await lockDeviceRow(transaction, request.deviceId);
+    if (bindState !== 'bound')
+      throw new AppError('device_not_bound', `Device not bound: deviceId=${id}, bindState=${bindState}`);
+    const earlierRequests = await listReplacementRequests(transaction, id);
+    if (earlierRequests.some((earlierRequest) => earlierRequest.bindState === 'pending'))
+      throw new AppError('replacement_in_progress', `Replacement already pending: deviceId=${id}`);
 
-    const failureReason = await findFailureReason(transaction, device, bindAnswer);
-    if (failureReason) {
-      await failBindRequest(transaction, device, failureReason);
-      return null;
-    }
-    await updateDeviceRow(transaction, device.id, {
-      bindState: 'bound',
-      bindExpiresAt: null,
-      secretHash: identity.secretHash,
-    });
-    await deleteClaims(transaction, [identity.connectionId]);
-    await publishEvents(transaction, [
-      { type: 'binding_changed', imei: device.imei, exceptConnectionId: identity.connectionId },
-    ]);
-    return setWatchOnline(transaction, device, identity.connectionId, now);
+    const child = { familyId, childName, birthDate, timeZone, colorIndex };
+    return createBindRequest(transaction, { ...input, ...child, replacesDeviceId: id }, now);
   });
 }
 

@@ -166,6 +166,12 @@ test('concurrent requests stop at 10 watches', async ({ server }) => {
   expect(responses.flatMap((response) => response.errorCode ?? [])).toEqual(['device_limit_reached']);
 });
 
+test('a request for a protocol without a gateway is refused', async ({ family }) => {
+  const response = await family.admin.request('POST', '/v1/devices', buildDeviceInput({ protocol: 'setracker' }));
+
+  expect(response.errorCode).toBe('gateway_unavailable');
+});
+
 test('an IMEI typed with spaces and dashes is stored as 15 digits', async ({ family }) => {
   const device = await family.admin.post('/v1/devices', buildDeviceInput({ imei: ' 86-124700 000017-5' }));
 

@@ -1,10 +1,12 @@
 import { createBatchQueue } from '../../batch-queue';
 import type { ServerContext } from '../../server-context';
+import { registerBindingRoutes } from './binding.routes';
 import { deleteFailedBindRequests, expireBindRequests } from './binding.service';
 import { registerDeviceRoutes } from './devices.routes';
 import { loadDevices } from './devices.service';
 import { deleteExpiredClaims } from './presence.queries';
 import { expirePresence } from './presence.service';
+import { listWatchGateways } from './watch-gateways';
 
 const MAX_DEVICES_PER_LOAD = 200;
 
@@ -29,7 +31,8 @@ function forwardDeviceChanges({
 }
 
 export function registerDevices(context: ServerContext): void {
-  const { httpServer, database, fileStorage, findAddress, scheduler, retention } = context;
+  const { httpServer, database, fileStorage, findAddress, scheduler, retention, config } = context;
+  registerBindingRoutes(httpServer, { database, findAddress }, listWatchGateways(config));
   registerDeviceRoutes(httpServer, { database, fileStorage, findAddress });
   forwardDeviceChanges(context);
   scheduler.addTask('expireBindRequests', (now) => expireBindRequests(database, now));

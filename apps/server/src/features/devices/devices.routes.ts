@@ -1,5 +1,4 @@
 import {
-  DeviceInputSchema,
   DeviceParamsSchema,
   DeviceSchema,
   DeviceUpdateSchema,
@@ -9,7 +8,6 @@ import { createListSchema, NoContentSchema } from '@family-safety/contract/primi
 import type { HttpServer } from '../../http/http-server';
 import type { MediaDependencies } from '../media/media.service';
 import { PHOTO_CONTENT_TYPES } from '../media/sanitize-photo';
-import { requestBinding } from './binding.service';
 import { deleteChildPhoto, setChildPhoto } from './child-photo.service';
 import { deleteDevice, getDevice, listDevices, updateDevice, type DeviceReadDependencies } from './devices.service';
 
@@ -23,15 +21,6 @@ export function registerDeviceRoutes(
     '/v1/devices',
     { schema: { summary: "List the family's watches", response: { 200: createListSchema(DeviceSchema) } } },
     async ({ userId, now }) => ({ items: await listDevices(dependencies, userId, now) }),
-  );
-
-  server.post(
-    '/v1/devices',
-    { schema: { summary: 'Ask a watch to join the family', body: DeviceInputSchema, response: { 201: DeviceSchema } } },
-    async ({ userId, body, now }, reply) => {
-      const deviceId = await requestBinding(database, userId, body, now);
-      return reply.code(201).send(await getDevice(dependencies, { userId, deviceId }, now));
-    },
   );
 
   server.get(

@@ -11,6 +11,7 @@ import type { FindAddress } from '../addresses/address';
 import { rescheduleDeadlines } from '../arrivals/reschedule-deadlines';
 import { hasSettingsChange } from '../watch-settings/settings-document';
 import { incrementSettingsVersion } from '../watch-settings/settings-sync.service';
+import { listReplacementRequests } from './binding.queries';
 import { requirePastBirthDate } from './birth-date';
 import { listDeviceDetailsByIds, listFamilyDeviceDetails } from './device-details.queries';
 import { publishBindCancellation, publishDeviceChanges } from './device-events';
@@ -76,6 +77,7 @@ export async function eraseDevice(
   transaction: Transaction,
   { id, familyId, imei, bindState }: DeviceRow,
 ): Promise<void> {
+  for (const request of await listReplacementRequests(transaction, id)) await eraseDevice(transaction, request);
   await deleteDeviceRow(transaction, id);
   await publishFamilyEvent(transaction, familyId, { type: 'device_removed', deviceId: id });
   // A failed request sends nothing to the watch, which may have been bound to another family since.

@@ -1,6 +1,6 @@
 import type { BindFailureReason, BindState, WatchProtocol } from '@family-safety/contract/devices';
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, integer, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, integer, pgTable, smallint, text, uniqueIndex, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
 import { users } from '../account/account.tables';
 import { families } from '../family/family.tables';
@@ -34,6 +34,14 @@ export const devices = pgTable(
     bindRequestId: uuid().notNull().defaultRandom(),
     bindExpiresAt: timestamptz(),
     bindFailureReason: text().$type<BindFailureReason>(),
+    /** Not hashed, because it is sent to the watch at each connection until the request closes. */
+    bindCode: text(),
+    isBindCodeSent: boolean().notNull().default(false),
+    bindAttemptCount: smallint().notNull().default(0),
+    /** A replacement request is a row of its own, so that the device stays unchanged until the confirmation. */
+    replacesDeviceId: uuid().references((): AnyPgColumn => devices.id, { onDelete: 'cascade' }),
+    replacementRequestId: uuid(),
+    /** Null until the device is bound, and for a protocol without secrets. */
     secretHash: text(),
 
     /** The watch's current connection. Null whenever `onlineUntil` is. */
@@ -63,8 +71,12 @@ export const devices = pgTable(
   (table) => [
     index().on(table.familyId),
     uniqueIndex('devices_active_imei_unique')
-      .on(table.imei)
+      .on(table.imei, table.bindState)
       .where(sql`bind_state IN ('pending', 'bound')`),
+    index('devices_short_id_index').on(sql`substr(imei, 5, 10)`),
+    index()
+      .on(table.replacesDeviceId)
+      .where(sql`replaces_device_id IS NOT NULL`),
     index()
       .on(table.bindExpiresAt)
       .where(sql`bind_expires_at IS NOT NULL`),
@@ -83,7 +95,7 @@ export const imeiClaims = pgTable(
   {
     connectionId: uuid().primaryKey(),
     imei: text().notNull(),
-    secretHash: text().notNull(),
+    secretHash: text(),
     expiresAt: timestamptz().notNull(),
   },
   (table) => [index().on(table.imei)],

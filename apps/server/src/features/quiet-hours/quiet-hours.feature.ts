@@ -17,7 +17,7 @@ export const QUIET_BLOCK_LIST: SettingsList = {
   limits: [
     {
       countItems: ({ quietBlocks }) => quietBlocks.length,
-      maxCount: MAX_QUIET_BLOCKS_PER_DEVICE,
+      getMaxCount: () => MAX_QUIET_BLOCKS_PER_DEVICE,
       errorCode: 'quiet_block_limit_reached',
     },
   ],

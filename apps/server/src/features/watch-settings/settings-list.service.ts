@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import type { SettingsItem, SettingsItemInput } from '@family-safety/contract/watch-settings';
 import { AppError } from '../../app-error';
 import type { DeviceRequest } from '../../authorization/require-permission';
@@ -25,8 +26,10 @@ async function saveItems(
   items: SettingsItem[],
 ): Promise<void> {
   const editedRow = { ...row, [list.name]: items };
-  for (const { countItems, maxCount, errorCode } of list.limits) {
-    if (countItems(editedRow) > maxCount) {
+  for (const { countItems, getMaxCount, errorCode } of list.limits) {
+    const maxCount = getMaxCount(getCapabilities(device));
+    // A list can exceed `maxCount` after a replacement by a smaller watch. It then stays editable, but cannot grow.
+    if (countItems(editedRow) > Math.max(maxCount, countItems(row))) {
       throw new AppError(errorCode, `Limit reached: deviceId=${device.id}, list=${list.name}, maxCount=${maxCount}`);
     }
   }

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@family-safety/contract/errors';
+import type { WatchCapabilities } from '@family-safety/contract/watch-capabilities';
 import type {
   SettingsDocument,
   SettingsItem,
@@ -9,7 +10,7 @@ import type { GenericSchema } from 'valibot';
 
 interface CountLimit {
   countItems: (lists: Pick<SettingsDocument, SettingsListName>) => number;
-  maxCount: number;
+  getMaxCount: (capabilities: WatchCapabilities) => number;
   errorCode: ErrorCode;
 }
 

@@ -1,0 +1,65 @@
+import { MAX_ALARMS_PER_DEVICE } from './alarms';
+import { MAX_CONTACTS_PER_DEVICE } from './contacts';
+import { BIND_TIMEOUT_MS, type WatchProtocol } from './devices';
+import { MAX_NAME_LENGTH } from './text';
+import { MINUTE_MS } from './time';
+
+/** Everything in which watches differ. Features read these values, and never compare `protocol` with a name. */
+export interface WatchCapabilities {
+  isEncrypted: boolean;
+  /** Whether the watch can identify itself with only 10 digits of its IMEI. */
+  hasShortId: boolean;
+  /** `prompt`: the wearer confirms on the watch. `code`: the watch is set up by SMS, and shows a code to type in. */
+  bindMethod: 'prompt' | 'code';
+  bindTimeoutMs: number;
+  /** Voice and video calls through the server. Without them, a call dials `simNumber`. */
+  hasInAppCalls: boolean;
+  hasReadReceipts: boolean;
+  hasSleepTracking: boolean;
+  hasExerciseTracking: boolean;
+  hasAlarmLabels: boolean;
+  /** Whether the calls of contacts ring during quiet hours. */
+  hasCallsInQuietHours: boolean;
+  maxContacts: number;
+  /** The watch shows this many characters of a longer name. */
+  maxContactNameLength: number;
+  maxAlarms: number;
+}
+
+export const WATCH_CAPABILITIES: Record<WatchProtocol, WatchCapabilities> = {
+  json: {
+    isEncrypted: true,
+    hasShortId: false,
+    bindMethod: 'prompt',
+    bindTimeoutMs: BIND_TIMEOUT_MS,
+    hasInAppCalls: true,
+    hasReadReceipts: true,
+    hasSleepTracking: true,
+    hasExerciseTracking: true,
+    hasAlarmLabels: true,
+    hasCallsInQuietHours: true,
+    maxContacts: MAX_CONTACTS_PER_DEVICE,
+    maxContactNameLength: MAX_NAME_LENGTH,
+    maxAlarms: MAX_ALARMS_PER_DEVICE,
+  },
+  setracker: {
+    isEncrypted: false,
+    hasShortId: true,
+    bindMethod: 'code',
+    // These watches take up to 8 minutes to connect to a new server address.
+    bindTimeoutMs: 15 * MINUTE_MS,
+    hasInAppCalls: false,
+    hasReadReceipts: false,
+    hasSleepTracking: false,
+    hasExerciseTracking: false,
+    hasAlarmLabels: false,
+    hasCallsInQuietHours: false,
+    maxContacts: 10,
+    maxContactNameLength: 10,
+    maxAlarms: 3,
+  },
+};
+
+export function getCapabilities({ protocol }: { protocol: WatchProtocol }): WatchCapabilities {
+  return WATCH_CAPABILITIES[protocol];
+}
