@@ -1,10 +1,9 @@
 import { addMilliseconds, SECOND_MS } from '@family-safety/contract/time';
-import { AppError } from '../../app-error';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { publishEvents } from '../../realtime/events';
 import { closeOfflineAlert } from '../device-status/offline-alerts.service';
-import { lockActiveDevice } from './binding.queries';
+import { lockAuthenticatedDevice } from './authenticate-watch';
 import { publishDeviceChanges } from './device-events';
 import type { DeviceRow } from './devices.tables';
 import {
@@ -103,16 +102,13 @@ export function connectKnownWatches(database: Database, identities: WatchIdentit
   });
 }
 
-/** Authenticates a new connection. Returns null if `identity.imei` is not bound. */
+/** Authenticates a new connection. Returns null if the connection is unbound. */
 export function connectWatch(database: Database, identity: WatchIdentity, now: Date): Promise<BoundWatch | null> {
   return runTransaction(database, async (transaction) => {
-    const device = await lockActiveDevice(transaction, identity.imei);
-    if (device?.bindState !== 'bound') {
+    const device = await lockAuthenticatedDevice(transaction, identity, now);
+    if (!device) {
       await insertClaim(transaction, identity, addMilliseconds(now, PRESENCE_TIMEOUT_MS));
       return null;
-    }
-    if (device.secretHash !== identity.secretHash) {
-      throw new AppError('unauthenticated', `Secret does not match the binding: imei=${identity.imei}`);
     }
     return setWatchOnline(transaction, device, identity.connectionId, now);
   });
