@@ -141,6 +141,11 @@ CREATE TABLE "devices" (
 	"bind_request_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"bind_expires_at" timestamp (3) with time zone,
 	"bind_failure_reason" text,
+	"bind_code" text,
+	"is_bind_code_sent" boolean DEFAULT false NOT NULL,
+	"bind_attempt_count" smallint DEFAULT 0 NOT NULL,
+	"replaces_device_id" uuid,
+	"replacement_request_id" uuid,
 	"secret_hash" text,
 	"connection_id" uuid,
 	"online_until" timestamp (3) with time zone,
@@ -163,7 +168,7 @@ CREATE TABLE "devices" (
 CREATE TABLE "imei_claims" (
 	"connection_id" uuid PRIMARY KEY NOT NULL,
 	"imei" text NOT NULL,
-	"secret_hash" text NOT NULL,
+	"secret_hash" text,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -353,6 +358,7 @@ ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_device_id_devices_id_fk"
 ALTER TABLE "commands" ADD CONSTRAINT "commands_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "commands" ADD CONSTRAINT "commands_requested_by_users_id_fk" FOREIGN KEY ("requested_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_family_id_families_id_fk" FOREIGN KEY ("family_id") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_replaces_device_id_devices_id_fk" FOREIGN KEY ("replaces_device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_powered_off_by_users_id_fk" FOREIGN KEY ("powered_off_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "families" ADD CONSTRAINT "families_admin_user_id_users_id_fk" FOREIGN KEY ("admin_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_failures" ADD CONSTRAINT "invite_failures_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -398,7 +404,9 @@ CREATE INDEX "commands_device_id_sequence_index" ON "commands" USING btree ("dev
 CREATE INDEX "commands_requested_by_index" ON "commands" USING btree ("requested_by");--> statement-breakpoint
 CREATE INDEX "commands_expires_at_index" ON "commands" USING btree ("expires_at") WHERE state IN ('queued', 'sent');--> statement-breakpoint
 CREATE INDEX "devices_family_id_index" ON "devices" USING btree ("family_id");--> statement-breakpoint
-CREATE UNIQUE INDEX "devices_active_imei_unique" ON "devices" USING btree ("imei") WHERE bind_state IN ('pending', 'bound');--> statement-breakpoint
+CREATE UNIQUE INDEX "devices_active_imei_unique" ON "devices" USING btree ("imei","bind_state") WHERE bind_state IN ('pending', 'bound');--> statement-breakpoint
+CREATE INDEX "devices_short_id_index" ON "devices" USING btree (substr(imei, 5, 10));--> statement-breakpoint
+CREATE INDEX "devices_replaces_device_id_index" ON "devices" USING btree ("replaces_device_id") WHERE replaces_device_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "devices_bind_expires_at_index" ON "devices" USING btree ("bind_expires_at") WHERE bind_expires_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "devices_online_until_index" ON "devices" USING btree ("online_until");--> statement-breakpoint
 CREATE INDEX "devices_pending_offline_alert_index" ON "devices" USING btree ("id") WHERE online_until IS NULL AND offline_alert_id IS NULL AND powered_off_at IS NULL;--> statement-breakpoint

@@ -23,7 +23,11 @@ async function createCodeRequestParams({ admin }: FamilyWithWatch, { database }:
 export default {
   'GET /v1/watch-gateways': { role: 'user' },
   'POST /v1/devices/:deviceId/replacements': { role: 'admin', body: () => ({ imei: buildDeviceInput().imei }) },
-  'POST /v1/devices/:deviceId/bind-code': { role: 'admin', body: { code: BIND_CODE }, createParams: createCodeRequestParams },
+  'POST /v1/devices/:deviceId/bind-code': {
+    role: 'admin',
+    body: { code: BIND_CODE },
+    createParams: createCodeRequestParams,
+  },
   'GET /v1/devices': { role: 'member' },
   'POST /v1/devices': { role: 'admin', body: buildDeviceInput },
   'GET /v1/devices/:deviceId': { role: 'member' },

@@ -1,8 +1,4 @@
-import {
-  AlarmInputSchema,
-  AlarmSchema,
-  AlarmUpdateSchema,
-} from '@family-safety/contract/alarms';
+import { AlarmInputSchema, AlarmSchema, AlarmUpdateSchema } from '@family-safety/contract/alarms';
 import type { ServerContext } from '../../server-context';
 import type { SettingsList } from '../watch-settings/settings-list';
 import { registerSettingsListRoutes } from '../watch-settings/settings-list.routes';
@@ -14,7 +10,11 @@ export const ALARM_LIST: SettingsList = {
   inputSchema: AlarmInputSchema,
   updateSchema: AlarmUpdateSchema,
   limits: [
-    { countItems: ({ alarms }) => alarms.length, getMaxCount: ({ maxAlarms }) => maxAlarms, errorCode: 'alarm_limit_reached' },
+    {
+      countItems: ({ alarms }) => alarms.length,
+      getMaxCount: ({ maxAlarms }) => maxAlarms,
+      errorCode: 'alarm_limit_reached',
+    },
   ],
 };
 

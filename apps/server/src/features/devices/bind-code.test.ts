@@ -17,7 +17,7 @@ type AdminDevice = Pick<FamilyWithWatch, 'admin' | 'devicePath'>;
 
 const gatewayPort = await findFreePort();
 const server = await startTestServer({
-  environment: { SETRACKER_PORT: String(gatewayPort), PUBLIC_URL: 'https://family.example.org:8443' },
+  environment: { SETRACKER_PORT: String(gatewayPort), PUBLIC_URL: 'http://family.example.org:8080' },
 });
 const gateway = await startSecretlessGateway(server);
 afterAll(async () => {

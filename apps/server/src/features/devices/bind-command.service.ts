@@ -17,7 +17,11 @@ async function markBindCodeSent(transaction: Transaction, requestId: string): Pr
 }
 
 /** Returns the `bind` command of the open request for the IMEI and protocol of `identity`, if there is one. */
-export async function takeBindCommands(database: Database, identity: WatchIdentity, now: Date): Promise<WatchCommand[]> {
+export async function takeBindCommands(
+  database: Database,
+  identity: WatchIdentity,
+  now: Date,
+): Promise<WatchCommand[]> {
   const openRequest = await findOpenBindRequest(database, identity, now);
   if (!openRequest) return [];
   const { request, familyName } = openRequest;

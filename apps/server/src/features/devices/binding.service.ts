@@ -1,4 +1,9 @@
-import { DEFAULT_WATCH_PROTOCOL, MAX_DEVICES_PER_FAMILY, type DeviceInput, type ReplacementInput } from '@family-safety/contract/devices';
+import {
+  DEFAULT_WATCH_PROTOCOL,
+  MAX_DEVICES_PER_FAMILY,
+  type DeviceInput,
+  type ReplacementInput,
+} from '@family-safety/contract/devices';
 import { addMilliseconds, DAY_MS } from '@family-safety/contract/time';
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import { AppError } from '../../app-error';
@@ -106,7 +111,10 @@ export function requestReplacement(
     const { familyId } = await requireDevicePermission(transaction, request, 'manage_devices');
     await lockFamilyRow(transaction, familyId);
     await lockImei(transaction, input.imei);
-    const { id, bindState, childName, birthDate, timeZone, colorIndex } = await lockDeviceRow(transaction, request.deviceId);
+    const { id, bindState, childName, birthDate, timeZone, colorIndex } = await lockDeviceRow(
+      transaction,
+      request.deviceId,
+    );
     if (bindState !== 'bound')
       throw new AppError('device_not_bound', `Device not bound: deviceId=${id}, bindState=${bindState}`);
     const earlierRequests = await listReplacementRequests(transaction, id);

@@ -1,8 +1,4 @@
-import {
-  DeviceParamsSchema,
-  DeviceSchema,
-  DeviceUpdateSchema,
-} from '@family-safety/contract/devices';
+import { DeviceParamsSchema, DeviceSchema, DeviceUpdateSchema } from '@family-safety/contract/devices';
 import { MAX_PHOTO_BYTES, UploadSchema } from '@family-safety/contract/media';
 import { createListSchema, NoContentSchema } from '@family-safety/contract/primitives';
 import type { HttpServer } from '../../http/http-server';
