@@ -5,6 +5,7 @@ import { requireDevicePermission, type DeviceRequest } from '../../authorization
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { lockDeviceRow } from '../devices/devices.queries';
 import type { DeviceRow } from '../devices/devices.tables';
+import { requireBoundDevice } from '../devices/require-bound-device';
 import { isDeviceOnline } from '../devices/serialize-device';
 import { hasUnresolvedSos } from '../sos/sos.queries';
 import { queueCommand, type CommandTarget } from './command-lifecycle.service';
@@ -22,9 +23,7 @@ const MAX_LISTED_COMMANDS = 50;
 const AUTOMATIC_LOCATE_INTERVAL_MS = 5 * MINUTE_MS;
 
 async function requireCommandsAccepted(transaction: Transaction, device: DeviceRow): Promise<void> {
-  if (device.bindState !== 'bound') {
-    throw new AppError('device_not_bound', `Device not bound: deviceId=${device.id}, bindState=${device.bindState}`);
-  }
+  requireBoundDevice(device);
   if (device.poweredOffAt) throw new AppError('watch_powered_off', `Watch powered off: deviceId=${device.id}`);
   const openCommandCount = await countOpenCommands(transaction, device.id);
   if (openCommandCount >= MAX_OPEN_COMMANDS_PER_DEVICE) {

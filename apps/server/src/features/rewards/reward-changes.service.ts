@@ -8,6 +8,7 @@ import { appendThreadLine } from '../chat/thread-lines';
 import { publishDeviceChanges } from '../devices/device-events';
 import { lockDeviceRow, updateDeviceRow } from '../devices/devices.queries';
 import type { DeviceRow } from '../devices/devices.tables';
+import { requireBoundDevice } from '../devices/require-bound-device';
 import { getDailyAllowance } from './daily-allowance';
 import { addEarnedPoints, markAccountUnsent, updateGoal } from './reward-accounts.queries';
 import { findRewardEntry, insertRewardEntry } from './reward-entries.queries';
@@ -25,9 +26,7 @@ function changeRewards<Result>(
     await requireDevicePermission(transaction, request, permission);
     // Without the row lock, two requests could both read the same remainingPoints or pointsBalance.
     const device = await lockDeviceRow(transaction, request.deviceId);
-    if (device.bindState !== 'bound') {
-      throw new AppError('device_not_bound', `Device not bound: deviceId=${device.id}, bindState=${device.bindState}`);
-    }
+    requireBoundDevice(device);
     await markAccountUnsent(transaction, device.id);
     const result = await applyChange(transaction, device);
     await publishEvents(transaction, [
