@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { StartupError } from '../startup-error';
-import { CONNECTION_TIMEOUT_MS } from './database';
+import { CONNECTION_OPTIONS } from './database';
 
 function describeFailure(error: unknown): string {
   // Node reports a failed connection to a host with several addresses as an AggregateError with an empty message.
@@ -10,11 +10,7 @@ function describeFailure(error: unknown): string {
 
 /** Opens a connection outside the pool, for session-level locks, `LISTEN` and administration. */
 export async function connectClient(databaseUrl: string): Promise<pg.Client> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-  });
+  const client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: databaseUrl });
   try {
     await client.connect();
     return client;

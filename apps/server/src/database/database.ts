@@ -4,7 +4,17 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from '../logger';
 
-export const CONNECTION_TIMEOUT_MS = 10 * SECOND_MS;
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10 * SECOND_MS,
+  keepAlive: true,
+  // With the operating system's default delay, a connection to a host that disappeared stays open for 2 hours.
+  keepAliveInitialDelayMillis: 10 * SECOND_MS,
+};
+
+/** A transaction could not connect, or lost its connection. If that happened during `COMMIT`, it may have committed. */
+export class DatabaseConnectionError extends Error {
+  override readonly name = 'DatabaseConnectionError';
+}
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
@@ -15,13 +25,7 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Queryable = Database | Transaction;
 
 export function openDatabase(databaseUrl: string, maxConnectionCount: number, logger: Logger): Database {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    min: 1,
-    max: maxConnectionCount,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-  });
+  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, connectionString: databaseUrl, min: 1, max: maxConnectionCount });
   // An 'error' event without a listener ends the process. The pool re-emits the errors of its idle clients.
   pool.on('connect', (client) =>
     client.on('error', (error) => logger.error({ err: error }, 'Database connection failed')),
@@ -44,7 +48,9 @@ export async function runTransaction<Result>(
   database: Database,
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const client = await database.$client.connect();
+  const client = await database.$client.connect().catch((error: unknown) => {
+    throw new DatabaseConnectionError('Transaction not started: no connection', { cause: error });
+  });
   let isClientBroken = false;
   try {
     await client.query('BEGIN');
@@ -54,6 +60,7 @@ export async function runTransaction<Result>(
   } catch (error) {
     await client.query('ROLLBACK').catch(() => {
       isClientBroken = true;
+      throw new DatabaseConnectionError('Transaction interrupted: connection lost', { cause: error });
     });
     throw error;
   } finally {
