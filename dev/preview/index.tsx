@@ -11,6 +11,7 @@ import { localDatabase } from './stand-ins/local-database';
 import { localeSettings } from './stand-ins/locale-settings';
 import { MapCircle } from './stand-ins/map-circle';
 import { MapMarker } from './stand-ins/map-marker';
+import { MapPolyline } from './stand-ins/map-polyline';
 import { MapView } from './stand-ins/map-view';
 import { foregroundMonitor, networkMonitor } from './stand-ins/monitors';
 import { photoPicker } from './stand-ins/photo-picker';
@@ -34,7 +35,7 @@ const services: PlatformServices = {
   foregroundMonitor,
   getLocaleSettings: () => localeSettings,
   externalApps,
-  map: hasMap ? { View: MapView, Marker: MapMarker, Circle: MapCircle } : null,
+  map: hasMap ? { View: MapView, Marker: MapMarker, Circle: MapCircle, Polyline: MapPolyline } : null,
   DateTimePicker,
   qrScanner,
   photoPicker,

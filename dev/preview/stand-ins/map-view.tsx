@@ -2,7 +2,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { useTheme } from '@family-safety/mobile/src/design/theme';
 import type { MapViewProps } from '@family-safety/mobile/src/platform/map-view';
 import { useMapCamera } from '@family-safety/mobile/src/platform/use-map-camera';
-import { Map as MapLibreMap, type MapMouseEvent, type StyleSpecification } from 'maplibre-gl';
+import { Map as MapLibreMap, type LngLatBounds, type MapMouseEvent, type StyleSpecification } from 'maplibre-gl';
 import { createContext, Suspense, use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import darkStyle from '../../demo-town/style-dark.json';
@@ -40,7 +40,7 @@ function createTownMap(container: HTMLElement, townBlobUrl: string, isDark: bool
 }
 
 function TownMap({ isDark, ...props }: MapViewProps & { isDark: boolean }): ReactNode {
-  const { label, isInteractive = true, onPan, onPress, children } = props;
+  const { label, isInteractive = true, onPan, onPress, onBoundsChange, children } = props;
   const townBlobUrl = use(townBlobUrlPromise);
   const containerRef = useRef<HTMLDivElement>(null);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
@@ -54,6 +54,14 @@ function TownMap({ isDark, ...props }: MapViewProps & { isDark: boolean }): Reac
       }),
   });
   const handleGesture = useEffectEvent(() => onPan?.());
+  const reportBounds = useEffectEvent((bounds: LngLatBounds) =>
+    onBoundsChange?.({
+      south: bounds.getSouth(),
+      west: bounds.getWest(),
+      north: bounds.getNorth(),
+      east: bounds.getEast(),
+    }),
+  );
   const handleClick = useEffectEvent(({ lngLat, originalEvent }: MapMouseEvent) => {
     if (originalEvent.target instanceof HTMLCanvasElement) onPress?.({ lat: lngLat.lat, lng: lngLat.wrap().lng });
   });
@@ -62,6 +70,7 @@ function TownMap({ isDark, ...props }: MapViewProps & { isDark: boolean }): Reac
     if (!containerRef.current) return;
     const map = createTownMap(containerRef.current, townBlobUrl, isDark);
     map.on('style.load', () => setLoadedMap(map));
+    map.on('moveend', () => reportBounds(map.getBounds()));
     map.on('click', (event) => handleClick(event));
     for (const eventName of ['dragstart', 'wheel', 'dblclick']) map.on(eventName, () => handleGesture());
     // React runs this cleanup before those of the circles, which need the map to remove their layers.

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { use, useImperativeHandle } from 'react';
-import { Image, Platform, View } from 'react-native';
+import { Image, PixelRatio, Platform, View } from 'react-native';
 import { RedrawMarkerContext } from '../platform/map-view';
 import { createMap } from './map-view';
 
@@ -17,6 +17,7 @@ const fakeMapsModule = {
     return <View testID="marker" {...props} />;
   },
   Circle: (props) => <View testID="circle" {...props} />,
+  Polyline: (props) => <View testID="polyline" {...props} />,
 };
 
 const map = createMap(fakeMapsModule, { hasGoogleMapsKey: true });
@@ -188,4 +189,41 @@ test('a circle passes its center and its radius in meters', () => {
   render(<map.Circle center={{ lat: 10, lng: 106 }} radiusM={150} />);
 
   expect(screen.getByTestId('circle').props).toMatchObject({ center: { latitude: 10, longitude: 106 }, radius: 150 });
+});
+
+test.each([
+  { region: REGION, expectedBounds: BOUNDS },
+  { region: { ...REGION, longitude: 179, longitudeDelta: -356 }, expectedBounds: { ...BOUNDS, west: 177, east: 181 } },
+])('a region with longitudeDelta=$region.longitudeDelta is reported as bounds', ({ region, expectedBounds }) => {
+  const onBoundsChange = jest.fn();
+  renderMap({ onBoundsChange });
+
+  emitMapEvent('regionChangeComplete', region, {});
+
+  expect(onBoundsChange).toHaveBeenCalledWith(expectedBounds);
+});
+
+describe('a polyline', () => {
+  const polylineProps = {
+    path: [
+      { lat: 10, lng: 106 },
+      { lat: 11, lng: 107 },
+    ],
+    color: '#3450DC',
+    width: 4,
+  };
+
+  test('is solid by default', () => {
+    render(<map.Polyline {...polylineProps} />);
+
+    expect(screen.getByTestId('polyline').props.lineDashPattern).toBeUndefined();
+  });
+
+  test('is dotted in pixels on Android, and in points on iOS', () => {
+    const expectedGap = Platform.OS === 'android' ? 6 * PixelRatio.get() : 10;
+
+    render(<map.Polyline {...polylineProps} isDotted />);
+
+    expect(screen.getByTestId('polyline')).toHaveProp('lineDashPattern', [1, expectedGap]);
+  });
 });

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@family-safety/contract/geometry';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import type * as ReactNativeMaps from 'react-native-maps';
 import { useTheme } from '../design/theme';
 import { calculateBoundsCenter } from '../platform/map-geometry';
@@ -10,6 +10,7 @@ import {
   type MapCircleProps,
   type MapComponents,
   type MapMarkerProps,
+  type MapPolylineProps,
   type MapViewProps,
 } from '../platform/map-view';
 import { useMapCamera } from '../platform/use-map-camera';
@@ -17,7 +18,10 @@ import { useMarkerCoordinates } from '../platform/use-marker-coordinates';
 
 const CAMERA_ANIMATION_DURATION_MS = 600;
 
-type MapsModule = Pick<typeof ReactNativeMaps, 'default' | 'Marker' | 'Circle'>;
+/** The space between the dots of a dotted line, in line widths. */
+const DOT_GAP_FACTOR = 1.5;
+
+type MapsModule = Pick<typeof ReactNativeMaps, 'default' | 'Marker' | 'Circle' | 'Polyline'>;
 
 interface ModuleProps {
   Maps: MapsModule;
@@ -39,8 +43,20 @@ function convertToRegion(bounds: MapBounds): ReactNativeMaps.Region {
   };
 }
 
+function convertToBounds({ latitude, longitude, latitudeDelta, longitudeDelta }: ReactNativeMaps.Region): MapBounds {
+  // Android subtracts the longitudes of the corners, which gives a negative `longitudeDelta` across the antimeridian.
+  const lngOffset = (longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta) / 2;
+  const latOffset = latitudeDelta / 2;
+  return {
+    south: latitude - latOffset,
+    west: longitude - lngOffset,
+    north: latitude + latOffset,
+    east: longitude + lngOffset,
+  };
+}
+
 function NativeMap({ Maps, ...props }: MapViewProps & ModuleProps): ReactNode {
-  const { label, bounds, isInteractive = true, onPan, onPress, children } = props;
+  const { label, bounds, isInteractive = true, onPan, onPress, onBoundsChange, children } = props;
   const { isDark } = useTheme();
   const mapRef = useRef<ReactNativeMaps.default>(null);
   const [isMapReady, setIsMapReady] = useState(false);
@@ -69,6 +85,7 @@ function NativeMap({ Maps, ...props }: MapViewProps & ModuleProps): ReactNode {
         showsIndoors={false}
         moveOnMarkerPress={false}
         onMapReady={() => setIsMapReady(true)}
+        onRegionChangeComplete={(region) => onBoundsChange?.(convertToBounds(region))}
         // Only Google Maps reports `isGesture`, so Apple Maps needs the two gesture events.
         onRegionChangeStart={(_region, { isGesture }) => isGesture && onPan?.()}
         onPanDrag={() => onPan?.()}
@@ -132,6 +149,28 @@ function NativeCircle({ Maps, center, radiusM, ...styleProps }: MapCircleProps &
 }
 
 /**
+ * With a round cap, Android draws each dash as a dot, and reads the gap between the dots' edges in physical pixels.
+ * Apple Maps reads points, and adds the cap to each dash, so its gap is the distance between the dots' centers.
+ */
+function buildDotPattern(lineWidth: number): number[] {
+  const gap = lineWidth * DOT_GAP_FACTOR;
+  return Platform.OS === 'android' ? [1, PixelRatio.getPixelSizeForLayoutSize(gap)] : [1, lineWidth + gap];
+}
+
+function NativePolyline({ Maps, path, color, width, isDotted = false }: MapPolylineProps & ModuleProps): ReactNode {
+  return (
+    <Maps.Polyline
+      coordinates={path.map(convertToLatLng)}
+      strokeColor={color}
+      strokeWidth={width}
+      lineCap="round"
+      lineJoin="round"
+      lineDashPattern={isDotted ? buildDotPattern(width) : undefined}
+    />
+  );
+}
+
+/**
  * Apple Maps on iOS and Google Maps on Android. Null on Android without a key, where mounting a map would crash.
  *
  * react-native-maps is newer than the Expo SDK's 1.27.2, whose Android map overwrites a child when another is inserted
@@ -143,6 +182,7 @@ export function createMap(Maps: MapsModule, { hasGoogleMapsKey }: { hasGoogleMap
     View: (props) => <ThemedMap Maps={Maps} {...props} />,
     Marker: (props) => <NativeMarker Maps={Maps} {...props} />,
     Circle: (props) => <NativeCircle Maps={Maps} {...props} />,
+    Polyline: (props) => <NativePolyline Maps={Maps} {...props} />,
   };
 }
 

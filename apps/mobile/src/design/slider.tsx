@@ -21,11 +21,13 @@ interface SliderProps {
   value: number;
   /** What a screen reader announces for `value`, such as "150 m". */
   valueText: string;
+  /** False for a scale with so many steps that a drag would vibrate continuously. */
+  hasHaptics?: boolean;
   onChange: (value: number) => void;
 }
 
 /** Responds to a drag, a tap on the track, and a screen reader's adjust actions. */
-export function Slider({ label, steps, value, valueText, onChange }: SliderProps): ReactNode {
+export function Slider({ label, steps, value, valueText, hasHaptics = true, onChange }: SliderProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const stepWidth = Math.max(width - THUMB_SIZE, 1) / (steps.length - 1);
@@ -37,7 +39,7 @@ export function Slider({ label, steps, value, valueText, onChange }: SliderProps
 
   function selectStep(step: number | undefined): void {
     if (step === undefined || step === value) return;
-    playSelectionHaptic();
+    if (hasHaptics) playSelectionHaptic();
     onChange(step);
   }
 

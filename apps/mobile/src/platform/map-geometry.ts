@@ -48,11 +48,3 @@ export function limitPadding({ top, bottom }: MapPadding, mapHeight: number): Ma
   const scale = top + bottom > maxTotal ? maxTotal / (top + bottom) : 1;
   return { top: Math.floor(top * scale), bottom: Math.floor(bottom * scale) };
 }
-
-/** The point at `fraction` (0 to 1) of the shorter way between `from` and `to`. */
-export function interpolateCoordinates(from: Coordinates, to: Coordinates, fraction: number): Coordinates {
-  return {
-    lat: from.lat + (to.lat - from.lat) * fraction,
-    lng: wrapLongitude(from.lng + wrapLongitude(to.lng - from.lng) * fraction),
-  };
-}

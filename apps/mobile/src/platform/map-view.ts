@@ -33,14 +33,17 @@ export interface MapViewProps {
   onPan?: () => void;
   /** Not called for a press on a marker. */
   onPress?: (coordinates: Coordinates) => void;
-  /** Markers and circles. */
+  /** Reports the visible area each time the camera comes to rest. */
+  onBoundsChange?: (bounds: MapBounds) => void;
+  /** Markers, circles and polylines. */
   children?: ReactNode;
 }
 
 export interface MapMarkerProps {
   label: string;
-  /** The marker glides to a new value, unless it is draggable or motion is reduced. */
   coordinates: Coordinates;
+  /** While true, the default, the marker glides to new `coordinates`, unless it is draggable or motion is reduced. */
+  isAnimated?: boolean;
   /** The box that contains `children` and their shadows. Android clips to it. */
   size: Size;
   /** The point of the box that lies on `coordinates`, as fractions of `size` from the top left corner. */
@@ -60,11 +63,19 @@ export interface MapCircleProps {
   strokeWidth: number;
 }
 
+export interface MapPolylineProps {
+  path: Coordinates[];
+  color: string;
+  width: number;
+  isDotted?: boolean;
+}
+
 export interface MapComponents {
   /** The map, filling its parent. */
   View: ComponentType<MapViewProps>;
   Marker: ComponentType<MapMarkerProps>;
   Circle: ComponentType<MapCircleProps>;
+  Polyline: ComponentType<MapPolylineProps>;
 }
 
 /** Android shows a marker as a bitmap. Content that changes without a render, such as a loaded photo, calls this. */

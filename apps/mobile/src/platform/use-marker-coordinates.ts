@@ -1,7 +1,6 @@
-import type { Coordinates } from '@family-safety/contract/geometry';
+import { interpolateCoordinates, type Coordinates } from '@family-safety/contract/geometry';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Easing, useReducedMotion } from 'react-native-reanimated';
-import { interpolateCoordinates } from './map-geometry';
 import type { MapMarkerProps } from './map-view';
 
 const ANIMATION_DURATION_MS = 700;
@@ -11,9 +10,13 @@ const applyEasing = Easing.inOut(Easing.quad);
  * The coordinates at which a map implementation draws a marker in the current frame. `animateMarkerToCoordinate` of
  * react-native-maps is unsuitable: on iOS it discards a position that arrives during an animation.
  */
-export function useMarkerCoordinates({ coordinates, onDragEnd }: MapMarkerProps): Coordinates {
+export function useMarkerCoordinates({
+  coordinates,
+  onDragEnd,
+  isAnimated: isAnimationRequested = true,
+}: MapMarkerProps): Coordinates {
   const { lat, lng } = coordinates;
-  const isAnimated = !useReducedMotion() && onDragEnd === undefined;
+  const isAnimated = !useReducedMotion() && isAnimationRequested && onDragEnd === undefined;
   const [animatedCoordinates, setAnimatedCoordinates] = useState({ lat, lng });
   const getAnimatedCoordinates = useEffectEvent(() => animatedCoordinates);
 

@@ -1,14 +1,16 @@
 import type { Device } from '@family-safety/contract/devices';
 import { MINUTE_MS } from '@family-safety/contract/time';
+import type { TimelineSegment } from '@family-safety/contract/timeline';
 import { buildCurrentZone, buildDevice, buildInstant, buildLocation, NOW } from '../../../test/factories';
+import { buildStay, buildTrip, SCHOOL_ZONE } from '../../../test/timeline-factory';
 import { createDateFormatter } from '../../formatting/date-formatter';
 import { describeLocation } from './describe-location';
 
 const formatter = createDateFormatter({ languageTag: 'en-GB', timeZone: 'Asia/Ho_Chi_Minh', uses24HourClock: true });
 const UNADDRESSED_LOCATION = buildLocation({ lat: -33.8, lng: 151.2, address: null, placeName: null });
 
-function describeDevice(overrides: Partial<Device>) {
-  return describeLocation(buildDevice(overrides), NOW, formatter);
+function describeDevice(overrides: Partial<Device>, lastSegment?: TimelineSegment) {
+  return describeLocation(buildDevice(overrides), NOW, formatter, lastSegment);
 }
 
 describe('headline', () => {
@@ -77,5 +79,53 @@ describe('detail outside every zone', () => {
     const { detail } = describeDevice({ lastLocation: UNADDRESSED_LOCATION });
 
     expect(detail).toBe('Located at 10:24 · -33.80000, 151.20000');
+  });
+});
+
+describe("with today's last segment", () => {
+  const oldLocation = buildLocation({ recordedAt: buildInstant(-10 * MINUTE_MS) });
+
+  test('a stay outside every zone gives its start time', () => {
+    const { detail } = describeDevice({}, buildStay('10:02', '10:24'));
+
+    expect(detail).toBe('Since 10:02');
+  });
+
+  test('a stay gives the start time in a zone whose enteredAt is null', () => {
+    const stay = buildStay('10:02', '10:24', { zone: SCHOOL_ZONE });
+
+    const { detail } = describeDevice({ currentZone: buildCurrentZone() }, stay);
+
+    expect(detail).toBe('Since 10:02 · Near Lotus Town');
+  });
+
+  test('a stay outside the current zone gives no start time', () => {
+    const { detail } = describeDevice({ currentZone: buildCurrentZone() }, buildStay('10:02', '10:24'));
+
+    expect(detail).toBe('Near Lotus Town');
+  });
+
+  test('a stay that was cut at midnight claims no arrival time', () => {
+    const { detail } = describeDevice({}, buildStay('00:01', '10:24'));
+
+    expect(detail).toBe('Since last night');
+  });
+
+  test('a trip means that the child is on the move', () => {
+    const description = describeDevice({}, buildTrip('10:10', '10:24'));
+
+    expect(description).toEqual({ headline: 'Mai is on the move', detail: 'Near Lotus Town' });
+  });
+
+  test('a trip is ignored once the location is old', () => {
+    const { headline } = describeDevice({ lastLocation: oldLocation }, buildTrip('10:00', '10:14'));
+
+    expect(headline).toBe('Mai was near Lotus Town');
+  });
+
+  test('a segment that ends long before the location is ignored', () => {
+    const { headline } = describeDevice({}, buildTrip('07:20', '07:32'));
+
+    expect(headline).toBe('Mai is near Lotus Town');
   });
 });

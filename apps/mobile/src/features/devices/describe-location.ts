@@ -1,7 +1,9 @@
 import type { Device } from '@family-safety/contract/devices';
 import type { Coordinates } from '@family-safety/contract/geometry';
-import { isLocationCurrent } from '@family-safety/contract/locations';
+import { isLocationCurrent, type AddressedLocation } from '@family-safety/contract/locations';
+import type { TimelineSegment } from '@family-safety/contract/timeline';
 import type { DateFormatter } from '../../formatting/date-formatter';
+import { startsAtMidnight } from '../history/day-boundary';
 import { formatStartTime } from './format-start-time';
 
 export interface LocationDescription {
@@ -29,8 +31,35 @@ function joinDetails(...details: (string | null)[]): string {
   return details.filter(Boolean).join(' · ');
 }
 
-/** `formatter` has to be in the time zone of `device`. */
-export function describeLocation(device: Device, now: Date, formatter: DateFormatter): LocationDescription {
+/** A timeline is fetched shortly after each report. One that ends well before `lastLocation` says nothing about it. */
+function isSegmentUpToDate({ endedAt }: TimelineSegment, { lastLocation, reportIntervalMin }: Device): boolean {
+  return (
+    lastLocation !== null && isLocationCurrent(new Date(endedAt), reportIntervalMin, new Date(lastLocation.recordedAt))
+  );
+}
+
+/** "Since 7:32". Null unless `segment` is a stay of several reports, in the zone `zoneId` or, if undefined, in none. */
+function describeStayStart(
+  segment: TimelineSegment | undefined,
+  zoneId: string | undefined,
+  formatter: DateFormatter,
+): string | null {
+  if (segment?.kind !== 'stay' || segment.zone?.id !== zoneId || segment.startedAt === segment.endedAt) return null;
+  return startsAtMidnight(segment, formatter) ? 'Since last night' : `Since ${formatter.formatTime(segment.startedAt)}`;
+}
+
+function describeVicinity({ address, placeName, ...coordinates }: AddressedLocation): string {
+  if (address === null || placeName === null) return formatCoordinates(coordinates);
+  return joinDetails(`Near ${placeName}`, extractSurroundingArea(address, placeName));
+}
+
+/** `formatter` has to be in the time zone of `device`. `lastSegment` is the newest one of today's timeline. */
+export function describeLocation(
+  device: Device,
+  now: Date,
+  formatter: DateFormatter,
+  lastSegment?: TimelineSegment,
+): LocationDescription {
   const { childName, lastLocation, currentZone } = device;
   if (!lastLocation)
     return { headline: `No location for ${childName} yet`, detail: 'Waiting for the watch to send one' };
@@ -38,17 +67,22 @@ export function describeLocation(device: Device, now: Date, formatter: DateForma
   const { address, placeName, recordedAt } = lastLocation;
   const isCurrent = hasCurrentLocation(device, now);
   const verb = isCurrent ? 'is' : 'was';
+  const segment = lastSegment && isSegmentUpToDate(lastSegment, device) ? lastSegment : undefined;
+  const stayStart = describeStayStart(segment, currentZone?.id, formatter);
 
   if (currentZone) {
     const { name: zoneName, enteredAt } = currentZone;
-    const entryTime = enteredAt && `Since ${formatStartTime(enteredAt, now, formatter)}`;
+    const entryTime = enteredAt ? `Since ${formatStartTime(enteredAt, now, formatter)}` : stayStart;
     return {
       headline: `${childName} ${verb} at ${zoneName}`,
       detail: joinDetails(entryTime, address ?? formatCoordinates(lastLocation)),
     };
   }
+  if (isCurrent && segment?.kind === 'trip') {
+    return { headline: `${childName} is on the move`, detail: describeVicinity(lastLocation) };
+  }
 
-  const locationTime = `Located ${formatter.formatMoment(recordedAt, now)}`;
+  const locationTime = isCurrent && stayStart ? stayStart : `Located ${formatter.formatMoment(recordedAt, now)}`;
   if (address === null || placeName === null) {
     return {
       headline: `${childName}'s ${isCurrent ? 'current' : 'last'} location`,

@@ -1,7 +1,6 @@
 import type { Device } from '@family-safety/contract/devices';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
-import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import { MIN_TOUCH_TARGET, radius, shadows, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
@@ -13,12 +12,12 @@ export interface ChildSelection {
   onSelect: (deviceId: string) => void;
 }
 
-/** A row with one pill per child. It scrolls sideways, and starts with the selected child in view. */
+/** A row with one avatar per child. It scrolls sideways, and starts with the selected, ringed one in view. */
 export function ChildSelector({ devices, selectedDevice, onSelect }: ChildSelection): ReactNode {
   const { colors } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
 
-  function scrollToPill({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToAvatar({ nativeEvent }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - MIN_TOUCH_TARGET), animated: false });
   }
 
@@ -29,7 +28,7 @@ export function ChildSelector({ devices, selectedDevice, onSelect }: ChildSelect
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.selector}
-      contentContainerStyle={styles.pills}
+      contentContainerStyle={styles.avatars}
     >
       {devices.map((device) => {
         const isSelected = device.id === selectedDevice.id;
@@ -40,18 +39,13 @@ export function ChildSelector({ devices, selectedDevice, onSelect }: ChildSelect
             label={device.childName}
             aria-selected={isSelected}
             onPress={() => onSelect(device.id)}
-            onLayout={isSelected ? scrollToPill : undefined}
-            style={[styles.pill, { backgroundColor: isSelected ? colors.text : colors.surface }]}
+            onLayout={isSelected ? scrollToAvatar : undefined}
+            style={[
+              styles.target,
+              { backgroundColor: colors.surface, borderColor: isSelected ? colors.text : colors.surface },
+            ]}
           >
-            <ChildAvatar device={device} size={34} />
-            <Text
-              variant="labelStrong"
-              color={isSelected ? 'surface' : 'text'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
-            >
-              {device.childName}
-            </Text>
+            <ChildAvatar device={device} size={38} />
           </Touchable>
         );
       })}
@@ -61,14 +55,13 @@ export function ChildSelector({ devices, selectedDevice, onSelect }: ChildSelect
 
 const styles = StyleSheet.create({
   selector: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' },
-  pills: { gap: spacing.small, padding: spacing.large, paddingTop: spacing.small },
-  pill: {
-    minHeight: MIN_TOUCH_TARGET,
-    flexDirection: 'row',
+  avatars: { gap: spacing.small, padding: spacing.large, paddingTop: spacing.small },
+  target: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
     alignItems: 'center',
-    gap: spacing.small,
-    paddingLeft: 7,
-    paddingRight: spacing.large,
+    justifyContent: 'center',
+    borderWidth: 3,
     borderRadius: radius.pill,
     boxShadow: shadows.floating,
   },

@@ -4,17 +4,17 @@ import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../design/icon-button';
 import { Screen } from '../../design/screen';
 import type { DeviceProps } from '../devices/device-route';
 import { useListZonesQuery } from '../zones/zones.api';
-import { ChildSelector, type ChildSelection } from './child-selector';
+import type { ChildSelection } from './child-selector';
 import { DeviceMarker } from './device-marker';
 import { calculateLocationBounds } from './location-bounds';
 import { LocationSummary } from './location-summary';
 import { AccuracyCircle, ZoneCircle } from './map-circles';
+import { MapOverlay } from './map-overlay';
 import { MapSheet } from './map-sheet';
 import { useMap } from './use-map';
 
@@ -27,21 +27,30 @@ const PIN_CLEARANCE = 48;
 interface LiveMapProps extends ChildSelection {
   /** The last location of `selectedDevice`. */
   location: LocationPoint;
+  header: ReactNode;
   banner: ReactNode;
   /** The sheet's content below the summary. */
   children: ReactNode;
 }
 
-export function LiveMap({ devices, selectedDevice, onSelect, location, banner, children }: LiveMapProps): ReactNode {
+export function LiveMap({
+  devices,
+  selectedDevice,
+  onSelect,
+  location,
+  header,
+  banner,
+  children,
+}: LiveMapProps): ReactNode {
   const map = useMap();
-  const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { currentData: zones } = useListZonesQuery(selectedDevice.id);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
 
   const [pannedDeviceId, setPannedDeviceId] = useState<string | null>(null);
-  const isFollowing = pannedDeviceId !== selectedDevice.id;
+  if (pannedDeviceId !== null && pannedDeviceId !== selectedDevice.id) setPannedDeviceId(null);
+  const isFollowing = pannedDeviceId === null;
   const resumeFollowing = useCallback(() => setPannedDeviceId(null), []);
   useFocusEffect(resumeFollowing);
 
@@ -75,14 +84,7 @@ export function LiveMap({ devices, selectedDevice, onSelect, location, banner, c
           />
         ))}
       </map.View>
-      <View
-        style={[styles.header, { paddingTop: insets.top }]}
-        onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
-      >
-        {devices.length > 1 && (
-          <ChildSelector devices={devices} selectedDevice={selectedDevice} onSelect={followDevice} />
-        )}
-      </View>
+      <MapOverlay onHeightChange={setHeaderHeight}>{header}</MapOverlay>
       <MapSheet
         maxHeight={windowHeight * MAX_SHEET_HEIGHT_FRACTION}
         onHeightChange={setSheetHeight}
@@ -117,7 +119,3 @@ function MapButtons({ device, isFollowing, onRecenter }: MapButtonsProps): React
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { pointerEvents: 'box-none' },
-});

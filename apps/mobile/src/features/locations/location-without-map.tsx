@@ -3,12 +3,11 @@ import Radar from 'lucide-react-native/icons/radar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../design/card';
-import { LargeHeader } from '../../design/headers';
 import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { ScrollScreen } from '../../design/screen';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
-import { ChildSelector, type ChildSelection } from './child-selector';
+import type { DeviceProps } from '../devices/device-route';
 import { LocationSummary } from './location-summary';
 
 const NO_LOCATION_NOTICE = {
@@ -21,21 +20,21 @@ const NO_MAP_NOTICE = {
   message: "This version of the app can't show a map. Directions opens your maps app.",
 };
 
-interface LocationWithoutMapProps extends ChildSelection {
+interface LocationWithoutMapProps extends DeviceProps {
+  header: ReactNode;
   banner: ReactNode;
   /** The card's content below the summary. */
   children: ReactNode;
 }
 
 /** The Map tab when the selected child has no location, or the platform has no map. */
-export function LocationWithoutMap({ banner, children, ...selection }: LocationWithoutMapProps): ReactNode {
-  const { devices, selectedDevice } = selection;
-  const notice = selectedDevice.lastLocation ? NO_MAP_NOTICE : NO_LOCATION_NOTICE;
+export function LocationWithoutMap({ device, header, banner, children }: LocationWithoutMapProps): ReactNode {
+  const notice = device.lastLocation ? NO_MAP_NOTICE : NO_LOCATION_NOTICE;
   return (
-    <ScrollScreen header={devices.length > 1 ? <ChildSelector {...selection} /> : <LargeHeader title="Map" />}>
+    <ScrollScreen header={header}>
       {banner}
       <Card>
-        <LocationSummary device={selectedDevice} />
+        <LocationSummary device={device} />
         {children}
       </Card>
       <View style={styles.notice}>

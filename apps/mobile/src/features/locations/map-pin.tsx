@@ -14,7 +14,7 @@ const RING_WIDTH = 3;
 const TIP_HEIGHT = 8;
 const TIP_SIDE = 14;
 const SHADOW_MARGIN = 8;
-const PIN_SHADOW = '0 2px 6px rgba(13, 16, 27, 0.32)';
+export const PIN_SHADOW = '0 2px 6px rgba(13, 16, 27, 0.32)';
 const TIP_SHADOW = '2px 2px 2px rgba(13, 16, 27, 0.28)';
 const TAG_BOX = { width: 104, height: 24 };
 
@@ -59,7 +59,7 @@ function MapPin({ faceDiameter, tag, children, ...markerProps }: MapPinProps): R
 interface ChildPinProps extends PinMarkerProps {
   device: Pick<Device, 'childName' | 'colorIndex' | 'photoUrl'>;
   size?: keyof typeof FACE_DIAMETERS;
-  /** The age of an old location, such as "18 min ago". It is shown above the pin, and dims the avatar. */
+  /** Why the location is uncertain, such as "18 min ago". It is shown above the pin, and dims the avatar. */
   tag?: string;
 }
 

@@ -8,17 +8,23 @@ import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { usePlatformServices } from '../../platform/platform-services';
 import { NoWatchState } from '../devices/no-watch-state';
 import { useBoundDevices } from '../devices/use-bound-devices';
+import { HistoryScreen } from '../history/history-screen';
 import type { ChildSelection } from './child-selector';
 import { LiveMap } from './live-map';
 import { LocationActions } from './location-actions';
 import { LocationDetails } from './location-details';
 import { LocationWithoutMap } from './location-without-map';
 import { MapSkeleton } from './map-skeleton';
+import { MapTabHeader, type MapMode } from './map-tab-header';
 import { useLocationRefresh } from './use-location-refresh';
 
 function selectDevice(deviceId: string): void {
   playSelectionHaptic();
   router.setParams({ deviceId });
+}
+
+function selectMode(mode: MapMode): void {
+  router.setParams({ mode });
 }
 
 /** Shows the child that the `deviceId` search parameter names, or else the first child. */
@@ -47,10 +53,15 @@ export function MapScreen(): ReactNode {
   return <ChildLocation devices={devices} selectedDevice={selectedDevice} onSelect={selectDevice} banner={banner} />;
 }
 
+/** Shows History if the `mode` search parameter is `history`, and else the live location. */
 function ChildLocation(props: ChildSelection & { banner: ReactNode }): ReactNode {
   const { map } = usePlatformServices();
   const device = props.selectedDevice;
   const refresh = useLocationRefresh(device);
+  const mode = useLocalSearchParams<{ mode?: string }>().mode === 'history' ? 'history' : 'live';
+  const header = <MapTabHeader {...props} mode={mode} onModeChange={selectMode} />;
+  if (mode === 'history') return <HistoryScreen key={device.id} device={device} header={header} />;
+
   const content = (
     <>
       <LocationDetails device={device} />
@@ -58,9 +69,15 @@ function ChildLocation(props: ChildSelection & { banner: ReactNode }): ReactNode
     </>
   );
 
-  if (!map || !device.lastLocation) return <LocationWithoutMap {...props}>{content}</LocationWithoutMap>;
+  if (!map || !device.lastLocation) {
+    return (
+      <LocationWithoutMap device={device} header={header} banner={props.banner}>
+        {content}
+      </LocationWithoutMap>
+    );
+  }
   return (
-    <LiveMap {...props} location={device.lastLocation}>
+    <LiveMap {...props} header={header} location={device.lastLocation}>
       {content}
     </LiveMap>
   );

@@ -21,13 +21,22 @@ interface MapSheetProps {
   floatingButtons: ReactNode;
   /** Content that exceeds this height scrolls. */
   maxHeight: number;
+  /** True makes the expanded sheet `maxHeight` high, so that it stays still when its content changes. */
+  isHeightFixed?: boolean;
   /** Reports the height at which the sheet rests. */
   onHeightChange: (height: number) => void;
   children: ReactNode;
 }
 
 /** A sheet over a map. A drag, or a press on its handle, collapses it to `summary`. */
-export function MapSheet({ summary, floatingButtons, maxHeight, onHeightChange, children }: MapSheetProps): ReactNode {
+export function MapSheet({
+  summary,
+  floatingButtons,
+  maxHeight,
+  isHeightFixed = false,
+  onHeightChange,
+  children,
+}: MapSheetProps): ReactNode {
   const { backgroundStyle, handleIndicatorStyle } = useSheetStyles();
   const [isExpanded, setIsExpanded] = useState(true);
   const [summaryHeight, setSummaryHeight] = useState(ESTIMATED_SUMMARY_HEIGHT);
@@ -36,7 +45,7 @@ export function MapSheet({ summary, floatingButtons, maxHeight, onHeightChange, 
   const topEdgeStyle = useAnimatedStyle(() => ({ height: sheetTop.get() }));
 
   const collapsedHeight = Math.min(HANDLE_HEIGHT + summaryHeight, maxHeight * MAX_COLLAPSED_FRACTION);
-  const expandedHeight = Math.min(HANDLE_HEIGHT + contentHeight, maxHeight);
+  const expandedHeight = isHeightFixed ? maxHeight : Math.min(HANDLE_HEIGHT + contentHeight, maxHeight);
   const snapPoints = useMemo(() => [collapsedHeight, expandedHeight], [collapsedHeight, expandedHeight]);
   const height = isExpanded ? expandedHeight : collapsedHeight;
   useEffect(() => onHeightChange(height), [height, onHeightChange]);

@@ -1,11 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { DeviceProps } from '../devices/device-route';
+import { parseCoordinates } from './parse-coordinates';
 import { ZoneEditor } from './zone-editor';
 import { ZoneEditorGuard } from './zone-editor-guard';
 import { buildNewZoneValues } from './zone-form';
 import { useCreateZoneMutation } from './zones.api';
 
+/** The `center` and `name` search parameters prefill the form. The default center is the child's last location. */
 export function NewZoneScreen({ device }: DeviceProps): ReactNode {
+  const { center = '', name = '' } = useLocalSearchParams<{ center?: string; name?: string }>();
   const [createZone] = useCreateZoneMutation();
   return (
     <ZoneEditorGuard device={device}>
@@ -13,7 +17,7 @@ export function NewZoneScreen({ device }: DeviceProps): ReactNode {
         <ZoneEditor
           device={device}
           title="New safe zone"
-          defaultValues={buildNewZoneValues(device.lastLocation)}
+          defaultValues={{ ...buildNewZoneValues(parseCoordinates(center) ?? device.lastLocation), name }}
           onSave={(input) => createZone({ deviceId: device.id, input }).unwrap()}
         />
       )}

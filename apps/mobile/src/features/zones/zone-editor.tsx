@@ -1,9 +1,12 @@
 import type { Coordinates } from '@family-safety/contract/geometry';
+import type { Place } from '@family-safety/contract/places';
 import type { ZoneInput } from '@family-safety/contract/zones';
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../design/button';
 import { playSuccessHaptic } from '../../design/haptics';
+import { spacing } from '../../design/tokens';
 import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { DiscardGuard } from '../../forms/discard-guard';
@@ -11,6 +14,7 @@ import { useCloseScreen } from '../../forms/use-close-screen';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import type { MapPadding } from '../../platform/map-view';
 import { usePlatformServices } from '../../platform/platform-services';
+import { PlaceSearch, PlaceSearchButton } from '../addresses/place-search';
 import { formatCoordinates } from '../devices/describe-location';
 import type { DeviceProps } from '../devices/device-route';
 import { useScrollToError } from './use-scroll-to-error';
@@ -44,7 +48,8 @@ export function ZoneEditor({
 }: ZoneEditorProps): ReactNode {
   const { map } = usePlatformServices();
   const closeScreen = useCloseScreen();
-  const { control, formState, setValue, submit, submitError } = useValidatedForm({
+  const [isSearching, setIsSearching] = useState(false);
+  const { control, formState, getValues, setValue, submit, submitError } = useValidatedForm({
     schema: ZoneFormSchema,
     defaultValues,
     async onSubmit(input) {
@@ -59,6 +64,17 @@ export function ZoneEditor({
     setValue('centerText', formatCoordinates(center), { shouldDirty: true, shouldValidate: true });
   }
 
+  function showSearch(isShown: boolean): void {
+    setIsSearching(isShown);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function selectPlace(place: Place): void {
+    setCenter(place);
+    if (getValues('name').trim() === '') setValue('name', place.name, { shouldDirty: true, shouldValidate: true });
+    showSearch(false);
+  }
+
   function renderMap(padding: MapPadding): ReactNode {
     return <ZoneEditorMap device={device} control={control} padding={padding} onCenterChange={setCenter} />;
   }
@@ -66,23 +82,41 @@ export function ZoneEditor({
   return (
     <ZoneEditorLayout
       title={title}
-      headerAction={headerAction}
+      headerAction={
+        <View style={styles.headerActions}>
+          {!isSearching && <PlaceSearchButton deviceId={device.id} onPress={() => showSearch(true)} />}
+          {headerAction}
+        </View>
+      }
       renderMap={map && renderMap}
       scrollViewRef={scrollViewRef}
       footer={
-        <>
-          <ErrorBanner error={submitError} />
-          <Button label="Save zone" isBusy={formState.isSubmitting} onPress={submit} />
-        </>
+        isSearching ? (
+          <Button label="Cancel search" variant="secondary" onPress={() => showSearch(false)} />
+        ) : (
+          <>
+            <ErrorBanner error={submitError} />
+            <Button label="Save zone" isBusy={formState.isSubmitting} onPress={submit} />
+          </>
+        )
       }
     >
       <Stack.Screen options={SCREEN_OPTIONS} />
-      <StaleDataBanner />
-      <ZoneNameField control={control} />
-      <ZoneCenterField device={device} control={control} onCenterChange={setCenter} />
-      <ZoneRadiusField control={control} />
-      <ZoneAlertFields device={device} control={control} />
+      {isSearching && <PlaceSearch deviceId={device.id} onSelect={selectPlace} onCancel={() => showSearch(false)} />}
+      <View style={isSearching ? styles.hidden : styles.fields}>
+        <StaleDataBanner />
+        <ZoneNameField control={control} />
+        <ZoneCenterField device={device} control={control} onCenterChange={setCenter} />
+        <ZoneRadiusField control={control} />
+        <ZoneAlertFields device={device} control={control} />
+      </View>
       {isDiscardGuarded && <DiscardGuard formState={formState} />}
     </ZoneEditorLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  headerActions: { flexDirection: 'row', gap: spacing.small },
+  fields: { gap: spacing.tiny },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,65 @@
+import type { LocationPoint } from '@family-safety/contract/locations';
+import type { SegmentOfKind, TimelineSegment } from '@family-safety/contract/timeline';
+import { MAX_ZONES_PER_DEVICE } from '@family-safety/contract/zones';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ValueButton } from '../../design/value-button';
+import { useNumberFormatter } from '../../formatting/use-number-formatter';
+import { formatCoordinates } from '../devices/describe-location';
+import { useHasPermission } from '../family/use-has-permission';
+import { useListZonesQuery } from '../zones/zones.api';
+import { listStayNames } from './describe-segment';
+import { isCoarse } from './segment-geometry';
+import type { PointSelection } from './use-history-selection';
+
+function listSegmentPoints({ startedAt, endedAt }: TimelineSegment, dayPoints: LocationPoint[]): LocationPoint[] {
+  const startTimeMs = Date.parse(startedAt);
+  const endTimeMs = Date.parse(endedAt);
+  return dayPoints.filter(({ recordedAt }) => {
+    const timeMs = Date.parse(recordedAt);
+    return timeMs >= startTimeMs && timeMs <= endTimeMs;
+  });
+}
+
+interface SegmentActionsProps {
+  deviceId: string;
+  segment: TimelineSegment;
+  dayPoints: LocationPoint[];
+  onSelectPoints: (selection: PointSelection) => void;
+}
+
+export function SegmentActions({ deviceId, segment, dayPoints, onSelectPoints }: SegmentActionsProps): ReactNode {
+  const formatNumber = useNumberFormatter();
+  const points = listSegmentPoints(segment, dayPoints);
+  const pointCountText = points.length === 1 ? '1 location' : `${formatNumber(points.length)} locations`;
+  return (
+    <>
+      {segment.kind === 'stay' && <SaveAsZoneButton deviceId={deviceId} stay={segment} />}
+      {points.length > 0 && (
+        <ValueButton
+          label="Show"
+          text={segment.kind === 'gap' ? 'Before and after' : pointCountText}
+          onPress={() => onSelectPoints({ kind: 'points', points, pointIndex: 0 })}
+        />
+      )}
+    </>
+  );
+}
+
+/** Offered to a user who may add a zone, for a precisely located stay that is in none. */
+function SaveAsZoneButton({ deviceId, stay }: { deviceId: string; stay: SegmentOfKind<'stay'> }): ReactNode {
+  const canManageZones = useHasPermission('manage_zones');
+  const { currentData: zones = [] } = useListZonesQuery(deviceId);
+  if (!canManageZones || stay.zone || isCoarse(stay) || zones.length >= MAX_ZONES_PER_DEVICE) return null;
+
+  const [stayName] = listStayNames(stay);
+  // "Near Lotus Town" differs from its `placeName`, and is too vague to name a zone.
+  const params = { deviceId, center: formatCoordinates(stay), name: stayName === stay.placeName ? stayName : '' };
+  return (
+    <ValueButton
+      label={stayName}
+      text="Save as safe zone"
+      onPress={() => router.push({ pathname: '/devices/[deviceId]/zones/new', params })}
+    />
+  );
+}
