@@ -79,6 +79,19 @@ test('a single outlier, at any index of a stay, adds no trip', () => {
   );
 });
 
+test.for([{ reports: [0, 0, 0, 2000] }, { reports: [2000, 0, 0, 0] }])(
+  'a single outlier at an end of the short track $reports adds no trip',
+  ({ reports }) => {
+    expect(buildSegments(reports)).toMatchObject([{ kind: 'stay', ...buildPosition(0) }]);
+  },
+);
+
+test('a coarse position at the end of an unfinished trip adds no distance', () => {
+  const segments = buildSegments([...AT_HOME, 100, 200, 300, 400, { ...buildPosition(1200), accuracyM: 900 }]);
+
+  expect(segments.at(-1)).toMatchObject({ kind: 'trip', distanceM: 400 });
+});
+
 test('a single outlier during a trip adds no distance', () => {
   const [, trip] = buildSegments([...AT_HOME, 100, 200, 5000, 400, 500, ...repeatReport(600, 10)]);
 

@@ -21,13 +21,19 @@ function buildStay({ lat, lng, accuracyM, arrivedAt, departedAt }: Waypoint): Un
   return { kind: 'stay', ...buildPeriod(arrivedAt, departedAt), lat, lng, accuracyM };
 }
 
+/** An end of a track is replaced by a more accurate `neighbor` that lies within its error. */
+function selectPathEnd(end: Waypoint, neighbor: Waypoint | undefined): Waypoint {
+  if (end.isStay || !neighbor || neighbor.accuracyM >= end.accuracyM) return end;
+  return calculateCertainDistanceM(end, neighbor) > 0 ? end : neighbor;
+}
+
 /** A waypoint joins the path only if it is certainly apart from the previous one, so jitter adds no distance. */
 function buildTrip({ origin, via, destination }: Leg): UnnamedSegment {
-  const pathWaypoints = [origin];
+  const pathWaypoints = [selectPathEnd(origin, via[0])];
   for (const waypoint of via) {
     if (calculateCertainDistanceM(pathWaypoints.at(-1) ?? origin, waypoint) > 0) pathWaypoints.push(waypoint);
   }
-  const path = [...pathWaypoints, destination].map(getCoordinates);
+  const path = [...pathWaypoints, selectPathEnd(destination, via.at(-1))].map(getCoordinates);
   const distanceM = Math.round(calculatePathLengthM(path));
   return { kind: 'trip', ...buildPeriod(origin.departedAt, destination.arrivedAt), path, distanceM };
 }

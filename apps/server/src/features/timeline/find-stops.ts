@@ -8,22 +8,28 @@ export interface Leg {
   destination: Waypoint;
 }
 
-/** Two stays at different places prove a trip. Otherwise it takes two points away from the stay: one can be an outlier. */
-function isRealTrip({ origin, via, destination }: Leg): boolean {
-  if (!origin.isStay && !destination.isStay) return true;
-  if (origin.isStay && destination.isStay && !isSamePlace(origin, destination)) return true;
-  const stay = origin.isStay ? origin : destination;
-  return [origin, ...via, destination].filter((waypoint) => !isSamePlace(stay, waypoint)).length >= 2;
+/** It takes two waypoints away from `place` to prove an absence from it, because one can be an outlier. */
+function provesAbsence({ origin, via, destination }: Leg, place: Waypoint): boolean {
+  return [origin, ...via, destination].filter((waypoint) => !isSamePlace(place, waypoint)).length >= 2;
 }
 
-/** Joins the two ends of a leg that was no trip into one stay, at the position that is better known. */
-function mergeLeg({ origin, destination }: Leg): Waypoint {
-  const isOriginBetter = origin.isStay && (!destination.isStay || origin.accuracyM <= destination.accuracyM);
-  return {
-    ...(isOriginBetter ? origin : destination),
-    arrivedAt: origin.arrivedAt,
-    departedAt: destination.departedAt,
-  };
+function isRealTrip(leg: Leg): boolean {
+  const { origin, via, destination } = leg;
+  if (origin.isStay && destination.isStay && !isSamePlace(origin, destination)) return true;
+  if (origin.isStay || destination.isStay) return provesAbsence(leg, origin.isStay ? origin : destination);
+  // In a track of only two points, nothing marks either as an outlier.
+  return via.length === 0 || (provesAbsence(leg, origin) && provesAbsence(leg, destination));
+}
+
+function selectBestPosition({ origin, via, destination }: Leg): Waypoint {
+  if (origin.isStay && (!destination.isStay || origin.accuracyM <= destination.accuracyM)) return origin;
+  return destination.isStay ? destination : (via[0] ?? destination);
+}
+
+/** Joins a leg that was no trip into one stay. */
+function mergeLeg(leg: Leg): Waypoint {
+  const { origin, destination } = leg;
+  return { ...selectBestPosition(leg), isStay: true, arrivedAt: origin.arrivedAt, departedAt: destination.departedAt };
 }
 
 /** A stay or an end of the track, with the waypoints of the trip that led to it. */
