@@ -23,8 +23,10 @@ export const ZoneCircle = memo(function ZoneCircle({ zone }: { zone: CircularAre
 
 export const AccuracyCircle = memo(function AccuracyCircle({
   location,
+  color = 'primary',
 }: {
   location: Pick<LocationPoint, 'lat' | 'lng' | 'accuracyM'>;
+  color?: 'primary' | 'danger';
 }): ReactNode {
   const map = useMap();
   const { colors } = useTheme();
@@ -32,8 +34,8 @@ export const AccuracyCircle = memo(function AccuracyCircle({
     <map.Circle
       center={location}
       radiusM={location.accuracyM}
-      fillColor={colors.primary + FILL_ALPHA_HEX}
-      strokeColor={colors.primary}
+      fillColor={colors[color] + FILL_ALPHA_HEX}
+      strokeColor={colors[color]}
       strokeWidth={1.5}
     />
   );

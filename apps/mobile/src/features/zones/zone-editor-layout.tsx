@@ -35,6 +35,7 @@ export function ZoneEditorLayout({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      automaticOffset
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.root, { backgroundColor: colors.surface }]}
     >
