@@ -15,11 +15,13 @@ export interface WatchCapabilities {
   /** Voice and video calls through the server. Without them, a call dials `simNumber`. */
   hasInAppCalls: boolean;
   hasReadReceipts: boolean;
-  hasSleepTracking: boolean;
-  hasExerciseTracking: boolean;
+  /** Every watch counts steps. */
+  hasSleepAndExercise: boolean;
   hasAlarmLabels: boolean;
   /** Whether the calls of contacts ring during quiet hours. */
   hasCallsInQuietHours: boolean;
+  /** Otherwise the watch dials its SOS contacts only if the server does not acknowledge the SOS. */
+  hasCallOnEverySos: boolean;
   maxContacts: number;
   /** The watch shows this many characters of a longer name. */
   maxContactNameLength: number;
@@ -34,10 +36,10 @@ export const WATCH_CAPABILITIES: Record<WatchProtocol, WatchCapabilities> = {
     bindTimeoutMs: BIND_TIMEOUT_MS,
     hasInAppCalls: true,
     hasReadReceipts: true,
-    hasSleepTracking: true,
-    hasExerciseTracking: true,
+    hasSleepAndExercise: true,
     hasAlarmLabels: true,
     hasCallsInQuietHours: true,
+    hasCallOnEverySos: false,
     maxContacts: MAX_CONTACTS_PER_DEVICE,
     maxContactNameLength: MAX_NAME_LENGTH,
     maxAlarms: MAX_ALARMS_PER_DEVICE,
@@ -50,10 +52,10 @@ export const WATCH_CAPABILITIES: Record<WatchProtocol, WatchCapabilities> = {
     bindTimeoutMs: 15 * MINUTE_MS,
     hasInAppCalls: false,
     hasReadReceipts: false,
-    hasSleepTracking: false,
-    hasExerciseTracking: false,
+    hasSleepAndExercise: false,
     hasAlarmLabels: false,
     hasCallsInQuietHours: false,
+    hasCallOnEverySos: true,
     maxContacts: 10,
     maxContactNameLength: 10,
     maxAlarms: 3,

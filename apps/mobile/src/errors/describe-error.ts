@@ -1,5 +1,4 @@
-import { MAX_ALARMS_PER_DEVICE } from '@family-safety/contract/alarms';
-import { MAX_CONTACTS_PER_DEVICE, MAX_SOS_CONTACTS_PER_DEVICE } from '@family-safety/contract/contacts';
+import { MAX_SOS_CONTACTS_PER_DEVICE } from '@family-safety/contract/contacts';
 import { MAX_DEVICES_PER_FAMILY } from '@family-safety/contract/devices';
 import { MAX_MEMBERS_PER_FAMILY } from '@family-safety/contract/family';
 import { MAX_QUIET_BLOCKS_PER_DEVICE } from '@family-safety/contract/quiet-hours';
@@ -59,10 +58,10 @@ const USER_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   sos_unresolved: "The watch can't be switched off during an SOS. Resolve the SOS first.",
   call_busy: 'The watch is on another call.',
   call_not_ringing: 'This call has ended, or someone else has answered it.',
-  contact_limit_reached: `A watch can have up to ${MAX_CONTACTS_PER_DEVICE} contacts. Remove one to add another.`,
+  contact_limit_reached: "This watch can't hold any more contacts. Remove one to add another.",
   sos_contact_limit_reached: `Up to ${MAX_SOS_CONTACTS_PER_DEVICE} SOS contacts`,
-  alarm_limit_reached: `A watch can have up to ${MAX_ALARMS_PER_DEVICE} alarms. Remove one to add another.`,
-  quiet_block_limit_reached: `A watch can have up to ${MAX_QUIET_BLOCKS_PER_DEVICE} quiet times. Remove one to add another.`,
+  alarm_limit_reached: "This watch can't hold any more alarms. Remove one to add another.",
+  quiet_block_limit_reached: `This watch can have up to ${MAX_QUIET_BLOCKS_PER_DEVICE} quiet times. Remove one to add another.`,
   daily_points_limit_reached: `You can send up to ${MAX_DAILY_POINTS} points a day to each watch.`,
   points_insufficient: "There aren't enough points for that yet.",
 

@@ -1,4 +1,5 @@
 import { AlarmFieldsSchema, type Alarm, type AlarmInput } from '@family-safety/contract/alarms';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Card } from '../../design/card';
@@ -50,6 +51,7 @@ function AlarmEditor({ device, item: alarm }: ItemEditorProps<Alarm>): ReactNode
         name="label"
         label="Label (optional)"
         placeholder="Such as Wake up"
+        hint={getCapabilities(device).hasAlarmLabels ? undefined : "Only for this app: the watch can't show labels."}
         returnKeyType="done"
       />
       {alarm && <EnabledField isEnabled={enabledField.value} onChange={enabledField.onChange} />}

@@ -1,4 +1,5 @@
 import { findNextAlarm } from '@family-safety/contract/alarms';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import type { WatchSettings } from '@family-safety/contract/watch-settings';
 import { router } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
@@ -12,8 +13,8 @@ import type { DeviceProps } from '../devices/device-route';
 import { formatUpcomingTime } from '../watch-settings/format-upcoming-time';
 import { useGetWatchSettingsQuery } from '../watch-settings/watch-settings.api';
 
-function summarizeAlarms(settings: WatchSettings, now: Date, formatter: DateFormatter): string {
-  const occurrence = findNextAlarm(settings, now);
+function summarizeAlarms(settings: WatchSettings, maxAlarms: number, now: Date, formatter: DateFormatter): string {
+  const occurrence = findNextAlarm({ ...settings, alarms: settings.alarms.slice(0, maxAlarms) }, now);
   if (occurrence) return `Next alarm ${formatUpcomingTime(occurrence.ringsAt, now, formatter)}`;
   return settings.alarms.length === 0 ? 'No alarms yet' : 'All alarms are off';
 }
@@ -27,7 +28,7 @@ export function AlarmsRow({ device }: DeviceProps): ReactNode {
     <ListRow
       leading={<IconTile icon={AlarmClock} tone="sleep" />}
       title="Alarms & quiet hours"
-      subtitle={settings ? summarizeAlarms(settings, now, formatter) : 'For waking up and for lessons'}
+      subtitle={settings ? summarizeAlarms(settings, getCapabilities(device).maxAlarms, now, formatter) : 'For waking up and for lessons'}
       onPress={() => router.push(`/devices/${device.id}/alarms`)}
     />
   );

@@ -1,5 +1,5 @@
-import { MAX_ALARMS_PER_DEVICE } from '@family-safety/contract/alarms';
 import { MAX_QUIET_BLOCKS_PER_DEVICE } from '@family-safety/contract/quiet-hours';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import { router } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Moon from 'lucide-react-native/icons/moon';
@@ -20,6 +20,7 @@ import { TimeZoneNote } from '../../formatting/time-zone-note';
 import type { DeviceProps } from '../devices/device-route';
 import { useHasPermission } from '../family/use-has-permission';
 import { QuietHoursSection } from '../quiet-hours/quiet-hours-section';
+import { describeListLimit } from '../watch-settings/describe-list-limit';
 import { SettingsListLayout } from '../watch-settings/settings-list-layout';
 import { SettingsLoader, type SettingsProps } from '../watch-settings/settings-loader';
 import { AlarmsSection } from './alarms-section';
@@ -64,7 +65,7 @@ function EmptySchedule({ device, canEdit }: DeviceProps & { canEdit: boolean }):
     <EmptyState
       illustration={<IconIllustration icon={AlarmClock} tone="sleep" />}
       title="Nothing set yet"
-      message={`Alarms ring on ${device.childName}'s watch, and quiet hours turn its games off for lessons or bedtime.`}
+      message={`Alarms ring on ${device.childName}'s watch, and quiet hours keep it from disturbing lessons or bedtime.`}
     >
       {canEdit && (
         <>
@@ -86,7 +87,8 @@ function EmptySchedule({ device, canEdit }: DeviceProps & { canEdit: boolean }):
 }
 
 function AddItemSheet({ device, settings, onClose }: SettingsProps & { onClose: () => void }): ReactNode {
-  const canAddAlarm = settings.alarms.length < MAX_ALARMS_PER_DEVICE;
+  const { maxAlarms } = getCapabilities(device);
+  const canAddAlarm = settings.alarms.length < maxAlarms;
   const canAddBlock = settings.quietBlocks.length < MAX_QUIET_BLOCKS_PER_DEVICE;
 
   function openEditor(pathSegment: 'alarms' | 'quiet-hours'): void {
@@ -100,7 +102,7 @@ function AddItemSheet({ device, settings, onClose }: SettingsProps & { onClose: 
         <ListRow
           leading={<IconTile icon={AlarmClock} tone={canAddAlarm ? 'primary' : 'neutral'} />}
           title="Alarm"
-          subtitle={canAddAlarm ? 'To wake up, or as a reminder' : describeError({ code: 'alarm_limit_reached' })}
+          subtitle={canAddAlarm ? 'To wake up, or as a reminder' : describeListLimit('alarms', settings.alarms.length, maxAlarms)}
           onPress={canAddAlarm ? () => openEditor('alarms') : undefined}
         />
         <Divider />

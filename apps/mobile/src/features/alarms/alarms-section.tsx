@@ -1,4 +1,5 @@
-import { MAX_ALARMS_PER_DEVICE, type Alarm } from '@family-safety/contract/alarms';
+import type { Alarm } from '@family-safety/contract/alarms';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import { router } from 'expo-router';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactNode } from 'react';
@@ -15,20 +16,22 @@ import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { formatWeekdays } from '../../formatting/weekdays';
 import type { DeviceProps } from '../devices/device-route';
 import { useHasPermission } from '../family/use-has-permission';
+import { describeListLimit } from '../watch-settings/describe-list-limit';
 import { EnabledToggle } from '../watch-settings/enabled-toggle';
 import { LimitBanner } from '../watch-settings/list-notes';
 import type { SettingsProps } from '../watch-settings/settings-loader';
 
 export function AlarmsSection({ device, settings }: SettingsProps): ReactNode {
   const canEdit = useHasPermission('manage_watch_settings');
+  const { maxAlarms } = getCapabilities(device);
   const alarms = [...settings.alarms].sort((first, second) => first.time.localeCompare(second.time));
   return (
     <>
-      <SectionHeader title="Alarms" detail={`${alarms.length} of ${MAX_ALARMS_PER_DEVICE}`} />
-      {alarms.length >= MAX_ALARMS_PER_DEVICE && <LimitBanner code="alarm_limit_reached" />}
+      <SectionHeader title="Alarms" detail={`${alarms.length} of ${maxAlarms}`} />
+      {alarms.length >= maxAlarms && <LimitBanner message={describeListLimit('alarms', alarms.length, maxAlarms)} />}
       <ListCard>
         {alarms.map((alarm) => (
-          <AlarmListRow key={alarm.id} device={device} alarm={alarm} canEdit={canEdit} />
+          <AlarmListRow key={alarm.id} device={device} alarm={alarm} canEdit={canEdit} isOverLimit={settings.alarms.indexOf(alarm) >= maxAlarms} />
         ))}
         {alarms.length === 0 && (
           <ListRow
@@ -42,15 +45,21 @@ export function AlarmsSection({ device, settings }: SettingsProps): ReactNode {
   );
 }
 
-function AlarmListRow({ device, alarm, canEdit }: DeviceProps & { alarm: Alarm; canEdit: boolean }): ReactNode {
+interface AlarmListRowProps extends DeviceProps {
+  alarm: Alarm;
+  canEdit: boolean;
+  isOverLimit: boolean;
+}
+
+function AlarmListRow({ device, alarm, canEdit, isOverLimit }: AlarmListRowProps): ReactNode {
   const localeSettings = useLocaleSettings();
   const time = useDateFormatter().formatTimeOfDay(alarm.time);
-  const details = [alarm.label, formatWeekdays(alarm.days, localeSettings)].filter(Boolean).join(' · ');
+  const details = [isOverLimit && 'Not on the watch', alarm.label, formatWeekdays(alarm.days, localeSettings)].filter(Boolean).join(' · ');
   const texts = (
     <>
       <Text
         variant="headline"
-        color={alarm.enabled ? 'text' : 'textMuted'}
+        color={alarm.enabled && !isOverLimit ? 'text' : 'textMuted'}
         maxFontSizeMultiplier={1.4}
         style={styles.time}
       >

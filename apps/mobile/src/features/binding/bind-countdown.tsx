@@ -1,5 +1,5 @@
-import { BIND_TIMEOUT_MS } from '@family-safety/contract/devices';
 import { SECOND_MS } from '@family-safety/contract/time';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../design/text';
@@ -8,11 +8,12 @@ import { useNow } from '../../formatting/use-now';
 import type { DeviceProps } from '../devices/device-route';
 
 /** The time that the watch has left to confirm. The server, not this countdown, ends the request. */
-export function BindCountdown({ device: { bindExpiresAt } }: DeviceProps): ReactNode {
+export function BindCountdown({ device }: DeviceProps): ReactNode {
+  const { bindExpiresAt } = device;
   const now = useNow(SECOND_MS);
   if (bindExpiresAt === null) return null;
-  // A phone whose clock is behind the server's would otherwise show more than BIND_TIMEOUT_MS.
-  const remainingMs = Math.min(Date.parse(bindExpiresAt) - now.getTime(), BIND_TIMEOUT_MS);
+  // A phone whose clock is behind the server's would otherwise show more than `bindTimeoutMs`.
+  const remainingMs = Math.min(Date.parse(bindExpiresAt) - now.getTime(), getCapabilities(device).bindTimeoutMs);
   return (
     <Text role="timer" variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.4} style={styles.timer}>
       {formatTimer(remainingMs)}

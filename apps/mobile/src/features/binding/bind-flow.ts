@@ -1,20 +1,28 @@
-import { DeviceInputSchema, type Device } from '@family-safety/contract/devices';
+import type { Device } from '@family-safety/contract/devices';
 import { router, useNavigationContainerRef } from 'expo-router';
 import { createContext, use } from 'react';
-import * as v from 'valibot';
+import { useWatch } from 'react-hook-form';
 import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { useValidatedForm, type ValidatedForm } from '../../forms/use-validated-form';
 import { useAppDispatch } from '../../store/hooks';
-import { useDeleteDeviceMutation, useRequestBindingMutation } from '../devices/devices.api';
+import { useDeleteDeviceMutation } from '../devices/devices.api';
 import { addCachedDevice } from '../devices/devices.events';
+import { createBindFormSchema, EMPTY_BIND_FORM, needsSimNumber, type BindFormOutput, type BindFormValues } from './bind-form';
+import { useListWatchGatewaysQuery, useRequestBindingMutation, useRequestReplacementMutation } from './binding.api';
 import { useBindPhoto, type BindPhoto } from './use-bind-photo';
 
-const BindFormSchema = v.pick(DeviceInputSchema, ['imei', 'childName', 'birthDate']);
-type BindFormValues = v.InferOutput<typeof BindFormSchema>;
+export type DetailsPath = '/bind/sim' | '/bind/child';
 
 /** The state that the steps share. It lives in their layout, so that going back and forth loses no input. */
 interface BindFlow extends BindPhoto {
-  form: ValidatedForm<BindFormValues, BindFormValues>;
+  form: ValidatedForm<BindFormValues, BindFormOutput>;
+  isReplacement: boolean;
+  hasSmsSetup: boolean;
+  /** The IMEI is the first step, unless there is a kind of watch to choose. */
+  imeiPath: '/bind' | '/bind/imei';
+  /** Undefined if that step is the last one before the request. */
+  pathAfterImei: DetailsPath | undefined;
+  pathAfterSim: DetailsPath | undefined;
   imeiErrorMessage: string | undefined;
   /** Cancels a pending request or removes a failed one, then returns to Home. */
   deleteRequest: (device: Device) => Promise<void>;
@@ -32,15 +40,22 @@ export function useBindFlow(): BindFlow {
 export function useBindFlowState(): BindFlow {
   const dispatch = useAppDispatch();
   const navigation = useNavigationContainerRef();
-  const { timeZone } = useLocaleSettings();
+  const { timeZone, regionCode } = useLocaleSettings();
+  const { data: gateways = [] } = useListWatchGatewaysQuery();
+  const [requestReplacement] = useRequestReplacementMutation();
   const [requestBinding] = useRequestBindingMutation();
   const [deleteDevice, requestDeletion] = useDeleteDeviceMutation();
   const bindPhoto = useBindPhoto();
 
-  async function sendRequest(values: BindFormValues): Promise<void> {
+  function postRequest({ replacesDeviceId, childName, birthDate, ...watch }: BindFormOutput): Promise<Device> {
+    if (replacesDeviceId !== null) return requestReplacement({ ...watch, deviceId: replacesDeviceId }).unwrap();
+    return requestBinding({ ...watch, childName, birthDate, timeZone }).unwrap();
+  }
+
+  async function sendRequest(values: BindFormOutput): Promise<void> {
     // A new request deletes the failed one with its photo, so the photo is loaded first.
     const photo = await bindPhoto.loadPhoto();
-    const device = await requestBinding({ ...values, timeZone }).unwrap();
+    const device = await postRequest(values);
     dispatch(addCachedDevice(device));
     bindPhoto.uploadPhoto(device.id, photo);
     // The status replaces every earlier step, so that going back from it leads to Home.
@@ -53,8 +68,8 @@ export function useBindFlowState(): BindFlow {
   }
 
   const form = useValidatedForm({
-    schema: BindFormSchema,
-    defaultValues: { imei: '', childName: '', birthDate: '' },
+    schema: createBindFormSchema(regionCode),
+    defaultValues: EMPTY_BIND_FORM,
     errorFields: { imei_already_bound: 'imei', bind_in_progress: 'imei' },
     onSubmit: sendRequest,
   });
@@ -62,5 +77,14 @@ export function useBindFlowState(): BindFlow {
   // `formState.errors` is kept current only once it has been read, so a step that mounts later would get stale errors.
   const imeiErrorMessage = form.formState.errors.imei?.message;
 
-  return { ...bindPhoto, form, imeiErrorMessage, deleteRequest, requestDeletion };
+  const [protocol, replacesDeviceId] = useWatch({ control: form.control, name: ['protocol', 'replacesDeviceId'] });
+  const isReplacement = replacesDeviceId !== null;
+  const hasSmsSetup = needsSimNumber({ protocol });
+  const pathAfterSim = isReplacement ? undefined : '/bind/child';
+
+  return {
+    ...bindPhoto, form, isReplacement, hasSmsSetup,
+    imeiPath: gateways.length === 0 ? '/bind' : '/bind/imei',
+    pathAfterImei: hasSmsSetup ? '/bind/sim' : pathAfterSim,
+    pathAfterSim, imeiErrorMessage, deleteRequest, requestDeletion };
 }

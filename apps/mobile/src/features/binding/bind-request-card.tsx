@@ -7,7 +7,7 @@ import { ListCard } from '../../design/list-card';
 import { ListRow } from '../../design/list-row';
 import type { DeviceProps } from '../devices/device-route';
 import { BindCountdown } from './bind-countdown';
-import { describeBindFailure } from './describe-bind-request';
+import { describeBindFailure, describePendingAction, describeWatch } from './describe-bind-request';
 
 /** Summarizes a pending or failed bind request, and opens its status. */
 export function BindRequestCard({ device }: DeviceProps): ReactNode {
@@ -17,15 +17,15 @@ export function BindRequestCard({ device }: DeviceProps): ReactNode {
       {device.bindState === 'pending' ? (
         <ListRow
           leading={<IconTile icon={Hourglass} tone="primary" />}
-          title={`Adding ${device.childName}'s watch`}
-          subtitle="Confirm on the watch"
+          title={`Adding ${describeWatch(device)}`}
+          subtitle={describePendingAction(device)}
           trailing={<BindCountdown device={device} />}
           onPress={openStatus}
         />
       ) : (
         <ListRow
           leading={<IconTile icon={CircleAlert} tone="warning" />}
-          title={`${device.childName}'s watch wasn't added`}
+          title={`${describeWatch(device)} wasn't added`}
           subtitle={describeBindFailure(device).title}
           onPress={openStatus}
         />

@@ -1,3 +1,4 @@
+import type { Device } from '@family-safety/contract/devices';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StackHeader } from '../../design/headers';
@@ -6,6 +7,8 @@ import { StepProgress } from '../../design/step-progress';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { useBindFlow } from './bind-flow';
+import { getFlowTitle, isReplacementDevice } from './describe-bind-request';
 
 const STEP_COUNT = 3;
 const ILLUSTRATION_HEIGHT = 240;
@@ -15,6 +18,8 @@ const FULL_SIZE_WINDOW_HEIGHT = 760;
 
 interface BindStepProps {
   stepNumber: number;
+  /** The request, once it has been sent. */
+  device?: Device;
   illustration?: ReactNode;
   title: string;
   message: string;
@@ -22,10 +27,11 @@ interface BindStepProps {
   children?: ReactNode;
 }
 
-export function BindStep({ stepNumber, illustration, title, message, footer, children }: BindStepProps): ReactNode {
+export function BindStep({ stepNumber, device, illustration, title, message, footer, children }: BindStepProps): ReactNode {
+  const { isReplacement } = useBindFlow();
   const header = (
     <>
-      <StackHeader title="Bind watch" />
+      <StackHeader title={getFlowTitle(device ? isReplacementDevice(device) : isReplacement)} />
       <StepProgress stepNumber={stepNumber} stepCount={STEP_COUNT} />
     </>
   );

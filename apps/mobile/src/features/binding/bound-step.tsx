@@ -8,6 +8,7 @@ import { ChildAvatar } from '../devices/child-avatar';
 import type { DeviceProps } from '../devices/device-route';
 import { useBindFlow } from './bind-flow';
 import { BindStep } from './bind-step';
+import { describeWatch, isReplacementDevice } from './describe-bind-request';
 import { PhotoUploadStatus } from './photo-upload-status';
 
 export function BoundStep({ device }: DeviceProps): ReactNode {
@@ -17,6 +18,7 @@ export function BoundStep({ device }: DeviceProps): ReactNode {
   return (
     <BindStep
       stepNumber={3}
+      device={device}
       illustration={
         <Confetti>
           <WatchIllustration tone="success">
@@ -24,8 +26,8 @@ export function BoundStep({ device }: DeviceProps): ReactNode {
           </WatchIllustration>
         </Confetti>
       }
-      title={`${device.childName}'s watch is ready`}
-      message={`Your family can now see where ${device.childName} is.`}
+      title={`${describeWatch(device)} is ready`}
+      message={isReplacementDevice(device) ? 'All records are kept. Contacts, alarms and points are on their way to it.' : `Your family can now see where ${device.childName} is.`}
       footer={<Button label="Go to Home" isBusy={photoUpload.isLoading} onPress={() => router.dismissTo('/')} />}
     >
       <PhotoUploadStatus device={device} />

@@ -1,5 +1,6 @@
 import type { BindFailureReason, Device } from '@family-safety/contract/devices';
 import { removeSeparators } from '@family-safety/contract/text';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import type { LucideIcon } from 'lucide-react-native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -36,8 +37,35 @@ const FAILURE_DESCRIPTIONS: Record<BindFailureReason, FailureDescription> = {
   },
 };
 
-export function describeBindFailure({ bindFailureReason }: Device): FailureDescription {
-  return FAILURE_DESCRIPTIONS[bindFailureReason ?? 'timeout'];
+const CODE_TIMEOUT_DESCRIPTION: FailureDescription = {
+  icon: TimerOff,
+  title: 'The time ran out',
+  advice:
+    "If no code appeared, check the IMEI and that the SIM card has data. Some newer watches only work with their maker's app.",
+};
+
+export function describeBindFailure(device: Device): FailureDescription {
+  const reason = device.bindFailureReason ?? 'timeout';
+  const isCodeTimeout = reason === 'timeout' && getCapabilities(device).bindMethod === 'code';
+  return isCodeTimeout ? CODE_TIMEOUT_DESCRIPTION : FAILURE_DESCRIPTIONS[reason];
+}
+
+export function describePendingAction(device: Device): string {
+  if (getCapabilities(device).bindMethod === 'prompt') return 'Confirm on the watch';
+  return device.isBindCodeSent ? 'Type the code from the watch' : 'Waiting for it to connect';
+}
+
+/** Whether `device` is a replacement request, or the result of one. */
+export function isReplacementDevice({ replacesDeviceId, replacementRequestId }: Device): boolean {
+  return replacesDeviceId !== null || replacementRequestId !== null;
+}
+
+export function describeWatch(device: Device): string {
+  return `${device.childName}'s ${isReplacementDevice(device) ? 'new watch' : 'watch'}`;
+}
+
+export function getFlowTitle(isReplacement: boolean): string {
+  return isReplacement ? 'Replace watch' : 'Bind watch';
 }
 
 /** `imei` can contain the separators that the user typed. */

@@ -4,27 +4,23 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../design/button';
-import { playErrorHaptic } from '../../design/haptics';
 import { WatchIllustration } from '../../design/illustrations/watch-illustration';
 import { useTheme } from '../../design/theme';
 import { FormTextField } from '../../forms/form-text-field';
 import { useBindFlow } from './bind-flow';
 import { BindStep } from './bind-step';
+import { StepFooter, useConfirmStep } from './step-footer';
 
-function openStep(path: '/bind/scan' | '/bind/child'): void {
+function openScanner(): void {
   Keyboard.dismiss();
-  router.navigate(path);
+  router.navigate('/bind/scan');
 }
 
 export function EnterImeiScreen(): ReactNode {
   const { colors } = useTheme();
-  const { form } = useBindFlow();
-
-  async function confirmImei(): Promise<void> {
-    const isValid = await form.trigger('imei', { shouldFocus: true });
-    if (isValid) openStep('/bind/child');
-    else playErrorHaptic();
-  }
+  const { form, isReplacement, pathAfterImei } = useBindFlow();
+  const confirmStep = useConfirmStep('imei', pathAfterImei);
+  const replacementMessage = `${form.getValues('childName')}'s records are kept, and the current watch works until the new one is confirmed.`;
 
   return (
     <BindStep
@@ -34,11 +30,11 @@ export function EnterImeiScreen(): ReactNode {
           <QrCode size={64} strokeWidth={1.6} color={colors.onAccent} />
         </WatchIllustration>
       }
-      title="Find the watch's code"
-      message="Switch the watch on, then scan its QR code or type its IMEI."
-      footer={<Button label="Continue" onPress={() => void confirmImei()} />}
+      title={isReplacement ? "Find the new watch's code" : "Find the watch's code"}
+      message={isReplacement ? replacementMessage : 'Switch the watch on, then scan its QR code or type its IMEI.'}
+      footer={<StepFooter isLastStep={pathAfterImei === undefined} onConfirm={confirmStep} />}
     >
-      <Button variant="secondary" label="Scan QR code" icon={ScanLine} onPress={() => openStep('/bind/scan')} />
+      <Button variant="secondary" label="Scan QR code" icon={ScanLine} onPress={openScanner} />
       <FormTextField
         control={form.control}
         name="imei"
@@ -48,7 +44,7 @@ export function EnterImeiScreen(): ReactNode {
         keyboardType="number-pad"
         autoComplete="off"
         onChange={() => form.clearErrors('imei')}
-        onSubmitEditing={() => void confirmImei()}
+        onSubmitEditing={confirmStep}
       />
     </BindStep>
   );

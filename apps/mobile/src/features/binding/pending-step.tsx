@@ -1,50 +1,29 @@
 import Check from 'lucide-react-native/icons/check';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../design/button';
-import { IconTile } from '../../design/icon-tile';
 import { WatchIllustration } from '../../design/illustrations/watch-illustration';
-import { ListCard } from '../../design/list-card';
-import { ListRow } from '../../design/list-row';
 import { Text } from '../../design/text';
 import { darkColors, radius, spacing } from '../../design/tokens';
-import { ErrorBanner } from '../../errors/error-banner';
 import type { DeviceProps } from '../devices/device-route';
 import { useGetFamilyQuery } from '../family/family.api';
-import { BindCountdown } from './bind-countdown';
-import { useBindFlow } from './bind-flow';
 import { BindStep } from './bind-step';
-import { describeImei } from './describe-bind-request';
-import { PhotoUploadStatus } from './photo-upload-status';
+import { describeWatch } from './describe-bind-request';
+import { CancelRequestFooter, PendingStatus } from './pending-parts';
 
 const CONFIRM_BUTTON_COLOR = '#17A672';
 
 export function PendingStep({ device }: DeviceProps): ReactNode {
-  const { deleteRequest, requestDeletion } = useBindFlow();
   return (
     <BindStep
       stepNumber={3}
+      device={device}
       illustration={<WatchPromptIllustration />}
-      title={`Confirm on ${device.childName}'s watch`}
+      title={`Confirm on ${describeWatch(device)}`}
       message="Tap the green tick on the watch to finish."
-      footer={
-        <>
-          <ErrorBanner error={requestDeletion.error} />
-          <Button variant="secondary" label="Cancel" onPress={() => void deleteRequest(device)} />
-        </>
-      }
+      footer={<CancelRequestFooter device={device} />}
     >
-      <ListCard>
-        <ListRow
-          leading={<IconTile icon={Hourglass} tone="primary" />}
-          title="Waiting for the watch"
-          subtitle={describeImei(device.imei)}
-          trailing={<BindCountdown device={device} />}
-        />
-      </ListCard>
-      <PhotoUploadStatus device={device} />
+      <PendingStatus device={device} />
     </BindStep>
   );
 }

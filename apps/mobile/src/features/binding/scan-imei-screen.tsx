@@ -57,13 +57,14 @@ export function ScanImeiScreen(): ReactNode {
 
 /** Typing the IMEI stays available in every state of the camera. */
 function ScanStep({ footer, ...stepProps }: Omit<ComponentProps<typeof BindStep>, 'stepNumber'>): ReactNode {
+  const { imeiPath } = useBindFlow();
   return (
     <BindStep
       stepNumber={1}
       footer={
         <>
           {footer}
-          <Button variant="secondary" label="Type the IMEI" onPress={() => router.dismissTo('/bind')} />
+          <Button variant="secondary" label="Type the IMEI" onPress={() => router.dismissTo(imeiPath)} />
         </>
       }
       {...stepProps}
@@ -79,7 +80,7 @@ function ImeiScanner({
   onCameraError: () => void;
 }): ReactNode {
   const { qrScanner } = usePlatformServices();
-  const { form } = useBindFlow();
+  const { form, imeiPath, pathAfterImei } = useBindFlow();
   const isFocused = useIsFocused();
   const [errorMessage, setErrorMessage] = useState<string>();
   // The camera reports a code repeatedly, also between the accepted scan and the next render.
@@ -96,7 +97,8 @@ function ImeiScanner({
     playSuccessHaptic();
     form.setValue('imei', imei, { shouldDirty: true });
     form.clearErrors('imei');
-    router.replace('/bind/child');
+    if (pathAfterImei === undefined) router.dismissTo(imeiPath);
+    else router.replace(pathAfterImei);
   }
 
   return (

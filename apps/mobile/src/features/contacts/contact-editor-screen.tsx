@@ -6,6 +6,8 @@ import {
   type ContactInput,
 } from '@family-safety/contract/contacts';
 import { formatPhoneNumber } from '@family-safety/contract/phone-number';
+import { MAX_NAME_LENGTH } from '@family-safety/contract/text';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
@@ -36,6 +38,7 @@ export function ContactEditorScreen({ device }: DeviceProps): ReactNode {
 
 function ContactEditor({ device, settings, item: contact }: ItemEditorProps<Contact>): ReactNode {
   const { regionCode } = useLocaleSettings();
+  const { maxContactNameLength } = getCapabilities(device);
   const itemKey: ItemKey = { deviceId: device.id, listName: 'contacts', itemId: contact?.id };
   const { name, phone, relation, isSos } = contact ?? NEW_CONTACT;
   const form = useValidatedForm({
@@ -57,6 +60,7 @@ function ContactEditor({ device, settings, item: contact }: ItemEditorProps<Cont
         name="name"
         label="Name"
         placeholder="As the watch will show it"
+        hint={maxContactNameLength < MAX_NAME_LENGTH ? `This watch shows the first ${maxContactNameLength} characters.` : undefined}
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={!contact}
@@ -73,12 +77,17 @@ function ContactEditor({ device, settings, item: contact }: ItemEditorProps<Cont
         autoComplete="tel"
       />
       <RelationField control={form.control} />
-      <SosField form={form} otherContacts={settings.contacts.filter(({ id }) => id !== contact?.id)} />
+      <SosField device={device} form={form} otherContacts={settings.contacts.filter(({ id }) => id !== contact?.id)} />
     </ItemEditorLayout>
   );
 }
 
-function SosField({ form, otherContacts }: { form: UseFormReturn<ContactInput>; otherContacts: Contact[] }): ReactNode {
+interface SosFieldProps extends DeviceProps {
+  form: UseFormReturn<ContactInput>;
+  otherContacts: Contact[];
+}
+
+function SosField({ device, form, otherContacts }: SosFieldProps): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'isSos' });
 
   function toggleSos(isSos: boolean): void {
@@ -91,7 +100,7 @@ function SosField({ form, otherContacts }: { form: UseFormReturn<ContactInput>; 
   }
 
   return (
-    <Field hint="The watch phones them if an SOS can't reach this app." error={fieldState.error?.message}>
+    <Field hint={getCapabilities(device).hasCallOnEverySos ? 'The watch phones them at every SOS.' : "The watch phones them if an SOS can't reach this app."} error={fieldState.error?.message}>
       <ListCard>
         <ListRow
           leading={<IconTile icon={Siren} tone="danger" />}

@@ -1,10 +1,10 @@
 import {
   countSosContacts,
-  MAX_CONTACTS_PER_DEVICE,
   MAX_SOS_CONTACTS_PER_DEVICE,
   type Contact,
 } from '@family-safety/contract/contacts';
 import { formatPhoneNumber } from '@family-safety/contract/phone-number';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import { router } from 'expo-router';
 import ContactIcon from 'lucide-react-native/icons/contact';
 import Plus from 'lucide-react-native/icons/plus';
@@ -21,12 +21,14 @@ import { ListRow } from '../../design/list-row';
 import { SectionHeader } from '../../design/section-header';
 import type { DeviceProps } from '../devices/device-route';
 import { useHasPermission } from '../family/use-has-permission';
+import { describeListLimit } from '../watch-settings/describe-list-limit';
 import { LimitBanner, SectionNote } from '../watch-settings/list-notes';
 import { SettingsListLayout } from '../watch-settings/settings-list-layout';
 import { SettingsLoader } from '../watch-settings/settings-loader';
 
 export function ContactsScreen({ device }: DeviceProps): ReactNode {
   const canEdit = useHasPermission('manage_watch_settings');
+  const { maxContacts, hasCallsInQuietHours } = getCapabilities(device);
   const title = `${device.childName}'s contacts`;
   return (
     <SettingsLoader device={device} title={title}>
@@ -36,7 +38,7 @@ export function ContactsScreen({ device }: DeviceProps): ReactNode {
           header={<StackHeader title={title} />}
           footer={
             canEdit &&
-            contacts.length < MAX_CONTACTS_PER_DEVICE && (
+            contacts.length < maxContacts && (
               <Button
                 label="Add a contact"
                 icon={Plus}
@@ -50,7 +52,7 @@ export function ContactsScreen({ device }: DeviceProps): ReactNode {
             <EmptyState
               illustration={<IconIllustration icon={ContactIcon} tone="primary" />}
               title="No contacts yet"
-              message={`Contacts appear on ${device.childName}'s watch, and their calls ring even in quiet hours.`}
+              message={`Contacts appear on ${device.childName}'s watch${hasCallsInQuietHours ? ', and their calls ring even in quiet hours' : ''}.`}
             />
           ) : (
             <ContactList device={device} contacts={contacts} canEdit={canEdit} />
@@ -66,16 +68,18 @@ function ContactList({
   contacts,
   canEdit,
 }: DeviceProps & { contacts: Contact[]; canEdit: boolean }): ReactNode {
+  const { maxContacts, hasCallsInQuietHours, hasCallOnEverySos } = getCapabilities(device);
   const sosCount = countSosContacts(contacts);
   const otherContacts = contacts.filter((contact) => !contact.isSos);
 
   function renderContact(contact: Contact): ReactNode {
+    const isOverLimit = contacts.indexOf(contact) >= maxContacts;
     return (
       <ListRow
         key={contact.id}
         leading={<Avatar name={contact.name} colorIndex={contacts.indexOf(contact)} size={40} />}
         title={contact.name}
-        subtitle={[contact.relation, formatPhoneNumber(contact.phone)].filter(Boolean).join(' · ')}
+        subtitle={[isOverLimit && 'Not in the phone book', contact.relation, formatPhoneNumber(contact.phone)].filter(Boolean).join(' · ')}
         onPress={canEdit ? () => router.push(`/devices/${device.id}/contacts/${contact.id}`) : undefined}
       />
     );
@@ -83,7 +87,7 @@ function ContactList({
 
   return (
     <>
-      {contacts.length >= MAX_CONTACTS_PER_DEVICE && <LimitBanner code="contact_limit_reached" />}
+      {contacts.length >= maxContacts && <LimitBanner message={describeListLimit('contacts', contacts.length, maxContacts)} />}
       <SectionHeader title="SOS contacts" detail={`${sosCount} of ${MAX_SOS_CONTACTS_PER_DEVICE}`} />
       <ListCard>
         {contacts.filter((contact) => contact.isSos).map(renderContact)}
@@ -95,7 +99,7 @@ function ContactList({
           />
         )}
       </ListCard>
-      <SectionNote>{"If an SOS can't reach this app, the watch phones its SOS contacts in this order."}</SectionNote>
+      <SectionNote>{hasCallOnEverySos ? 'At every SOS' : "If an SOS can't reach this app"}, the watch phones its SOS contacts in this order.</SectionNote>
       {otherContacts.length > 0 && (
         <>
           <SectionHeader title="Other contacts" />
@@ -103,7 +107,7 @@ function ContactList({
         </>
       )}
       <SectionNote>
-        {contacts.length} of {MAX_CONTACTS_PER_DEVICE} contacts. Their calls ring in quiet hours too.
+        {contacts.length} of {maxContacts} contacts. {hasCallsInQuietHours ? 'Their calls ring in quiet hours too.' : 'Quiet hours block their calls.'}
       </SectionNote>
     </>
   );

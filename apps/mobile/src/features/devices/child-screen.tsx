@@ -30,6 +30,7 @@ import { describeChildAge } from './describe-child-age';
 import { BatteryChip, PresenceChips } from './device-chips';
 import { DeviceRoute, type DeviceProps } from './device-route';
 import { useListDevicesQuery } from './devices.api';
+import { EncryptionNotice } from './encryption-notice';
 import { LocationCard } from './location-card';
 import { openDeviceMap } from './open-device-map';
 import { WatchCondition } from './watch-condition';
@@ -51,6 +52,7 @@ function ChildOverview({ device }: DeviceProps): ReactNode {
         onPress={() => openDeviceMap(device.id)}
       />
       <TimeZoneNote device={device} />
+      <EncryptionNotice device={device} />
       <View style={styles.tiles}>
         <HealthTile device={device} />
         <RewardsTile device={device} />

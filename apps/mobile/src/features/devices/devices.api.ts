@@ -1,5 +1,5 @@
 import { BatteryForecastSchema, type BatteryForecast } from '@family-safety/contract/device-status';
-import { DeviceSchema, type Device, type DeviceInput, type DeviceUpdate } from '@family-safety/contract/devices';
+import { DeviceSchema, type Device, type DeviceUpdate } from '@family-safety/contract/devices';
 import type { Upload } from '@family-safety/contract/media';
 import { createListSchema, type List } from '@family-safety/contract/primitives';
 import { api } from '../../store/api';
@@ -26,10 +26,6 @@ export const devicesApi = api.injectEndpoints({
       transformResponse: (forecast: BatteryForecast, _meta, { deviceId }) => ({ ...forecast, deviceId }),
       providesTags: ['Devices'],
     }),
-    requestBinding: build.mutation<Device, DeviceInput>({
-      query: (body) => ({ url: '/v1/devices', method: 'POST', body }),
-      responseSchema: DeviceSchema,
-    }),
     updateDevice: build.mutation<Device, { deviceId: string; update: DeviceUpdate }>({
       query: ({ deviceId, update }) => ({ url: `/v1/devices/${deviceId}`, method: 'PATCH', body: update }),
       responseSchema: DeviceSchema,
@@ -55,7 +51,6 @@ export const devicesApi = api.injectEndpoints({
 export const {
   useListDevicesQuery,
   useGetBatteryForecastQuery,
-  useRequestBindingMutation,
   useUpdateDeviceMutation,
   useDeleteDeviceMutation,
   useSetChildPhotoMutation,

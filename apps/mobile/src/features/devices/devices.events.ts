@@ -4,9 +4,14 @@ import type { AppThunk } from '../../store/store';
 import { upsertById } from '../../store/upsert-by-id';
 import { devicesApi } from './devices.api';
 
+/** A completed replacement has no `device_removed` event: the device that it has changed names it instead. */
+function omitCompletedReplacements(devices: Device[]): Device[] {
+  return devices.filter(({ id }) => !devices.some(({ replacementRequestId }) => replacementRequestId === id));
+}
+
 function updateCachedDevices(updateDevices: (devices: Device[]) => Device[]): AppThunk {
   return (dispatch, getState) => {
-    dispatch(devicesApi.util.updateQueryData('listDevices', undefined, updateDevices));
+    dispatch(devicesApi.util.updateQueryData('listDevices', undefined, (devices) => omitCompletedReplacements(updateDevices(devices))));
     // A response in flight may predate the event and would overwrite it, so one more fetch follows that response.
     const { isLoading } = devicesApi.endpoints.listDevices.select()(getState());
     if (isLoading) dispatch(devicesApi.util.invalidateTags(['Devices']));

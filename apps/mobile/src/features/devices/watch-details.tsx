@@ -1,4 +1,5 @@
 import { formatPhoneNumber } from '@family-safety/contract/phone-number';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../design/list-card';
@@ -9,6 +10,7 @@ import { formatAge } from '../../formatting/durations';
 import { useNow } from '../../formatting/use-now';
 import type { DeviceProps } from './device-route';
 import { describeTimeZone } from './time-zones';
+import { WATCH_KINDS } from './watch-kinds';
 
 export function WatchDetails({ device }: DeviceProps): ReactNode {
   const now = useNow();
@@ -22,6 +24,8 @@ export function WatchDetails({ device }: DeviceProps): ReactNode {
         />
         <DetailRow label="Time zone" value={describeTimeZone(device.timeZone)} />
         {device.simNumber !== null && <DetailRow label="SIM number" value={formatPhoneNumber(device.simNumber)} />}
+        {!getCapabilities(device).hasInAppCalls && <DetailRow label="Calls" value="By phone, without video" />}
+        <DetailRow label="Kind" value={WATCH_KINDS[device.protocol].name} />
         <DetailRow label="IMEI" value={device.imei} />
       </ListCard>
     </>

@@ -12,6 +12,7 @@ import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
 import { BindRequestCard } from '../binding/bind-request-card';
+import { isDeviceLimitReached } from '../devices/device-limit';
 import { NoWatchState } from '../devices/no-watch-state';
 import { useHasPermission } from '../family/use-has-permission';
 import { NotificationsOffBanner } from '../notifications/notifications-off-banner';
@@ -20,10 +21,6 @@ import { HomeSkeleton } from './home-skeleton';
 import { useHomeQuery, type HomeQuery } from './use-home-query';
 
 const DEVICE_LIMIT_MESSAGE = `${MAX_DEVICES_PER_FAMILY} of ${MAX_DEVICES_PER_FAMILY} watches, the most a family can have`;
-
-function isDeviceLimitReached(devices: Device[]): boolean {
-  return devices.filter(({ bindState }) => bindState !== 'failed').length >= MAX_DEVICES_PER_FAMILY;
-}
 
 export function HomeScreen(): ReactNode {
   const query = useHomeQuery();

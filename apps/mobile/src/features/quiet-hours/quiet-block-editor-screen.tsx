@@ -60,7 +60,7 @@ function QuietBlockEditor({ device, item: block }: ItemEditorProps<QuietBlock>):
       itemKey={itemKey}
       noun="quiet time"
       form={form}
-      deletionMessage="It will no longer turn off games or mute unknown callers. To pause it instead, switch it off."
+      deletionMessage="The watch will no longer go quiet at this time. To pause it instead, switch it off."
     >
       <Card>
         <Field error={endState.error?.message}>
@@ -77,7 +77,7 @@ function QuietBlockEditor({ device, item: block }: ItemEditorProps<QuietBlock>):
         <DaysField days={daysField.value} error={daysState.error?.message} onChange={daysField.onChange} />
       </Card>
       {block && <EnabledField isEnabled={enabledField.value ?? enabled} onChange={enabledField.onChange} />}
-      <QuietHoursNote />
+      <QuietHoursNote device={device} />
     </ItemEditorLayout>
   );
 }

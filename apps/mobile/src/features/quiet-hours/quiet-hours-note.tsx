@@ -1,8 +1,14 @@
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactNode } from 'react';
+import { Banner } from '../../design/banner';
+import type { DeviceProps } from '../devices/device-route';
 import { SectionNote } from '../watch-settings/list-notes';
 
-export function QuietHoursNote(): ReactNode {
-  return (
+export function QuietHoursNote({ device }: DeviceProps): ReactNode {
+  return getCapabilities(device).hasCallsInQuietHours ? (
     <SectionNote>Games are off and unknown callers are muted. Contacts, family calls and SOS still work.</SectionNote>
+  ) : (
+    <Banner tone="warning" icon={PhoneOff} message="In quiet hours this watch blocks all calls, your family's too." />
   );
 }

@@ -17,6 +17,7 @@ import { useNow } from '../../formatting/use-now';
 import { formatWeekday, formatWeekdays, listWeekdays } from '../../formatting/weekdays';
 import type { DeviceProps } from '../devices/device-route';
 import { useHasPermission } from '../family/use-has-permission';
+import { describeListLimit } from '../watch-settings/describe-list-limit';
 import { EnabledToggle } from '../watch-settings/enabled-toggle';
 import { LimitBanner } from '../watch-settings/list-notes';
 import type { SettingsProps } from '../watch-settings/settings-loader';
@@ -33,7 +34,7 @@ export function QuietHoursSection({ device, settings }: SettingsProps): ReactNod
   return (
     <>
       <SectionHeader title="Quiet hours" detail={`${blocks.length} of ${MAX_QUIET_BLOCKS_PER_DEVICE}`} />
-      {blocks.length >= MAX_QUIET_BLOCKS_PER_DEVICE && <LimitBanner code="quiet_block_limit_reached" />}
+      {blocks.length >= MAX_QUIET_BLOCKS_PER_DEVICE && <LimitBanner message={describeListLimit('quiet times', blocks.length, MAX_QUIET_BLOCKS_PER_DEVICE)} />}
       <ListCard>
         {blocks.length > 0 ? (
           <UpcomingQuietDay settings={settings} />
@@ -48,7 +49,7 @@ export function QuietHoursSection({ device, settings }: SettingsProps): ReactNod
           <QuietBlockRow key={block.id} device={device} block={block} canEdit={canEdit} />
         ))}
       </ListCard>
-      <QuietHoursNote />
+      <QuietHoursNote device={device} />
     </>
   );
 }

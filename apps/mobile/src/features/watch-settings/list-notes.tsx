@@ -1,11 +1,9 @@
-import type { ErrorCode } from '@family-safety/contract/errors';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../design/banner';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
-import { describeError } from '../../errors/describe-error';
 import { useHasPermission } from '../family/use-has-permission';
 
 /** Explains the card above it. */
@@ -18,9 +16,9 @@ export function SectionNote({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Tells an admin why a full list takes no further item. */
-export function LimitBanner({ code }: { code: ErrorCode }): ReactNode {
+export function LimitBanner({ message }: { message: string }): ReactNode {
   const canEdit = useHasPermission('manage_watch_settings');
-  return canEdit && <Banner tone="primary" icon={Info} message={describeError({ code })} />;
+  return canEdit && <Banner tone="primary" icon={Info} message={message} />;
 }
 
 const styles = StyleSheet.create({ note: { paddingHorizontal: spacing.tiny } });

@@ -7,6 +7,7 @@ import {
 } from '../../authorization/require-permission';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { publishEvents, publishFamilyEvent } from '../../realtime/events';
+import { deleteJobsReferencing } from '../../scheduler/job-queue';
 import type { FindAddress } from '../addresses/address';
 import { rescheduleDeadlines } from '../arrivals/reschedule-deadlines';
 import { hasSettingsChange } from '../watch-settings/settings-document';
@@ -79,6 +80,7 @@ export async function eraseDevice(
 ): Promise<void> {
   for (const request of await listReplacementRequests(transaction, id)) await eraseDevice(transaction, request);
   await deleteDeviceRow(transaction, id);
+  await deleteJobsReferencing(transaction, id);
   await publishFamilyEvent(transaction, familyId, { type: 'device_removed', deviceId: id });
   // A failed request sends nothing to the watch, which may have been bound to another family since.
   if (bindState === 'bound') await publishEvents(transaction, [{ type: 'binding_changed', imei }]);

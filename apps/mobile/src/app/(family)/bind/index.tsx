@@ -1,1 +1,1 @@
-export { EnterImeiScreen as default } from '../../../features/binding/enter-imei-screen';
+export { BindStartScreen as default } from '../../../features/binding/bind-start-screen';

@@ -1,0 +1,1 @@
+export { EnterImeiScreen as default } from '../../../features/binding/enter-imei-screen';

@@ -1,0 +1,1 @@
+export { EnterSimScreen as default } from '../../../features/binding/enter-sim-screen';

@@ -1,0 +1,1 @@
+export { EncryptionWarningScreen as default } from '../../../features/binding/encryption-warning-screen';

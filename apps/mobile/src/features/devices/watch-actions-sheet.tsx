@@ -1,0 +1,88 @@
+import type { Device } from '@family-safety/contract/devices';
+import { router, type Href } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Replace from 'lucide-react-native/icons/replace';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ConfirmSheet } from '../../design/confirm-sheet';
+import { Divider } from '../../design/divider';
+import { IconTile } from '../../design/icon-tile';
+import { ListRow } from '../../design/list-row';
+import { ModalSheet } from '../../design/modal-sheet';
+import { useShowToast } from '../../design/toast';
+import { describeError } from '../../errors/describe-error';
+import type { DeviceProps } from './device-route';
+import { useDeleteDeviceMutation } from './devices.api';
+
+interface SheetProps extends DeviceProps {
+  onClose: () => void;
+}
+
+export function WatchActionsSheet({
+  device,
+  pendingReplacement,
+  onClose,
+}: SheetProps & { pendingReplacement: Device | undefined }): ReactNode {
+  const [isConfirmingUnbind, setIsConfirmingUnbind] = useState(false);
+  if (isConfirmingUnbind) return <UnbindSheet device={device} onClose={onClose} />;
+
+  function openScreen(href: Href): void {
+    onClose();
+    router.push(href);
+  }
+
+  return (
+    <ModalSheet title={`${device.childName}'s watch`} onClose={onClose}>
+      <View>
+        <ListRow
+          leading={<IconTile icon={Pencil} tone="primary" />}
+          title="Edit child"
+          subtitle="Name, photo, time zone and SIM number"
+          onPress={() => openScreen(`/devices/${device.id}/edit`)}
+        />
+        <Divider />
+        <ListRow
+          leading={<IconTile icon={Replace} tone="primary" />}
+          title={pendingReplacement ? 'Finish replacing' : 'Replace watch'}
+          subtitle="For a new or reset watch. Keeps all records"
+          onPress={() => openScreen(pendingReplacement ? `/bind/${pendingReplacement.id}` : `/bind?deviceId=${device.id}`)}
+        />
+        <Divider />
+        <ListRow
+          leading={<IconTile icon={Unlink} tone="danger" />}
+          title="Unbind watch"
+          titleColor="danger"
+          subtitle="Erases all records"
+          trailing={null}
+          onPress={() => setIsConfirmingUnbind(true)}
+        />
+      </View>
+    </ModalSheet>
+  );
+}
+
+function UnbindSheet({ device: { id, childName }, onClose }: SheetProps): ReactNode {
+  const [deleteDevice, { isLoading, error }] = useDeleteDeviceMutation();
+  const showToast = useShowToast();
+
+  async function unbindWatch(): Promise<void> {
+    const result = await deleteDevice(id);
+    if (result.error) return;
+    onClose();
+    showToast({ icon: Unlink, tone: 'success', title: `${childName}'s watch was unbound` });
+  }
+
+  return (
+    <ConfirmSheet
+      title={`Unbind ${childName}'s watch?`}
+      message={`This erases ${childName}'s locations, safe zones, chat, photos, health and points for the whole family, and can't be undone. To keep them for another watch, choose Replace watch instead.`}
+      confirmLabel="Unbind and erase"
+      cancelLabel="Keep the watch"
+      isBusy={isLoading}
+      errorMessage={error && describeError(error)}
+      onConfirm={() => void unbindWatch()}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import type { WatchProtocol } from '@family-safety/contract/devices';
+import type { LucideIcon } from 'lucide-react-native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Watch from 'lucide-react-native/icons/watch';
+
+export const WATCH_KINDS: Record<WatchProtocol, { name: string; description: string; icon: LucideIcon }> = {
+  json: { name: 'Family Safety watch', description: 'Made to work with this app', icon: ShieldCheck },
+  setracker: { name: 'SeTracker watch', description: 'Sold for the SeTracker app, as Wonlex and others', icon: Watch },
+};
