@@ -8,7 +8,7 @@ import type { BoundWatch, WatchIdentity } from '../features/devices/watch-identi
 import type { Logger } from '../logger';
 import { closeAfterError } from '../realtime/close-after-error';
 import type { ConnectionStarter } from './connection-starter';
-import type { DownlinkSource, DownlinkSources } from './downlink-sources';
+import type { DownlinkSources } from './downlink-sources';
 import type { UplinkRouter } from './uplink-router';
 import type { WatchTransport } from './watch-transport';
 

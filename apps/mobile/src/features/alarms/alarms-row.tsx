@@ -28,7 +28,11 @@ export function AlarmsRow({ device }: DeviceProps): ReactNode {
     <ListRow
       leading={<IconTile icon={AlarmClock} tone="sleep" />}
       title="Alarms & quiet hours"
-      subtitle={settings ? summarizeAlarms(settings, getCapabilities(device).maxAlarms, now, formatter) : 'For waking up and for lessons'}
+      subtitle={
+        settings
+          ? summarizeAlarms(settings, getCapabilities(device).maxAlarms, now, formatter)
+          : 'For waking up and for lessons'
+      }
       onPress={() => router.push(`/devices/${device.id}/alarms`)}
     />
   );

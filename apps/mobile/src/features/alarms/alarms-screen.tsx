@@ -102,7 +102,11 @@ function AddItemSheet({ device, settings, onClose }: SettingsProps & { onClose: 
         <ListRow
           leading={<IconTile icon={AlarmClock} tone={canAddAlarm ? 'primary' : 'neutral'} />}
           title="Alarm"
-          subtitle={canAddAlarm ? 'To wake up, or as a reminder' : describeListLimit('alarms', settings.alarms.length, maxAlarms)}
+          subtitle={
+            canAddAlarm
+              ? 'To wake up, or as a reminder'
+              : describeListLimit('alarms', settings.alarms.length, maxAlarms)
+          }
           onPress={canAddAlarm ? () => openEditor('alarms') : undefined}
         />
         <Divider />

@@ -31,7 +31,13 @@ export function AlarmsSection({ device, settings }: SettingsProps): ReactNode {
       {alarms.length >= maxAlarms && <LimitBanner message={describeListLimit('alarms', alarms.length, maxAlarms)} />}
       <ListCard>
         {alarms.map((alarm) => (
-          <AlarmListRow key={alarm.id} device={device} alarm={alarm} canEdit={canEdit} isOverLimit={settings.alarms.indexOf(alarm) >= maxAlarms} />
+          <AlarmListRow
+            key={alarm.id}
+            device={device}
+            alarm={alarm}
+            canEdit={canEdit}
+            isOverLimit={settings.alarms.indexOf(alarm) >= maxAlarms}
+          />
         ))}
         {alarms.length === 0 && (
           <ListRow
@@ -54,7 +60,9 @@ interface AlarmListRowProps extends DeviceProps {
 function AlarmListRow({ device, alarm, canEdit, isOverLimit }: AlarmListRowProps): ReactNode {
   const localeSettings = useLocaleSettings();
   const time = useDateFormatter().formatTimeOfDay(alarm.time);
-  const details = [isOverLimit && 'Not on the watch', alarm.label, formatWeekdays(alarm.days, localeSettings)].filter(Boolean).join(' · ');
+  const details = [isOverLimit && 'Not on the watch', alarm.label, formatWeekdays(alarm.days, localeSettings)]
+    .filter(Boolean)
+    .join(' · ');
   const texts = (
     <>
       <Text

@@ -7,7 +7,13 @@ import { useValidatedForm, type ValidatedForm } from '../../forms/use-validated-
 import { useAppDispatch } from '../../store/hooks';
 import { useDeleteDeviceMutation } from '../devices/devices.api';
 import { addCachedDevice } from '../devices/devices.events';
-import { createBindFormSchema, EMPTY_BIND_FORM, needsSimNumber, type BindFormOutput, type BindFormValues } from './bind-form';
+import {
+  createBindFormSchema,
+  EMPTY_BIND_FORM,
+  needsSimNumber,
+  type BindFormOutput,
+  type BindFormValues,
+} from './bind-form';
 import { useListWatchGatewaysQuery, useRequestBindingMutation, useRequestReplacementMutation } from './binding.api';
 import { useBindPhoto, type BindPhoto } from './use-bind-photo';
 
@@ -83,8 +89,15 @@ export function useBindFlowState(): BindFlow {
   const pathAfterSim = isReplacement ? undefined : '/bind/child';
 
   return {
-    ...bindPhoto, form, isReplacement, hasSmsSetup,
+    ...bindPhoto,
+    form,
+    isReplacement,
+    hasSmsSetup,
     imeiPath: gateways.length === 0 ? '/bind' : '/bind/imei',
     pathAfterImei: hasSmsSetup ? '/bind/sim' : pathAfterSim,
-    pathAfterSim, imeiErrorMessage, deleteRequest, requestDeletion };
+    pathAfterSim,
+    imeiErrorMessage,
+    deleteRequest,
+    requestDeletion,
+  };
 }

@@ -27,7 +27,15 @@ interface BindStepProps {
   children?: ReactNode;
 }
 
-export function BindStep({ stepNumber, device, illustration, title, message, footer, children }: BindStepProps): ReactNode {
+export function BindStep({
+  stepNumber,
+  device,
+  illustration,
+  title,
+  message,
+  footer,
+  children,
+}: BindStepProps): ReactNode {
   const { isReplacement } = useBindFlow();
   const header = (
     <>

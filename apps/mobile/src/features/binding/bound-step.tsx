@@ -27,7 +27,11 @@ export function BoundStep({ device }: DeviceProps): ReactNode {
         </Confetti>
       }
       title={`${describeWatch(device)} is ready`}
-      message={isReplacementDevice(device) ? 'All records are kept. Contacts, alarms and points are on their way to it.' : `Your family can now see where ${device.childName} is.`}
+      message={
+        isReplacementDevice(device)
+          ? 'All records are kept. Contacts, alarms and points are on their way to it.'
+          : `Your family can now see where ${device.childName} is.`
+      }
       footer={<Button label="Go to Home" isBusy={photoUpload.isLoading} onPress={() => router.dismissTo('/')} />}
     >
       <PhotoUploadStatus device={device} />

@@ -67,7 +67,14 @@ export function FailedStep({ device }: DeviceProps): ReactNode {
           onPress={editRequest}
         />
       </ListCard>
-      {replacesDeviceId !== null && (<StatusLine icon={ShieldCheck} tone="success" text={`Nothing changed for ${childName}'s current watch`} isCentered />)}
+      {replacesDeviceId !== null && (
+        <StatusLine
+          icon={ShieldCheck}
+          tone="success"
+          text={`Nothing changed for ${childName}'s current watch`}
+          isCentered
+        />
+      )}
     </BindStep>
   );
 }

@@ -71,7 +71,9 @@ test('the request has the protocol, and the SIM number in E.164 format', async (
 
   await pressButton('Continue');
 
-  expect(server.getRequests('POST /v1/devices')).toMatchObject([{ body: { protocol: 'setracker', simNumber: SIM_NUMBER } }]);
+  expect(server.getRequests('POST /v1/devices')).toMatchObject([
+    { body: { protocol: 'setracker', simNumber: SIM_NUMBER } },
+  ]);
 });
 
 test('a replacement whose IMEI is refused returns from the SIM number to the IMEI', async () => {

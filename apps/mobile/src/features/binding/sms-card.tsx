@@ -43,7 +43,8 @@ export function SmsCard({
     setErrorMessage(undefined);
     externalApps.sendSms(simNumber, text).then(
       () => onOpen(messageNumber),
-      () => setErrorMessage(`We couldn't open your messages. Send this text to ${formatPhoneNumber(simNumber)} yourself.`),
+      () =>
+        setErrorMessage(`We couldn't open your messages. Send this text to ${formatPhoneNumber(simNumber)} yourself.`),
     );
   }
 

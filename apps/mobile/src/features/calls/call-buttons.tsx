@@ -1,3 +1,4 @@
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import Phone from 'lucide-react-native/icons/phone';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
@@ -12,15 +13,18 @@ import { useStartCall } from './use-start-call';
 
 export function CallButtons({ device }: DeviceProps): ReactNode {
   const startCall = useStartCall();
+  const { hasInAppCalls } = getCapabilities(device);
   const sharedProps = {
     colors: useTheme().tones.primary,
-    isDisabled: useAppSelector(selectIsOffline),
+    isDisabled: useAppSelector(selectIsOffline) && hasInAppCalls,
     style: styles.button,
   };
   return (
     <View style={styles.row}>
       <CallIconButton label="Voice call" icon={Phone} onPress={() => startCall(device, 'voice')} {...sharedProps} />
-      <CallIconButton label="Video call" icon={Video} onPress={() => startCall(device, 'video')} {...sharedProps} />
+      {hasInAppCalls && (
+        <CallIconButton label="Video call" icon={Video} onPress={() => startCall(device, 'video')} {...sharedProps} />
+      )}
     </View>
   );
 }

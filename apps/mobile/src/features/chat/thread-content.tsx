@@ -1,3 +1,5 @@
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
+import Info from 'lucide-react-native/icons/info';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 import Watch from 'lucide-react-native/icons/watch';
 import { useMemo, type ReactNode } from 'react';
@@ -51,6 +53,7 @@ export function ThreadContent({ device }: DeviceProps): ReactNode {
       ) : (
         <MessageList device={device} items={items} olderMessages={olderMessages}>
           <TimeZoneNote device={device} />
+          <MissingFeaturesLine device={device} />
           {!device.online && !isOffline && (
             <StatusLine icon={Watch} tone="neutral" text="Messages wait until the watch is online." />
           )}
@@ -68,8 +71,16 @@ function EmptyThread({ device }: DeviceProps): ReactNode {
         title={`Say hello to ${device.childName}`}
         message="Type a message, or hold the microphone to record one. Everyone in the family sees this chat."
       />
+      <MissingFeaturesLine device={device} />
     </ScrollView>
   );
+}
+
+function MissingFeaturesLine({ device }: DeviceProps): ReactNode {
+  const { hasInAppCalls, hasReadReceipts } = getCapabilities(device);
+  const missingFeatures = [!hasInAppCalls && 'video calls', !hasReadReceipts && 'read receipts'].filter(Boolean);
+  if (missingFeatures.length === 0) return null;
+  return <StatusLine icon={Info} tone="neutral" text={`This watch has no ${missingFeatures.join(' or ')}.`} />;
 }
 
 function ThreadSkeleton(): ReactNode {

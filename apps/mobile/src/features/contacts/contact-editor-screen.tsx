@@ -60,7 +60,11 @@ function ContactEditor({ device, settings, item: contact }: ItemEditorProps<Cont
         name="name"
         label="Name"
         placeholder="As the watch will show it"
-        hint={maxContactNameLength < MAX_NAME_LENGTH ? `This watch shows the first ${maxContactNameLength} characters.` : undefined}
+        hint={
+          maxContactNameLength < MAX_NAME_LENGTH
+            ? `This watch shows the first ${maxContactNameLength} characters.`
+            : undefined
+        }
         autoCapitalize="words"
         autoCorrect={false}
         autoFocus={!contact}
@@ -100,7 +104,14 @@ function SosField({ device, form, otherContacts }: SosFieldProps): ReactNode {
   }
 
   return (
-    <Field hint={getCapabilities(device).hasCallOnEverySos ? 'The watch phones them at every SOS.' : "The watch phones them if an SOS can't reach this app."} error={fieldState.error?.message}>
+    <Field
+      hint={
+        getCapabilities(device).hasCallOnEverySos
+          ? 'The watch phones them at every SOS.'
+          : "The watch phones them if an SOS can't reach this app."
+      }
+      error={fieldState.error?.message}
+    >
       <ListCard>
         <ListRow
           leading={<IconTile icon={Siren} tone="danger" />}

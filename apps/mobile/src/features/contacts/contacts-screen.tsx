@@ -1,8 +1,4 @@
-import {
-  countSosContacts,
-  MAX_SOS_CONTACTS_PER_DEVICE,
-  type Contact,
-} from '@family-safety/contract/contacts';
+import { countSosContacts, MAX_SOS_CONTACTS_PER_DEVICE, type Contact } from '@family-safety/contract/contacts';
 import { formatPhoneNumber } from '@family-safety/contract/phone-number';
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import { router } from 'expo-router';
@@ -79,7 +75,9 @@ function ContactList({
         key={contact.id}
         leading={<Avatar name={contact.name} colorIndex={contacts.indexOf(contact)} size={40} />}
         title={contact.name}
-        subtitle={[isOverLimit && 'Not in the phone book', contact.relation, formatPhoneNumber(contact.phone)].filter(Boolean).join(' · ')}
+        subtitle={[isOverLimit && 'Not in the phone book', contact.relation, formatPhoneNumber(contact.phone)]
+          .filter(Boolean)
+          .join(' · ')}
         onPress={canEdit ? () => router.push(`/devices/${device.id}/contacts/${contact.id}`) : undefined}
       />
     );
@@ -87,7 +85,9 @@ function ContactList({
 
   return (
     <>
-      {contacts.length >= maxContacts && <LimitBanner message={describeListLimit('contacts', contacts.length, maxContacts)} />}
+      {contacts.length >= maxContacts && (
+        <LimitBanner message={describeListLimit('contacts', contacts.length, maxContacts)} />
+      )}
       <SectionHeader title="SOS contacts" detail={`${sosCount} of ${MAX_SOS_CONTACTS_PER_DEVICE}`} />
       <ListCard>
         {contacts.filter((contact) => contact.isSos).map(renderContact)}
@@ -99,7 +99,10 @@ function ContactList({
           />
         )}
       </ListCard>
-      <SectionNote>{hasCallOnEverySos ? 'At every SOS' : "If an SOS can't reach this app"}, the watch phones its SOS contacts in this order.</SectionNote>
+      <SectionNote>
+        {hasCallOnEverySos ? 'At every SOS' : "If an SOS can't reach this app"}, the watch phones its SOS contacts in
+        this order.
+      </SectionNote>
       {otherContacts.length > 0 && (
         <>
           <SectionHeader title="Other contacts" />
@@ -107,7 +110,8 @@ function ContactList({
         </>
       )}
       <SectionNote>
-        {contacts.length} of {maxContacts} contacts. {hasCallsInQuietHours ? 'Their calls ring in quiet hours too.' : 'Quiet hours block their calls.'}
+        {contacts.length} of {maxContacts} contacts.{' '}
+        {hasCallsInQuietHours ? 'Their calls ring in quiet hours too.' : 'Quiet hours block their calls.'}
       </SectionNote>
     </>
   );

@@ -11,7 +11,11 @@ function omitCompletedReplacements(devices: Device[]): Device[] {
 
 function updateCachedDevices(updateDevices: (devices: Device[]) => Device[]): AppThunk {
   return (dispatch, getState) => {
-    dispatch(devicesApi.util.updateQueryData('listDevices', undefined, (devices) => omitCompletedReplacements(updateDevices(devices))));
+    dispatch(
+      devicesApi.util.updateQueryData('listDevices', undefined, (devices) =>
+        omitCompletedReplacements(updateDevices(devices)),
+      ),
+    );
     // A response in flight may predate the event and would overwrite it, so one more fetch follows that response.
     const { isLoading } = devicesApi.endpoints.listDevices.select()(getState());
     if (isLoading) dispatch(devicesApi.util.invalidateTags(['Devices']));

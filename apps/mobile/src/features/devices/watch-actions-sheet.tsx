@@ -46,7 +46,9 @@ export function WatchActionsSheet({
           leading={<IconTile icon={Replace} tone="primary" />}
           title={pendingReplacement ? 'Finish replacing' : 'Replace watch'}
           subtitle="For a new or reset watch. Keeps all records"
-          onPress={() => openScreen(pendingReplacement ? `/bind/${pendingReplacement.id}` : `/bind?deviceId=${device.id}`)}
+          onPress={() =>
+            openScreen(pendingReplacement ? `/bind/${pendingReplacement.id}` : `/bind?deviceId=${device.id}`)
+          }
         />
         <Divider />
         <ListRow

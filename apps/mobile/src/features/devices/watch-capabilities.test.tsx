@@ -71,8 +71,11 @@ test("the quiet time editor says that the family's calls are blocked", async () 
 test.each([
   { protocol: 'setracker', expectedCount: 1 },
   { protocol: 'json', expectedCount: 0 },
-] as const)("the child's page has $expectedCount encryption warnings for $protocol", async ({ protocol, expectedCount }) => {
-  await renderWithSetracker(DEVICE_URL, {}, { protocol });
+] as const)(
+  "the child's page has $expectedCount encryption warnings for $protocol",
+  async ({ protocol, expectedCount }) => {
+    await renderWithSetracker(DEVICE_URL, {}, { protocol });
 
-  expect(screen.queryAllByText("This watch's connection is not encrypted")).toHaveLength(expectedCount);
-});
+    expect(screen.queryAllByText("This watch's connection is not encrypted")).toHaveLength(expectedCount);
+  },
+);

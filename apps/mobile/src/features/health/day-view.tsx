@@ -1,3 +1,4 @@
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import type { ReactNode } from 'react';
 import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
@@ -19,19 +20,25 @@ interface DayViewProps extends DeviceProps {
 
 export function DayView({ device, day, isToday }: DayViewProps): ReactNode {
   const { colors } = useTheme();
+  const { hasSleepAndExercise } = getCapabilities(device);
+  const sleepMin = calculateSleepMin(day);
   return (
     <>
       <MetricCard metric="steps" title="Steps" value={day.steps} action={<StepGoalChip device={device} />}>
         {day.steps !== null && <StepProgress steps={day.steps} stepGoal={device.stepGoal} isToday={isToday} />}
       </MetricCard>
-      <MetricCard metric="sleep" title={isToday ? 'Sleep last night' : 'Sleep'} value={calculateSleepMin(day)}>
-        <DayRing segments={buildSleepSegments(day, colors)}>
-          <SleepStageRows day={day} />
-        </DayRing>
-      </MetricCard>
-      <MetricCard metric="exercise" title="Exercise" value={day.exerciseMin}>
-        {day.exerciseMin !== null && <ExerciseProgress exerciseMin={day.exerciseMin} />}
-      </MetricCard>
+      {(hasSleepAndExercise || sleepMin !== null) && (
+        <MetricCard metric="sleep" title={isToday ? 'Sleep last night' : 'Sleep'} value={sleepMin}>
+          <DayRing segments={buildSleepSegments(day, colors)}>
+            <SleepStageRows day={day} />
+          </DayRing>
+        </MetricCard>
+      )}
+      {(hasSleepAndExercise || day.exerciseMin !== null) && (
+        <MetricCard metric="exercise" title="Exercise" value={day.exerciseMin}>
+          {day.exerciseMin !== null && <ExerciseProgress exerciseMin={day.exerciseMin} />}
+        </MetricCard>
+      )}
     </>
   );
 }

@@ -1,6 +1,8 @@
 import type { HealthDay } from '@family-safety/contract/health';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Info from 'lucide-react-native/icons/info';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 import { ChipRow } from '../../design/chip';
@@ -52,6 +54,9 @@ function HealthOverview({ device }: DeviceProps): ReactNode {
           <StaleDataBanner query={query} />
           {settings?.syncState !== 'synced' && <SettingsSyncBanner device={device} />}
           <PeriodCards device={device} period={period} days={days} />
+          {!getCapabilities(device).hasSleepAndExercise && (
+            <StatusLine icon={Info} tone="neutral" text="This watch doesn't measure sleep or exercise" isCentered />
+          )}
           {period.includesToday && <LastReportLine days={days} timeZone={device.timeZone} />}
           <TimeZoneNote device={device} />
         </>
@@ -81,13 +86,14 @@ function PeriodCards({ device, period, days }: PeriodProps & { days: HealthDay[]
   if (period.unit === 'week' && week.some(hasKnownTotal)) {
     return <WeekView device={device} week={week} onSelectDate={period.selectDay} />;
   }
+  const metricNames = getCapabilities(device).hasSleepAndExercise ? 'Steps, exercise and sleep' : 'Steps';
   return (
     <EmptyState
       illustration={<IconIllustration icon={Footprints} tone="success" />}
       title={period.includesToday ? 'Nothing recorded yet' : `No data for this ${period.unit}`}
       message={
         period.includesToday
-          ? `Steps, exercise and sleep appear here as ${device.childName} wears the watch.`
+          ? `${metricNames} appear here as ${device.childName} wears the watch.`
           : "The watch didn't report anything. It may have been switched off or not worn."
       }
     >

@@ -1,3 +1,4 @@
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import type { ReactNode } from 'react';
 import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
@@ -16,11 +17,16 @@ interface WeekProps {
 }
 
 export function WeekView({ device, ...weekProps }: DeviceProps & WeekProps): ReactNode {
+  const { week } = weekProps;
+  // A week can hold the sleep and exercise totals of the child's previous watch.
+  const { hasSleepAndExercise } = getCapabilities(device);
+  const hasSleep = hasSleepAndExercise || week.some((day) => calculateSleepMin(day) !== null);
+  const hasExercise = hasSleepAndExercise || week.some((day) => day.exerciseMin !== null);
   return (
     <>
       <WeekSteps device={device} {...weekProps} />
-      <WeekSleep {...weekProps} />
-      <WeekExercise {...weekProps} />
+      {hasSleep && <WeekSleep {...weekProps} />}
+      {hasExercise && <WeekExercise {...weekProps} />}
     </>
   );
 }

@@ -34,7 +34,9 @@ export function QuietHoursSection({ device, settings }: SettingsProps): ReactNod
   return (
     <>
       <SectionHeader title="Quiet hours" detail={`${blocks.length} of ${MAX_QUIET_BLOCKS_PER_DEVICE}`} />
-      {blocks.length >= MAX_QUIET_BLOCKS_PER_DEVICE && <LimitBanner message={describeListLimit('quiet times', blocks.length, MAX_QUIET_BLOCKS_PER_DEVICE)} />}
+      {blocks.length >= MAX_QUIET_BLOCKS_PER_DEVICE && (
+        <LimitBanner message={describeListLimit('quiet times', blocks.length, MAX_QUIET_BLOCKS_PER_DEVICE)} />
+      )}
       <ListCard>
         {blocks.length > 0 ? (
           <UpcomingQuietDay settings={settings} />

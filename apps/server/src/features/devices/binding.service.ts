@@ -29,6 +29,7 @@ import { publishBindCancellation, publishDeviceChanges } from './device-events';
 import { insertDevice, listFamilyDeviceRows, lockDeviceRow } from './devices.queries';
 import { eraseDevice } from './devices.service';
 import type { DeviceRow } from './devices.tables';
+import { requireBoundDevice } from './require-bound-device';
 import { deriveShortId } from './watch-identity';
 
 const FAILED_REQUEST_RETENTION_MS = DAY_MS;
@@ -115,8 +116,7 @@ export function requestReplacement(
       transaction,
       request.deviceId,
     );
-    if (bindState !== 'bound')
-      throw new AppError('device_not_bound', `Device not bound: deviceId=${id}, bindState=${bindState}`);
+    requireBoundDevice({ id, bindState });
     const earlierRequests = await listReplacementRequests(transaction, id);
     if (earlierRequests.some((earlierRequest) => earlierRequest.bindState === 'pending'))
       throw new AppError('replacement_in_progress', `Replacement already pending: deviceId=${id}`);

@@ -2,6 +2,8 @@ import { BIND_TIMEOUT_MS, MAX_DEVICES_PER_FAMILY, type Device } from '@family-sa
 import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
 import { expect } from 'vitest';
 import { buildDeviceInput } from '../../../test/factories';
+import { createMarkedFamily } from '../../../test/marked-family';
+import { findTablesContaining } from '../../../test/scan-storage';
 import { createFamilyAdmin, createZone, getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import type { TestServer } from '../../../test/test-server';
@@ -138,6 +140,14 @@ test('an unbound watch reconnects as unbound', async ({ family }) => {
   await family.admin.delete(family.devicePath);
 
   expect(await family.watch.takeEvent('authenticated')).toMatchObject({ isBound: false });
+});
+
+test('unbinding leaves no row or job that refers to the device', async ({ server }) => {
+  const { admin, deviceId, devicePath } = await createMarkedFamily(server);
+
+  await admin.delete(devicePath);
+
+  expect(await findTablesContaining(server, [deviceId])).toEqual([]);
 });
 
 test("a watch's next family sees nothing from before", async ({ server, family }) => {
