@@ -22,6 +22,10 @@ export interface WatchCapabilities {
   hasCallsInQuietHours: boolean;
   /** Otherwise the watch dials its SOS contacts only if the server does not acknowledge the SOS. */
   hasCallOnEverySos: boolean;
+  /** Whether the watch is known to show and sound a remote photo. */
+  hasPhotoNotice: boolean;
+  /** Whether the watch celebrates a reward and shows the goal. Without it, the watch shows only the balance. */
+  hasRewardScreen: boolean;
   maxContacts: number;
   /** The watch shows this many characters of a longer name. */
   maxContactNameLength: number;
@@ -40,6 +44,8 @@ export const WATCH_CAPABILITIES: Record<WatchProtocol, WatchCapabilities> = {
     hasAlarmLabels: true,
     hasCallsInQuietHours: true,
     hasCallOnEverySos: false,
+    hasPhotoNotice: true,
+    hasRewardScreen: true,
     maxContacts: MAX_CONTACTS_PER_DEVICE,
     maxContactNameLength: MAX_NAME_LENGTH,
     maxAlarms: MAX_ALARMS_PER_DEVICE,
@@ -56,6 +62,8 @@ export const WATCH_CAPABILITIES: Record<WatchProtocol, WatchCapabilities> = {
     hasAlarmLabels: false,
     hasCallsInQuietHours: false,
     hasCallOnEverySos: true,
+    hasPhotoNotice: false,
+    hasRewardScreen: false,
     maxContacts: 10,
     maxContactNameLength: 10,
     maxAlarms: 3,

@@ -123,7 +123,7 @@ test('a phone without a messaging app shows the number to text', async () => {
 
   await pressButton('Send text 1');
 
-  expect(screen.getByText(/Send this text to \+84 90 123 4567 yourself/)).toBeOnTheScreen();
+  expect(screen.getByText(/Send this text to \+84 901 234 567 yourself/)).toBeOnTheScreen();
 });
 
 test('the sixth digit submits the code', async () => {

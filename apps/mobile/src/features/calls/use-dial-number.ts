@@ -9,6 +9,8 @@ export function useDialNumber(): (phoneNumber: string) => void {
   return (phoneNumber) => {
     externalApps
       .dialNumber(phoneNumber)
-      .catch(() => showToast({ tone: 'danger', icon: PhoneOff, title: `We couldn't dial ${phoneNumber} on this phone` }));
+      .catch(() =>
+        showToast({ tone: 'danger', icon: PhoneOff, title: `We couldn't dial ${phoneNumber} on this phone` }),
+      );
   };
 }

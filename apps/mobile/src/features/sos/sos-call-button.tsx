@@ -1,11 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Button } from '../../design/button';
-import { useShowToast } from '../../design/toast';
-import { usePlatformServices } from '../../platform/platform-services';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
+import { useDialNumber } from '../calls/use-dial-number';
 import { useStartCall } from '../calls/use-start-call';
 import type { Sos } from './describe-sos';
 import { SOS_BUTTON_COLORS } from './sos-colors';
@@ -18,21 +16,9 @@ export function SosCallButton({
   sos: Sos;
   onPress: () => void;
 }): ReactNode {
-  const { externalApps } = usePlatformServices();
   const isPhoneOffline = useAppSelector(selectIsOffline);
   const startCall = useStartCall();
-  const showToast = useShowToast();
-
-  function dialNumber(simNumber: string): void {
-    externalApps.dialNumber(simNumber).catch(() => {
-      showToast({
-        icon: CircleAlert,
-        tone: 'danger',
-        title: "We couldn't open the dialler",
-        message: `Call ${simNumber}`,
-      });
-    });
-  }
+  const dialNumber = useDialNumber();
 
   function callChild(): void {
     onPress();
