@@ -21,10 +21,18 @@ test('settings of an admin', async ({ server, openApp }) => {
   await expect(page.getByText('Grandma')).toBeVisible();
   await captureScreen(page, 'settings');
 
+  await page.getByRole('button', { name: 'Delete account' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-end');
+
+  await page.getByRole('button', { name: 'Invite someone' }).click();
+  await expect(page.getByText(/^Expires/)).toBeVisible();
+  await captureScreen(page, 'settings-invite');
+
   await page.getByRole('button', { name: 'Renew' }).click();
   await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
   await captureScreen(page, 'settings-renew-invite');
   await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await page.context().setOffline(true);
   await expect(page.getByRole('alert')).toContainText('Offline');
@@ -57,7 +65,7 @@ test('settings of a member with a long name', async ({ server, openApp }) => {
 test('settings with an expired invite code', async ({ server, openApp, advanceTime }) => {
   const admin = await createAdmin(server);
   await advanceTime(INVITE_CODE_LIFETIME_MS);
-  const page = await openApp({ user: admin, path: '/settings' });
+  const page = await openApp({ user: admin, path: '/settings/invite' });
 
   await expect(page.getByText('Your invite code has expired')).toBeVisible();
   await captureScreen(page, 'settings-invite-expired');
@@ -116,4 +124,36 @@ test('phone alias', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Remove number' }).click();
   await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
   await captureScreen(page, 'settings-phone-remove');
+});
+
+test('signed-in phones', async ({ server, openApp }) => {
+  const user = await signIn(server, 'linh@example.org', 'iPhone');
+  await user.post('/v1/family', { name: 'Tran home' });
+  await signIn(server, 'linh@example.org', 'Pixel 8');
+  const page = await openApp({ user, path: '/settings/sessions' });
+  await expect(page.getByText('Pixel 8')).toBeVisible();
+  await captureScreen(page, 'settings-sessions');
+
+  await page.getByRole('button', { name: 'Sign out Pixel 8' }).click();
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+  await captureScreen(page, 'settings-sessions-confirm');
+
+  await page.getByRole('button', { name: 'Sign out that phone' }).click();
+  await expect(page.getByText("You aren't signed in anywhere else")).toBeVisible();
+  await captureScreen(page, 'settings-sessions-single');
+});
+
+test('family name, privacy and credits', async ({ server, openApp }) => {
+  const page = await openApp({ user: await createAdmin(server), path: '/settings' });
+
+  for (const { rowName, heading, screenName } of [
+    { rowName: 'Rename family', heading: 'Name your family', screenName: 'settings-family-name' },
+    { rowName: 'Privacy', heading: 'For your family only', screenName: 'settings-privacy' },
+    { rowName: 'Credits', heading: 'With thanks', screenName: 'settings-credits' },
+  ]) {
+    await page.getByRole('button', { name: rowName }).click();
+    await expect(page.getByRole('heading', { name: heading })).toBeVisible();
+    await captureScreen(page, screenName);
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
 });

@@ -45,12 +45,14 @@ export function generateEmailAddress(): string {
 export async function signIn(
   server: Pick<TestServer, 'url' | 'mailer'>,
   emailAddress = generateEmailAddress(),
+  phoneName?: string,
 ): Promise<TestUser> {
   const client = new ApiClient(server.url);
   const { challengeId } = await client.post<Challenge>('/v1/auth/codes', { identifier: emailAddress });
   const session = await client.post<Session>('/v1/auth/sessions', {
     challengeId,
     code: server.mailer.getLatestCode(emailAddress),
+    phoneName,
   });
   return new TestUser(server.url, session);
 }

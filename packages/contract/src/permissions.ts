@@ -30,7 +30,10 @@ const REQUIRED_LEVELS = {
 
 export type Permission = keyof typeof REQUIRED_LEVELS;
 
-export function getAccessLevel({ userId, role }: { userId: string; role: Role }, adminUserId: string): AccessLevel {
+export function getAccessLevel(
+  { userId, role }: { userId: string | null; role: Role },
+  adminUserId: string,
+): AccessLevel {
   return userId === adminUserId ? 'owner' : role;
 }
 

@@ -1,8 +1,12 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { usePendingRevocations } from '../features/auth/use-pending-revocations';
+import { useReportNotificationPermission } from '../features/auth/use-report-notification-permission';
 import { useGetFamilyQuery } from '../features/family/family.api';
+import { useMembershipEnd } from '../features/family/use-membership-end';
 import { useAppSelector } from '../store/hooks';
 import { selectToken } from '../store/session.slice';
+import { useSaveSession } from '../store/use-save-session';
 
 /** Offers exactly one group of routes: sign-in, family setup, or the family's screens. */
 export function RootStack(): ReactNode {
@@ -10,6 +14,10 @@ export function RootStack(): ReactNode {
   const { currentData: family } = useGetFamilyQuery(undefined, { skip: !isSignedIn });
   // While `family` is unknown, the family's screens show their own loading or error state, and a deep link is kept.
   const needsFamily = family === null;
+  useSaveSession();
+  usePendingRevocations();
+  useReportNotificationPermission();
+  useMembershipEnd(family);
 
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>

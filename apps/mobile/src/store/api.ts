@@ -5,6 +5,7 @@ import { sendApiRequest } from './base-query';
 /** Every query provides at least one of these tags. Invalidating all of them refetches everything on screen. */
 export const TAG_TYPES = [
   'Me',
+  'Sessions',
   'Family',
   'Devices',
   'Zones',

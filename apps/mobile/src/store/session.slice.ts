@@ -5,9 +5,16 @@ export interface Credentials {
   userId: string;
 }
 
+/** A session that has ended on this phone, and that its server has yet to revoke. */
+export interface PendingRevocation {
+  serverUrl: string;
+  token: string;
+}
+
 export interface StoredSession {
   serverUrl: string | null;
   credentials: Credentials | null;
+  pendingRevocations: PendingRevocation[];
 }
 
 export interface SessionState extends StoredSession {
@@ -15,7 +22,7 @@ export interface SessionState extends StoredSession {
   isRestored: boolean;
 }
 
-const initialState: SessionState = { serverUrl: null, credentials: null, isRestored: false };
+const initialState: SessionState = { serverUrl: null, credentials: null, pendingRevocations: [], isRestored: false };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -30,14 +37,24 @@ export const sessionSlice = createSlice({
     }),
     signedIn: (state, { payload }: PayloadAction<Credentials>) => ({ ...state, credentials: payload }),
     signedOut: (state) => ({ ...state, credentials: null }),
+    /** Precedes `signedOut` when the user, not the server, ends the session. */
+    revocationRequested({ serverUrl, credentials, pendingRevocations }) {
+      if (serverUrl !== null && credentials) pendingRevocations.push({ serverUrl, token: credentials.token });
+    },
+    revocationConfirmed(state, { payload }: PayloadAction<PendingRevocation>) {
+      state.pendingRevocations = state.pendingRevocations.filter(({ token }) => token !== payload.token);
+    },
   },
   selectors: {
     selectIsSessionRestored: (state) => state.isRestored,
     selectServerUrl: (state) => state.serverUrl,
     selectToken: (state) => state.credentials?.token ?? null,
     selectUserId: (state) => state.credentials?.userId ?? null,
+    selectPendingRevocations: (state) => state.pendingRevocations,
   },
 });
 
-export const { sessionRestored, serverUrlChanged, signedIn, signedOut } = sessionSlice.actions;
-export const { selectIsSessionRestored, selectServerUrl, selectToken, selectUserId } = sessionSlice.selectors;
+export const { sessionRestored, serverUrlChanged, signedIn, signedOut, revocationRequested, revocationConfirmed } =
+  sessionSlice.actions;
+export const { selectIsSessionRestored, selectServerUrl, selectToken, selectUserId, selectPendingRevocations } =
+  sessionSlice.selectors;

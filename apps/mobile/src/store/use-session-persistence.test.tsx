@@ -77,7 +77,11 @@ test('a 401 signs the user out and keeps the server address', async () => {
   await answerRefetchWith401(server);
 
   expect(screen).toHavePathname('/sign-in');
-  expect(await readStoredSession(services.secureStorage)).toEqual({ serverUrl: SERVER_URL, credentials: null });
+  expect(await readStoredSession(services.secureStorage)).toEqual({
+    serverUrl: SERVER_URL,
+    credentials: null,
+    pendingRevocations: [],
+  });
 });
 
 test("after a 401, the next user does not see the previous user's cached data", async () => {

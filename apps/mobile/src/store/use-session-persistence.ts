@@ -1,10 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
-import { usePlatformServices } from '../platform/platform-services';
 import { api } from './api';
 import { selectIsForeground } from './connectivity.slice';
 import { useAppDispatch, useAppSelector } from './hooks';
-import { readStoredSession, writeStoredSession } from './session-storage';
-import { selectToken, sessionRestored } from './session.slice';
+import { readStoredSession } from './session-storage';
+import { selectIsSessionRestored, selectToken, sessionRestored } from './session.slice';
 import type { AppThunk } from './store';
 
 interface SessionPersistence {
@@ -21,16 +20,16 @@ function restoreSession(): AppThunk<Promise<void>> {
       sessionRestored({
         serverUrl: storedSession?.serverUrl ?? defaultServerUrl,
         credentials: storedSession?.credentials ?? null,
+        pendingRevocations: storedSession?.pendingRevocations ?? [],
       }),
     );
   };
 }
 
-/** Restores the session at start, stores each change to it, and erases the cached server data when it ends. */
+/** Restores the session at start, and erases the cached server data when it ends. */
 export function useSessionPersistence(): SessionPersistence {
-  const { secureStorage } = usePlatformServices();
   const dispatch = useAppDispatch();
-  const session = useAppSelector((state) => state.session);
+  const isRestored = useAppSelector(selectIsSessionRestored);
   const token = useAppSelector(selectToken);
   const isForeground = useAppSelector(selectIsForeground);
   const [restoreError, setRestoreError] = useState<unknown>();
@@ -40,16 +39,12 @@ export function useSessionPersistence(): SessionPersistence {
   }, [dispatch]);
 
   useEffect(() => {
-    if (isForeground && !session.isRestored) startRestore();
-  }, [isForeground, session.isRestored, startRestore]);
-
-  useEffect(() => {
-    if (session.isRestored) void writeStoredSession(secureStorage, session);
-  }, [secureStorage, session]);
+    if (isForeground && !isRestored) startRestore();
+  }, [isForeground, isRestored, startRestore]);
 
   useEffect(() => {
     if (token === null) dispatch(api.util.resetApiState());
   }, [token, dispatch]);
 
-  return { restoreError: session.isRestored ? undefined : restoreError, retryRestore: startRestore };
+  return { restoreError: isRestored ? undefined : restoreError, retryRestore: startRestore };
 }

@@ -13,12 +13,12 @@ import { Text } from '../../design/text';
 import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { useLocaleSettings } from '../../formatting/use-locale-settings';
+import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
 import { DiscardGuard } from '../../forms/discard-guard';
 import { FormTextField } from '../../forms/form-text-field';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { useUpdateProfileMutation } from './account.api';
 import { ProfileLoader } from './profile-loader';
-import { RemovePhoneAliasSheet } from './remove-phone-alias-sheet';
 
 const header = <StackHeader title="Phone number" />;
 
@@ -68,7 +68,14 @@ function PhoneAliasForm({ user }: { user: User }): ReactNode {
       )}
       {/* A removal also discards any edit, so it leaves the screen without a second confirmation. */}
       {isConfirmingRemoval ? (
-        <RemovePhoneAliasSheet onRemove={returnToSettings} onCancel={() => setIsConfirmingRemoval(false)} />
+        <ConfirmRequestSheet
+          title="Remove this number?"
+          message="You'll sign in with your e-mail address only."
+          confirmLabel="Remove"
+          sendRequest={() => updateProfile({ phone: null }).unwrap()}
+          onSuccess={returnToSettings}
+          onClose={() => setIsConfirmingRemoval(false)}
+        />
       ) : (
         <DiscardGuard formState={formState} />
       )}

@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Server from 'lucide-react-native/icons/server';
 import { useState, type ReactNode } from 'react';
@@ -15,7 +17,7 @@ export function SessionSection(): ReactNode {
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
     <>
-      <SectionHeader title="This phone" />
+      <SectionHeader title="This app" />
       <ListCard>
         {serverUrl !== null && (
           <ListRow
@@ -24,6 +26,11 @@ export function SessionSection(): ReactNode {
             subtitle={formatServerUrl(serverUrl)}
           />
         )}
+        <ListRow
+          leading={<IconTile icon={Heart} tone="neutral" />}
+          title="Credits"
+          onPress={() => router.navigate('/settings/credits')}
+        />
         <ListRow
           leading={<IconTile icon={LogOut} tone="danger" />}
           title="Sign out"

@@ -7,21 +7,24 @@ import { ListSkeleton } from '../../design/skeleton';
 import { ErrorState } from '../../errors/error-state';
 import type { QueryStatus } from '../../errors/query-status';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
-import { useGetFamilyQuery } from '../family/family.api';
-import { InviteSection } from '../family/invite-section';
+import { WatchesSection } from '../devices/watches-section';
+import { useGetFamilyQuery, useListMembersQuery } from '../family/family.api';
 import { MembersSection } from '../family/members-section';
 import { NotificationsSection } from '../notifications/notifications-section';
 import { useGetProfileQuery } from './account.api';
+import { DepartureSection } from './departure-section';
+import { PrivacySection } from './privacy-section';
 import { ProfileSection } from './profile-section';
 import { SessionSection } from './session-section';
 
 export function SettingsScreen(): ReactNode {
   const profileQuery = useGetProfileQuery();
   const familyQuery = useGetFamilyQuery();
+  const membersQuery = useListMembersQuery();
   const settingsQuery = {
     error: profileQuery.error ?? familyQuery.error,
     isFetching: profileQuery.isFetching || familyQuery.isFetching,
-    refetch: () => Promise.all([profileQuery.refetch(), familyQuery.refetch()]),
+    refetch: () => Promise.all([profileQuery.refetch(), familyQuery.refetch(), membersQuery.refetch()]),
   };
 
   return (
@@ -29,6 +32,7 @@ export function SettingsScreen(): ReactNode {
       <SettingsSections user={profileQuery.data} family={familyQuery.data} query={settingsQuery} />
       {/* Sign-out needs no server data, so it is available in every state. */}
       <SessionSection />
+      {familyQuery.data && <DepartureSection family={familyQuery.data} />}
     </ScrollScreen>
   );
 }
@@ -46,8 +50,9 @@ function SettingsSections({ user, family, query }: SettingsSectionsProps): React
         <StaleDataBanner query={query} />
         <ProfileSection user={user} />
         <MembersSection family={family} />
-        <InviteSection family={family} />
+        <WatchesSection />
         <NotificationsSection />
+        <PrivacySection />
       </>
     );
   }

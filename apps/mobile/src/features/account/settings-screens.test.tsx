@@ -7,12 +7,24 @@ import { respondWithError, withholdResponse, type FakeResponse } from '../../../
 import { renderApp, SESSION_TOKEN } from '../../../test/render-app';
 import { fillField, pressButton } from '../../../test/user-actions';
 import { readStoredSession } from '../../store/session-storage';
+import { REVOCATION_RETRY_INTERVAL_MS } from '../auth/use-pending-revocations';
 
 const RENEW_ROUTE = 'POST /v1/family/invite-code';
 const REVOKE_ROUTE = 'DELETE /v1/auth/sessions/current';
 
 function renderSettings(responses: Record<string, FakeResponse> = {}) {
   return renderApp({ url: '/settings', responses });
+}
+
+function renderInvite(responses: Record<string, FakeResponse> = {}) {
+  return renderApp({ url: '/settings/invite', responses });
+}
+
+async function signOutWhileUnreachable() {
+  const app = await renderApp({ url: '/settings', isServerReachable: false, responses: { [REVOKE_ROUTE]: null } });
+  await pressButton('Sign out');
+  await pressButton('Sign out of this phone');
+  return app;
 }
 
 describe('states', () => {
@@ -125,15 +137,15 @@ describe('members', () => {
 });
 
 describe('invite code', () => {
-  test('a member sees no invite controls', async () => {
+  test('a member sees no control to invite or rename', async () => {
     await renderSettings({ 'GET /v1/family': buildFamily({ role: 'member' }) });
 
     expect(screen.getByText('Grandma')).toBeOnTheScreen();
-    expect(screen.queryAllByRole('button', { name: /Share|Renew/ })).toEqual([]);
+    expect(screen.queryAllByRole('button', { name: /Invite|Rename/ })).toEqual([]);
   });
 
   test('Share sends the server, the code and its expiry', async () => {
-    const { services } = await renderSettings();
+    const { services } = await renderInvite();
 
     await pressButton('Share');
 
@@ -143,7 +155,7 @@ describe('invite code', () => {
   });
 
   test('a share sheet that fails to open is reported', async () => {
-    const { services } = await renderSettings();
+    const { services } = await renderInvite();
     services.externalApps.shareText.mockRejectedValue(new Error('No share target'));
 
     await pressButton('Share');
@@ -152,7 +164,7 @@ describe('invite code', () => {
   });
 
   test('the code is replaced by a notice when it expires', async () => {
-    await renderSettings({ 'GET /v1/family': buildFamily({ inviteExpiresAt: buildInstant(MINUTE_MS) }) });
+    await renderInvite({ 'GET /v1/family': buildFamily({ inviteExpiresAt: buildInstant(MINUTE_MS) }) });
 
     await advanceTime(MINUTE_MS);
 
@@ -161,7 +173,7 @@ describe('invite code', () => {
   });
 
   test('an expired code is renewed without confirmation', async () => {
-    await renderSettings({
+    await renderInvite({
       'GET /v1/family': buildFamily({ inviteExpiresAt: buildInstant(-MINUTE_MS) }),
       [RENEW_ROUTE]: buildFamily({ inviteCode: 'W3HT9A' }),
     });
@@ -172,7 +184,7 @@ describe('invite code', () => {
   });
 
   test('a valid code is renewed after confirmation', async () => {
-    await renderSettings({ [RENEW_ROUTE]: buildFamily({ inviteCode: 'W3HT9A' }) });
+    await renderInvite({ [RENEW_ROUTE]: buildFamily({ inviteCode: 'W3HT9A' }) });
 
     await pressButton('Renew');
     await pressButton('Renew code');
@@ -181,7 +193,7 @@ describe('invite code', () => {
   });
 
   test('a failed renewal is explained', async () => {
-    await renderSettings({ [RENEW_ROUTE]: respondWithError('internal_error') });
+    await renderInvite({ [RENEW_ROUTE]: respondWithError('internal_error') });
 
     await pressButton('Renew');
     await pressButton('Renew code');
@@ -197,7 +209,7 @@ describe('invite code', () => {
       joinedAt: buildInstant(),
     }));
 
-    await renderSettings({ 'GET /v1/family': buildFamily({ members }) });
+    await renderInvite({ 'GET /v1/family': buildFamily({ members }) });
 
     expect(screen.getByText(/^20 of 20 people/)).toBeOnTheScreen();
     expect(screen.queryByText('K7M4QX')).toBeNull();
@@ -221,13 +233,57 @@ describe('session', () => {
   });
 
   test('sign-out deletes the stored token while the server is unreachable', async () => {
-    const { services } = await renderApp({ url: '/settings', isServerReachable: false });
+    const { services } = await signOutWhileUnreachable();
+
+    expect(await readStoredSession(services.secureStorage)).toMatchObject({ credentials: null });
+    expect(screen).toHavePathname('/sign-in');
+  });
+
+  test('an offline sign-out is revoked once, when the server is reachable', async () => {
+    const { server } = await signOutWhileUnreachable();
+
+    server.isReachable = true;
+    await advanceTime(REVOCATION_RETRY_INTERVAL_MS);
+    await advanceTime(REVOCATION_RETRY_INTERVAL_MS);
+
+    expect(server.getRequests(REVOKE_ROUTE)).toHaveLength(1);
+  });
+
+  test('an offline sign-out is revoked after a restart', async () => {
+    const { server, restartApp } = await signOutWhileUnreachable();
+
+    server.isReachable = true;
+    await restartApp();
+
+    expect(server.getRequests(REVOKE_ROUTE)[0]?.headers.get('Authorization')).toBe(`Bearer ${SESSION_TOKEN}`);
+  });
+
+  test('a failed write to secure storage is shown', async () => {
+    const { services } = await renderSettings();
+    services.secureStorage.setItem = () => Promise.reject(new Error('Keystore unavailable'));
 
     await pressButton('Sign out');
     await pressButton('Sign out of this phone');
 
-    expect(await readStoredSession(services.secureStorage)).toMatchObject({ credentials: null });
-    expect(screen).toHavePathname('/sign-in');
+    expect(screen.getByText("We couldn't save that on this phone")).toBeOnTheScreen();
+  });
+
+  test('another phone is signed out after confirmation', async () => {
+    const times = { createdAt: buildInstant(), lastUsedAt: buildInstant() };
+    const currentSession = { id: buildId(1), phoneName: 'Pixel 8', isCurrent: true, ...times };
+    const otherSession = { id: buildId(2), phoneName: 'iPhone', isCurrent: false, ...times };
+    const { server } = await renderApp({
+      url: '/settings/sessions',
+      responses: {
+        'GET /v1/auth/sessions': { items: [currentSession, otherSession] },
+        [`DELETE /v1/auth/sessions/${otherSession.id}`]: null,
+      },
+    });
+
+    await pressButton(/^Sign out iPhone/);
+    await pressButton('Sign out that phone');
+
+    expect(server.getRequests(`DELETE /v1/auth/sessions/${otherSession.id}`)).toHaveLength(1);
   });
 
   test('"Stay signed in" keeps the session', async () => {
@@ -239,4 +295,12 @@ describe('session', () => {
     expect(server.getRequests(REVOKE_ROUTE)).toEqual([]);
     expect(screen).toHavePathname('/settings');
   });
+});
+
+test("the privacy notice opens on the family's server", async () => {
+  const { services } = await renderApp({ url: '/settings/privacy' });
+
+  await pressButton(/^Full privacy notice/);
+
+  expect(services.externalApps.openWebPage).toHaveBeenCalledWith('https://family.example.org/privacy');
 });

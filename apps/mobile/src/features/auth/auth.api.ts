@@ -1,17 +1,17 @@
 import {
   ChallengeSchema,
   SessionSchema,
+  SessionSummarySchema,
   type Challenge,
   type ChallengeInput,
   type Session,
   type SessionInput,
+  type SessionSummary,
+  type SessionUpdate,
 } from '@family-safety/contract/auth';
-import { SECOND_MS } from '@family-safety/contract/time';
+import { createListSchema, type List } from '@family-safety/contract/primitives';
 import * as v from 'valibot';
 import { api } from '../../store/api';
-
-// Sign-out waits for the revocation, and must not take the default request timeout on a stalled connection.
-const REVOCATION_TIMEOUT_MS = 5 * SECOND_MS;
 
 const ReadinessSchema = v.object({ isReady: v.literal(true) });
 
@@ -29,8 +29,18 @@ const authApi = api.injectEndpoints({
       query: (body) => ({ method: 'POST', url: '/v1/auth/sessions', body }),
       responseSchema: SessionSchema,
     }),
-    revokeSession: build.mutation<null, void>({
-      query: () => ({ method: 'DELETE', url: '/v1/auth/sessions/current', timeout: REVOCATION_TIMEOUT_MS }),
+    listSessions: build.query<SessionSummary[], void>({
+      query: () => '/v1/auth/sessions',
+      rawResponseSchema: createListSchema(SessionSummarySchema),
+      transformResponse: ({ items }: List<SessionSummary>) => items,
+      providesTags: ['Sessions'],
+    }),
+    updateCurrentSession: build.mutation<void, SessionUpdate>({
+      query: (body) => ({ method: 'PATCH', url: '/v1/auth/sessions/current', body }),
+    }),
+    revokeSession: build.mutation<void, string>({
+      query: (sessionId) => ({ method: 'DELETE', url: `/v1/auth/sessions/${sessionId}` }),
+      invalidatesTags: ['Sessions'],
     }),
   }),
 });
@@ -39,5 +49,7 @@ export const {
   useCheckServerMutation,
   useCreateChallengeMutation,
   useCreateSessionMutation,
+  useListSessionsQuery,
+  useUpdateCurrentSessionMutation,
   useRevokeSessionMutation,
 } = authApi;

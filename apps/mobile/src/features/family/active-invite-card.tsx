@@ -11,12 +11,13 @@ import { useShowToast } from '../../design/toast';
 import { radius, spacing } from '../../design/tokens';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
+import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
 import { usePlatformServices } from '../../platform/platform-services';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectServerUrl } from '../../store/session.slice';
 import { formatServerUrl } from '../auth/server-address';
-import { RenewInviteSheet } from './renew-invite-sheet';
+import { useRenewInviteCodeMutation } from './family.api';
 
 interface ActiveInviteCardProps {
   familyName: string;
@@ -31,6 +32,7 @@ export function ActiveInviteCard({ familyName, inviteCode, expiresAt }: ActiveIn
   const showToast = useShowToast();
   const now = useNow();
   const expiryText = useDateFormatter().formatMoment(expiresAt, now);
+  const [renewInviteCode] = useRenewInviteCodeMutation();
   const [isConfirmingRenewal, setIsConfirmingRenewal] = useState(false);
 
   function shareInvite(): void {
@@ -67,7 +69,15 @@ export function ActiveInviteCard({ familyName, inviteCode, expiresAt }: ActiveIn
           style={styles.action}
         />
       </View>
-      {isConfirmingRenewal && <RenewInviteSheet onClose={() => setIsConfirmingRenewal(false)} />}
+      {isConfirmingRenewal && (
+        <ConfirmRequestSheet
+          title="Renew the invite code?"
+          message="The current code stops working straight away. Everyone who has already joined stays in your family."
+          confirmLabel="Renew code"
+          sendRequest={() => renewInviteCode().unwrap()}
+          onClose={() => setIsConfirmingRenewal(false)}
+        />
+      )}
     </Card>
   );
 }

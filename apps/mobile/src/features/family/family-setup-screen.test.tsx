@@ -78,7 +78,8 @@ test('a changed name is saved before joining', async () => {
   await fillField('Invite code', 'K7M4QX');
   await pressButton('Join family');
 
-  expect(server.requests.filter(({ body }) => body !== undefined)).toMatchObject([
+  const formRoutes = ['PATCH /v1/me', 'POST /v1/family/members'];
+  expect(server.requests.filter(({ route }) => formRoutes.includes(route))).toMatchObject([
     { route: 'PATCH /v1/me', body: { displayName: 'Mum' } },
     { route: 'POST /v1/family/members' },
   ]);

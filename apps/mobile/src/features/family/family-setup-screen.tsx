@@ -14,6 +14,7 @@ import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
 import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { DeleteAccountLink } from '../account/delete-account-link';
 import { ProfileLoader } from '../account/profile-loader';
 import { SignOutSheet } from '../auth/sign-out-sheet';
 import { FamilySetupFields } from './family-setup-fields';
@@ -64,7 +65,10 @@ function FamilySetupContent({ user }: { user: User }): ReactNode {
         onChange={(newMode) => form.setValue('mode', newMode)}
       />
       <FamilySetupFields form={form} isJoining={isJoining} />
-      <SignOutLink text={user.authId} />
+      <View>
+        <SignOutLink text={user.authId} />
+        <DeleteAccountLink />
+      </View>
     </ScrollScreen>
   );
 }

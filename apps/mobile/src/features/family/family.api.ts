@@ -1,4 +1,14 @@
-import { FamilySchema, type Family, type FamilyInput, type MembershipInput } from '@family-safety/contract/family';
+import {
+  FamilySchema,
+  MemberDetailsSchema,
+  type Family,
+  type FamilyInput,
+  type MemberDetails,
+  type MembershipInput,
+  type Succession,
+} from '@family-safety/contract/family';
+import type { Role } from '@family-safety/contract/permissions';
+import { createListSchema, type List } from '@family-safety/contract/primitives';
 import * as v from 'valibot';
 import { api, TAG_TYPES } from '../../store/api';
 import type { AppDispatch } from '../../store/store';
@@ -6,7 +16,7 @@ import type { AppDispatch } from '../../store/store';
 /** A query with one of these tags has cached an error if it ran before the user had a family. */
 const FAMILY_DATA_TAGS = TAG_TYPES.filter((tag) => tag !== 'Me' && tag !== 'Family');
 
-const familyApi = api.injectEndpoints({
+export const familyApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Null for a user who has not created or joined a family. */
     getFamily: build.query<Family | null, void>({
@@ -35,17 +45,56 @@ const familyApi = api.injectEndpoints({
       responseSchema: FamilySchema,
       onQueryStarted: cacheReturnedFamily,
     }),
+    renameFamily: build.mutation<Family, FamilyInput>({
+      query: (body) => ({ method: 'PATCH', url: '/v1/family', body }),
+      responseSchema: FamilySchema,
+      onQueryStarted: cacheReturnedFamily,
+    }),
+    deleteFamily: build.mutation<null, void>({
+      query: () => ({ method: 'DELETE', url: '/v1/family' }),
+      onQueryStarted: cacheReturnedFamily,
+    }),
+    leaveFamily: build.mutation<null, { userId: string; succession: Succession }>({
+      query: ({ userId, succession }) => ({ method: 'DELETE', url: `/v1/family/members/${userId}`, body: succession }),
+      onQueryStarted: cacheReturnedFamily,
+    }),
+    listMembers: build.query<MemberDetails[], void>({
+      query: () => '/v1/family/members',
+      rawResponseSchema: createListSchema(MemberDetailsSchema),
+      transformResponse: ({ items }: List<MemberDetails>) => items,
+      providesTags: ['Family'],
+    }),
+    changeMemberRole: build.mutation<Family, { userId: string; role: Role }>({
+      query: ({ userId, role }) => ({ method: 'PATCH', url: `/v1/family/members/${userId}`, body: { role } }),
+      responseSchema: FamilySchema,
+      onQueryStarted: cacheReturnedFamily,
+    }),
+    removeMember: build.mutation<null, string>({
+      query: (userId) => ({ method: 'DELETE', url: `/v1/family/members/${userId}` }),
+      invalidatesTags: ['Family'],
+    }),
   }),
 });
 
+/** The data of a 204 response is null, which is also what `getFamily` returns for a user without a family. */
 async function cacheReturnedFamily(
   _argument: unknown,
-  { dispatch, queryFulfilled }: { dispatch: AppDispatch; queryFulfilled: Promise<{ data: Family }> },
+  { dispatch, queryFulfilled }: { dispatch: AppDispatch; queryFulfilled: Promise<{ data: Family | null }> },
 ): Promise<void> {
   // The caller of the mutation shows its error.
   const result = await queryFulfilled.catch(() => null);
   if (result) dispatch(familyApi.util.updateQueryData('getFamily', undefined, () => result.data));
 }
 
-export const { useGetFamilyQuery, useCreateFamilyMutation, useJoinFamilyMutation, useRenewInviteCodeMutation } =
-  familyApi;
+export const {
+  useGetFamilyQuery,
+  useCreateFamilyMutation,
+  useJoinFamilyMutation,
+  useRenewInviteCodeMutation,
+  useRenameFamilyMutation,
+  useDeleteFamilyMutation,
+  useLeaveFamilyMutation,
+  useListMembersQuery,
+  useChangeMemberRoleMutation,
+  useRemoveMemberMutation,
+} = familyApi;

@@ -3,18 +3,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import BatteryFull from 'lucide-react-native/icons/battery-full';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../design/button';
 import { IconTile } from '../../design/icon-tile';
-import { ListRow } from '../../design/list-row';
 import { ModalSheet } from '../../design/modal-sheet';
+import { RadioGroup, RadioOption } from '../../design/radio-option';
 import { Text } from '../../design/text';
-import { useTheme, type Tone } from '../../design/theme';
-import { radius, spacing } from '../../design/tokens';
-import { Touchable } from '../../design/touchable';
+import type { Tone } from '../../design/theme';
 import { ErrorBanner } from '../../errors/error-banner';
 import type { DeviceProps } from '../devices/device-route';
 import { useUpdateDeviceMutation } from '../devices/devices.api';
@@ -47,53 +42,20 @@ export function ReportIntervalSheet({ device, onClose }: DeviceProps & { onClose
       <Text color="textMuted">
         {`How often ${device.childName}'s watch says where it is. SOS and Refresh location never wait for this.`}
       </Text>
-      <View role="radiogroup" style={styles.options}>
+      <RadioGroup>
         {REPORT_INTERVALS_MIN.map((intervalMin) => (
-          <IntervalOption
+          <RadioOption
             key={intervalMin}
-            intervalMin={intervalMin}
+            leading={<IconTile icon={BATTERY_COSTS[intervalMin].icon} tone={BATTERY_COSTS[intervalMin].tone} />}
+            title={formatReportInterval(intervalMin)}
+            subtitle={BATTERY_COSTS[intervalMin].text}
             isSelected={intervalMin === reportIntervalMin}
             onSelect={() => setReportIntervalMin(intervalMin)}
           />
         ))}
-      </View>
+      </RadioGroup>
       <ErrorBanner error={error} />
       <Button label="Save" isBusy={isLoading} onPress={() => void saveInterval()} />
     </ModalSheet>
   );
 }
-
-interface IntervalOptionProps {
-  intervalMin: ReportIntervalMin;
-  isSelected: boolean;
-  onSelect: () => void;
-}
-
-function IntervalOption({ intervalMin, isSelected, onSelect }: IntervalOptionProps): ReactNode {
-  const { colors } = useTheme();
-  const { icon, tone, text } = BATTERY_COSTS[intervalMin];
-  const title = formatReportInterval(intervalMin);
-  return (
-    <Touchable
-      role="radio"
-      label={`${title}, ${text}`}
-      aria-checked={isSelected}
-      onPress={onSelect}
-      style={[styles.option, { borderColor: isSelected ? colors.primary : colors.border }]}
-    >
-      <ListRow
-        leading={<IconTile icon={icon} tone={tone} />}
-        title={title}
-        subtitle={text}
-        trailing={
-          isSelected ? <CircleCheck size={22} color={colors.primary} /> : <Circle size={22} color={colors.textMuted} />
-        }
-      />
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  options: { gap: spacing.small },
-  option: { paddingHorizontal: spacing.medium, borderWidth: 1.5, borderRadius: radius.control },
-});

@@ -4,13 +4,12 @@ import { NoContentSchema } from '@family-safety/contract/primitives';
 import type { Database } from '../../database/database';
 import type { HttpServer } from '../../http/http-server';
 import type { JobQueue } from '../../scheduler/job-queue';
-import { getUser } from './account.queries';
-import { updateProfile } from './account.service';
+import { getProfile, updateProfile } from './account.service';
 import { deleteAccount } from './delete-account.service';
 
 export function registerAccountRoutes(server: HttpServer, database: Database, jobs: JobQueue): void {
   server.get('/v1/me', { schema: { summary: 'Get the signed-in user', response: { 200: UserSchema } } }, ({ userId }) =>
-    getUser(database, userId),
+    getProfile(database, userId),
   );
 
   server.patch(

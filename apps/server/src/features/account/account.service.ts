@@ -7,6 +7,10 @@ import { publishFamilyEvent } from '../../realtime/events';
 import { getUser, updateUserRow } from './account.queries';
 import { UNIQUE_PHONE_CONSTRAINT } from './account.tables';
 
+export function getProfile(database: Database, userId: string): Promise<User> {
+  return getUser(database, userId);
+}
+
 export function updateProfile(database: Database, userId: string, update: UserUpdate): Promise<User> {
   return runTransaction(database, async (transaction) => {
     try {

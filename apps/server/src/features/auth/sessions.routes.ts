@@ -2,8 +2,7 @@ import { SessionParamsSchema, SessionSummarySchema, SessionUpdateSchema } from '
 import { createListSchema, NoContentSchema } from '@family-safety/contract/primitives';
 import type { Database } from '../../database/database';
 import type { HttpServer } from '../../http/http-server';
-import { updateSessionRow } from './sessions.queries';
-import { listSessions, revokeSession } from './sessions.service';
+import { listSessions, revokeSession, updateSession } from './sessions.service';
 
 export function registerSessionRoutes(server: HttpServer, database: Database): void {
   server.get(
@@ -27,7 +26,7 @@ export function registerSessionRoutes(server: HttpServer, database: Database): v
       },
     },
     async ({ sessionId, body }, reply) => {
-      await updateSessionRow(database, sessionId, body);
+      await updateSession(database, sessionId, body);
       return reply.code(204).send();
     },
   );

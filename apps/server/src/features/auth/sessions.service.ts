@@ -1,4 +1,4 @@
-import type { SessionSummary } from '@family-safety/contract/auth';
+import type { SessionSummary, SessionUpdate } from '@family-safety/contract/auth';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '@family-safety/contract/time';
 import { AppError } from '../../app-error';
 import { runTransaction, type Database } from '../../database/database';
@@ -46,6 +46,10 @@ export async function listSessions(
       createdAt: createdAt.toISOString(),
       lastUsedAt: lastUsedAt.toISOString(),
     }));
+}
+
+export function updateSession(database: Database, sessionId: string, update: SessionUpdate): Promise<void> {
+  return updateSessionRow(database, sessionId, update);
 }
 
 /** Another user's session gets the same `not_found` error as an unknown `sessionId`. */

@@ -1,10 +1,9 @@
-import type { Challenge, Session, SessionSummary } from '@family-safety/contract/auth';
+import type { SessionSummary } from '@family-safety/contract/auth';
 import { DAY_MS } from '@family-safety/contract/time';
 import { CLOSE_CODES } from '@family-safety/contract/transport';
 import { expect } from 'vitest';
-import { ApiClient } from '../../../test/api-client';
 import { test } from '../../../test/server-test';
-import { generateEmailAddress, signIn, TestUser } from '../../../test/test-user';
+import { generateEmailAddress, signIn } from '../../../test/test-user';
 
 test("signing out closes that session's socket", async ({ server }) => {
   const parent = await signIn(server);
@@ -47,16 +46,9 @@ test.for([
   ['x'.repeat(100), 'x'.repeat(40)],
   ['', null],
 ])('the phoneName %j is listed as %j', async ([phoneName, expectedName], { server }) => {
-  const client = new ApiClient(server.url);
-  const identifier = generateEmailAddress();
-  const { challengeId } = await client.post<Challenge>('/v1/auth/codes', { identifier });
-  const code = server.mailer.getLatestCode(identifier);
+  const parent = await signIn(server, generateEmailAddress(), phoneName!);
 
-  const session = await client.post<Session>('/v1/auth/sessions', { challengeId, code, phoneName });
-
-  expect(await new TestUser(server.url, session).list('/v1/auth/sessions')).toMatchObject([
-    { phoneName: expectedName, isCurrent: true },
-  ]);
+  expect(await parent.list('/v1/auth/sessions')).toMatchObject([{ phoneName: expectedName, isCurrent: true }]);
 });
 
 test("a remote sign-out closes the other phone's socket", async ({ server }) => {

@@ -1,0 +1,1 @@
+export { DeleteFamilyScreen as default } from '../../../features/family/delete-family-screen';

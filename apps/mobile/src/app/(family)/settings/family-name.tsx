@@ -1,0 +1,1 @@
+export { FamilyNameScreen as default } from '../../../features/family/family-name-screen';

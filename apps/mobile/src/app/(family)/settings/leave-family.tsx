@@ -1,0 +1,1 @@
+export { LeaveFamilyScreen as default } from '../../../features/family/leave-family-screen';

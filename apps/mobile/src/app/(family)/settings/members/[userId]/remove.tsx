@@ -1,0 +1,1 @@
+export { RemoveMemberScreen as default } from '../../../../../features/family/remove-member-screen';

@@ -1,0 +1,51 @@
+import House from 'lucide-react-native/icons/house';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import type { Fact } from '../../design/fact-list';
+import { FormIntro } from '../../design/form-intro';
+import { StackHeader } from '../../design/headers';
+import { DepartureForm } from './departure-form';
+import { FamilyLoader } from './family-loader';
+import { useDeleteFamilyMutation } from './family.api';
+import { PermissionGuard } from './permission-guard';
+
+const header = <StackHeader title="Delete family" />;
+
+const CONSEQUENCES: Fact[] = [
+  {
+    icon: Users,
+    tone: 'primary',
+    title: 'Everyone keeps their account',
+    subtitle: 'Anyone else in the family is told by e-mail.',
+  },
+];
+
+export function DeleteFamilyScreen(): ReactNode {
+  const [deleteFamily] = useDeleteFamilyMutation();
+  return (
+    <PermissionGuard permission="delete_family">
+      <FamilyLoader header={header}>
+        {(family) => (
+          <DepartureForm
+            family={family}
+            header={header}
+            intro={
+              <FormIntro icon={House} title={`Delete ${family.name}?`}>
+                To keep a copy of anything, export your data first.
+              </FormIntro>
+            }
+            consequences={CONSEQUENCES}
+            actionLabel="Delete this family"
+            confirmation={{
+              title: 'Delete for everyone?',
+              message: "This can't be undone.",
+              confirmLabel: 'Delete for good',
+            }}
+            isFamilyDeletion
+            sendRequest={() => deleteFamily().unwrap()}
+          />
+        )}
+      </FamilyLoader>
+    </PermissionGuard>
+  );
+}
