@@ -1,16 +1,16 @@
 import { LRUCache } from 'lru-cache';
 import type { Transaction } from '../../database/database';
 import type { DeviceRow } from '../devices/devices.tables';
-import { listZoneRows } from './zones.queries';
-import type { SafeZoneRow } from './zones.tables';
+import type { ZoneSummary } from './zone-summary';
+import { listZoneSummaries } from './zones.queries';
 
 const MAX_CACHED_DEVICES = 50_000;
 
 type VersionedDevice = Pick<DeviceRow, 'id' | 'zoneVersion'>;
 
-/** The zones of recently reporting devices. An entry is valid while it has the `zoneVersion` of its device row. */
+/** The zone summaries of recently reporting devices. An entry is valid while it has the `zoneVersion` of its device row. */
 export class ZoneCache {
-  private readonly entries = new LRUCache<string, { zoneVersion: number; zones: SafeZoneRow[] }>({
+  private readonly entries = new LRUCache<string, { zoneVersion: number; zones: ZoneSummary[] }>({
     max: MAX_CACHED_DEVICES,
   });
 
@@ -18,8 +18,8 @@ export class ZoneCache {
   async getZones(
     transaction: Transaction,
     lockedDevices: VersionedDevice[],
-  ): Promise<Map<string, readonly SafeZoneRow[]>> {
-    const zonesByDeviceId = new Map<string, SafeZoneRow[]>();
+  ): Promise<Map<string, readonly ZoneSummary[]>> {
+    const zonesByDeviceId = new Map<string, ZoneSummary[]>();
     const staleDevices: VersionedDevice[] = [];
     for (const device of lockedDevices) {
       const entry = this.entries.get(device.id);
@@ -30,7 +30,9 @@ export class ZoneCache {
     if (staleDevices.length === 0) return zonesByDeviceId;
 
     const staleDeviceIds = staleDevices.map((device) => device.id);
-    for (const zone of await listZoneRows(transaction, staleDeviceIds)) zonesByDeviceId.get(zone.deviceId)?.push(zone);
+    for (const { deviceId, zones } of await listZoneSummaries(transaction, staleDeviceIds)) {
+      zonesByDeviceId.set(deviceId, zones);
+    }
     for (const { id, zoneVersion } of staleDevices)
       this.entries.set(id, { zoneVersion, zones: zonesByDeviceId.get(id) ?? [] });
     return zonesByDeviceId;

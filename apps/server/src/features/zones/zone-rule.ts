@@ -23,7 +23,7 @@ export const UNKNOWN_ZONE_STATE: ZoneState = {
 
 export type ZoneTransition = 'zone_enter' | 'zone_exit';
 
-type TrackedZone = Coordinates & ZoneState & { radiusM: number };
+export type TrackedZone = Coordinates & ZoneState & { radiusM: number };
 type Point = Coordinates & { accuracyM: number; recordedAt: Date };
 
 export function getZoneState({ lastInside, enteredAt, isNearBoundary, isUncertain }: ZoneState): ZoneState {

@@ -7,7 +7,8 @@ import { serializeLocationPoint } from '../locations/serialize-location-point';
 import { invalidateZones } from './invalidate-zones';
 import { trackZones, type ZoneCrossing } from './track-zones';
 import type { ZoneCache } from './zone-cache';
-import { updateZoneStates } from './zones.queries';
+import { mayAffectZone } from './zone-summary';
+import { listZoneRows, updateZoneStates } from './zones.queries';
 
 function buildZoneAlert(familyId: string, { zone, transition, point, arrival }: ZoneCrossing): NewAlert {
   return {
@@ -26,6 +27,20 @@ function buildZoneAlert(familyId: string, { zone, transition, point, arrival }: 
   };
 }
 
+async function selectRelevantMovements(
+  transaction: Transaction,
+  zoneCache: ZoneCache,
+  movements: DeviceMovement[],
+): Promise<DeviceMovement[]> {
+  const summariesByDeviceId = await zoneCache.getZones(
+    transaction,
+    movements.map(({ device }) => device),
+  );
+  return movements.filter(({ device, newPoints }) =>
+    summariesByDeviceId.get(device.id)?.some((zone) => newPoints.some((point) => mayAffectZone(zone, point))),
+  );
+}
+
 /** The zone stage of a location batch: stores the new zone states, raises their alerts, and requests better fixes. */
 export async function applyMovementsToZones(
   transaction: Transaction,
@@ -33,14 +48,16 @@ export async function applyMovementsToZones(
   movements: DeviceMovement[],
   now: Date,
 ): Promise<void> {
-  const zonesByDeviceId = await zoneCache.getZones(
+  const relevantMovements = await selectRelevantMovements(transaction, zoneCache, movements);
+  if (relevantMovements.length === 0) return;
+  const zones = await listZoneRows(
     transaction,
-    movements.map(({ device }) => device),
+    relevantMovements.map(({ device }) => device.id),
   );
-  const results = movements.map(({ device, newPoints }) => ({
-    device,
-    ...trackZones(zonesByDeviceId.get(device.id) ?? [], newPoints, device.timeZone),
-  }));
+  const results = relevantMovements.map(({ device, newPoints }) => {
+    const deviceZones = zones.filter((zone) => zone.deviceId === device.id);
+    return { device, ...trackZones(deviceZones, newPoints, device.timeZone) };
+  });
 
   const changes = results.filter(({ changedZones }) => changedZones.length > 0);
   if (changes.length > 0) {

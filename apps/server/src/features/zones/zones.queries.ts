@@ -4,6 +4,7 @@ import { getSingleRow } from '../../database/results';
 import { getArrivalState } from '../arrivals/arrival-rule';
 import { devices } from '../devices/devices.tables';
 import { getZoneState } from './zone-rule';
+import type { ZoneSummary } from './zone-summary';
 import { safeZones, type SafeZoneRow } from './zones.tables';
 
 export interface ZoneKey {
@@ -69,4 +70,24 @@ export async function incrementZoneVersions(transaction: Transaction, deviceIds:
     .update(devices)
     .set({ zoneVersion: sql`${devices.zoneVersion} + 1` })
     .where(inArray(devices.id, deviceIds));
+}
+
+/** Omits the devices that have no zone. A summary is only compared, so it does not need `enteredAt`. */
+export async function listZoneSummaries(
+  transaction: Transaction,
+  deviceIds: string[],
+): Promise<{ deviceId: string; zones: ZoneSummary[] }[]> {
+  const { rows } = await transaction.$client.query<{ deviceId: string; zones: ZoneSummary[] }>({
+    name: 'list_zone_summaries',
+    text: `
+      SELECT device_id AS "deviceId", json_agg(json_build_object(
+               'lat', lat, 'lng', lng, 'radiusM', radius_m, 'lastInside', last_inside, 'enteredAt', NULL,
+               'isNearBoundary', is_near_boundary, 'isUncertain', is_uncertain,
+               'hasMissedDeadline', missed_deadline_at IS NOT NULL)) AS zones
+      FROM safe_zones
+      WHERE device_id = ANY($1::uuid[])
+      GROUP BY device_id`,
+    values: [deviceIds],
+  });
+  return rows;
 }
