@@ -19,9 +19,11 @@ export async function sendHeartbeats(database: Database, connections: WatchConne
       connection.transport.close(CLOSE_CODES.reconnect);
       continue;
     }
-    connection.unansweredPingCount += 1;
+    if (connection.transport.ping) {
+      connection.unansweredPingCount += 1;
+      connection.transport.ping();
+    }
     connection.lastPingAt = now;
-    connection.transport.ping();
     responsiveConnections.push(connection);
   }
 

@@ -1,4 +1,4 @@
-import { date, integer, pgTable, primaryKey, smallint, uuid } from 'drizzle-orm/pg-core';
+import { date, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
 import { devices } from '../devices/devices.tables';
 
@@ -19,3 +19,15 @@ export const healthDays = pgTable(
   (table) => [primaryKey({ columns: [table.deviceId, table.date] })],
 );
 export type HealthDayRow = typeof healthDays.$inferSelect;
+
+/** The newest reading of a watch that reports a cumulative step counter instead of daily totals. */
+export const stepCounters = pgTable('step_counters', {
+  deviceId: uuid()
+    .primaryKey()
+    .references(() => devices.id, { onDelete: 'cascade' }),
+  /** A replacement watch has a counter of its own. */
+  imei: text().notNull(),
+  value: integer().notNull(),
+  receivedAt: timestamptz().notNull(),
+});
+export type StepCounterRow = typeof stepCounters.$inferSelect;

@@ -1,8 +1,59 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import pLimit from 'p-limit';
+import { resolveWireId } from '../../features/devices/authenticate-watch';
+import { findDeviceTimeZone } from '../../features/devices/find-device-time-zone';
 import type { ServerContext } from '../../server-context';
 import type { WatchConnections } from '../watch-connections';
+import type { SetrackerDependencies } from './setracker-dependencies';
+import { SetrackerSocket } from './setracker-socket';
 
-/** Does nothing unless `SETRACKER_PORT` is set. */
-export async function startSetrackerGateway(context: ServerContext, _connections: WatchConnections): Promise<void> {
-  if (context.config.SETRACKER_PORT === undefined) return;
-  await context.transcoder.checkAvailability();
+/** Anyone can cause a look-up, so look-ups get only a few of the pool's connections. */
+const MAX_CONCURRENT_LOOKUPS = 2;
+
+function buildDependencies(context: ServerContext, connections: WatchConnections): SetrackerDependencies {
+  const { database, fileStorage, jobs, clock, logger, transcoder } = context;
+  const limitLookups = pLimit(MAX_CONCURRENT_LOOKUPS);
+  return {
+    database,
+    fileStorage,
+    jobs,
+    clock,
+    logger,
+    transcoder,
+    connections,
+    findImei: (wireId) => limitLookups(() => resolveWireId(database, { protocol: 'setracker', wireId }, clock.now())),
+    findTimeZone: (deviceId) => limitLookups(() => findDeviceTimeZone(database, deviceId)),
+  };
+}
+
+/** The protocol has neither encryption nor authentication, so nothing listens unless `SETRACKER_PORT` is set. */
+export async function startSetrackerGateway(context: ServerContext, connections: WatchConnections): Promise<void> {
+  const { config, transcoder, events, scheduler, logger } = context;
+  if (config.SETRACKER_PORT === undefined) return;
+  await transcoder.checkAvailability();
+
+  const dependencies = buildDependencies(context, connections);
+  const sockets = new Set<SetrackerSocket>();
+  const server = createServer({ allowHalfOpen: true, noDelay: true }, (tcpSocket) => {
+    const socket = new SetrackerSocket(dependencies, tcpSocket);
+    sockets.add(socket);
+    void socket.finished.then(() => sockets.delete(socket));
+    if (!events.isListening()) socket.close();
+  });
+  await once(server.listen(config.SETRACKER_PORT, config.SETRACKER_LISTEN_HOST ?? config.HOST), 'listening');
+  server.on('error', (error) => logger.error({ err: error }, 'SeTracker listener failed'));
+
+  // A connection that has missed events could outlive its binding.
+  events.onInterruption(() => {
+    for (const socket of sockets) socket.close();
+  });
+  scheduler.addTask('runSetrackerTimers', (now) => {
+    for (const socket of sockets) socket.runTimers(now);
+  });
+  context.addShutdownStep(async () => {
+    server.close();
+    for (const socket of sockets) socket.destroy();
+    await Promise.all([...sockets].map((socket) => socket.finished));
+  });
 }

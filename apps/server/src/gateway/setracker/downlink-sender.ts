@@ -1,0 +1,103 @@
+import type { ChatEvent } from '@family-safety/contract/chat';
+import type { CommandType } from '@family-safety/contract/commands';
+import type { Downlink, WatchCommand, WatchEvent } from '@family-safety/contract/watch-protocol';
+import pLimit from 'p-limit';
+import type { WatchConnection } from '../watch-connection';
+import type { CommandOutcome, CommandQueue } from './command-queue';
+import { encodeErasureCommands, encodePoints } from './encode-settings';
+import { encodeTextCommands } from './encode-text';
+import { encodeVoiceCommands } from './encode-voice';
+import type { MediaTransfer } from './media-transfer';
+import type { SetrackerDependencies } from './setracker-dependencies';
+import type { SettingsSender } from './settings-sender';
+
+const KEYWORDS_BY_COMMAND_TYPE: Record<CommandType, string> = {
+  locate: 'CR',
+  ring: 'FIND',
+  photo: 'rcapture',
+  power_off: 'POWEROFF',
+};
+
+interface DownlinkChannel {
+  connection: WatchConnection;
+  commands: CommandQueue;
+  settingsSender: SettingsSender;
+  media: MediaTransfer;
+  /** Bypasses `commands`. */
+  writeCommand: (content: string) => void;
+}
+
+/** Sends the downlinks of one connection as commands, and turns their echoes into `ack` and `chat_receipt` uplinks. */
+export class DownlinkSender {
+  private readonly runChatSequentially = pLimit(1);
+
+  constructor(
+    private readonly dependencies: SetrackerDependencies,
+    private readonly channel: DownlinkChannel,
+  ) {}
+
+  /** Never rejects. What the watch has not acknowledged is sent again on its next connection. */
+  async send(downlink: Downlink): Promise<void> {
+    try {
+      if ('cmd' in downlink) await this.sendCommand(downlink);
+      else if ('type' in downlink) await this.sendEvent(downlink);
+    } catch (error) {
+      this.dependencies.logger.error({ err: error }, 'SeTracker downlink failed');
+    }
+  }
+
+  private async sendCommand(command: WatchCommand): Promise<void> {
+    const { commands, settingsSender, media } = this.channel;
+    switch (command.cmd) {
+      case 'bind':
+        if (command.code) await commands.send(encodeTextCommands(command.code));
+        return;
+      case 'sync_settings':
+        return this.acknowledgeCommand(command.id, await settingsSender.sendSettings(command.settings));
+      case 'photo':
+        // A watch can echo this command and never send a photo, so only the photo completes it.
+        media.expectPhoto(command.id);
+        await commands.send([KEYWORDS_BY_COMMAND_TYPE.photo]);
+        return;
+      default:
+        return this.acknowledgeCommand(command.id, await commands.send([KEYWORDS_BY_COMMAND_TYPE[command.cmd]]));
+    }
+  }
+
+  /** Ignores the events for which the protocol has no command. */
+  private async sendEvent(event: WatchEvent): Promise<void> {
+    if (event.type === 'authenticated') await this.sendTimeZone();
+    else if (event.type === 'chat') await this.runChatSequentially(() => this.sendChatMessage(event));
+    else if (event.type === 'points') await this.channel.commands.send([encodePoints(event.balance)]);
+    else if (event.type === 'bind_result' && !event.isBound) this.eraseFamilyData();
+  }
+
+  private async acknowledgeCommand(commandId: string, outcome: CommandOutcome): Promise<void> {
+    if (outcome === 'unanswered') return;
+    await this.channel.connection.receive({ type: 'ack', ack: commandId, ok: outcome === 'accepted' });
+  }
+
+  private async sendTimeZone(): Promise<void> {
+    const { connection, settingsSender } = this.channel;
+    const timeZone = connection.watch && (await this.dependencies.findTimeZone(connection.watch.deviceId));
+    if (timeZone) settingsSender.sendInitialOffset(timeZone);
+  }
+
+  private async sendChatMessage({ messageId, senderName, body, mediaUrl }: ChatEvent): Promise<void> {
+    const { connection, commands, media } = this.channel;
+    if (connection.isClosed) return;
+    const contents = mediaUrl
+      ? encodeVoiceCommands(await media.loadVoiceAsAmr(mediaUrl))
+      : encodeTextCommands([senderName, body].filter(Boolean).join(': '));
+    if ((await commands.send(contents)) === 'accepted') {
+      await connection.receive({ type: 'chat_receipt', messageId, status: 'delivered' });
+    }
+  }
+
+  /** The connection closes next, so no command can wait for an echo. */
+  private eraseFamilyData(): void {
+    const { connection, writeCommand } = this.channel;
+    if (!connection.watch) return;
+    for (const content of encodeErasureCommands()) writeCommand(content);
+  }
+}

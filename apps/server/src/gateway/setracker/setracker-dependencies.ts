@@ -1,0 +1,12 @@
+import type { ServerContext } from '../../server-context';
+import type { WatchConnections } from '../watch-connections';
+
+export interface SetrackerDependencies extends Pick<
+  ServerContext,
+  'database' | 'fileStorage' | 'jobs' | 'clock' | 'logger' | 'transcoder'
+> {
+  connections: WatchConnections;
+  /** Resolves with null unless an admin is binding or has bound the watch. */
+  findImei: (wireId: string) => Promise<string | null>;
+  findTimeZone: (deviceId: string) => Promise<string | undefined>;
+}
