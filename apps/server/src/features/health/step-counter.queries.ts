@@ -8,5 +8,8 @@ export async function findStepCounter(database: Queryable, deviceId: string): Pr
 }
 
 export async function upsertStepCounter(database: Queryable, counter: StepCounterRow): Promise<void> {
-  await database.insert(stepCounters).values(counter).onConflictDoUpdate({ target: stepCounters.deviceId, set: counter });
+  await database
+    .insert(stepCounters)
+    .values(counter)
+    .onConflictDoUpdate({ target: stepCounters.deviceId, set: counter });
 }

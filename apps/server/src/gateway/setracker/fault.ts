@@ -9,11 +9,7 @@ const FATAL_FAULTS = [
 
 /** Something wrong with a peer. It is logged as `cause`, and docs/watches.md explains each value. */
 export type Fault =
-  | (typeof FATAL_FAULTS)[number]
-  | 'garbage'
-  | 'wrong_length'
-  | 'truncated_frame'
-  | 'unreadable_report';
+  (typeof FATAL_FAULTS)[number] | 'garbage' | 'wrong_length' | 'truncated_frame' | 'unreadable_report';
 
 /** A fatal fault closes its connection. */
 export function isFatalFault(fault: Fault): boolean {
