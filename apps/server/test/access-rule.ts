@@ -1,5 +1,4 @@
-import type { FamilyWithWatch } from './scenarios';
-import type { TestServer } from './test-server';
+import type { FamilyWithWatch, SignInServer } from './scenarios';
 
 /** Who may call a route, and how to call it validly. Each file in access-rules/ exports the rules of one feature. */
 export interface AccessRule {
@@ -9,7 +8,7 @@ export interface AccessRule {
   body?: unknown;
   query?: Record<string, string>;
   /** Creates the resources that the path names in `family`, and returns the path parameters other than `deviceId`. */
-  createParams?: (family: FamilyWithWatch, server: TestServer) => Promise<Record<string, string>>;
+  createParams?: (family: FamilyWithWatch, server: SignInServer) => Promise<Record<string, string>>;
 }
 
 /** By "METHOD /path". */

@@ -95,7 +95,7 @@ export const CONTROL_HEIGHT = 54;
 export const DISABLED_OPACITY = 0.4;
 
 // Android selects a bundled font by its family name alone, so each weight is a family and no style sets `fontWeight`.
-export const fontFamilies = {
+const fontFamilies = {
   medium: 'PlusJakartaSans_500Medium',
   bold: 'PlusJakartaSans_700Bold',
   extraBold: 'PlusJakartaSans_800ExtraBold',
