@@ -23,7 +23,7 @@ test('a school day', async ({ server, openApp }) => {
     .click();
   await captureScreen(page, 'history-trip');
 
-  await page.getByRole('button', { name: /^Show, \d+ locations/ }).click();
+  await page.getByLabel('Place: School').click();
   await expect(page.getByText('GPS · within 10 m')).toBeInViewport();
   await captureScreen(page, 'history-point');
 });
@@ -75,6 +75,9 @@ test('loading, error and offline', async ({ server, openApp }) => {
   const { admin } = await createFamilyWithHistory(server);
   const page = await openApp({ user: admin, path: MONDAY_PATH });
   await expect(page.getByLabel('Place: School')).toBeVisible();
+  // A click while the date strip scrolls into position would scroll the sheet's `overflow: hidden` container.
+  await expect(page.getByRole('tab', { name: 'Tuesday 12 January' })).toBeInViewport({ ratio: 0.95 });
+  await expect(page.getByLabel('History map')).toHaveAttribute('data-map-state', 'idle');
 
   await stallRequests(page, '**/timeline*-10');
   await page.getByRole('tab', { name: 'Sunday 10 January' }).click();

@@ -13,6 +13,7 @@ import { createClusterIndex, findExpansionBounds, listClusterPoints } from './po
 import { getSegmentAppearance } from './segment-appearance';
 import { isCoarse } from './segment-geometry';
 import { selectMarkers, type HistoryMarker } from './select-markers';
+import { selectSegmentPoints } from './select-segment-points';
 import type { HistorySelection } from './use-history-selection';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -68,7 +69,10 @@ export const HistoryMarkers = memo(function HistoryMarkers({
   const clusterIndex = useMemo(() => createClusterIndex(points), [points]);
 
   function buildSelection(marker: HistoryMarker): HistorySelection {
-    if (marker.kind === 'segment') return { kind: 'segment', segmentIndex: segments.indexOf(marker.segment) };
+    if (marker.kind === 'segment') {
+      const { segment } = marker;
+      return selectSegmentPoints(segment, points) ?? { kind: 'segment', segmentIndex: segments.indexOf(segment) };
+    }
     if (marker.kind === 'point') return { kind: 'points', points: [marker.point], pointIndex: 0 };
     const bounds = findExpansionBounds(clusterIndex, marker, width);
     if (bounds) return { kind: 'area', bounds };

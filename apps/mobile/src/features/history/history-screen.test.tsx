@@ -149,6 +149,14 @@ describe('the map', () => {
     expect(screen.getByRole('heading', { name: 'Mai at 10:11' })).toBeOnTheScreen();
   });
 
+  test("shows the first point of a stay after a press on the stay's marker", async () => {
+    await renderHistory({ points: [buildPoint('07:25'), buildPoint('07:32', SCHOOL_POSITION)] });
+
+    await pressButton('Place: School');
+
+    expect(screen.getByRole('heading', { name: /^Mai at 0?7:32$/ })).toBeOnTheScreen();
+  });
+
   test('replays the day to its last position, and then pauses', async () => {
     await renderHistory({ segments: [buildGap('09:40', '10:24')] });
 

@@ -2,6 +2,7 @@ import type { LocationPoint } from '@family-safety/contract/locations';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -46,7 +47,7 @@ interface PointDetailsProps {
 
 /** The selected point's source and accuracy, with controls that step through the other points of `selection`. */
 export function PointDetails({ selection, onChange }: PointDetailsProps): ReactNode {
-  const { points, pointIndex } = selection;
+  const { points, pointIndex, placeName } = selection;
   const point = points[pointIndex];
   if (!point) return null;
   const ordinalText = `${pointIndex + 1} of ${points.length}`;
@@ -58,8 +59,9 @@ export function PointDetails({ selection, onChange }: PointDetailsProps): ReactN
   return (
     <>
       <ChipRow>
+        {placeName !== undefined && <Chip tone="success" icon={MapPin} text={placeName} />}
         <AccuracyChip location={point} />
-        {points.length > 1 && <Chip text={`Location ${ordinalText}`} />}
+        {points.length > 1 && <Chip text={ordinalText} label={`Location ${ordinalText}`} />}
       </ChipRow>
       {isCoarse(point) && <StatusLine icon={Info} tone="neutral" text="The watch could only tell the rough area" />}
       {points.length > 1 && (

@@ -10,16 +10,8 @@ import { useHasPermission } from '../family/use-has-permission';
 import { useListZonesQuery } from '../zones/zones.api';
 import { listStayNames } from './describe-segment';
 import { isCoarse } from './segment-geometry';
+import { selectSegmentPoints } from './select-segment-points';
 import type { PointSelection } from './use-history-selection';
-
-function listSegmentPoints({ startedAt, endedAt }: TimelineSegment, dayPoints: LocationPoint[]): LocationPoint[] {
-  const startTimeMs = Date.parse(startedAt);
-  const endTimeMs = Date.parse(endedAt);
-  return dayPoints.filter(({ recordedAt }) => {
-    const timeMs = Date.parse(recordedAt);
-    return timeMs >= startTimeMs && timeMs <= endTimeMs;
-  });
-}
 
 interface SegmentActionsProps {
   deviceId: string;
@@ -30,16 +22,17 @@ interface SegmentActionsProps {
 
 export function SegmentActions({ deviceId, segment, dayPoints, onSelectPoints }: SegmentActionsProps): ReactNode {
   const formatNumber = useNumberFormatter();
-  const points = listSegmentPoints(segment, dayPoints);
-  const pointCountText = points.length === 1 ? '1 location' : `${formatNumber(points.length)} locations`;
+  const selection = selectSegmentPoints(segment, dayPoints);
+  const pointCount = selection?.points.length ?? 0;
+  const pointCountText = pointCount === 1 ? '1 location' : `${formatNumber(pointCount)} locations`;
   return (
     <>
       {segment.kind === 'stay' && <SaveAsZoneButton deviceId={deviceId} stay={segment} />}
-      {points.length > 0 && (
+      {selection && (
         <ValueButton
           label="Show"
           text={segment.kind === 'gap' ? 'Before and after' : pointCountText}
-          onPress={() => onSelectPoints({ kind: 'points', points, pointIndex: 0 })}
+          onPress={() => onSelectPoints(selection)}
         />
       )}
     </>

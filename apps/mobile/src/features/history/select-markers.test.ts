@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildInstant, buildLocation } from '../../../test/factories';
-import { buildStay, SCHOOL_POSITION } from '../../../test/timeline-factory';
+import { buildGap, buildStay, SCHOOL_POSITION } from '../../../test/timeline-factory';
 import { calculateBounds } from '../../platform/map-geometry';
 import { createClusterIndex, findExpansionBounds } from './point-clusters';
 import { MAX_MARKER_COUNT, selectMarkers } from './select-markers';
@@ -42,6 +42,14 @@ test("a stay's marker replaces the cluster of its points", () => {
   const markers = selectMarkers([buildStay('07:32', '16:05', SCHOOL_POSITION)], index, buildViewport(500));
 
   expect(markers).toMatchObject([{ kind: 'segment' }]);
+});
+
+test('a gap keeps one label when a stay covers the middle of its line', () => {
+  const stay = buildStay('07:00', '07:20', { lat: 10.7725, lng: 106.7025 });
+
+  const markers = selectMarkers([stay, buildGap('16:05', '16:26')], createIndex([]), buildViewport(500));
+
+  expect(markers).toMatchObject([{ segment: { kind: 'stay' } }, { segment: { kind: 'gap' } }]);
 });
 
 test('identical points remain one cluster at the highest zoom', () => {

@@ -11,7 +11,9 @@ import { listClusters, type PointCluster, type ClusterIndex, type SinglePoint } 
 export const MAX_MARKER_COUNT = 100;
 
 /** The distance in points between the centers of two markers below which they would touch. */
-const MIN_MARKER_SPACING = 44;
+const MIN_MARKER_SPACING = 40;
+
+const GAP_LABEL_FRACTIONS = [0.5, 0.25, 0.75];
 
 interface SegmentMarker {
   kind: 'segment';
@@ -22,9 +24,14 @@ interface SegmentMarker {
 
 export type HistoryMarker = SegmentMarker | PointCluster | SinglePoint;
 
-function buildSegmentMarker(segment: SegmentOfKind<'stay' | 'gap'>): SegmentMarker {
-  const coordinates = segment.kind === 'stay' ? segment : interpolateCoordinates(segment.from, segment.to, 0.5);
-  return { kind: 'segment', key: `${segment.kind}-${segment.startedAt}`, coordinates, segment };
+/** The alternative positions of a segment's one marker, best first. They share a `key`. */
+function listMarkerCandidates(segment: SegmentOfKind<'stay' | 'gap'>): SegmentMarker[] {
+  const key = `${segment.kind}-${segment.startedAt}`;
+  const positions: Coordinates[] =
+    segment.kind === 'stay'
+      ? [segment]
+      : GAP_LABEL_FRACTIONS.map((fraction) => interpolateCoordinates(segment.from, segment.to, fraction));
+  return positions.map((coordinates) => ({ kind: 'segment', key, coordinates, segment }));
 }
 
 /** The markers to render in `viewport`. Of two that would touch, a stay wins over a gap, and a gap over raw points. */
@@ -38,12 +45,13 @@ export function selectMarkers(
   const stays = segments.filter((segment) => segment.kind === 'stay');
   const gaps = segments.filter((segment) => segment.kind === 'gap');
   const segmentMarkers = [...stays, ...gaps]
-    .map(buildSegmentMarker)
+    .flatMap(listMarkerCandidates)
     .filter(({ coordinates }) => isInBounds(coordinates, bounds));
 
   const markers: HistoryMarker[] = [];
   for (const candidate of [...segmentMarkers, ...listClusters(clusterIndex, viewport)]) {
     if (markers.length === MAX_MARKER_COUNT - 1) break;
+    if (markers.at(-1)?.key === candidate.key) continue;
     const hasOverlap = markers.some(
       ({ coordinates }) => calculateHaversineDistanceM(coordinates, candidate.coordinates) < minSpacingM,
     );

@@ -19,6 +19,7 @@ export interface HistoryDay {
 export function useHistoryDay(device: Device, date: string): HistoryDay {
   const timelineQuery = useGetTimelineQuery({ deviceId: device.id, date });
   const pointsQuery = useListLocationsQuery({ deviceId: device.id, date });
+  const isLoaded = timelineQuery.currentData !== undefined;
   const segments: TimelineSegment[] = timelineQuery.currentData ?? NO_ITEMS;
   const points: LocationPoint[] = pointsQuery.currentData ?? NO_ITEMS;
   useRefetchOnNewLocation(device, { date, newestRecordedAt: segments.at(-1)?.endedAt, refetch: timelineQuery.refetch });
@@ -26,9 +27,9 @@ export function useHistoryDay(device: Device, date: string): HistoryDay {
 
   return {
     date,
-    isLoaded: timelineQuery.currentData !== undefined,
+    isLoaded,
     segments,
-    points,
+    points: isLoaded ? points : NO_ITEMS,
     query: {
       requestId: timelineQuery.requestId,
       error: timelineQuery.error ?? pointsQuery.error,

@@ -10,6 +10,8 @@ export interface PointSelection {
   /** Oldest first. */
   points: LocationPoint[];
   pointIndex: number;
+  /** The name of the stay that `points` belong to. */
+  placeName?: string;
 }
 
 /** The part of the day that the map frames and the sheet describes. */
