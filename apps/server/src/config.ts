@@ -37,6 +37,8 @@ const ServerConfigSchema = v.object({
   SECRET_KEY: SecretSchema,
   TRUSTED_PROXIES: v.optional(TextSchema, 'loopback'),
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info', 'debug']), 'info'),
+  OPERATOR_NAME: v.optional(TextSchema),
+  OPERATOR_EMAIL: v.optional(v.pipe(TextSchema, v.email('expected an e-mail address'))),
   USER_REQUESTS_PER_MINUTE: v.optional(IntegerSchema, '600'),
   SIGN_IN_REQUESTS_PER_MINUTE: v.optional(IntegerSchema, '20'),
   IOS_CRITICAL_ALERTS: v.optional(BooleanSchema, 'false'),
@@ -61,6 +63,7 @@ const ProductionConfigSchema = v.object({
   SMTP_USER: v.optional(TextSchema),
   SMTP_PASSWORD: v.optional(TextSchema),
   SMTP_CA_CERTIFICATE: v.optional(TextSchema),
+  SENTRY_DSN: v.optional(createUrlSchema(/^https:\/\/\w+@.+\/\d+$/, 'expected https://key@host/projectId')),
   EXPO_ACCESS_TOKEN: v.optional(TextSchema),
 });
 

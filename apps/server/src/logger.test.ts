@@ -32,3 +32,9 @@ test('a logged error keeps its code and stack frames', () => {
     stackFrames: expect.arrayContaining([expect.stringContaining('logger.test.ts')]),
   });
 });
+
+test('the value of a field outside the allowlist is omitted', () => {
+  const line = captureLog((logger) => logger.info({ taskName: 'expireCommands', lat: 10.77 }, 'Task finished'));
+
+  expect(JSON.parse(line)).toMatchObject({ taskName: 'expireCommands', lat: '[omitted]' });
+});

@@ -1,13 +1,27 @@
 import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
-import { pino, type DestinationStream } from 'pino';
+import { multistream, pino, type DestinationStream } from 'pino';
+import type { ErrorLogEntry, ErrorReporter, SerializedError } from './error-reporter';
 
 export type Logger = FastifyBaseLogger;
 
-interface SerializedError {
-  type: string;
-  code?: unknown;
-  stackFrames?: string[];
-  cause?: SerializedError;
+/** The value of any other field is logged as "[omitted]". Add a field only if it can never hold personal data. */
+const ALLOWED_FIELDS = new Set([
+  'err',
+  'req',
+  'res',
+  'responseTime',
+  'userId',
+  'taskName',
+  'jobName',
+  'kind',
+  'errorCode',
+  'attemptCount',
+]);
+
+function filterFields(fields: Record<string, unknown>): Record<string, unknown> {
+  return Object.fromEntries(
+    Object.entries(fields).map(([name, value]) => [name, ALLOWED_FIELDS.has(name) ? value : '[omitted]']),
+  );
 }
 
 /** Omits `message`: errors from PostgreSQL, SMTP and validation quote values such as coordinates and addresses. */
@@ -15,7 +29,7 @@ function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.constructor.name,
-    code: 'code' in error ? error.code : undefined,
+    code: 'code' in error && typeof error.code === 'string' ? error.code : undefined,
     stackFrames: error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).+/gm) ?? [],
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
@@ -26,10 +40,22 @@ function serializeRequest(request: FastifyRequest): object {
   return { method: request.method, route: request.routeOptions.url };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+function addErrorReporting(destination: DestinationStream, errorReporter: ErrorReporter): DestinationStream {
+  return multistream([
+    { level: 'trace', stream: destination },
+    { level: 'error', stream: { write: (line) => errorReporter.report(JSON.parse(line) as ErrorLogEntry) } },
+  ]);
+}
+
+export function createLogger(
+  level: string,
+  destination: DestinationStream = process.stdout,
+  errorReporter?: ErrorReporter,
+): Logger {
   return pino(
     {
       level,
+      formatters: { log: filterFields },
       serializers: { err: serializeError, req: serializeRequest },
       hooks: {
         // Pino and Fastify use `err.message` as the log message when the caller gives no other.
@@ -40,6 +66,6 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
         },
       },
     },
-    destination,
+    errorReporter ? addErrorReporting(destination, errorReporter) : destination,
   );
 }

@@ -2,9 +2,11 @@ import { createDiskFileStorage } from './adapters/disk-file-storage';
 import { createExpoPushSender } from './adapters/expo-push-sender';
 import { createFfmpegTranscoder } from './adapters/ffmpeg-transcoder';
 import { loadGeoNamesTowns } from './adapters/geonames-towns';
+import { createSentryErrorReporter } from './adapters/sentry-error-reporter';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
 import { parseProductionConfig } from './config';
+import { exitOnUncaughtError } from './exit-on-uncaught-error';
 import { createTownIndex } from './features/addresses/town-index';
 import { createLogger } from './logger';
 import { startServer } from './start-server';
@@ -13,17 +15,23 @@ import { stopOnSignal } from './stop-on-signal';
 
 async function main(): Promise<void> {
   const config = parseProductionConfig(process.env);
+  const errorReporter = createSentryErrorReporter(config.SENTRY_DSN);
+  const logger = createLogger(config.LOG_LEVEL, process.stdout, errorReporter);
   const server = await startServer({
     config,
     clock: systemClock,
-    logger: createLogger(config.LOG_LEVEL),
+    logger,
     mailer: createSmtpMailer(config),
     pushSender: createExpoPushSender(config.EXPO_ACCESS_TOKEN),
     fileStorage: await createDiskFileStorage(config.MEDIA_DIRECTORY),
     townIndex: createTownIndex(await loadGeoNamesTowns()),
     transcoder: createFfmpegTranscoder(),
   });
-  stopOnSignal(() => server.stop());
+  exitOnUncaughtError(logger, errorReporter);
+  stopOnSignal(async () => {
+    await server.stop();
+    await errorReporter.close();
+  });
 }
 
 await main().catch(exitOnStartupError);

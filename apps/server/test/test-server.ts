@@ -5,6 +5,7 @@ import { createFakeMailer, type FakeMailer } from '@family-safety/dev-server/fak
 import { createFakePushSender, type FakePushSender } from '@family-safety/dev-server/fake-push-sender';
 import { createDiskFileStorage } from '../src/adapters/disk-file-storage';
 import { parseServerConfig } from '../src/config';
+import type { ErrorReporter } from '../src/error-reporter';
 import { createTownIndex } from '../src/features/addresses/town-index';
 import type { HttpExtension } from '../src/http/create-http-server';
 import { createLogger } from '../src/logger';
@@ -13,12 +14,15 @@ import { createFakeClock, type FakeClock } from './fake-clock';
 import { fakeTranscoder } from './fake-transcoder';
 import { createTestDatabase } from './test-database';
 
+export const TEST_SECRET_KEY = 'the-secret-key-of-every-test-server';
+
 const TEST_TOWNS = [{ name: 'Lotus Town', regionName: null, lat: 10.77, lng: 106.7 }];
 
 export interface TestServerOptions {
   startTime?: Date;
   environment?: Record<string, string>;
   extension?: HttpExtension;
+  errorReporter?: ErrorReporter;
 }
 
 export interface TestServer extends RunningServer {
@@ -39,6 +43,7 @@ export async function startTestServer({
   startTime,
   environment,
   extension,
+  errorReporter,
 }: TestServerOptions = {}): Promise<TestServer> {
   const testDatabase = await createTestDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'family-safety-media-'));
@@ -55,7 +60,7 @@ export async function startTestServer({
       DATABASE_URL: testDatabase.url,
       PORT: port,
       PUBLIC_URL: 'http://localhost',
-      SECRET_KEY: 'the-secret-key-of-every-test-server',
+      SECRET_KEY: TEST_SECRET_KEY,
       USER_REQUESTS_PER_MINUTE: '100000',
       SIGN_IN_REQUESTS_PER_MINUTE: '100000',
       ...environment,
@@ -63,7 +68,7 @@ export async function startTestServer({
     const dependencies = {
       ...standIns,
       config,
-      logger: createLogger('info', { write: (line) => logLines.push(line) }),
+      logger: createLogger('info', { write: (line) => logLines.push(line) }, errorReporter),
       fileStorage: await createDiskFileStorage(mediaDirectory),
       townIndex: createTownIndex(TEST_TOWNS),
       transcoder: fakeTranscoder,

@@ -17,14 +17,19 @@ function convertError(error: FastifyError, request: FastifyRequest): AppError {
   return new AppError('internal_error', `Internal error: requestId=${request.id}`);
 }
 
-export function sendErrorResponse(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, message } = convertError(error, request);
-  const status = ERROR_STATUSES[code];
-  if (status >= 500) request.log.error({ err: error }, 'Request failed');
-  reply
-    .code(status)
-    .type('application/json')
-    .send({ error: { code, message } } satisfies ErrorResponse);
+/** Sets the status for `error`, logs a server-side failure, and returns the error as the caller may see it. */
+export function applyErrorStatus(error: unknown, reply: FastifyReply): AppError {
+  const { request } = reply;
+  const appError = convertError(error as FastifyError, request);
+  const status = ERROR_STATUSES[appError.code];
+  if (status >= 500) request.log.error({ err: error, req: request, userId: request.userId }, 'Request failed');
+  reply.code(status);
+  return appError;
+}
+
+export function sendErrorResponse(error: FastifyError, _request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message } = applyErrorStatus(error, reply);
+  reply.type('application/json').send({ error: { code, message } } satisfies ErrorResponse);
 }
 
 export function registerErrorHandling(server: HttpServer): void {

@@ -1,0 +1,26 @@
+import { createTransport, type Event } from '@sentry/node';
+import { createSentryErrorReporter } from '../src/adapters/sentry-error-reporter';
+import type { ErrorReporter } from '../src/error-reporter';
+
+export interface SentryCapture {
+  errorReporter: ErrorReporter;
+  /** The JSON lines of every envelope that the SDK has sent: headers and events. */
+  lines: string[];
+  listEvents(): Event[];
+}
+
+/** The real adapter and SDK, with a transport that records instead of sending. */
+export function createSentryCapture({ hasDsn = true } = {}): SentryCapture {
+  const lines: string[] = [];
+  const errorReporter = createSentryErrorReporter(hasDsn ? 'https://key@localhost/1' : undefined, (options) =>
+    createTransport(options, ({ body }) => {
+      lines.push(...Buffer.from(body).toString().split('\n'));
+      return Promise.resolve({ statusCode: 200 });
+    }),
+  );
+  return {
+    errorReporter,
+    lines,
+    listEvents: () => lines.map((line) => JSON.parse(line) as Event).filter((item) => 'platform' in item),
+  };
+}
