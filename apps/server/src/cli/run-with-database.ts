@@ -1,12 +1,11 @@
 import { openDatabase, type Database } from '../database/database';
 import { createLogger } from '../logger';
 import { migrateDatabase } from '../migrate-database';
-import { StartupError } from '../startup-error';
+import { requireSetting } from './require-setting';
 
 /** Runs `operation` on the database at `DATABASE_URL`, after applying any pending migrations. */
 export async function runWithDatabase(operation: (database: Database) => Promise<void>): Promise<void> {
-  const databaseUrl = process.env.DATABASE_URL;
-  if (!databaseUrl) throw new StartupError('DATABASE_URL is not set (see .env.example)');
+  const databaseUrl = requireSetting('DATABASE_URL');
   await migrateDatabase(databaseUrl);
   const database = openDatabase(databaseUrl, 1, createLogger('error'));
   try {

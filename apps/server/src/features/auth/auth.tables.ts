@@ -11,6 +11,8 @@ export const signInChallenges = pgTable(
     codeHash: text().notNull(),
     failureCount: integer().notNull().default(0),
     isUsed: boolean().notNull().default(false),
+    /** The operator has passed the code on, so it is not mailed. */
+    isIssuedByOperator: boolean().notNull().default(false),
     createdAt: timestamptz().notNull(),
     expiresAt: timestamptz().notNull(),
   },

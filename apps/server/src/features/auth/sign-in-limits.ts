@@ -4,7 +4,7 @@ import type { Database, Transaction } from '../../database/database';
 import type { SignInChallengeRow } from './auth.tables';
 import { countChallengesSince, countFailuresSince, deleteChallengesBefore } from './sign-in.queries';
 
-const MAX_ATTEMPTS_PER_CODE = 5;
+export const MAX_ATTEMPTS_PER_CODE = 5;
 const MAX_CODES_PER_HOUR = 5;
 const MAX_FAILURES_PER_DAY = 10;
 

@@ -15,6 +15,17 @@ export async function findChallenge(database: Queryable, challengeId: string): P
   return challenge;
 }
 
+export async function findOperatorChallenge(
+  database: Queryable,
+  accountKey: string,
+): Promise<SignInChallengeRow | undefined> {
+  const [challenge] = await database
+    .select()
+    .from(signInChallenges)
+    .where(and(eq(signInChallenges.accountKey, accountKey), eq(signInChallenges.isIssuedByOperator, true)));
+  return challenge;
+}
+
 export async function updateChallenge(
   database: Queryable,
   challengeId: string,

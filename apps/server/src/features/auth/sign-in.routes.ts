@@ -1,6 +1,5 @@
-import { normalizeIP } from '@fastify/rate-limit';
 import { ChallengeInputSchema, ChallengeSchema, SessionInputSchema, SessionSchema } from '@family-safety/contract/auth';
-import type { FastifyRequest } from 'fastify';
+import { buildAddressRateLimit } from '../../http/address-rate-limit';
 import type { HttpServer } from '../../http/http-server';
 import { sendSignInCode, signIn, type SignInDependencies } from './sign-in.service';
 
@@ -9,9 +8,7 @@ export function registerSignInRoutes(
   dependencies: SignInDependencies,
   requestsPerMinute: number,
 ): void {
-  const config = {
-    rateLimit: { max: requestsPerMinute, keyGenerator: (request: FastifyRequest) => normalizeIP(request.ip) },
-  };
+  const config = { rateLimit: buildAddressRateLimit(requestsPerMinute) };
 
   server.post(
     '/v1/auth/codes',

@@ -17,11 +17,23 @@ import type { SignInChallengeRow } from './auth.tables';
 import { signSessionToken } from './session-token';
 import { insertSession } from './sessions.queries';
 import { generateSignInCode, hashSignInCode, isSignInCodeCorrect } from './sign-in-code';
-import { requireAccountUnlocked, requireCodeQuota, requireRemainingAttempt } from './sign-in-limits';
+import {
+  MAX_ATTEMPTS_PER_CODE,
+  requireAccountUnlocked,
+  requireCodeQuota,
+  requireRemainingAttempt,
+} from './sign-in-limits';
 import { buildSignInMail } from './sign-in-mail';
-import { deleteChallenge, findChallenge, insertChallenge, updateChallenge } from './sign-in.queries';
+import {
+  deleteAccountChallenges,
+  deleteChallenge,
+  findChallenge,
+  findOperatorChallenge,
+  insertChallenge,
+  updateChallenge,
+} from './sign-in.queries';
 
-interface ChallengeDependencies {
+export interface ChallengeDependencies {
   database: Database;
   secretKey: string;
 }
@@ -31,25 +43,57 @@ export interface SignInDependencies extends ChallengeDependencies {
   logger: Logger;
 }
 
+async function storeNewChallenge(
+  transaction: Transaction,
+  secretKey: string,
+  challenge: Pick<SignInChallengeRow, 'accountKey' | 'isIssuedByOperator'>,
+  now: Date,
+): Promise<SessionInput> {
+  const challengeId = randomUUID();
+  const code = generateSignInCode();
+  await insertChallenge(transaction, {
+    ...challenge,
+    id: challengeId,
+    codeHash: hashSignInCode(secretKey, challengeId, code),
+    createdAt: now,
+    expiresAt: addMilliseconds(now, SIGN_IN_CODE_LIFETIME_MS),
+  });
+  return { challengeId, code };
+}
+
+function isChallengeOpen({ isUsed, expiresAt }: SignInChallengeRow, now: Date): boolean {
+  return !isUsed && expiresAt > now;
+}
+
+/** While the operator's challenge is usable, it is returned instead of a new one, with a null `code`. */
 function createChallenge(
   { database, secretKey }: ChallengeDependencies,
   accountKey: string,
   now: Date,
-): Promise<SessionInput> {
+): Promise<Challenge & { code: string | null }> {
   return runTransaction(database, async (transaction) => {
     await lockKey(transaction, `sign-in:${accountKey}`);
+    const issued = await findOperatorChallenge(transaction, accountKey);
+    if (issued && isChallengeOpen(issued, now) && issued.failureCount < MAX_ATTEMPTS_PER_CODE)
+      return { challengeId: issued.id, code: null };
+
     await requireAccountUnlocked(transaction, accountKey, now);
     await requireCodeQuota(transaction, accountKey, now);
-    const challengeId = randomUUID();
-    const code = generateSignInCode();
-    await insertChallenge(transaction, {
-      id: challengeId,
-      accountKey,
-      codeHash: hashSignInCode(secretKey, challengeId, code),
-      createdAt: now,
-      expiresAt: addMilliseconds(now, SIGN_IN_CODE_LIFETIME_MS),
-    });
-    return { challengeId, code };
+    return storeNewChallenge(transaction, secretKey, { accountKey, isIssuedByOperator: false }, now);
+  });
+}
+
+/** Returns a code for the operator to pass on. It replaces the account's challenges, which also lifts its limits. */
+export function issueOperatorCode(
+  { database, secretKey }: ChallengeDependencies,
+  accountKey: string,
+  now: Date,
+): Promise<string> {
+  return runTransaction(database, async (transaction) => {
+    await lockKey(transaction, `sign-in:${accountKey}`);
+    await deleteAccountChallenges(transaction, accountKey);
+    const { code } = await storeNewChallenge(transaction, secretKey, { accountKey, isIssuedByOperator: true }, now);
+    return code;
   });
 }
 
@@ -59,6 +103,7 @@ async function sendCodeByEmailAddress(
   now: Date,
 ): Promise<Challenge> {
   const { challengeId, code } = await createChallenge(dependencies, emailAddress, now);
+  if (code === null) return { challengeId };
   try {
     await dependencies.mailer.send(buildSignInMail(emailAddress, code));
   } catch (error) {
@@ -75,7 +120,7 @@ async function sendCodeByPhone(dependencies: SignInDependencies, phone: string, 
   const { database, mailer, logger } = dependencies;
   const emailAddress = await findEmailAddressByPhone(database, phone);
   const { challengeId, code } = await createChallenge(dependencies, emailAddress ?? phone, now);
-  if (emailAddress !== null) {
+  if (emailAddress !== null && code !== null) {
     // Not awaited: the duration or failure of the delivery would reveal that `phone` belongs to an account.
     mailer
       .send(buildSignInMail(emailAddress, code))
@@ -92,18 +137,20 @@ export function sendSignInCode(dependencies: SignInDependencies, identifier: str
 
 async function getOpenChallenge(transaction: Transaction, challengeId: string, now: Date): Promise<SignInChallengeRow> {
   const challenge = await findChallenge(transaction, challengeId);
-  if (!challenge || challenge.isUsed || challenge.expiresAt <= now) {
+  if (!challenge || !isChallengeOpen(challenge, now)) {
     throw new AppError('sign_in_code_expired', `Challenge unknown, used or expired: challengeId=${challengeId}`);
   }
   return challenge;
 }
 
-export async function signIn(
+/** Verifies and consumes a code, and runs `operation` for its account in the same transaction. */
+export async function redeemSignInCode<Result>(
   { database, secretKey }: ChallengeDependencies,
-  { challengeId, code, phoneName }: SessionInput,
+  { challengeId, code }: SessionInput,
   now: Date,
-): Promise<Session> {
-  const session = await runTransaction(database, async (transaction) => {
+  operation: (transaction: Transaction, emailAddress: string) => Promise<Result>,
+): Promise<Result> {
+  const redemption = await runTransaction(database, async (transaction) => {
     const { accountKey } = await getOpenChallenge(transaction, challengeId, now);
     // Concurrent attempts wait for this lock, and then read the `failureCount` and `isUsed` that the others left.
     await lockKey(transaction, `sign-in:${accountKey}`);
@@ -117,14 +164,20 @@ export async function signIn(
       return null;
     }
     await updateChallenge(transaction, challengeId, { isUsed: true });
+    return { result: await operation(transaction, accountKey) };
+  });
+  if (!redemption) throw new AppError('sign_in_code_incorrect', `Incorrect code: challengeId=${challengeId}`);
+  return redemption.result;
+}
+
+export function signIn(dependencies: ChallengeDependencies, input: SessionInput, now: Date): Promise<Session> {
+  return redeemSignInCode(dependencies, input, now, async (transaction, emailAddress) => {
     const user = await findOrInsertUser(transaction, {
-      authId: accountKey,
-      displayName: deriveDisplayName(accountKey),
+      authId: emailAddress,
+      displayName: deriveDisplayName(emailAddress),
       createdAt: now,
     });
-    const sessionId = await insertSession(transaction, { userId: user.id, phoneName }, now);
-    return { token: await signSessionToken(secretKey, { userId: user.id, sessionId }), user };
+    const sessionId = await insertSession(transaction, { userId: user.id, phoneName: input.phoneName }, now);
+    return { token: await signSessionToken(dependencies.secretKey, { userId: user.id, sessionId }), user };
   });
-  if (!session) throw new AppError('sign_in_code_incorrect', `Incorrect code: challengeId=${challengeId}`);
-  return session;
 }
