@@ -11,11 +11,13 @@ import { registerCommands } from './commands/commands.feature';
 import { registerContacts } from './contacts/contacts.feature';
 import { registerDeviceStatus } from './device-status/device-status.feature';
 import { registerDevices } from './devices/devices.feature';
+import { registerExport } from './export/export.feature';
 import { registerFamily } from './family/family.feature';
 import { registerHealth } from './health/health.feature';
 import { registerLocations } from './locations/locations.feature';
 import { registerMedia } from './media/media.feature';
 import { registerNotifications } from './notifications/notifications.feature';
+import { registerPages } from './pages/pages.feature';
 import { registerPhotos } from './photos/photos.feature';
 import { registerQuietHours } from './quiet-hours/quiet-hours.feature';
 import { registerRewards } from './rewards/rewards.feature';
@@ -52,6 +54,8 @@ const FEATURES: RegisterFeature[] = [
   registerRewards,
   registerTimeline,
   registerAddresses,
+  registerExport,
+  registerPages,
 ];
 
 export async function registerFeatures(context: ServerContext): Promise<void> {

@@ -7,10 +7,17 @@ import { requireActiveSession } from '../features/auth/sessions.service';
 import type { HttpServer } from './http-server';
 import { authenticateWatch } from './watch-authentication';
 
-/** The routes that need no credentials. The sockets authenticate with their first frame. */
+/** The routes without an `Authorization` header. A socket's credential is its first frame; a form's is a field. */
 export const PUBLIC_ROUTES: readonly string[] = [
+  'GET /liveness',
   'GET /readiness',
   'GET /openapi.json',
+  'GET /pages.css',
+  'GET /privacy',
+  'GET /delete-account',
+  'POST /delete-account/code',
+  'POST /delete-account/confirmation',
+  'POST /delete-account',
   'POST /v1/auth/codes',
   'POST /v1/auth/sessions',
   `GET ${APP_SOCKET_PATH}`,

@@ -97,6 +97,7 @@ export async function createHttpServer({
   extension.register?.(server);
   await registerOpenApi(server);
 
+  server.get('/liveness', { schema: { summary: 'Check that this process is running' } }, () => ({ isAlive: true }));
   server.get('/readiness', { schema: { summary: 'Check that this process can serve requests' } }, (_request, reply) => {
     const isReady = events.isListening();
     return reply.code(isReady ? 200 : 503).send({ isReady });

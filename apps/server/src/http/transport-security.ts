@@ -1,12 +1,30 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import type { FastifyRequest } from 'fastify';
 import { AppError } from '../app-error';
 import type { HttpServer } from './http-server';
 
+const HEALTH_CHECK_PATHS = ['/liveness', '/readiness'];
+
+const HELMET_OPTIONS: FastifyHelmetOptions = {
+  // The web pages have one stylesheet and no script.
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'none'"],
+      styleSrc: ["'self'"],
+      formAction: ["'self'"],
+      baseUri: ["'none'"],
+      frameAncestors: ["'none'"],
+    },
+  },
+  // With the default, `no-referrer`, a browser posts a form with "Origin: null", which `requireAllowedOrigin` refuses.
+  referrerPolicy: { policy: 'same-origin' },
+};
+
 /** TLS ends at a reverse proxy, whose `X-Forwarded-Proto` sets `request.protocol` if it is in `TRUSTED_PROXIES`. */
 function requireTls(request: FastifyRequest): void {
-  if (request.protocol === 'https' || request.routeOptions.url === '/readiness') return;
+  if (request.protocol === 'https' || HEALTH_CHECK_PATHS.includes(request.routeOptions.url ?? '')) return;
   throw new AppError(
     'forbidden',
     `TLS required: protocol=${request.protocol}; connect through a proxy in TRUSTED_PROXIES`,
@@ -26,7 +44,7 @@ export async function registerTransportSecurity(
   browserOrigins: string[],
 ): Promise<void> {
   const { origin: publicOrigin, protocol } = new URL(publicUrl);
-  await server.register(helmet);
+  await server.register(helmet, HELMET_OPTIONS);
   await server.register(cors, {
     origin: browserOrigins,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

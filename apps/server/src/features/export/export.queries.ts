@@ -1,0 +1,26 @@
+import { and, eq, gt } from 'drizzle-orm';
+import type { Database } from '../../database/database';
+import type { RecordSet } from './record-sets';
+
+export const EXPORT_PAGE_SIZE = 500;
+
+/** Yields non-empty pages. Each page is a query of its own, so a slow download holds no database connection. */
+export async function* readRecordPages<Row>(
+  database: Database,
+  { table, keyColumn, columns }: RecordSet<Row>,
+  deviceId: string,
+): AsyncGenerator<Row[]> {
+  const recordColumns: Record<string, typeof keyColumn> = columns;
+  let lastKey: unknown;
+  for (;;) {
+    const rows = await database
+      .select({ key: keyColumn, record: recordColumns })
+      .from(table)
+      .where(and(eq(table.deviceId, deviceId), lastKey === undefined ? undefined : gt(keyColumn, lastKey)))
+      .orderBy(keyColumn)
+      .limit(EXPORT_PAGE_SIZE);
+    if (rows.length > 0) yield rows.map((row) => row.record as Row);
+    if (rows.length < EXPORT_PAGE_SIZE) return;
+    lastKey = rows.at(-1)?.key;
+  }
+}

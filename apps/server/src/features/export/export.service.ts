@@ -1,0 +1,88 @@
+import { Readable } from 'node:stream';
+import { requireFamilyPermission } from '../../authorization/require-permission';
+import type { Database } from '../../database/database';
+import type { ServerContext } from '../../server-context';
+import { listFamilyDeviceRows } from '../devices/devices.queries';
+import type { DeviceRow } from '../devices/devices.tables';
+import type { MembershipRow } from '../family/family.tables';
+import { buildMissingFilesText, buildReadmeText } from './archive-texts';
+import { readRecordPages } from './export.queries';
+import { buildWatchProfile, getAccountProfile, getFamilyProfile } from './profiles';
+import { LOCATION_RECORDS, MEDIA_RECORDS, RECORD_SETS_BY_FILE_NAME } from './record-sets';
+import { serializeGpx, serializeJsonArray } from './serialize-pages';
+import { createZipStream, type ZipEntry } from './zip-stream';
+
+export type ExportDependencies = Pick<ServerContext, 'database' | 'fileStorage' | 'logger'>;
+
+const EXTENSIONS_BY_CONTENT_TYPE: Record<string, string> = {
+  'image/jpeg': 'jpg',
+  'audio/mp4': 'm4a',
+  'audio/m4a': 'm4a',
+  'audio/x-m4a': 'm4a',
+  'audio/webm': 'webm',
+  'audio/amr': 'amr',
+};
+
+function buildTextEntry(path: string, text: string | AsyncIterable<string>): ZipEntry {
+  return { path, content: Readable.from(text, { objectMode: false }), isCompressible: true };
+}
+
+function buildJsonEntry(path: string, value: object): ZipEntry {
+  return buildTextEntry(path, `${JSON.stringify(value, null, 2)}\n`);
+}
+
+function* generateRecordEntries(database: Database, device: DeviceRow, directory: string): Generator<ZipEntry> {
+  yield buildJsonEntry(`${directory}/watch.json`, buildWatchProfile(device));
+  for (const [fileName, recordSet] of Object.entries(RECORD_SETS_BY_FILE_NAME)) {
+    const pages = readRecordPages(database, recordSet, device.id);
+    yield buildTextEntry(`${directory}/${fileName}`, serializeJsonArray(pages));
+  }
+  const locationPages = readRecordPages(database, LOCATION_RECORDS, device.id);
+  yield buildTextEntry(`${directory}/locations.gpx`, serializeGpx(device.childName, locationPages));
+}
+
+/** Returns the paths of the unreadable files. One lost file must not prevent every later export. */
+async function* generateMediaEntries(
+  { database, fileStorage, logger }: ExportDependencies,
+  deviceId: string,
+  directory: string,
+): AsyncGenerator<ZipEntry, string[]> {
+  const missingPaths: string[] = [];
+  for await (const mediaFiles of readRecordPages(database, MEDIA_RECORDS, deviceId)) {
+    for (const { id, contentType } of mediaFiles) {
+      const path = `${directory}/media/${id}.${EXTENSIONS_BY_CONTENT_TYPE[contentType] ?? 'bin'}`;
+      try {
+        yield { path, content: await fileStorage.read(id), isCompressible: false };
+      } catch (error) {
+        logger.error({ err: error }, 'Media file unreadable during an export');
+        missingPaths.push(path);
+      }
+    }
+  }
+  return missingPaths;
+}
+
+async function* generateEntries(
+  dependencies: ExportDependencies,
+  { userId, familyId }: MembershipRow,
+  now: Date,
+): AsyncGenerator<ZipEntry> {
+  const { database } = dependencies;
+  yield buildTextEntry('README.txt', buildReadmeText(now));
+  yield buildJsonEntry('family.json', await getFamilyProfile(database, familyId));
+  yield buildJsonEntry('account.json', await getAccountProfile(database, userId));
+
+  const missingPaths: string[] = [];
+  for (const [deviceIndex, device] of (await listFamilyDeviceRows(database, familyId)).entries()) {
+    const directory = `watch-${deviceIndex + 1}`;
+    yield* generateRecordEntries(database, device, directory);
+    missingPaths.push(...(yield* generateMediaEntries(dependencies, device.id, directory)));
+  }
+  if (missingPaths.length > 0) yield buildTextEntry('MISSING-FILES.txt', buildMissingFilesText(missingPaths));
+}
+
+/** Returns a zip archive of the family's data, which is read from storage as the archive is consumed. */
+export async function exportFamily(dependencies: ExportDependencies, userId: string, now: Date): Promise<Readable> {
+  const membership = await requireFamilyPermission(dependencies.database, userId, 'export_data');
+  return createZipStream(generateEntries(dependencies, membership, now));
+}

@@ -1,0 +1,32 @@
+import type { Readable } from 'node:stream';
+import type { EventListener } from '../../realtime/event-listener';
+import type { SessionClaims } from '../auth/session-token';
+
+/** The client sets the pace of a download, so an export has to end when its membership or session does. */
+export class RunningExports {
+  private readonly claimsByArchive = new Map<Readable, SessionClaims>();
+
+  constructor(events: EventListener) {
+    events.subscribe('membership_changed', ({ userId, familyId }) => {
+      if (familyId === null) this.abortMatching((claims) => claims.userId === userId);
+    });
+    events.subscribe('session_revoked', ({ sessionId }) =>
+      this.abortMatching((claims) => claims.sessionId === sessionId),
+    );
+  }
+
+  add(archive: Readable, claims: SessionClaims): void {
+    this.claimsByArchive.set(archive, claims);
+    archive.once('close', () => this.claimsByArchive.delete(archive));
+  }
+
+  abortAll(): void {
+    this.abortMatching(() => true);
+  }
+
+  private abortMatching(isMatch: (claims: SessionClaims) => boolean): void {
+    for (const [archive, claims] of this.claimsByArchive) {
+      if (isMatch(claims)) archive.destroy();
+    }
+  }
+}
