@@ -2,7 +2,7 @@ import type { Upload } from '@family-safety/contract/media';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { detachMediaFile } from '../media/media.queries';
-import { attachMedia, storeMedia, type MediaDependencies } from '../media/media.service';
+import { attachMedia, discardUnattachedMedia, storeMedia, type MediaDependencies } from '../media/media.service';
 import { sanitizePhoto } from '../media/sanitize-photo';
 import { publishDeviceChanges } from './device-events';
 import { lockDeviceRow, updateDeviceRow } from './devices.queries';
@@ -27,7 +27,7 @@ export async function setChildPhoto(
   await runTransaction(dependencies.database, async (transaction) => {
     await replacePhoto(transaction, deviceId, mediaFile.id);
     await attachMedia(transaction, mediaFile, { deviceId, familyId });
-  });
+  }).finally(() => discardUnattachedMedia(dependencies, [mediaFile]));
 }
 
 export function deleteChildPhoto(database: Database, request: DeviceRequest): Promise<void> {

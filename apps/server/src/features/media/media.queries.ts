@@ -16,6 +16,12 @@ export async function findMediaFile(database: Queryable, mediaId: string): Promi
   return mediaFile;
 }
 
+/** The row lock waits for a transaction that is still attaching the file. */
+export async function isMediaFileDetached(database: Queryable, mediaId: string): Promise<boolean> {
+  const [mediaFile] = await database.select().from(mediaFiles).where(eq(mediaFiles.id, mediaId)).for('share');
+  return mediaFile?.deviceId === null;
+}
+
 export async function attachMediaFile(database: Queryable, mediaId: string, deviceId: string): Promise<void> {
   await database.update(mediaFiles).set({ deviceId }).where(eq(mediaFiles.id, mediaId));
 }

@@ -9,6 +9,7 @@ import {
   deleteMediaFileRow,
   findMediaFile,
   insertMediaFile,
+  isMediaFileDetached,
   listDetachedMediaFiles,
   sumFamilyMediaBytes,
 } from './media.queries';
@@ -64,9 +65,19 @@ export async function getWatchMedia(database: Database, deviceId: string, mediaI
   return mediaFile;
 }
 
-export async function deleteDetachedMedia({ database, fileStorage }: MediaDependencies, now: Date): Promise<void> {
-  for (const { id } of await listDetachedMediaFiles(database, addMilliseconds(now, -ATTACHMENT_TIMEOUT_MS))) {
-    await fileStorage.delete(id);
-    await deleteMediaFileRow(database, id);
+async function deleteMedia({ database, fileStorage }: MediaDependencies, mediaId: string): Promise<void> {
+  await fileStorage.delete(mediaId);
+  await deleteMediaFileRow(database, mediaId);
+}
+
+/** Ends an upload. A refused or repeated one counts towards no quota, so its files must not wait for retention. */
+export async function discardUnattachedMedia(dependencies: MediaDependencies, files: MediaFileRow[]): Promise<void> {
+  for (const { id } of files) {
+    if (await isMediaFileDetached(dependencies.database, id)) await deleteMedia(dependencies, id);
   }
+}
+
+export async function deleteDetachedMedia(dependencies: MediaDependencies, now: Date): Promise<void> {
+  const files = await listDetachedMediaFiles(dependencies.database, addMilliseconds(now, -ATTACHMENT_TIMEOUT_MS));
+  for (const { id } of files) await deleteMedia(dependencies, id);
 }

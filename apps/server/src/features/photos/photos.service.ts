@@ -11,7 +11,7 @@ import type { CommandRow } from '../commands/commands.tables';
 import { lockDeviceRow } from '../devices/devices.queries';
 import { buildMediaUrl } from '../media/media-url';
 import { detachMediaFile } from '../media/media.queries';
-import { attachMedia, storeMedia, type MediaDependencies } from '../media/media.service';
+import { attachMedia, discardUnattachedMedia, storeMedia, type MediaDependencies } from '../media/media.service';
 import { sanitizePhoto } from '../media/sanitize-photo';
 import { deletePhotoRow, insertPhoto, listNewestPhotos, type PhotoDetails, type PhotoKey } from './photos.queries';
 
@@ -76,7 +76,7 @@ export async function savePhoto(
     });
     await completeCommandWithMedia(transaction, { familyId, commandId, mediaId: photoFile.id });
     await publishPhotosUpdate(transaction, familyId, deviceId);
-  });
+  }).finally(() => discardUnattachedMedia(dependencies, [photoFile, thumbnailFile]));
 }
 
 export async function listPhotos(
