@@ -1,6 +1,8 @@
 import { APP_SOCKET_PATH } from '@family-safety/contract/app-socket';
+import { MAX_VOICE_BYTES } from '@family-safety/contract/chat';
+import { MAX_PHOTO_BYTES } from '@family-safety/contract/media';
 import { DAY_MS } from '@family-safety/contract/time';
-import { CLOSE_CODES } from '@family-safety/contract/transport';
+import { CLOSE_CODES, MAX_JSON_BYTES } from '@family-safety/contract/transport';
 import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -8,7 +10,14 @@ import type { AccessRule, AccessRules } from '../../test/access-rule';
 import { ApiClient } from '../../test/api-client';
 import { DEFAULT_START_TIME } from '../../test/fake-clock';
 import { openRawSocket } from '../../test/raw-socket';
-import { addFamilyMember, createFamilyWithWatch, type FamilyWithWatch } from '../../test/scenarios';
+import { recordSideEffects } from '../../test/record-side-effects';
+import {
+  addFamilyMember,
+  createFamilyAdmin,
+  createFamilyWithWatch,
+  disconnectWatch,
+  type FamilyWithWatch,
+} from '../../test/scenarios';
 import { startTestServer } from '../../test/test-server';
 import { signIn } from '../../test/test-user';
 import { TestWatch } from '../../test/test-watch';
@@ -79,6 +88,18 @@ function callRoute(client: ApiClient, rule: RouteRule, pathParams: Record<string
   return client.request(rule.route.split(' ')[0], buildPath(rule, pathParams), body);
 }
 
+/** Calls the route with another family's ids, except for `ownParams`, and records the effects on that family. */
+async function callWithForeignIds(caller: ApiClient, rule: RouteRule, ownParams = {}) {
+  const otherFamily = await createFamilyWithWatch(server);
+  const pathParams = await createPathParams(rule, otherFamily);
+  // Deliveries to a connected watch would write to the family's rows in the background.
+  await disconnectWatch(otherFamily);
+  return recordSideEffects(server, [otherFamily.admin.user.id, ...Object.values(pathParams)], async () => {
+    const response = await callRoute(caller, rule, { ...pathParams, ...ownParams });
+    return response.errorCode;
+  });
+}
+
 test('every registered route is public or has an access rule', () => {
   expect(registeredRoutes.sort()).toEqual([...PUBLIC_ROUTES, ...rules.map((rule) => rule.route)].sort());
 });
@@ -127,26 +148,23 @@ test.for(selectRules(({ role }) => role === 'admin'))('%s gives a member 403', a
 });
 
 test.for(selectRules(({ route, role }) => route.includes('/:') && role !== 'watch'))(
-  "%s gives 404 for another family's ids",
+  "%s gives 404 for another family's ids, without a write or an event",
   async ([, rule]) => {
-    const [ownFamily, otherFamily] = await Promise.all([createFamilyWithWatch(server), createFamilyWithWatch(server)]);
+    const outcome = await callWithForeignIds(await createFamilyAdmin(server), rule);
 
-    const response = await callRoute(ownFamily.admin, rule, await createPathParams(rule, otherFamily));
-
-    expect(response.errorCode).toBe('not_found');
+    expect(outcome).toEqual({ result: 'not_found', sideEffects: [] });
   },
 );
 
 // A PUT creates the resource that its nested id names.
 test.for(selectRules(({ route }) => /^(?!PUT).*:deviceId.*:\w+Id/.test(route)))(
-  "%s gives 404 for an own deviceId with another family's nested id",
+  "%s gives 404 for an own deviceId with another family's nested id, without a write or an event",
   async ([, rule]) => {
-    const [ownFamily, otherFamily] = await Promise.all([createFamilyWithWatch(server), createFamilyWithWatch(server)]);
-    const pathParams = { ...(await createPathParams(rule, otherFamily)), deviceId: ownFamily.deviceId };
+    const { admin, deviceId } = await createFamilyWithWatch(server);
 
-    const response = await callRoute(ownFamily.admin, rule, pathParams);
+    const outcome = await callWithForeignIds(admin, rule, { deviceId });
 
-    expect(response.errorCode).toBe('not_found');
+    expect(outcome).toEqual({ result: 'not_found', sideEffects: [] });
   },
 );
 
@@ -165,6 +183,24 @@ test.for(selectRules(({ body }) => body !== undefined && !(body instanceof Blob)
     expect(responses.map((response) => response.errorCode)).toEqual(serverFields.map(() => 'invalid_input'));
   },
 );
+
+function buildOversizedBody({ body }: RouteRule) {
+  if (!(body instanceof Blob)) return { padding: 'x'.repeat(MAX_JSON_BYTES) };
+  const maxByteCount = body.type.startsWith('image/') ? MAX_PHOTO_BYTES : MAX_VOICE_BYTES;
+  return new Blob([Buffer.alloc(maxByteCount + 1)], { type: body.type });
+}
+
+test.for(selectRules(({ body }) => body !== undefined))('%s gives 413 for an oversized body', async ([, rule]) => {
+  const family = await createFamilyWithWatch(server);
+  const pathParams = await createPathParams(rule, family);
+  const body = buildOversizedBody(rule);
+
+  const response = await (rule.role === 'watch'
+    ? family.watch.client.transferFile(buildPath(rule, pathParams), body)
+    : callRoute(family.admin, rule, pathParams, body));
+
+  expect(response.status).toBe(413);
+});
 
 describe.for(selectRules(({ role }) => role === 'watch'))('%s', ([, rule]) => {
   async function callAsWatch(watch: TestWatch, family: FamilyWithWatch) {
