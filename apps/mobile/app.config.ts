@@ -35,6 +35,15 @@ const NATIVE_SOUND_PATHS = [
   './assets/sounds/incallmanager_ringtone.mp3',
 ];
 
+/** The plugin uploads source maps and debug symbols, and fails a release build that lacks one of its settings. */
+function listSentryPlugins(): [string, object][] {
+  const organization = process.env.SENTRY_ORG;
+  const project = process.env.SENTRY_PROJECT;
+  // The upload reads the token from the environment. A token among the options could end up in the app.
+  if (!organization || !project || !process.env.SENTRY_AUTH_TOKEN) return [];
+  return [['@sentry/react-native/expo', { organization, project, url: process.env.SENTRY_URL }]];
+}
+
 const config: ExpoConfig = {
   name: 'Family Safety Tracker',
   slug: 'family-safety-tracker',
@@ -103,6 +112,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
+    ...listSentryPlugins(),
   ],
   extra: {
     // Mounting a Google map without a key crashes the app on Android.

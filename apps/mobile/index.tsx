@@ -1,3 +1,4 @@
+import * as Sentry from '@sentry/react-native';
 import { registerRootComponent } from 'expo';
 import * as Audio from 'expo-audio';
 import Constants from 'expo-constants';
@@ -7,9 +8,11 @@ import * as Localization from 'expo-localization';
 import * as Network from 'expo-network';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
+import * as Sharing from 'expo-sharing';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Linking } from 'react-native';
 import * as Maps from 'react-native-maps';
+import { createArchiveSharing } from './src/adapters/archive-sharing';
 import { callTransport } from './src/adapters/call-transport';
 import { chartRenderer } from './src/adapters/chart-renderer';
 import { DateTimePicker } from './src/adapters/date-time-picker';
@@ -23,14 +26,18 @@ import { photoPicker } from './src/adapters/photo-picker';
 import { createPushNotifications } from './src/adapters/push-notifications';
 import { qrScanner } from './src/adapters/qr-scanner';
 import { createSecureStorage } from './src/adapters/secure-storage';
+import { createSentryErrorReporter } from './src/adapters/sentry-error-reporter';
 import { siren } from './src/adapters/siren';
 import { createVoiceAudio } from './src/adapters/voice-audio';
 import { AppRoot } from './src/app-root';
 import type { PlatformServices } from './src/platform/platform-services';
 
 const services: PlatformServices = {
+  // It is created first, so that it reports a failure of any adapter below.
+  errorReporter: createSentryErrorReporter(Sentry, process.env.EXPO_PUBLIC_SENTRY_DSN),
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null,
   isCleartextAllowed: __DEV__,
+  phoneName: Constants.deviceName,
   fetch,
   openSocket: (url) => new WebSocket(url),
   generateId: randomUUID,
@@ -39,6 +46,7 @@ const services: PlatformServices = {
   foregroundMonitor,
   getLocaleSettings: createLocaleSettingsGetter(Localization, foregroundMonitor),
   externalApps,
+  archiveSharing: createArchiveSharing({ Directory, File, Paths }, Sharing),
   map: createMap(Maps, { hasGoogleMapsKey: Constants.expoConfig?.extra?.hasGoogleMapsKey === true }),
   DateTimePicker,
   qrScanner,

@@ -3,9 +3,11 @@ import './phone-frame.css';
 import { AppRoot } from '@family-safety/mobile/src/app-root';
 import type { PlatformServices } from '@family-safety/mobile/src/platform/platform-services';
 import { registerRootComponent } from 'expo';
+import { archiveSharing } from './stand-ins/archive-sharing';
 import { callTransport } from './stand-ins/call-transport';
 import { chartRenderer } from './stand-ins/chart-renderer';
 import { DateTimePicker } from './stand-ins/date-time-picker';
+import { errorReporter } from './stand-ins/error-reporter';
 import { externalApps } from './stand-ins/external-apps';
 import { localDatabase } from './stand-ins/local-database';
 import { localeSettings } from './stand-ins/locale-settings';
@@ -27,9 +29,12 @@ const hasMap = !new URLSearchParams(location.search).has('withoutMap');
 const services: PlatformServices = {
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? null,
   isCleartextAllowed: true,
+  phoneName: 'Browser preview',
   fetch: (input, init) => fetch(input, init),
   openSocket: (url) => new WebSocket(url),
   generateId: () => crypto.randomUUID(),
+  archiveSharing,
+  errorReporter,
   secureStorage,
   networkMonitor,
   foregroundMonitor,

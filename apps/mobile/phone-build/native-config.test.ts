@@ -75,8 +75,15 @@ beforeAll(async () => {
     EAS_PROJECT_ID: 'project-id',
     GOOGLE_SERVICES_JSON: './google-services.json',
     IOS_CRITICAL_ALERTS: 'true',
+    SENTRY_ORG: 'example',
+    SENTRY_PROJECT: 'family',
+    SENTRY_AUTH_TOKEN: 'upload-token',
   });
-  minimalConfig = await introspectConfig({ GOOGLE_MAPS_ANDROID_KEY: '', IOS_CRITICAL_ALERTS: '' });
+  minimalConfig = await introspectConfig({
+    GOOGLE_MAPS_ANDROID_KEY: '',
+    IOS_CRITICAL_ALERTS: '',
+    SENTRY_AUTH_TOKEN: '',
+  });
 });
 
 test('Android requests only the permissions that the app uses', async () => {
@@ -197,4 +204,12 @@ test('SQLite is built with SQLCipher on both platforms', () => {
 
   expect(config.podfileProperties[key]).toBe('true');
   expect(config.android.gradleProperties).toContainEqual({ type: 'property', key, value: 'true' });
+});
+
+test('the Sentry plugin gets its organization and project, but not the token', () => {
+  expect(config.plugins).toContainEqual(['@sentry/react-native/expo', { organization: 'example', project: 'family' }]);
+});
+
+test('a build without the Sentry settings has no Sentry plugin', () => {
+  expect(minimalConfig.plugins.flat()).not.toContain('@sentry/react-native/expo');
 });

@@ -46,6 +46,7 @@ export function createFakeServices(server: FakeServer) {
   return {
     defaultServerUrl: SERVER_URL,
     isCleartextAllowed: false,
+    phoneName: 'Pixel 8',
     fetch: server.fetch,
     openSocket: server.openSocket,
     generateId: () => crypto.randomUUID(),
@@ -61,6 +62,12 @@ export function createFakeServices(server: FakeServer) {
       openWebPage: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
     },
+    archiveSharing: {
+      downloadArchive: jest.fn().mockResolvedValue('file:///cache/archive.zip'),
+      shareArchive: jest.fn().mockResolvedValue(undefined),
+      deleteArchives: jest.fn(),
+    },
+    errorReporter: { reportError: jest.fn(), setUserId: jest.fn() },
     map: fakeMap,
     DateTimePicker: FakeDateTimePicker,
     qrScanner: { permission: createFakePermission(), View: FakeQrScannerView },

@@ -6,6 +6,7 @@ import { ScrollScreen } from '../design/screen';
 import { useTheme, type Theme } from '../design/theme';
 import { ToastProvider } from '../design/toast';
 import { ErrorState } from '../errors/error-state';
+import { useErrorReporterUser } from '../errors/use-error-reporter-user';
 import { useAppSelector } from '../store/hooks';
 import { selectIsSessionRestored } from '../store/session.slice';
 import { useConnectivityMonitors } from '../store/use-connectivity-monitors';
@@ -25,6 +26,7 @@ export function RootLayout(): ReactNode {
   const { restoreError, retryRestore } = useSessionPersistence();
   const hasRestoreFailed = restoreError !== undefined;
   useConnectivityMonitors();
+  useErrorReporterUser();
 
   useEffect(() => {
     if (isSessionRestored || hasRestoreFailed) SplashScreen.hide();

@@ -1,8 +1,10 @@
 import type { OpenSocket } from '@family-safety/socket-client/reconnecting-socket';
 import { createContext, use, type ComponentType } from 'react';
+import type { ArchiveSharing } from './archive-sharing';
 import type { CallTransport } from './call-transport';
 import type { ChartRenderer } from './chart-renderer';
 import type { DateTimePickerProps } from './date-time-picker';
+import type { ErrorReporter } from './error-reporter';
 import type { ExternalApps } from './external-apps';
 import type { LocalDatabase } from './local-database';
 import type { LocaleSettings } from './locale-settings';
@@ -21,6 +23,8 @@ export interface PlatformServices {
   defaultServerUrl: string | null;
   /** Whether an http:// server address is accepted. Release builds require https://. */
   isCleartextAllowed: boolean;
+  /** Names this phone in the list of signed-in phones. */
+  phoneName: string | undefined;
   fetch: (input: RequestInfo, init?: RequestInit) => Promise<Response>;
   openSocket: OpenSocket;
   /** Returns a random UUID. */
@@ -31,6 +35,8 @@ export interface PlatformServices {
   /** Returns the same object until the app returns to the foreground. */
   getLocaleSettings: () => LocaleSettings;
   externalApps: ExternalApps;
+  archiveSharing: ArchiveSharing;
+  errorReporter: ErrorReporter;
   /** Null when no map can be shown, as on Android without a Google Maps key. */
   map: MapComponents | null;
   DateTimePicker: ComponentType<DateTimePickerProps>;

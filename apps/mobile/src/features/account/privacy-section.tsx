@@ -6,8 +6,11 @@ import { IconTile } from '../../design/icon-tile';
 import { ListCard } from '../../design/list-card';
 import { ListRow } from '../../design/list-row';
 import { SectionHeader } from '../../design/section-header';
+import { ExportRow } from '../export/export-row';
+import { useHasPermission } from '../family/use-has-permission';
 
 export function PrivacySection(): ReactNode {
+  const canExport = useHasPermission('export_data');
   return (
     <>
       <SectionHeader title="Privacy and security" />
@@ -24,6 +27,7 @@ export function PrivacySection(): ReactNode {
           subtitle="What we keep, and for how long"
           onPress={() => router.navigate('/settings/privacy')}
         />
+        {canExport && <ExportRow />}
       </ListCard>
     </>
   );

@@ -20,6 +20,7 @@ import { Text } from '../../design/text';
 import { getErrorCode } from '../../errors/api-error';
 import { ErrorBanner } from '../../errors/error-banner';
 import { useValidatedForm } from '../../forms/use-validated-form';
+import { usePlatformServices } from '../../platform/platform-services';
 import { useAppDispatch } from '../../store/hooks';
 import { signedIn } from '../../store/session.slice';
 import { useCreateSessionMutation } from './auth.api';
@@ -38,6 +39,7 @@ export function SignInCodeScreen(): ReactNode {
 }
 
 function CodeForm({ challenge }: { challenge: PendingChallenge }): ReactNode {
+  const { phoneName } = usePlatformServices();
   const dispatch = useAppDispatch();
   const [createSession] = useCreateSessionMutation();
   const { control, formState, setValue, clearErrors, submit, submitError } = useValidatedForm({
@@ -50,7 +52,7 @@ function CodeForm({ challenge }: { challenge: PendingChallenge }): ReactNode {
 
   async function signIn({ code }: { code: string }): Promise<void> {
     try {
-      const { token, user } = await createSession({ challengeId: challenge.challengeId, code }).unwrap();
+      const { token, user } = await createSession({ challengeId: challenge.challengeId, code, phoneName }).unwrap();
       playSuccessHaptic();
       dispatch(signedIn({ token, userId: user.id }));
     } catch (error) {
