@@ -50,6 +50,7 @@ CREATE TABLE "sign_in_challenges" (
 	"code_hash" text NOT NULL,
 	"failure_count" integer DEFAULT 0 NOT NULL,
 	"is_used" boolean DEFAULT false NOT NULL,
+	"is_issued_by_operator" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
