@@ -1,11 +1,14 @@
+import { setMaxListeners } from 'node:events';
 import { SECOND_MS } from '@family-safety/contract/time';
+import pTimeout from 'p-timeout';
 import PgBoss from 'pg-boss';
 import * as v from 'valibot';
-import type { Transaction } from '../database/database';
+import { CONNECTION_OPTIONS, type Transaction } from '../database/database';
 import type { Logger } from '../logger';
+import { runJobWorker } from './job-worker';
 
 const RETRY_OPTIONS = { retryLimit: 8, retryDelay: 1, retryBackoff: true, expireInSeconds: 60 };
-const WORK_OPTIONS = { batchSize: 50, pollingIntervalSeconds: 0.5 };
+const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface JobType<Data> {
   name: string;
@@ -24,6 +27,7 @@ export interface JobQueue {
 
 export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
   const boss = new PgBoss({
+    ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
     max: 2,
     maintenanceIntervalSeconds: 5,
@@ -32,6 +36,10 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
   });
   boss.on('error', (error) => logger.error({ err: error }, 'Job queue failed'));
   await boss.start();
+  const shutdown = new AbortController();
+  // Every idle worker listens to the signal.
+  setMaxListeners(Infinity, shutdown.signal);
+  const runningWorkers: Promise<void>[] = [];
 
   return {
     async enqueue(transaction, { name }, dataItems) {
@@ -43,22 +51,18 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
     },
 
     async addWorker({ name, dataSchema }, handleJob) {
-      async function runJob(job: PgBoss.Job<unknown>): Promise<void> {
-        try {
-          await handleJob(v.parse(dataSchema, job.data));
-        } catch (error) {
-          // Rethrowing would make pg-boss retry every job of the batch, including those that succeeded.
-          logger.error({ err: error, jobName: name }, 'Job failed');
-          await boss.fail(name, job.id);
-        }
-      }
       await boss.createQueue(name);
-      await boss.work(name, WORK_OPTIONS, (jobs) => Promise.all(jobs.map(runJob)));
+      const handleData = async (data: unknown): Promise<void> => handleJob(v.parse(dataSchema, data));
+      runningWorkers.push(runJobWorker({ boss, logger, jobName: name, handleJob: handleData }, shutdown.signal));
     },
 
     schedule: ({ name }, cronExpression) => boss.schedule(name, cronExpression, {}, { expireInMinutes: 50 }),
 
-    stop: () => boss.stop({ timeout: 10 * SECOND_MS }),
+    async stop() {
+      shutdown.abort();
+      await pTimeout(Promise.all(runningWorkers), { milliseconds: SHUTDOWN_TIMEOUT_MS, message: false });
+      await boss.stop();
+    },
   };
 }
 
