@@ -1,6 +1,8 @@
 export interface BatchQueue<Item, Result = void> {
   /** Settles with the result of the batch that contains `item`. */
   enqueue(item: Item): Promise<Result>;
+  /** The number of items that are waiting or being processed. */
+  countItems(): number;
   /** Resolves when every item enqueued so far has been processed. */
   drain(): Promise<void>;
 }
@@ -20,6 +22,7 @@ export function createBatchQueue<Item, Result = void>(
 ): BatchQueue<Item, Result> {
   let openBatch: Batch<Item, Result> | undefined;
   let lastBatchSettled: Promise<unknown> = Promise.resolve();
+  let itemCount = 0;
 
   function scheduleBatch(): Batch<Item, Result> {
     const items: Item[] = [];
@@ -27,7 +30,9 @@ export function createBatchQueue<Item, Result = void>(
       if (openBatch?.items === items) openBatch = undefined;
       return processBatch(items);
     });
-    lastBatchSettled = Promise.allSettled([result]);
+    lastBatchSettled = Promise.allSettled([result]).then(() => {
+      itemCount -= items.length;
+    });
     return { items, result };
   }
 
@@ -35,8 +40,10 @@ export function createBatchQueue<Item, Result = void>(
     enqueue(item) {
       if (!openBatch || openBatch.items.length === maxBatchSize) openBatch = scheduleBatch();
       openBatch.items.push(item);
+      itemCount += 1;
       return openBatch.result;
     },
+    countItems: () => itemCount,
     async drain() {
       await lastBatchSettled;
     },

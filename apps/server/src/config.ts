@@ -27,13 +27,17 @@ function createUrlSchema(protocolPattern: RegExp, message: string): v.GenericSch
   return v.pipe(TextSchema, v.url(message), v.regex(protocolPattern, message));
 }
 
+const HttpUrlSchema = createUrlSchema(/^https?:/, 'expected an http:// or https:// URL');
+
 const ServerConfigSchema = v.object({
   DATABASE_URL: createUrlSchema(/^postgres(ql)?:/, 'expected postgres://user:password@host:port/database'),
   HOST: v.optional(TextSchema, '127.0.0.1'),
   PORT: v.optional(PortSchema, '3000'),
   SETRACKER_PORT: v.optional(PortSchema),
   SETRACKER_LISTEN_HOST: v.optional(TextSchema),
-  PUBLIC_URL: createUrlSchema(/^https?:/, 'expected an http:// or https:// URL'),
+  METRICS_PORT: v.optional(PortSchema),
+  METRICS_HOST: v.optional(TextSchema, '127.0.0.1'),
+  PUBLIC_URL: HttpUrlSchema,
   SECRET_KEY: SecretSchema,
   TRUSTED_PROXIES: v.optional(TextSchema, 'loopback'),
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info', 'debug']), 'info'),
@@ -57,6 +61,11 @@ const ProductionConfigSchema = v.object({
     v.excludes('example', 'expected a secret of your own, such as the output of `openssl rand -hex 32`'),
   ),
   MEDIA_DIRECTORY: v.optional(TextSchema, 'data/media'),
+  S3_ENDPOINT: v.optional(HttpUrlSchema),
+  S3_REGION: v.optional(TextSchema, 'us-east-1'),
+  S3_BUCKET: v.optional(TextSchema),
+  S3_ACCESS_KEY_ID: v.optional(TextSchema),
+  S3_SECRET_ACCESS_KEY: v.optional(TextSchema),
   MAIL_FROM: TextSchema,
   SMTP_HOST: TextSchema,
   SMTP_PORT: v.optional(PortSchema, '587'),
@@ -70,6 +79,12 @@ const ProductionConfigSchema = v.object({
 /** `ServerConfig` and the settings of the production adapters. */
 export type ProductionConfig = v.InferOutput<typeof ProductionConfigSchema>;
 
+/** The settings of a group are only valid together. */
+const SETTING_GROUPS = [
+  ['TURN_URLS', 'TURN_SECRET'],
+  ['S3_ENDPOINT', 'S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+];
+
 type Environment = Record<string, string | undefined>;
 
 function parseEnvironment<Config>(schema: v.GenericSchema<unknown, Config>, environment: Environment): Config {
@@ -78,8 +93,10 @@ function parseEnvironment<Config>(schema: v.GenericSchema<unknown, Config>, envi
   const problems = (result.issues ?? []).map(
     (issue) => `  ${String(v.getDotPath(issue))}: ${issue.input === undefined ? 'not set' : issue.message}`,
   );
-  if (Boolean(environment.TURN_URLS) !== Boolean(environment.TURN_SECRET))
-    problems.push('  TURN_URLS, TURN_SECRET: expected both or neither');
+  for (const names of SETTING_GROUPS) {
+    const isIncomplete = names.some((name) => environment[name]) && !names.every((name) => environment[name]);
+    if (isIncomplete) problems.push(`  ${names.join(', ')}: expected all or none`);
+  }
   if (result.success && problems.length === 0) return result.output;
   throw new StartupError(['Invalid settings (see .env.example):', ...problems].join('\n'));
 }

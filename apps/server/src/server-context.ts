@@ -1,3 +1,4 @@
+import type { Registry } from 'prom-client';
 import type { Clock } from './clock';
 import type { ServerConfig } from './config';
 import type { Database } from './database/database';
@@ -11,6 +12,7 @@ import type { UplinkRouter } from './gateway/uplink-router';
 import type { HttpServer } from './http/http-server';
 import type { Logger } from './logger';
 import type { Mailer } from './mail/mailer';
+import type { QueueMetrics } from './metrics/queue-metrics';
 import type { AppConnections } from './realtime/app-connections';
 import type { EventListener } from './realtime/event-listener';
 import type { AdmitSocket } from './realtime/socket-admission';
@@ -43,6 +45,8 @@ export interface ServerContext extends ServerDependencies {
   jobs: JobQueue;
   retention: Retention;
   findAddress: FindAddress;
+  metricsRegistry: Registry;
+  queueMetrics: QueueMetrics;
   /** Shutdown steps run in reverse order of registration. */
   addShutdownStep: (step: () => Promise<void>) => void;
 }

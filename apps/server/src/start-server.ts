@@ -1,3 +1,4 @@
+import { Registry } from 'prom-client';
 import { openDatabase } from './database/database';
 import { createAddressFinder } from './features/addresses/address-finder';
 import { registerFeatures } from './features/register-features';
@@ -6,6 +7,9 @@ import { registerGateway } from './gateway/register-gateway';
 import { startSetrackerGateway } from './gateway/setracker/setracker-gateway';
 import { UplinkRouter } from './gateway/uplink-router';
 import { createHttpServer, type HttpExtension } from './http/create-http-server';
+import { countPushResults } from './metrics/push-metrics';
+import { registerQueueMetrics } from './metrics/queue-metrics';
+import { startMetricsServer } from './metrics/start-metrics-server';
 import { migrateDatabase } from './migrate-database';
 import { AppConnections } from './realtime/app-connections';
 import { registerAppSocketRoute } from './realtime/app-socket.routes';
@@ -44,8 +48,13 @@ async function createContext(
   addShutdownStep(() => scheduler.stop());
   scheduler.addTask('reconnectEventListener', () => events.connect());
 
+  const metricsRegistry = new Registry();
+
   return {
     ...dependencies,
+    pushSender: countPushResults(dependencies.pushSender, metricsRegistry),
+    metricsRegistry,
+    queueMetrics: registerQueueMetrics(metricsRegistry, database),
     database,
     events,
     jobs,
@@ -73,6 +82,7 @@ export async function startServer(
   const watchConnections = registerGateway(context);
   await registerFeatures(context);
   await startSetrackerGateway(context, watchConnections);
+  await startMetricsServer(context, watchConnections);
 
   const { httpServer, config, database, fileStorage, jobs, retention } = context;
   const url = await httpServer.listen({ host: config.HOST, port: config.PORT });

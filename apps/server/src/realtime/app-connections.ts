@@ -59,6 +59,10 @@ export class AppConnections {
     if (familyId) this.byFamilyId.add(familyId, connection);
   }
 
+  countConnections(): number {
+    return this.byUserId.values().length;
+  }
+
   hasFamily(familyId: string): boolean {
     return this.byFamilyId.has(familyId);
   }

@@ -1,7 +1,7 @@
 import type { WebSocket } from '@fastify/websocket';
 import type { RawData } from 'ws';
 
-const MAX_BUFFERED_BYTES = 1024 ** 2;
+export const MAX_BUFFERED_BYTES = 1024 ** 2;
 
 /** Terminates a peer that has stopped reading, which bounds the memory that it can occupy. */
 export function sendJsonFrame(socket: WebSocket, frame: object): void {

@@ -28,7 +28,7 @@ test('the credential is the HMAC-SHA1 of a username that expires in one hour', (
 });
 
 test('TURN_URLS without TURN_SECRET is refused', () => {
-  expect(() => parseConfig({ TURN_URLS: 'turn:localhost:3478' })).toThrow('expected both or neither');
+  expect(() => parseConfig({ TURN_URLS: 'turn:localhost:3478' })).toThrow('expected all or none');
 });
 
 test('a TURN_URLS entry without a scheme is refused', () => {

@@ -1,6 +1,7 @@
 import { createBatchQueue, type BatchQueue } from '../../batch-queue';
 import type { Clock } from '../../clock';
 import { runTransaction, type Database } from '../../database/database';
+import { retryWhileDisconnected } from '../../database/retry-while-disconnected';
 import type { JobQueue } from '../../scheduler/job-queue';
 import { raiseAlerts } from '../alerts/raise-alerts';
 import { trackMovementBattery } from '../device-status/track-movement-battery';
@@ -12,6 +13,11 @@ import { insertPoints, lockBoundDevices, updateMovedDevices } from './location-b
 import type { LocationPointRow } from './locations.tables';
 
 const MAX_BATCH_SIZE = 500;
+
+interface LocationPipeline extends Omit<BatchQueue<LocationPointRow>, 'drain'> {
+  /** Processes the remaining batches, without retries. */
+  stop(): Promise<void>;
+}
 
 interface BatchDependencies {
   database: Database;
@@ -51,17 +57,26 @@ function storeBatch(
  * Stores points in one transaction per batch. Two writers let Node prepare one batch while PostgreSQL executes the
  * other. A device always uses the same writer, which preserves the order of its points.
  */
-export function createLocationPipeline(database: Database, jobs: JobQueue, clock: Clock): BatchQueue<LocationPointRow> {
+export function createLocationPipeline(database: Database, jobs: JobQueue, clock: Clock): LocationPipeline {
   const zoneCache = new ZoneCache();
-  const createWriter = (): BatchQueue<LocationPointRow> =>
-    createBatchQueue(MAX_BATCH_SIZE, (points) => storeBatch({ database, jobs, zoneCache }, points, clock.now()));
-  const lowIdWriter = createWriter();
-  const highIdWriter = createWriter();
+  const shutdown = new AbortController();
+
+  // If a batch failed and a later one committed, the resent points would be late, and late points raise no zone alert.
+  function storeBatchWithRetry(points: LocationPointRow[]): Promise<void> {
+    return retryWhileDisconnected(
+      () => storeBatch({ database, jobs, zoneCache }, points, clock.now()),
+      shutdown.signal,
+    );
+  }
+  const lowIdWriter = createBatchQueue(MAX_BATCH_SIZE, storeBatchWithRetry);
+  const highIdWriter = createBatchQueue(MAX_BATCH_SIZE, storeBatchWithRetry);
 
   return {
     // Device ids are random UUIDs, so half of them start with a hexadecimal digit below 8.
     enqueue: (point) => (point.deviceId < '8' ? lowIdWriter : highIdWriter).enqueue(point),
-    async drain() {
+    countItems: () => lowIdWriter.countItems() + highIdWriter.countItems(),
+    async stop() {
+      shutdown.abort();
       await Promise.all([lowIdWriter.drain(), highIdWriter.drain()]);
     },
   };

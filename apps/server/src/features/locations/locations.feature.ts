@@ -12,10 +12,12 @@ export function registerLocations({
   clock,
   uplinks,
   retention,
+  queueMetrics,
   addShutdownStep,
 }: ServerContext): void {
   const pipeline = createLocationPipeline(database, jobs, clock);
-  addShutdownStep(() => pipeline.drain());
+  addShutdownStep(() => pipeline.stop());
+  queueMetrics.addQueue('locations', () => pipeline.countItems());
 
   registerLocationRoutes(httpServer, database);
   // The pipeline keeps the order itself. Sequential handling would limit a backlog to one report per batch.
