@@ -18,6 +18,13 @@ export const TEST_SECRET_KEY = 'the-secret-key-of-every-test-server';
 
 const TEST_TOWNS = [{ name: 'Lotus Town', regionName: null, lat: 10.77, lng: 106.7 }];
 
+export const TEST_SETTINGS = {
+  PUBLIC_URL: 'http://localhost',
+  SECRET_KEY: TEST_SECRET_KEY,
+  USER_REQUESTS_PER_MINUTE: '100000',
+  SIGN_IN_REQUESTS_PER_MINUTE: '100000',
+};
+
 export interface TestServerOptions {
   startTime?: Date;
   environment?: Record<string, string>;
@@ -59,10 +66,7 @@ export async function startTestServer({
     const config = parseServerConfig({
       DATABASE_URL: testDatabase.url,
       PORT: port,
-      PUBLIC_URL: 'http://localhost',
-      SECRET_KEY: TEST_SECRET_KEY,
-      USER_REQUESTS_PER_MINUTE: '100000',
-      SIGN_IN_REQUESTS_PER_MINUTE: '100000',
+      ...TEST_SETTINGS,
       ...environment,
     });
     const dependencies = {
