@@ -14,7 +14,7 @@ export function CreditsScreen(): ReactNode {
   return (
     <ScrollScreen header={<StackHeader title="Credits" />}>
       <FormIntro icon={Heart} title="With thanks">
-        This app is built on work that others share freely.
+        Built on work that others share freely.
       </FormIntro>
       <ListCard>
         <WebLinkRow

@@ -9,7 +9,11 @@ export function DeleteAccountLink(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <FootnoteLink text="Not staying?" actionLabel="Delete account" onPress={() => setIsConfirming(true)} />
+      <FootnoteLink
+        text="If you no longer need it"
+        actionLabel="Delete account"
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmRequestSheet
           title="Delete your account?"

@@ -22,7 +22,7 @@ const CONSEQUENCES: Fact[] = [
     icon: LogOut,
     tone: 'danger',
     title: "You're signed out everywhere",
-    subtitle: 'No more locations, SOS alerts, chat or calls.',
+    subtitle: "You no longer get the children's locations, SOS alerts, chat or calls.",
   },
 ];
 

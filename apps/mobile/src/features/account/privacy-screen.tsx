@@ -28,8 +28,9 @@ const RETENTION_FACTS: Fact[] = [
   {
     icon: MessageCircle,
     tone: 'sleep',
-    title: 'Chat, photos, health, points',
-    subtitle: 'Until you unbind the watch or delete the family. The same goes for safe zones and contacts.',
+    title: "Your child's other records",
+    subtitle:
+      'Chat, photos, health, points, safe zones and contacts stay until you unbind the watch or delete the family.',
   },
   {
     icon: UserRound,
@@ -50,7 +51,7 @@ export function PrivacyScreen(): ReactNode {
   return (
     <ScrollScreen header={<StackHeader title="Privacy" />}>
       <FormIntro icon={LockKeyhole} title="For your family only">
-        No adverts and no secret listening. The watch always shows a call or a photo.
+        No adverts and no secret listening. Your data is kept on your family&apos;s server.
       </FormIntro>
       <SectionHeader title="What we keep, and for how long" />
       <FactList facts={RETENTION_FACTS} />

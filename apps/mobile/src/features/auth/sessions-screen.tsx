@@ -44,7 +44,7 @@ function SessionList({ sessions, query }: { sessions: SessionSummary[] | undefin
               <SessionRow key={session.id} session={session} />
             ))}
           </ListCard>
-          <StatusLine icon={Info} tone="neutral" text="Sign out any phone that you've lost or don't recognise." />
+          <StatusLine icon={Info} tone="neutral" text="Sign out any lost or unfamiliar phone" isCentered />
         </>
       )}
     </>

@@ -16,7 +16,7 @@ const CONSEQUENCES: Fact[] = [
     icon: Users,
     tone: 'primary',
     title: 'Everyone keeps their account',
-    subtitle: 'Anyone else in the family is told by e-mail.',
+    subtitle: 'We tell the others by e-mail.',
   },
 ];
 

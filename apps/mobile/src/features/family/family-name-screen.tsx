@@ -40,7 +40,7 @@ function FamilyNameForm({ name }: { name: string }): ReactNode {
     <ScrollScreen header={header} footer={<Button label="Save" isBusy={formState.isSubmitting} onPress={submit} />}>
       <StaleDataBanner />
       <FormIntro icon={HouseHeart} title="Name your family">
-        Everyone sees this name when they open the app.
+        Everyone in your family sees this name.
       </FormIntro>
       <ErrorBanner error={submitError} />
       <FormTextField

@@ -18,7 +18,7 @@ const CONSEQUENCES: Fact[] = [
     icon: EyeOff,
     tone: 'danger',
     title: 'Your access ends now',
-    subtitle: 'No more locations, SOS alerts, chat or calls.',
+    subtitle: "You no longer get the children's locations, SOS alerts, chat or calls.",
   },
   {
     icon: UserRound,

@@ -18,7 +18,7 @@ export function MemberContactsSection({ contacts, query, setIsSelected }: Member
   }
   if (!contacts) return <ListSkeleton label="Checking the watch contacts" rowCount={1} />;
   if (contacts.length === 0)
-    return <StatusLine icon={Info} tone="neutral" text="We found no matching contact on any watch." isCentered />;
+    return <StatusLine icon={Info} tone="neutral" text="We found no matching contact on any watch" isCentered />;
 
   return (
     <>
@@ -39,7 +39,7 @@ export function MemberContactsSection({ contacts, query, setIsSelected }: Member
           />
         ))}
       </ListCard>
-      <StatusLine icon={Info} tone="neutral" text="A contact that stays can still phone the watch." />
+      <StatusLine icon={Info} tone="neutral" text="The watch can still call a contact that stays" isCentered />
     </>
   );
 }

@@ -76,8 +76,15 @@ function RemoveMemberForm({ family, member }: MemberProps): ReactNode {
     await deleteSelectedContacts();
   }
 
-  const footer = (
-    <>
+  return (
+    <ScrollScreen header={header}>
+      <StaleDataBanner />
+      <FormIntro icon={UserMinus} title={`Remove ${member.displayName}?`}>
+        They leave {family.name} and keep their own account.
+      </FormIntro>
+      <FactList facts={CONSEQUENCES} />
+      <MemberContactsSection {...memberContacts} />
+      {/* Not in a footer: the user has to scroll past the preselected contacts to reach the button. */}
       <ErrorBanner error={error} />
       <Button
         variant="danger"
@@ -86,16 +93,6 @@ function RemoveMemberForm({ family, member }: MemberProps): ReactNode {
         isDisabled={isOffline || isLoadingContacts}
         onPress={() => void confirmRemoval()}
       />
-    </>
-  );
-  return (
-    <ScrollScreen header={header} footer={footer}>
-      <StaleDataBanner />
-      <FormIntro icon={UserMinus} title={`Remove ${member.displayName}?`}>
-        They leave {family.name} and keep their own account.
-      </FormIntro>
-      <FactList facts={CONSEQUENCES} />
-      <MemberContactsSection {...memberContacts} />
     </ScrollScreen>
   );
 }

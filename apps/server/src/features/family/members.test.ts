@@ -10,6 +10,7 @@ import { pressSos } from '../../../test/sos';
 import { createTestPhoto } from '../../../test/test-photo';
 import type { TestServer } from '../../../test/test-server';
 import type { TestUser } from '../../../test/test-user';
+import { sendSosMail } from '../sos/sos-mail';
 
 const test = serverTest.extend<{ owner: TestUser; member: TestUser; otherAdmin: TestUser }>({
   owner: ({ family }, provide) => provide(family.admin),
@@ -163,6 +164,18 @@ describe('a removed member', () => {
     await waitForRetriedPush(server, ownerToken, 'sos');
 
     expect(listPushes(server, memberToken)).toEqual([]);
+  });
+
+  test('does not receive a queued SOS mail', async ({ server, family, owner, member }) => {
+    const { id: familyId } = await owner.get<Family>('/v1/family');
+    const mail = { familyId, deviceId: family.deviceId, subject: 'Queued SOS', text: '' };
+
+    await owner.delete(buildMemberPath(member));
+    for (const { user } of [owner, member])
+      await sendSosMail(server.database, server.mailer, { ...mail, userId: user.id });
+
+    const sosMails = server.mailer.sentMails.filter(({ subject }) => subject === mail.subject);
+    expect(sosMails).toMatchObject([{ to: owner.user.authId }]);
   });
 
   test('cannot join again with the previous invite code', async ({ owner, member }) => {
