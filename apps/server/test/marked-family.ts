@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Family } from '@family-safety/contract/family';
 import { SOS_REPEAT_INTERVAL_MS } from '@family-safety/contract/sos';
+import { recordStepCounter } from '../src/features/health/step-counter.service';
 import { callFamily } from './call-scenarios';
 import { sendText } from './chat';
 import { buildPosition } from './factories';
@@ -71,6 +72,13 @@ export async function createMarkedFamily(server: TestServer): Promise<MarkedFami
   const family = await createFamilyWithWatch(server, { childName: familyMarker });
   const { id: familyId } = await family.admin.patch<Family>('/v1/family', { name: familyMarker });
   await registerPushToken(family.admin);
+  // Only a SeTracker watch reports a step counter.
+  await recordStepCounter(
+    server.database,
+    { familyId, deviceId: family.deviceId, imei: family.watch.imei },
+    100,
+    server.clock.now(),
+  );
 
   const member = await addFamilyMember(server, family.admin, memberMarker);
   const phone = `+8490${randomInt(1_000_000, 10_000_000)}`;

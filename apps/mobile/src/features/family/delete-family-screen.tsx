@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import type { Fact } from '../../design/fact-list';
 import { FormIntro } from '../../design/form-intro';
 import { StackHeader } from '../../design/headers';
+import { ListCard } from '../../design/list-card';
+import { ExportRow } from '../export/export-row';
 import { DepartureForm } from './departure-form';
 import { FamilyLoader } from './family-loader';
 import { useDeleteFamilyMutation } from './family.api';
@@ -30,9 +32,14 @@ export function DeleteFamilyScreen(): ReactNode {
             family={family}
             header={header}
             intro={
-              <FormIntro icon={House} title={`Delete ${family.name}?`}>
-                To keep a copy of anything, export your data first.
-              </FormIntro>
+              <>
+                <FormIntro icon={House} title={`Delete ${family.name}?`}>
+                  To keep anything, export it first.
+                </FormIntro>
+                <ListCard>
+                  <ExportRow />
+                </ListCard>
+              </>
             }
             consequences={CONSEQUENCES}
             actionLabel="Delete this family"

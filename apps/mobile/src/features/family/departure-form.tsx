@@ -31,7 +31,7 @@ const FAMILY_DELETION_CONSEQUENCES: Fact[] = [
 interface DepartureFormProps {
   family: Family;
   header: ReactNode;
-  /** A `FormIntro`. */
+  /** Starts with a `FormIntro`. */
   intro: ReactNode;
   /** The consequences of deleting the family are added to these when they apply. */
   consequences: Fact[];
