@@ -1,4 +1,3 @@
-import { getCalendarDate } from '@family-safety/contract/calendar-date';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
