@@ -3,7 +3,6 @@ import type { WatchSettings } from '@family-safety/contract/watch-settings';
 import { test as baseTest, vi } from 'vitest';
 import { buildDeviceInput } from './factories';
 import { findFreePort } from './find-free-port';
-import { FrameLog } from './frame-log';
 import { createFamilyAdmin, type FamilyWithWatch } from './scenarios';
 import { SetrackerWatch } from './setracker-watch';
 import { startTestServer, type TestServer } from './test-server';
@@ -42,7 +41,10 @@ export async function bindSetrackerWatch(
   const { admin, watch, devicePath } = family;
   await admin.post(`${devicePath}/bind-code`, { code: await watch.takeBindCode() });
   await vi.waitUntil(async () => (await getSyncState(family)) === 'synced', { timeout: 20_000, interval: 20 });
-  watch.received = new FrameLog();
+  // After this round trip, every command and echo of the first settings has arrived.
+  watch.send('TKQ');
+  await watch.takeFrame('TKQ');
+  watch.clearReceivedFrames();
   return family;
 }
 

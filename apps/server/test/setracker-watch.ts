@@ -72,7 +72,7 @@ export class SetrackerWatch {
     const splitter = new FrameSplitter();
     const socket = connect({ host: '127.0.0.1', port: this.options.port, noDelay: true });
     this.socket = socket;
-    this.received = new FrameLog();
+    this.clearReceivedFrames();
     this.closed = new Promise((resolve) => socket.on('close', resolve).on('error', resolve));
     socket.on('data', (chunk) => {
       for (const frame of splitter.push(chunk.toString(WIRE_ENCODING)).frames) this.handleFrame(frame);
@@ -83,6 +83,10 @@ export class SetrackerWatch {
 
   disconnect(): void {
     this.socket?.end();
+  }
+
+  clearReceivedFrames(): void {
+    this.received = new FrameLog();
   }
 
   sendRaw(data: string): void {

@@ -8,7 +8,7 @@ export type CommandOutcome = 'accepted' | 'refused' | 'unanswered';
 
 interface QueuedCommand {
   content: string;
-  /** Undefined until the command has been written. */
+  /** Set by `startTimeouts`. */
   deadline?: Date;
   resolve: (outcome: CommandOutcome) => void;
 }
@@ -35,6 +35,13 @@ export class CommandQueue {
       if (outcome !== 'accepted') return outcome;
     }
     return 'accepted';
+  }
+
+  /** Called for each frame from the watch. Until then a missing echo can mean a loss of signal, which TCP outlasts. */
+  startTimeouts(): void {
+    for (const [command] of this.commandsByKeyword.values()) {
+      if (command) command.deadline ??= addMilliseconds(this.clock.now(), ECHO_TIMEOUT_MS);
+    }
   }
 
   handleEcho(keyword: string, isAccepted: boolean): void {
@@ -69,11 +76,7 @@ export class CommandQueue {
 
   private writeNext(keyword: string): void {
     const command = this.commandsByKeyword.get(keyword)?.[0];
-    if (command) {
-      command.deadline = addMilliseconds(this.clock.now(), ECHO_TIMEOUT_MS);
-      this.writeCommand(command.content);
-    } else {
-      this.commandsByKeyword.delete(keyword);
-    }
+    if (command) this.writeCommand(command.content);
+    else this.commandsByKeyword.delete(keyword);
   }
 }

@@ -95,6 +95,18 @@ describe('chat', () => {
     expect(await watch.takeText()).toBe('Linh: Call me');
   });
 
+  test('an echo after a loss of signal still delivers its text', async ({ server, family }) => {
+    const { admin, watch, devicePath } = family;
+    watch.ignoredKeywords.add('MESSAGE');
+    await admin.post(`${devicePath}/messages`, buildTextInput());
+    await watch.takeText();
+
+    await server.clock.advance(3 * MINUTE_MS);
+    watch.send('MESSAGE');
+
+    await expect.poll(() => admin.list(`${devicePath}/messages`)).toMatchObject([{ status: 'delivered' }]);
+  });
+
   test('one echo delivers only the older of two texts', async ({ family: { admin, watch, devicePath } }) => {
     watch.ignoredKeywords.add('MESSAGE');
     await admin.post(`${devicePath}/messages`, buildTextInput('First'));

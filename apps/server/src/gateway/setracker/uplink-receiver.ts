@@ -34,9 +34,10 @@ export class UplinkReceiver {
 
   /** Resolves after the commit with the content of the reply, or null if there is none. Never rejects. */
   async receive(frame: Frame): Promise<string | null> {
-    const { connection, log } = this.channel;
+    const { connection, commands, log } = this.channel;
     const message = decodeMessage(frame);
     connection.recordActivity();
+    commands.startTimeouts();
     await connection.identityUpdated;
     const isBound = connection.watch !== null;
     try {
