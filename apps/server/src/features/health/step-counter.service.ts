@@ -18,8 +18,9 @@ export function recordStepCounter(
   return runTransaction(database, async (transaction) => {
     const { familyId, timeZone } = await lockDeviceRow(transaction, deviceId);
     const reading = { deviceId, imei, value, receivedAt: now };
-    const newStepCount = countNewSteps(await findStepCounter(transaction, deviceId), reading);
+    const newStepCount = countNewSteps(await findStepCounter(transaction, deviceId), reading, timeZone);
     await upsertStepCounter(transaction, reading);
+    if (newStepCount === null) return;
 
     const date = getCalendarDate(now, timeZone);
     const [day] = await listHealthDayRows(transaction, deviceId, { from: date, to: date });
