@@ -7,6 +7,7 @@ import type { JobQueue } from '../../scheduler/job-queue';
 import type { ServerContext } from '../../server-context';
 import type { SessionClaims } from '../auth/session-token';
 import type { DeviceRow } from '../devices/devices.tables';
+import { requireBoundDevice } from '../devices/require-bound-device';
 import { lockCall, type LockedCall } from './call-access';
 import { publishCallUpdate, recordFinishedCall } from './call-notices';
 import { deleteSignals } from './call-signals.queries';
@@ -25,8 +26,7 @@ export async function startCall(
   newCall: NewCall,
   now: Date,
 ): Promise<CallRow> {
-  if (device.bindState !== 'bound')
-    throw new AppError('device_not_bound', `Device not bound: deviceId=${device.id}, bindState=${device.bindState}`);
+  requireBoundDevice(device);
   if (!getCapabilities(device).hasInAppCalls)
     throw new AppError('unsupported_by_watch', `Watch has no in-app calls; dial its simNumber: deviceId=${device.id}`);
   if (await findOpenCall(transaction, device.id))

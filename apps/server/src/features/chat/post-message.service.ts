@@ -5,6 +5,7 @@ import { runTransaction, type Queryable } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
 import type { JobQueue } from '../../scheduler/job-queue';
 import { lockDeviceRow } from '../devices/devices.queries';
+import { requireBoundDevice } from '../devices/require-bound-device';
 import { measureVoiceClip } from '../media/measure-voice-clip';
 import { attachMedia, storeMedia, type MediaDependencies } from '../media/media.service';
 import type { MediaFileRow } from '../media/media.tables';
@@ -43,9 +44,7 @@ export function postMessage(
 ): Promise<Message> {
   return runTransaction(database, async (transaction) => {
     const device = await lockDeviceRow(transaction, envelope.deviceId);
-    if (device.bindState !== 'bound') {
-      throw new AppError('device_not_bound', `Device not bound: deviceId=${device.id}, bindState=${device.bindState}`);
-    }
+    requireBoundDevice(device);
     const message = await appendMessage(transaction, device, envelope, { ...content, mediaId: mediaFile?.id });
     if (!message) return getRepeatedMessage(transaction, envelope);
 
