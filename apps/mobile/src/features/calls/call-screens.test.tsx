@@ -12,6 +12,7 @@ import { pressButton } from '../../../test/user-actions';
 const CALL_ID = buildId(900);
 const SIM_NUMBER = '+84912345678';
 const PLACE_ROUTE = `POST /v1/devices/${DEVICE_ID}/calls`;
+const LIST_ROUTE = `GET /v1/devices/${DEVICE_ID}/calls`;
 const GET_ROUTE = `GET /v1/calls/${CALL_ID}`;
 const ANSWER_ROUTE = `POST /v1/calls/${CALL_ID}/answer`;
 const END_ROUTE = `POST /v1/calls/${CALL_ID}/end`;
@@ -108,9 +109,28 @@ describe('an outgoing call', () => {
   });
 
   test('to a busy watch says so', async () => {
-    await placeCall({ responses: { [PLACE_ROUTE]: respondWithError('call_busy') } });
+    await placeCall({
+      responses: {
+        [PLACE_ROUTE]: respondWithError('call_busy'),
+        [LIST_ROUTE]: { items: [OUTGOING_CALL] },
+        [END_ROUTE]: respondWithError('forbidden'),
+      },
+    });
 
     expect(screen.getByText('Mai is on another call.')).toBeVisible();
+  });
+
+  test('replaces a call that this session has left open', async () => {
+    const respondBusyOnce = jest
+      .fn()
+      .mockImplementationOnce(respondWithError('call_busy'))
+      .mockReturnValue(OUTGOING_CALL);
+
+    await placeCall({
+      responses: { [PLACE_ROUTE]: respondBusyOnce, [LIST_ROUTE]: { items: [OUTGOING_CALL] }, [END_ROUTE]: null },
+    });
+
+    expect(screen.getByText('Ringing the watch…')).toBeVisible();
   });
 
   test('that is declined before the response arrives shows as declined', async () => {

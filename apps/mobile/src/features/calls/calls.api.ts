@@ -28,7 +28,11 @@ export const callsApi = api.injectEndpoints({
       query: (callId) => `/v1/calls/${callId}`,
       responseSchema: CallSchema,
     }),
-    placeCall: build.mutation<JoinedCall, { deviceId: string; kind: CallKind }>({
+    fetchNewestCalls: build.mutation<List<Call>, string>({
+      query: (deviceId) => `/v1/devices/${deviceId}/calls`,
+      rawResponseSchema: createListSchema(CallSchema),
+    }),
+    createCall: build.mutation<JoinedCall, { deviceId: string; kind: CallKind }>({
       query: ({ deviceId, kind }) => ({ method: 'POST', url: `/v1/devices/${deviceId}/calls`, body: { kind } }),
       responseSchema: JoinedCallSchema,
     }),

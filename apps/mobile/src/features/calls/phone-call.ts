@@ -10,8 +10,9 @@ import { CallDevices } from './call-devices';
 import type { CallEnding } from './call-outcome';
 import { callClosed, callScreenChanged, type CallRequest } from './call.slice';
 import { callsApi } from './calls.api';
+import { placeCall } from './place-call';
 
-const { placeCall, answerCall, declineCall, endCall, fetchCurrentCall } = callsApi.endpoints;
+const { answerCall, declineCall, endCall, fetchCurrentCall } = callsApi.endpoints;
 
 interface PhoneCallOptions {
   request: CallRequest;
@@ -54,7 +55,7 @@ export class PhoneCall {
       }),
     ];
     if (!request.incomingCall) {
-      void this.join(() => dispatch(placeCall.initiate(request, { track: false })).unwrap());
+      void this.join(() => dispatch(placeCall(request)));
     } else if (request.incomingCall.state === 'ringing') {
       callTransport.audio.startRingtone();
       this.session.startRinging();
