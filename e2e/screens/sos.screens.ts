@@ -27,6 +27,15 @@ test('an SOS from the press to its resolution', async ({ server, openApp }) => {
   await expect(page.getByRole('alertdialog').getByText("You're on it")).toBeVisible();
   await captureScreen(page, 'sos-responding');
 
+  await page.getByRole('button', { name: 'Call Mai' }).click();
+  await expect(page.getByText('Ringing the watch…')).toBeVisible();
+  await captureScreen(page, 'sos-call');
+  await page.getByRole('dialog').getByRole('button', { name: 'Open the SOS from Mai' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'sos-call-minimized');
+  await page.getByRole('button', { name: 'Return to the call with Mai' }).click();
+  await page.getByRole('button', { name: 'End', exact: true }).click();
+
   await page.getByRole('button', { name: 'Close' }).click();
   await captureScreen(page, 'sos-banner');
 

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { spacing } from '../../design/tokens';
 import { useBackButton } from '../../design/use-back-button';
+import { SosBanner } from '../sos/sos-banner';
+import { useFamilySos } from '../sos/use-family-sos';
 import { callColors } from './call-colors';
 
 const { backgroundTop, backgroundBottom } = callColors;
@@ -35,6 +37,7 @@ interface CallFrameProps {
 /** The full-screen layout of every state of a call. */
 export function CallFrame({ childName, video, footer, onBack, children }: CallFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const unresolvedSos = useFamilySos();
   useBackButton(onBack);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -57,7 +60,8 @@ export function CallFrame({ childName, video, footer, onBack, children }: CallFr
         </Defs>
         <Rect width="100%" height="100%" fill="url(#call-gradient)" />
       </Svg>
-      <ScrollView bounces={false} style={{ marginTop: insets.top }} contentContainerStyle={styles.content}>
+      {unresolvedSos.length > 0 ? <SosBanner unresolvedSos={unresolvedSos} /> : <View style={{ height: insets.top }} />}
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.large }]}>{footer}</View>

@@ -8,7 +8,6 @@ import { Text } from '../../design/text';
 import { radius, spacing } from '../../design/tokens';
 import { useNow } from '../../formatting/use-now';
 import { usePlatformServices } from '../../platform/platform-services';
-import { useAppEvent } from '../../realtime/use-app-event';
 import { useAppDispatch } from '../../store/hooks';
 import type { DeviceProps } from '../devices/device-route';
 import { useFormatMember } from '../family/use-format-member';
@@ -29,13 +28,10 @@ interface CallOutcomeScreenProps extends DeviceProps {
   outcome: CallOutcome;
 }
 
-/** The screen covers the SOS card, so it closes at a new SOS, and by itself after `OUTCOME_TIMEOUT_MS`. */
+/** The screen covers the SOS card, so it closes by itself after `OUTCOME_TIMEOUT_MS`. */
 function useAutomaticClose({ endedAtMs }: CallOutcome): void {
   const dispatch = useAppDispatch();
   const isExpired = useNow(SECOND_MS).getTime() - endedAtMs >= OUTCOME_TIMEOUT_MS;
-  useAppEvent('alert_created', ({ alert }) => {
-    if (alert.type === 'sos') dispatch(callClosed());
-  });
   useEffect(() => {
     if (isExpired) dispatch(callClosed());
   }, [isExpired, dispatch]);

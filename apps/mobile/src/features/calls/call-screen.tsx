@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { DeviceProps } from '../devices/device-route';
 import { callColors } from './call-colors';
 import { CallControls, IncomingCallControls } from './call-controls';
@@ -13,7 +13,7 @@ import { CallNotices } from './call-notices';
 import { CallPortrait } from './call-portrait';
 import { CallStatus } from './call-status';
 import { SelfView, WatchVideo } from './call-videos';
-import { callScreenChanged, type CallRequest } from './call.slice';
+import { callScreenHidden, selectIsAwaitingAnswer, type CallRequest } from './call.slice';
 import { useCallState, type PhoneCallProps } from './use-call-state';
 
 interface CallScreenProps extends DeviceProps, PhoneCallProps {
@@ -21,8 +21,8 @@ interface CallScreenProps extends DeviceProps, PhoneCallProps {
 }
 
 export function CallScreen(props: CallScreenProps): ReactNode {
-  const { isAnswered } = useCallState(props.phoneCall);
-  return props.request.incomingCall && !isAnswered ? <IncomingCall {...props} /> : <OngoingCall {...props} />;
+  const isAwaitingAnswer = useAppSelector(selectIsAwaitingAnswer);
+  return isAwaitingAnswer ? <IncomingCall {...props} /> : <OngoingCall {...props} />;
 }
 
 /** Android's back button does nothing here, so that a call cannot be declined by accident. */
@@ -46,7 +46,7 @@ function OngoingCall({ device, phoneCall }: CallScreenProps): ReactNode {
   const dispatch = useAppDispatch();
   const { phase, remoteVideoTrack, isRemoteCameraOn } = useCallState(phoneCall);
   const watchTrack = phase === 'connected' && isRemoteCameraOn ? remoteVideoTrack : null;
-  const minimize = (): void => void dispatch(callScreenChanged({ isMinimized: true }));
+  const minimize = (): void => void dispatch(callScreenHidden());
 
   return (
     <CallFrame

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { Text } from '../../design/text';
 import { formatTimer } from '../../formatting/durations';
 import { useNow } from '../../formatting/use-now';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsAwaitingAnswer } from './call.slice';
 import { useCallState, type PhoneCallProps } from './use-call-state';
 
 const PHASE_TEXTS = {
@@ -14,9 +16,10 @@ const PHASE_TEXTS = {
   closed: 'Call ended',
 };
 
-/** The progress of a call that the user has placed or answered, and its duration once it has connected. */
+/** The progress of a call, and its duration once it has connected. */
 export function CallStatus({ phoneCall }: PhoneCallProps): ReactNode {
   const { phase, connectedAtMs, isAnswered } = useCallState(phoneCall);
+  const isAwaitingAnswer = useAppSelector(selectIsAwaitingAnswer);
   const nowMs = useNow(SECOND_MS).getTime();
 
   if (phase === 'connected') {
@@ -26,9 +29,10 @@ export function CallStatus({ phoneCall }: PhoneCallProps): ReactNode {
       </Text>
     );
   }
+  const phaseText = PHASE_TEXTS[phase === 'ringing' && isAnswered ? 'connecting' : phase];
   return (
     <Text aria-live="polite" color="onAccent" isCentered style={styles.text}>
-      {PHASE_TEXTS[phase === 'ringing' && isAnswered ? 'connecting' : phase]}
+      {isAwaitingAnswer ? 'Incoming call' : phaseText}
     </Text>
   );
 }

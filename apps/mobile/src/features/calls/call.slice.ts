@@ -57,6 +57,11 @@ export const callSlice = createSlice({
     callScreenChanged(state, { payload }: PayloadAction<Partial<CallScreenState>>) {
       Object.assign(state.screen, payload);
     },
+    /** Uncovers the app: a call in progress is minimized, and the screen of an ended call is closed. */
+    callScreenHidden(state) {
+      if (isInProgress(state)) state.screen.isMinimized = true;
+      else state.request = null;
+    },
     callClosed: (state) => ({ ...state, request: null }),
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
@@ -64,16 +69,19 @@ export const callSlice = createSlice({
     selectCallRequest: (state) => state.request,
     selectCallScreen: (state) => state.screen,
     selectIsCallInProgress: isInProgress,
+    /** Whether an incoming call is ringing on this phone. */
+    selectIsAwaitingAnswer: ({ request, screen }) => request?.incomingCall !== undefined && !screen.isAnswered,
     /** Whether the call covers the app. A minimized call does not. */
     selectIsCallScreenOpen: ({ request, screen }) => request !== null && !screen.isMinimized,
     selectShownCallIds: (state) => state.shownCallIds,
   },
 });
 
-export const { callOpened, callScreenChanged, callClosed } = callSlice.actions;
+export const { callOpened, callScreenChanged, callScreenHidden, callClosed } = callSlice.actions;
 export const {
   selectCallRequest,
   selectCallScreen,
+  selectIsAwaitingAnswer,
   selectIsCallInProgress,
   selectIsCallScreenOpen,
   selectShownCallIds,

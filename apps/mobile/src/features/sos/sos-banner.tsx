@@ -20,7 +20,7 @@ function SosBannerRow({ sos: { alert, childName } }: { sos: Sos }): ReactNode {
   return (
     <Touchable
       label={`Open the ${title}. ${status}`}
-      onPress={() => router.navigate(`/sos/${alert.id}`)}
+      onPress={() => router.navigate(`/sos/${alert.id}?tappedAt=${Date.now()}`)}
       style={styles.row}
     >
       <Siren size={20} color={lightColors.onAccent} />

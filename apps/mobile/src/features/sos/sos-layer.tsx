@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import type { Sos } from './describe-sos';
 import { SosBanner } from './sos-banner';
 import { SosCard } from './sos-card';
+import { IsSosCardOpenContext } from './sos-card-context';
 import { useCloseCallOutcome } from './use-close-call-outcome';
 import { useFamilySos } from './use-family-sos';
 import { useResolutionToast } from './use-resolution-toast';
@@ -47,7 +48,9 @@ export function SosLayer({ children }: { children: ReactNode }): ReactNode {
     <View collapsable={false} aria-hidden={hasRouteCard || shownSos !== undefined} style={styles.layer}>
       {hasBanner && <SosBanner unresolvedSos={unresolvedSos} />}
       <SafeAreaInsetsContext value={screenInsets}>
-        <SosOpeningsContext value={openings}>{children}</SosOpeningsContext>
+        <SosOpeningsContext value={openings}>
+          <IsSosCardOpenContext value={shownSos !== undefined}>{children}</IsSosCardOpenContext>
+        </SosOpeningsContext>
       </SafeAreaInsetsContext>
       {shownSos && (
         <SosCard

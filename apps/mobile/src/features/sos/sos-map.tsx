@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../design/theme';
 import type { DeviceProps } from '../devices/device-route';
 import { calculateLocationBounds } from '../locations/location-bounds';
+import { AccuracyCircle } from '../locations/map-circles';
 import { ChildPin } from '../locations/map-pin';
 import { useMap } from '../locations/use-map';
 
 const MIN_VISIBLE_RADIUS_M = 90;
-
-/** 16% opacity, as the suffix of a #RRGGBB color. */
-const FILL_ALPHA_HEX = '29';
 
 /** Follows `location`. It is not interactive, so that a drag on it scrolls the card. */
 export function SosMap({ device, location }: DeviceProps & { location: LocationPoint }): ReactNode {
@@ -23,13 +21,7 @@ export function SosMap({ device, location }: DeviceProps & { location: LocationP
         bounds={calculateLocationBounds(location, null, MIN_VISIBLE_RADIUS_M)}
         isInteractive={false}
       >
-        <map.Circle
-          center={location}
-          radiusM={location.accuracyM}
-          fillColor={colors.danger + FILL_ALPHA_HEX}
-          strokeColor={colors.danger}
-          strokeWidth={2}
-        />
+        <AccuracyCircle location={location} color="danger" />
         <ChildPin device={device} label={`${device.childName} on the SOS map`} coordinates={location} size="large" />
       </map.View>
     </View>

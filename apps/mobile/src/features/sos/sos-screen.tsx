@@ -2,8 +2,10 @@ import { Redirect, router, useIsFocused, useLocalSearchParams } from 'expo-route
 import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StackHeader } from '../../design/headers';
 import { ScrollScreen } from '../../design/screen';
+import { useAppDispatch } from '../../store/hooks';
 import { useGetAlertQuery } from '../alerts/alerts.api';
 import { MissingAlert } from '../alerts/missing-alert';
+import { callScreenHidden } from '../calls/call.slice';
 import { useBoundDevices } from '../devices/use-bound-devices';
 import { buildSos } from './describe-sos';
 import { ResolvedSos } from './resolved-sos';
@@ -13,15 +15,20 @@ import { SosOpeningsContext } from './use-sos-openings';
 
 /** The user gets here only by a tap, on a notification, the banner or the Alerts list, so arriving opens the SOS. */
 export function SosScreen(): ReactNode {
-  // `tappedAt` differs for each notification tap, so that a tap also counts while this screen is already showing.
+  // `tappedAt` differs for each tap, so that a tap also counts while this screen is already showing.
   const { alertId, tappedAt } = useLocalSearchParams<{ alertId: string; tappedAt?: string }>();
   const alertQuery = useGetAlertQuery(alertId);
   const unresolvedSos = useFamilySos();
   const { devices } = useBoundDevices();
   const isFocused = useIsFocused();
   const openings = use(SosOpeningsContext);
-  const openNewestPress = useEffectEvent((id: string) => openings?.openNewestPress(id));
-  useEffect(() => openNewestPress(alertId), [alertId, tappedAt]);
+  const dispatch = useAppDispatch();
+
+  const handleTap = useEffectEvent(() => {
+    dispatch(callScreenHidden());
+    openings?.openNewestPress(alertId);
+  });
+  useEffect(() => handleTap(), [alertId, tappedAt]);
 
   const alert = unresolvedSos.find((sos) => sos.alert.id === alertId)?.alert ?? alertQuery.currentData;
   if (!alert) {

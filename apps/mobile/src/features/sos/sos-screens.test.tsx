@@ -162,6 +162,25 @@ test('during a call, a new press neither covers the call nor plays the siren', a
   expect(services.siren.isPlaying).toBe(false);
 });
 
+test('the banner on the call screen minimizes the call and shows the card', async () => {
+  await renderWithSos([SOS], { url: `/sos/${SOS.id}`, responses: { [CALL_ROUTE]: withholdResponse } });
+  await pressButton('Call Mai');
+
+  await pressButton('Open the SOS from Mai. Not resolved yet');
+
+  expect(queryCard()).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Return to the call with Mai' })).toBeOnTheScreen();
+});
+
+test('the banner replaces the screen of a failed call with the card', async () => {
+  await renderWithSos([SOS], { responses: { [CALL_ROUTE]: respondWithError('internal_error') } });
+  await pressButton('Call Mai');
+
+  await pressButton('Open the SOS from Mai. Not resolved yet');
+
+  expect(queryCard()).toBeOnTheScreen();
+});
+
 test('a new press replaces the screen of a failed call', async () => {
   const { server } = await renderWithSos([SOS], { responses: { [CALL_ROUTE]: respondWithError('internal_error') } });
   await pressButton('Call Mai');
