@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useIncomingAlerts } from '../features/alerts/use-incoming-alerts';
 import { CallLayer } from '../features/calls/call-layer';
 import { useOutboxDelivery } from '../features/chat/use-outbox-delivery';
+import { useThreadReload } from '../features/chat/use-thread-reload';
 import { useMemberJoinedToast } from '../features/family/use-member-joined-toast';
 import { useNotifications } from '../features/notifications/use-notifications';
 import { SosLayer } from '../features/sos/sos-layer';
@@ -13,6 +14,7 @@ export function FamilyLayout(): ReactNode {
   useMemberJoinedToast();
   useNotifications();
   useOutboxDelivery();
+  useThreadReload();
   return (
     <>
       <SosLayer>

@@ -1,18 +1,22 @@
-import type { Message } from '@family-safety/contract/chat';
+import { MESSAGE_PAGE_SIZE, type Message } from '@family-safety/contract/chat';
 import { DAY_MS, SECOND_MS } from '@family-safety/contract/time';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
-import { buildDevice, buildId, buildInstant, DEVICE_ID, OTHER_USER_ID } from '../../../test/factories';
+import { buildDevice, buildFamily, buildId, buildInstant, DEVICE_ID, OTHER_USER_ID } from '../../../test/factories';
 import { createFakePermission } from '../../../test/fake-permission';
 import { withholdResponse } from '../../../test/fake-server';
 import { createFakeVoiceAudio } from '../../../test/fake-voice-audio';
 import { buildMessage, buildOwnMessage, respondWithStoredMessage } from '../../../test/message-factory';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
+import { buildSosAlert } from '../../../test/sos-factory';
 import { fillField, pressButton } from '../../../test/user-actions';
+import { SAVE_DELAY_MS } from '../../store/offline-cache.listeners';
 
 const PAGE_ROUTE = 'GET /v1/devices/*/messages';
 const READ_ROUTE = 'POST /v1/devices/*/messages/read';
 const VOICE_ROUTE = 'PUT /v1/devices/*/voice-messages/*';
+const CALL_ROUTE = 'POST /v1/devices/*/calls';
+const VOICE_MESSAGE = buildMessage({ kind: 'voice', mediaUrl: '/v1/media/first', durationS: 5 });
 const UNREAD_THREADS = { items: [{ deviceId: DEVICE_ID, lastMessage: buildMessage(), unreadCount: 2 }] };
 
 function renderChat(items: Message[], { responses, services }: RenderAppOptions = {}) {
@@ -23,6 +27,7 @@ function renderChat(items: Message[], { responses, services }: RenderAppOptions 
       [PAGE_ROUTE]: { items, nextCursor: null },
       [READ_ROUTE]: null,
       [VOICE_ROUTE]: withholdResponse,
+      [CALL_ROUTE]: withholdResponse,
       'POST /v1/devices/*/messages': respondWithStoredMessage,
       ...responses,
     },
@@ -107,12 +112,37 @@ describe('the thread', () => {
     expect(screen.getByText('Hello')).toBeOnTheScreen();
   });
 
+  test("a deleted account's message leaves the offline cache of a thread that is not open", async () => {
+    const newestMessages = Array.from({ length: MESSAGE_PAGE_SIZE }, (_, index) =>
+      buildMessage({ sequence: MESSAGE_PAGE_SIZE + 1 - index }),
+    );
+    const { server, restartApp } = await renderChat([...newestMessages, buildOwnMessage({ senderId: OTHER_USER_ID })]);
+    await advanceTime(SAVE_DELAY_MS);
+    server.setResponse(PAGE_ROUTE, { items: newestMessages, nextCursor: '2' });
+    server.setResponse('GET /v1/family', buildFamily({ members: buildFamily().members.slice(0, 1) }));
+
+    await restartApp({ url: '/alerts' });
+    await advanceTime(SAVE_DELAY_MS);
+    server.isReachable = false;
+    await restartApp({ url: '/chat' });
+
+    expect(screen.getByLabelText('Conversation').props.data).toHaveLength(MESSAGE_PAGE_SIZE);
+  });
+
+  test('"Video call" starts a video call', async () => {
+    const { server } = await renderChat([]);
+
+    await pressButton('Video call');
+
+    expect(server.getRequests(CALL_ROUTE)).toMatchObject([{ body: { kind: 'video' } }]);
+  });
+
   test('"Call back" starts a call of the missed kind', async () => {
     const { server } = await renderChat([buildMessage({ kind: 'video_call', durationS: null })]);
 
     await pressButton('Call back');
 
-    expect(server.getRequests('POST /v1/devices/*/calls')).toMatchObject([{ body: { kind: 'video' } }]);
+    expect(server.getRequests(CALL_ROUTE)).toMatchObject([{ body: { kind: 'video' } }]);
   });
 });
 
@@ -156,16 +186,54 @@ describe('voice', () => {
     expect(screen.getByRole('button', { name: 'Play voice message, 0:04' })).toBeOnTheScreen();
   });
 
+  test('an SOS stops a recording, and keeps it as a draft', async () => {
+    const { server } = await renderChat([]);
+    server.setResponse('POST /v1/alerts/*/openings', withholdResponse);
+    await pressButton('Record a voice message');
+    await advanceTime(4 * SECOND_MS);
+
+    await server.emitEvent({ type: 'alert_created', alert: buildSosAlert() });
+    await pressButton('Close');
+
+    expect(screen.getByRole('button', { name: 'Play voice message, 0:04' })).toBeOnTheScreen();
+  });
+
   test('playing a clip stops the previous one', async () => {
     const { services } = await renderChat([
       buildMessage({ sequence: 2, kind: 'voice', mediaUrl: '/v1/media/second', durationS: 8 }),
-      buildMessage({ sequence: 1, kind: 'voice', mediaUrl: '/v1/media/first', durationS: 5 }),
+      VOICE_MESSAGE,
     ]);
     await pressButton('Play voice message, 0:05');
 
     await pressButton('Play voice message, 0:08');
 
     expect([...services.voiceAudio.playingSources]).toMatchObject([{ uri: expect.stringContaining('second') }]);
+  });
+});
+
+describe('during a minimized call', () => {
+  async function renderChatDuringCall() {
+    const app = await renderChat([VOICE_MESSAGE]);
+    await pressButton('Voice call');
+    await pressButton('Minimise call');
+    return app;
+  }
+
+  test('a clip does not play', async () => {
+    const { services } = await renderChatDuringCall();
+
+    await pressButton('Play voice message, 0:05');
+
+    expect(services.voiceAudio.playingSources.size).toBe(0);
+  });
+
+  test('a recording does not start', async () => {
+    await renderChatDuringCall();
+
+    await pressButton('Record a voice message');
+
+    expect(screen.getByText('Finish your call to use voice messages')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send voice message' })).toBeNull();
   });
 });
 

@@ -10,7 +10,7 @@ import { createListSchema, createPageSchema, type List, type Page } from '@famil
 import { api } from '../../store/api';
 import type { AppThunk } from '../../store/store';
 import { buildUploadRequest } from '../media/build-upload-request';
-import { mergeMessages, mergeNewestPage } from './message-pages';
+import { mergeMessages, mergeNewestPage, truncatePage } from './message-pages';
 
 const MessagePageSchema = createPageSchema(MessageSchema);
 
@@ -61,6 +61,12 @@ export function cacheMessage(message: Message): AppThunk {
         page.items = mergeMessages(page.items, [message]);
       }),
     );
+  };
+}
+
+export function truncateCachedThread(deviceId: string, messageCount: number): AppThunk {
+  return (dispatch) => {
+    dispatch(chatApi.util.updateQueryData('listMessages', deviceId, (page) => truncatePage(page, messageCount)));
   };
 }
 

@@ -29,13 +29,13 @@ interface MessageRowProps {
 
 export function MessageRow({ message, device, formatter }: MessageRowProps): ReactNode {
   const parties = { childName: device.childName, userId: useAppSelector(selectUserId) };
+  const timeText = formatter.formatTime(message.createdAt);
   if (message.kind === 'points') return <PointsLine text={describeMessage(message, parties)} note={message.body} />;
   if (message.kind === 'voice_call' || message.kind === 'video_call') {
-    return <CallLine text={describeMessage(message, parties)} message={message} />;
+    return <CallLine text={describeMessage(message, parties)} timeText={timeText} message={message} />;
   }
 
   const isOwn = message.senderId === parties.userId;
-  const timeText = formatter.formatTime(message.createdAt);
   const bubble = (
     <Bubble isOwn={isOwn}>
       <MessageBody message={message} device={device} formatter={formatter} isOwn={isOwn} />

@@ -20,6 +20,8 @@ export function ThreadScreen({ device }: DeviceProps): ReactNode {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The SOS banner moves the screen down from the top of the window.
+      automaticOffset
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.surface }]}
     >

@@ -3,8 +3,14 @@ import { useEffect } from 'react';
 import type { QueryStatus } from '../../errors/query-status';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { chatApi, useFetchOlderMessagesMutation, useListMessagesQuery, useMarkThreadReadMutation } from './chat.api';
-import { mergeMessages, truncatePage } from './message-pages';
+import {
+  chatApi,
+  truncateCachedThread,
+  useFetchOlderMessagesMutation,
+  useListMessagesQuery,
+  useMarkThreadReadMutation,
+} from './chat.api';
+import { mergeMessages } from './message-pages';
 import { useIsThreadVisible } from './use-is-thread-visible';
 
 /** Applied when a thread opens. Without it, the persisted cache entry would grow with every message. */
@@ -58,13 +64,7 @@ export function useThreadMessages(deviceId: string): ThreadMessages {
   const olderMessages = useOlderMessages(deviceId, page?.nextCursor ?? null);
   useReadMarker(deviceId, page?.items[0]?.sequence);
 
-  useEffect(() => {
-    dispatch(
-      chatApi.util.updateQueryData('listMessages', deviceId, (cachedPage) =>
-        truncatePage(cachedPage, MAX_CACHED_MESSAGE_COUNT),
-      ),
-    );
-  }, [deviceId, dispatch]);
+  useEffect(() => dispatch(truncateCachedThread(deviceId, MAX_CACHED_MESSAGE_COUNT)), [deviceId, dispatch]);
 
   return { messages: page?.items, query, olderMessages };
 }

@@ -5,6 +5,7 @@ import { useSystemPermission } from '../../platform/use-system-permission';
 import { recordClip, type RecordingProgress, type StopAction } from './record-clip';
 import type { Draft } from './use-draft';
 import { useIsThreadVisible } from './use-is-thread-visible';
+import { useRunOutsideCall } from './use-run-outside-call';
 import { useVoicePlayer } from './voice-player';
 
 /** `hold` records until the finger lifts. `tap` records until the next tap. */
@@ -25,6 +26,7 @@ export interface VoiceRecorder {
 export function useVoiceRecorder({ sendClip, keepClip }: Draft): VoiceRecorder {
   const { voiceAudio, generateId } = usePlatformServices();
   const { stopPlayback } = useVoicePlayer();
+  const runOutsideCall = useRunOutsideCall();
   const permission = useSystemPermission(voiceAudio.microphonePermission);
   const requestStopRef = useRef<(action: StopAction) => void>(null);
   const [recording, setRecording] = useState<ActiveRecording | null>(null);
@@ -69,7 +71,7 @@ export function useVoiceRecorder({ sendClip, keepClip }: Draft): VoiceRecorder {
   return {
     recording,
     problem: problem === 'microphone_refused' && permission.state === 'granted' ? null : problem,
-    startRecording: (mode) => void startRecording(mode),
+    startRecording: (mode) => runOutsideCall(() => void startRecording(mode)),
     stopRecording: (action) => requestStopRef.current?.(action),
     clearProblem: () => setProblem(null),
   };

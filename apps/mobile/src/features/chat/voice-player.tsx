@@ -4,6 +4,7 @@ import { useShowToast } from '../../design/toast';
 import { usePlatformServices } from '../../platform/platform-services';
 import type { ClipSource, PlaybackStatus, VoicePlayback } from '../../platform/voice-audio';
 import { useIsThreadVisible } from './use-is-thread-visible';
+import { useRunOutsideCall } from './use-run-outside-call';
 
 interface VoicePlayer {
   currentClip: (PlaybackStatus & { id: string }) | null;
@@ -24,6 +25,7 @@ export function useVoicePlayer(): VoicePlayer {
 export function VoicePlayerProvider({ children }: { children: ReactNode }): ReactNode {
   const { voiceAudio } = usePlatformServices();
   const showToast = useShowToast();
+  const runOutsideCall = useRunOutsideCall();
   const playbackRef = useRef<VoicePlayback>(null);
   const [currentClip, setCurrentClip] = useState<VoicePlayer['currentClip']>(null);
 
@@ -53,7 +55,7 @@ export function VoicePlayerProvider({ children }: { children: ReactNode }): Reac
   }
 
   function toggleClip(id: string, source: ClipSource): void {
-    if (currentClip?.id !== id) startClip(id, source);
+    if (currentClip?.id !== id) runOutsideCall(() => startClip(id, source));
     else if (currentClip.state === 'playing') playbackRef.current?.pause();
     else if (currentClip.state === 'paused') playbackRef.current?.resume();
     else stopPlayback();
