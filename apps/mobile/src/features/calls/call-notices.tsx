@@ -20,7 +20,7 @@ export function CallNotices({ device, phoneCall }: DeviceProps & PhoneCallProps)
           tone="warning"
           icon={WifiOff}
           message="The watch is offline. We'll keep trying."
-          action={dialWatch ? { label: 'Dial its number', onPress: dialWatch } : undefined}
+          action={dialWatch ? { label: 'Dial SIM number', onPress: dialWatch } : undefined}
         />
       )}
       {cameraProblem === 'refused' && (

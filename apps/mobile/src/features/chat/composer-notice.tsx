@@ -20,7 +20,7 @@ const COUNTDOWN_THRESHOLD_S = 10;
 /** As tall as the quick replies that it replaces, so the thread does not move. */
 function Hint(statusLineProps: ComponentProps<typeof StatusLine>): ReactNode {
   return (
-    <View style={styles.hint}>
+    <View style={[styles.notice, styles.hint]}>
       <StatusLine isCentered {...statusLineProps} />
     </View>
   );
@@ -79,7 +79,7 @@ export function LengthCounter({ length }: { length: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hint: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: spacing.large },
+  hint: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
   notice: { paddingHorizontal: spacing.large, paddingVertical: spacing.small },
   counter: { alignItems: 'flex-end' },
 });

@@ -63,7 +63,7 @@ export function SosDetails({ sos }: { sos: Sos }): ReactNode {
       <View style={styles.facts}>
         <View style={styles.locationRow}>
           <LocationTexts description={description} />
-          {device && <BatteryChip device={device} />}
+          {device && device.batteryPct !== null && <BatteryChip device={device} />}
         </View>
         {description?.isOutdated && (
           <StatusLine icon={ClockAlert} tone="warning" text={`Last known location. ${sos.childName} may have moved.`} />
