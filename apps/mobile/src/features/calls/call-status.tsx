@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@family-safety/contract/time';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from '../../design/text';
+import { MAX_FONT_SCALE, Text } from '../../design/text';
 import { formatTimer } from '../../formatting/durations';
 import { useNow } from '../../formatting/use-now';
 import { useAppSelector } from '../../store/hooks';
@@ -16,22 +16,26 @@ const PHASE_TEXTS = {
   closed: 'Call ended',
 };
 
+interface CallStatusProps extends PhoneCallProps {
+  maxFontScale?: number;
+}
+
 /** The progress of a call, and its duration once it has connected. */
-export function CallStatus({ phoneCall }: PhoneCallProps): ReactNode {
+export function CallStatus({ phoneCall, maxFontScale = MAX_FONT_SCALE }: CallStatusProps): ReactNode {
   const { phase, connectedAtMs, isAnswered } = useCallState(phoneCall);
   const isAwaitingAnswer = useAppSelector(selectIsAwaitingAnswer);
   const nowMs = useNow(SECOND_MS).getTime();
 
   if (phase === 'connected') {
     return (
-      <Text role="timer" color="onAccent" style={styles.timer}>
+      <Text role="timer" color="onAccent" maxFontSizeMultiplier={maxFontScale} style={styles.timer}>
         {formatTimer(nowMs - (connectedAtMs ?? nowMs))}
       </Text>
     );
   }
   const phaseText = PHASE_TEXTS[phase === 'ringing' && isAnswered ? 'connecting' : phase];
   return (
-    <Text aria-live="polite" color="onAccent" isCentered style={styles.text}>
+    <Text aria-live="polite" color="onAccent" isCentered maxFontSizeMultiplier={maxFontScale} style={styles.text}>
       {isAwaitingAnswer ? 'Incoming call' : phaseText}
     </Text>
   );

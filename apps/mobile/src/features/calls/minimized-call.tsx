@@ -23,9 +23,11 @@ export function MinimizedCall({ device, phoneCall }: DeviceProps & PhoneCallProp
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const Icon = useCallState(phoneCall).cameraFacing ? Video : Phone;
+  const { height: windowHeight } = useWindowDimensions();
   const minTop = insets.top + BAR_CLEARANCE;
-  const maxTop = useWindowDimensions().height - insets.bottom - BAR_CLEARANCE - MIN_TOUCH_TARGET;
-  const top = useSharedValue(minTop);
+  const maxTop = windowHeight - insets.bottom - BAR_CLEARANCE - MIN_TOUCH_TARGET;
+  // It starts below the SOS card's heading.
+  const top = useSharedValue(windowHeight / 3);
   const drag = Gesture.Pan().onChange(({ changeY }) => top.set(clamp(top.get() + changeY, minTop, maxTop)));
   const positionStyle = useAnimatedStyle(() => ({ top: top.get() }));
 
@@ -38,7 +40,7 @@ export function MinimizedCall({ device, phoneCall }: DeviceProps & PhoneCallProp
           style={styles.pill}
         >
           <ChildAvatar device={device} size={32} />
-          <CallStatus phoneCall={phoneCall} />
+          <CallStatus phoneCall={phoneCall} maxFontScale={1.2} />
           <Icon size={18} color={callColors.accept.color} />
         </Touchable>
       </Animated.View>
