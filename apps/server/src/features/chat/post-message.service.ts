@@ -7,7 +7,7 @@ import type { JobQueue } from '../../scheduler/job-queue';
 import { lockDeviceRow } from '../devices/devices.queries';
 import { requireBoundDevice } from '../devices/require-bound-device';
 import { measureVoiceClip } from '../media/measure-voice-clip';
-import { attachMedia, storeMedia, type MediaDependencies } from '../media/media.service';
+import { attachMedia, discardUnattachedMedia, storeMedia, type MediaDependencies } from '../media/media.service';
 import type { MediaFileRow } from '../media/media.tables';
 import { sanitizePhoto } from '../media/sanitize-photo';
 import { enqueuePushes } from '../notifications/enqueue-push';
@@ -35,7 +35,7 @@ async function getRepeatedMessage(database: Queryable, envelope: MessageEnvelope
   return serializeMessage(message);
 }
 
-/** Stores a message once per `envelope.id`. The `mediaFile` of a repeat stays detached, so retention deletes it. */
+/** Stores a message once per `envelope.id`. The `mediaFile` of a repeat stays detached. */
 export function postMessage(
   { database, jobs }: Pick<ChatDependencies, 'database' | 'jobs'>,
   envelope: MessageEnvelope,
@@ -55,14 +55,25 @@ export function postMessage(
   });
 }
 
+async function postMediaMessage(
+  dependencies: ChatDependencies,
+  envelope: MessageEnvelope,
+  content: MessageContent,
+  upload: Upload,
+): Promise<Message> {
+  const mediaFile = await storeMedia(dependencies, upload, envelope.now);
+  return postMessage(dependencies, envelope, content, mediaFile).finally(() =>
+    discardUnattachedMedia(dependencies, [mediaFile]),
+  );
+}
+
 export async function postVoiceMessage(
   dependencies: ChatDependencies,
   envelope: MessageEnvelope,
   upload: VoiceUpload,
 ): Promise<Message> {
   const durationS = await measureVoiceClip(upload);
-  const mediaFile = await storeMedia(dependencies, upload, envelope.now);
-  return postMessage(dependencies, envelope, { kind: 'voice', durationS, waveform: upload.waveform }, mediaFile);
+  return postMediaMessage(dependencies, envelope, { kind: 'voice', durationS, waveform: upload.waveform }, upload);
 }
 
 export async function postPhotoMessage(
@@ -70,6 +81,5 @@ export async function postPhotoMessage(
   envelope: MessageEnvelope,
   upload: Upload,
 ): Promise<Message> {
-  const mediaFile = await storeMedia(dependencies, await sanitizePhoto(upload, CHAT_PHOTO_SIDE_PX), envelope.now);
-  return postMessage(dependencies, envelope, { kind: 'photo' }, mediaFile);
+  return postMediaMessage(dependencies, envelope, { kind: 'photo' }, await sanitizePhoto(upload, CHAT_PHOTO_SIDE_PX));
 }
