@@ -22,6 +22,7 @@ const PROFILE_TABLES = ['devices', 'families', 'memberships', 'notification_sett
 const INTERNAL_TABLES = {
   credentials: ['imei_claims', 'invite_failures', 'push_tokens', 'sign_in_challenges'],
   deliveryState: ['call_signals', 'push_deliveries', 'push_tickets', 'read_markers', 'sos_escalations', 'sos_uplinks'],
+  rawReadings: ['step_counters'],
   publicMapData: ['places', 'street_points'],
 };
 
