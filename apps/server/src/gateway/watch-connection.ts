@@ -91,6 +91,8 @@ export class WatchConnection {
   closeAfterBindingChange(): void {
     // A watch without a secret cannot reconnect as unbound, so it has to erase the family's settings now.
     if (this.watch && this.identity.secretHash === null) this.transport.send({ type: 'bind_result', isBound: false });
+    // The peer can keep sending until the transport has closed. Those uplinks must not reach the former device.
+    this.watch = null;
     this.isClosed = true;
     this.transport.close(CLOSE_CODES.reconnect);
   }

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { Button } from '../../design/button';
+import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { EncryptionRisks } from '../devices/encryption-risks';
 import { BindStep } from './bind-step';
 
@@ -8,8 +10,9 @@ export function EncryptionWarningScreen(): ReactNode {
   return (
     <BindStep
       stepNumber={1}
-      title="This watch's connection is not encrypted"
-      message="That's how these watches are made, and no app can change it. Here's what it means for your family."
+      illustration={<IconIllustration icon={LockOpen} tone="warning" />}
+      title="This watch is not encrypted"
+      message="No app can protect its connection."
       footer={<Button label="I understand" onPress={() => router.navigate('/bind/imei')} />}
     >
       <EncryptionRisks />

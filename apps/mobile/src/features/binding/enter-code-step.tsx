@@ -1,4 +1,4 @@
-import { BIND_CODE_LENGTH, BindCodeInputSchema } from '@family-safety/contract/devices';
+import { BIND_CODE_LENGTH, BindCodeInputSchema, MAX_BIND_CODE_ATTEMPTS } from '@family-safety/contract/devices';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '../../design/button';
@@ -42,8 +42,8 @@ export function EnterCodeStep({ device }: DeviceProps): ReactNode {
     <BindStep
       stepNumber={3}
       device={device}
-      title={`Type the code from ${device.childName}'s watch`}
-      message="The watch has connected. The code is in its newest message."
+      title="Type the watch's code"
+      message={`It's in the newest message on the watch. You have ${MAX_BIND_CODE_ATTEMPTS} tries in all.`}
       footer={
         <>
           <ErrorBanner error={form.submitError} />

@@ -50,7 +50,7 @@ test('choosing a SeTracker watch warns that its connection is not encrypted', as
 
   await pressButton(/^SeTracker watch/);
 
-  expect(screen.getByRole('heading', { name: "This watch's connection is not encrypted" })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'This watch is not encrypted' })).toBeOnTheScreen();
 });
 
 test('the SIM number is required', async () => {

@@ -21,7 +21,7 @@ export function SmsSetupStep({ device }: DeviceProps): ReactNode {
       stepNumber={3}
       device={device}
       title="Send the watch two texts"
-      message="It connects within about 8 minutes and shows a code. If it doesn't, switch it off and on."
+      message="It then connects and shows a code."
     >
       <SetupMessagesLoader device={device} />
       <PendingStatus device={device} />
@@ -79,7 +79,7 @@ function SetupMessages({ device: { simNumber }, gateway, newPassword }: SetupMes
         <Banner
           tone="warning"
           icon={KeyRound}
-          message={`Write down the new password, ${newPassword}. You'll need it to set this watch up again.`}
+          message={`Write down the new password: ${newPassword}\nYou'll need it to set the watch up again.`}
         />
       </SmsCard>
       <SmsCard
@@ -89,7 +89,7 @@ function SetupMessages({ device: { simNumber }, gateway, newPassword }: SetupMes
         {...sharedProps}
       >
         <Text variant="label" color="textMuted">
-          {"After this, the watch stops working with its maker's app."}
+          {"The maker's app will stop working. No code after 8 minutes? Switch the watch off and on."}
         </Text>
       </SmsCard>
     </>

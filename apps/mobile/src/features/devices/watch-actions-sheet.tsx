@@ -1,17 +1,16 @@
 import type { Device } from '@family-safety/contract/devices';
 import { router, type Href } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Replace from 'lucide-react-native/icons/replace';
+import Repeat from 'lucide-react-native/icons/repeat';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ConfirmSheet } from '../../design/confirm-sheet';
 import { Divider } from '../../design/divider';
 import { IconTile } from '../../design/icon-tile';
 import { ListRow } from '../../design/list-row';
 import { ModalSheet } from '../../design/modal-sheet';
 import { useShowToast } from '../../design/toast';
-import { describeError } from '../../errors/describe-error';
+import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
 import type { DeviceProps } from './device-route';
 import { useDeleteDeviceMutation } from './devices.api';
 
@@ -38,14 +37,14 @@ export function WatchActionsSheet({
         <ListRow
           leading={<IconTile icon={Pencil} tone="primary" />}
           title="Edit child"
-          subtitle="Name, photo, time zone and SIM number"
+          subtitle="Name, photo and SIM number"
           onPress={() => openScreen(`/devices/${device.id}/edit`)}
         />
         <Divider />
         <ListRow
-          leading={<IconTile icon={Replace} tone="primary" />}
+          leading={<IconTile icon={Repeat} tone="primary" />}
           title={pendingReplacement ? 'Finish replacing' : 'Replace watch'}
-          subtitle="For a new or reset watch. Keeps all records"
+          subtitle="New or reset watch, same records"
           onPress={() =>
             openScreen(pendingReplacement ? `/bind/${pendingReplacement.id}` : `/bind?deviceId=${device.id}`)
           }
@@ -65,26 +64,21 @@ export function WatchActionsSheet({
 }
 
 function UnbindSheet({ device: { id, childName }, onClose }: SheetProps): ReactNode {
-  const [deleteDevice, { isLoading, error }] = useDeleteDeviceMutation();
+  const [deleteDevice] = useDeleteDeviceMutation();
   const showToast = useShowToast();
 
   async function unbindWatch(): Promise<void> {
-    const result = await deleteDevice(id);
-    if (result.error) return;
-    onClose();
+    await deleteDevice(id).unwrap();
     showToast({ icon: Unlink, tone: 'success', title: `${childName}'s watch was unbound` });
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       title={`Unbind ${childName}'s watch?`}
-      message={`This erases ${childName}'s locations, safe zones, chat, photos, health and points for the whole family, and can't be undone. To keep them for another watch, choose Replace watch instead.`}
+      message={`This erases ${childName}'s locations, safe zones, chat, photos, health and points for good. To keep them, choose Replace watch instead.`}
       confirmLabel="Unbind and erase"
-      cancelLabel="Keep the watch"
-      isBusy={isLoading}
-      errorMessage={error && describeError(error)}
-      onConfirm={() => void unbindWatch()}
-      onCancel={onClose}
+      sendRequest={unbindWatch}
+      onClose={onClose}
     />
   );
 }

@@ -5,5 +5,5 @@ import Watch from 'lucide-react-native/icons/watch';
 
 export const WATCH_KINDS: Record<WatchProtocol, { name: string; description: string; icon: LucideIcon }> = {
   json: { name: 'Family Safety watch', description: 'Made to work with this app', icon: ShieldCheck },
-  setracker: { name: 'SeTracker watch', description: 'Sold for the SeTracker app, as Wonlex and others', icon: Watch },
+  setracker: { name: 'SeTracker watch', description: 'Wonlex, Q50, Q90 and similar', icon: Watch },
 };

@@ -233,6 +233,16 @@ describe('a replacement', () => {
     expect(response.body).toMatchObject({ id: family.deviceId, protocol: 'setracker' });
   });
 
+  test("refuses the uplinks of the old watch's closing connection", async () => {
+    const family = await bindByCode();
+    await replaceByCode(family);
+    await family.watch.closeCodes.take();
+
+    const result = family.watch.connection.receive({ type: 'sos' });
+
+    await expect(result).rejects.toMatchObject({ code: 'device_not_bound' });
+  });
+
   test('sends its code to the bound connection of the same IMEI', async () => {
     const family = await bindByCode();
     const request = await requestReplacement(family, family.imei);
