@@ -9,7 +9,7 @@ import { test } from '../fixtures/app-test';
 import { submitImei } from '../fixtures/bind-steps';
 import { captureScreen } from '../fixtures/capture-screen';
 import { sendMessage } from '../fixtures/chat-steps';
-import { test as setrackerTest, SIM_NUMBER } from '../fixtures/setracker-test';
+import { test as setrackerTest, SIM_NUMBER } from '../fixtures/setracker-app-test';
 
 const IMEI = '861247000000175';
 
