@@ -1,4 +1,4 @@
-import { measureVoiceClip } from '../src/features/media/measure-voice-clip';
+import { BufferSource, Input, MP4, WEBM } from 'mediabunny';
 import type { Transcoder } from '../src/gateway/setracker/transcoder';
 import { createTestVoiceClip } from './test-voice-clip';
 
@@ -24,6 +24,7 @@ export const fakeTranscoder: Transcoder = {
   },
 
   async convertToAmr(clipBytes) {
-    return createTestAmrClip(await measureVoiceClip({ contentType: 'audio/mp4', bytes: new Uint8Array(clipBytes) }));
+    const input = new Input({ source: new BufferSource(clipBytes), formats: [MP4, WEBM] });
+    return createTestAmrClip(Math.round(await input.computeDuration()));
   },
 };
