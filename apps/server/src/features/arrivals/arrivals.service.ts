@@ -11,8 +11,9 @@ import { listZoneRows, updateZoneStates } from '../zones/zones.queries';
 import type { SafeZoneRow } from '../zones/zones.tables';
 import { findMissedDeadline } from './arrival-rule';
 import { calculateNextDeadline } from './arrival-schedule';
-import { lockDevicesWithDueDeadline } from './arrivals.queries';
+import { listDueDeviceIds, lockAvailableDevices } from './arrivals.queries';
 import { buildMissedAlert, type MissedArrival } from './build-missed-alert';
+import { loadPlaceNames } from './load-place-names';
 
 interface ArrivalDependencies {
   database: Database;
@@ -41,14 +42,19 @@ function evaluateDueZones(
 }
 
 /** Raises `arrival_missed` for each due deadline at which the child is not inside, and schedules the next deadline. */
-export function checkDeadlines(
+export async function checkDeadlines(
   { database, jobs, findAddress }: ArrivalDependencies,
   { availableSince, isInGracePeriod }: ServerAvailability,
   now: Date,
 ): Promise<void> {
-  return runTransaction(database, async (transaction) => {
-    // A deadline that passed during downtime waits for the watch's backlog, which may contain the arrival.
-    const deviceIds = await lockDevicesWithDueDeadline(transaction, isInGracePeriod ? availableSince : null, now);
+  // A deadline that passed during downtime waits for the watch's backlog, which may contain the arrival.
+  const dueDeviceIds = await listDueDeviceIds(database, isInGracePeriod ? availableSince : null, now);
+  if (dueDeviceIds.length === 0) return;
+  // `findAddress` needs a pool connection. Under the row locks, transactions that wait for them could hold every one.
+  const getPlaceName = await loadPlaceNames(database, findAddress, dueDeviceIds);
+
+  await runTransaction(database, async (transaction) => {
+    const deviceIds = await lockAvailableDevices(transaction, dueDeviceIds);
     if (deviceIds.length === 0) return;
     const detailsList = await listDeviceDetailsByIds(transaction, deviceIds);
     const zones = await listZoneRows(transaction, deviceIds);
@@ -59,7 +65,7 @@ export function checkDeadlines(
       transaction,
       detailsList.map(({ device }) => device),
     );
-    const alerts = await Promise.all(missedArrivals.map((arrival) => buildMissedAlert(arrival, findAddress, now)));
+    const alerts = missedArrivals.map((arrival) => buildMissedAlert(arrival, getPlaceName, now));
     await raiseAlerts(transaction, jobs, alerts, now);
     // The child may have arrived since the last report, which can be a whole report interval old.
     for (const { device } of missedArrivals) {

@@ -7,6 +7,8 @@ import { createZone, getDevice, type FamilyWithWatch } from '../../../test/scena
 import { test } from '../../../test/server-test';
 import type { TestServer } from '../../../test/test-server';
 import { RECONNECT_GRACE_PERIOD_MS } from '../device-status/server-availability';
+import { devices } from '../devices/devices.tables';
+import { checkDeadlines } from './arrivals.service';
 
 const SCHOOL = buildPosition(0);
 const HOME = buildPosition(1000);
@@ -45,6 +47,20 @@ describe('at the deadline', () => {
         payload: { zoneName: 'School', isReporting: true, currentZoneName: 'Home', placeName: 'Lotus Town' },
       },
     ]);
+  });
+
+  test('the device row is not locked while its address is looked up', async ({ server, family }) => {
+    await createSchool(server, family);
+    await family.watch.reportLocation(HOME);
+    const deadline = new Date(buildTimestamp(server, '07:45'));
+    async function findAddress() {
+      const unlockedRows = await server.database.select().from(devices).for('share', { skipLocked: true });
+      return { address: null, placeName: unlockedRows.length === 1 ? 'Unlocked' : 'Locked' };
+    }
+
+    await checkDeadlines({ ...server, findAddress }, { availableSince: deadline, isInGracePeriod: false }, deadline);
+
+    expect(await listAlerts(family)).toMatchObject([{ payload: { placeName: 'Unlocked' } }]);
   });
 
   test('a child inside raises no alert', async ({ server, family }) => {
