@@ -2,11 +2,13 @@ import { ALERT_PAGE_SIZE, type Alert, type UnreadAlertCount } from '@family-safe
 import type { Page } from '@family-safety/contract/primitives';
 import { AppError } from '../../app-error';
 import { requireDevicePermission, requireFamilyPermission } from '../../authorization/require-permission';
+import { buildPage } from '../../database/build-page';
 import { runTransaction, type Database, type Queryable } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
 import { calculateRetentionCutoff } from '../locations/retention-cutoff';
 import { formatAlertCursor, parseAlertCursor } from './alert-cursor';
 import { addAlertReader, countUnreadAlertRows, findAlertRow, listAlertRows, type AlertScope } from './alerts.queries';
+import type { AlertRow } from './alerts.tables';
 import { serializeAlert } from './serialize-alert';
 
 interface AlertsRequest {
@@ -32,6 +34,12 @@ async function authorizeScope(
   return { familyId, deviceId, since: calculateRetentionCutoff(now) };
 }
 
+async function requireAlertRow(database: Queryable, scope: AlertScope & { alertId: string }): Promise<AlertRow> {
+  const alert = await findAlertRow(database, scope);
+  if (!alert) throw new AppError('not_found', `Alert not found: alertId=${scope.alertId}`);
+  return alert;
+}
+
 function markScopeRead(database: Database, scope: AlertScope, userId: string): Promise<void> {
   return runTransaction(database, async (transaction) => {
     await addAlertReader(transaction, scope, userId);
@@ -46,21 +54,13 @@ export async function listAlerts(
 ): Promise<Page<Alert>> {
   const scope = await authorizeScope(database, request, now);
   const cursor = request.cursor === undefined ? undefined : parseAlertCursor(request.cursor);
-  // The extra row shows whether another page exists.
   const rows = await listAlertRows(database, scope, cursor, ALERT_PAGE_SIZE + 1);
-  const pageRows = rows.slice(0, ALERT_PAGE_SIZE);
-  const lastRow = pageRows.at(-1);
-  return {
-    items: pageRows.map(serializeAlert),
-    nextCursor: lastRow && rows.length > ALERT_PAGE_SIZE ? formatAlertCursor(lastRow) : null,
-  };
+  return buildPage(rows, ALERT_PAGE_SIZE, serializeAlert, formatAlertCursor);
 }
 
 export async function getAlert(database: Queryable, { userId, alertId }: AlertRequest, now: Date): Promise<Alert> {
   const scope = await authorizeScope(database, { userId }, now);
-  const alert = await findAlertRow(database, { ...scope, alertId });
-  if (!alert) throw new AppError('not_found', `Alert not found: alertId=${alertId}`);
-  return serializeAlert(alert);
+  return serializeAlert(await requireAlertRow(database, { ...scope, alertId }));
 }
 
 export async function countUnreadAlerts(
@@ -77,7 +77,7 @@ export async function markAllAlertsRead(database: Database, request: AlertsReque
 }
 
 export async function markAlertRead(database: Database, { userId, alertId }: AlertRequest, now: Date): Promise<void> {
-  await getAlert(database, { userId, alertId }, now);
-  const scope = await authorizeScope(database, { userId }, now);
-  await markScopeRead(database, { ...scope, alertId }, userId);
+  const scope = { ...(await authorizeScope(database, { userId }, now)), alertId };
+  await requireAlertRow(database, scope);
+  await markScopeRead(database, scope, userId);
 }

@@ -3,6 +3,7 @@ import { PHOTO_PAGE_SIZE, type Photo } from '@family-safety/contract/photos';
 import type { Page } from '@family-safety/contract/primitives';
 import { AppError } from '../../app-error';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
+import { buildPage, formatSequenceCursor } from '../../database/build-page';
 import { runTransaction, type Database, type Queryable, type Transaction } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
 import { completeCommandWithMedia } from '../commands/command-lifecycle.service';
@@ -85,11 +86,8 @@ export async function listPhotos(
   beforeSequence: number | undefined,
 ): Promise<Page<Photo>> {
   await requireDevicePermission(database, request, 'view');
-  // The extra row shows whether another page exists.
   const rows = await listNewestPhotos(database, { deviceId: request.deviceId, beforeSequence }, PHOTO_PAGE_SIZE + 1);
-  const pageRows = rows.slice(0, PHOTO_PAGE_SIZE);
-  const nextCursor = rows.length > PHOTO_PAGE_SIZE ? String(pageRows.at(-1)?.sequence) : null;
-  return { items: pageRows.map(serializePhoto), nextCursor };
+  return buildPage(rows, PHOTO_PAGE_SIZE, serializePhoto, formatSequenceCursor);
 }
 
 export function deletePhoto(database: Database, request: DeviceRequest & PhotoKey): Promise<void> {

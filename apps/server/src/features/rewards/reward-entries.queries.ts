@@ -20,18 +20,18 @@ export async function findRewardEntry(
   return entry;
 }
 
-/** Newest first. */
-export function listRewardEntryRows(
+export function listNewestRewardEntries(
   database: Queryable,
-  deviceId: string,
-  { beforeSequence, limit }: { beforeSequence: number; limit: number },
+  { deviceId, beforeSequence }: { deviceId: string; beforeSequence: number | undefined },
+  maxCount: number,
 ): Promise<RewardEntryRow[]> {
+  const isBeforeCursor = beforeSequence === undefined ? undefined : lt(rewardEntries.sequence, beforeSequence);
   return database
     .select()
     .from(rewardEntries)
-    .where(and(eq(rewardEntries.deviceId, deviceId), lt(rewardEntries.sequence, beforeSequence)))
+    .where(and(eq(rewardEntries.deviceId, deviceId), isBeforeCursor))
     .orderBy(desc(rewardEntries.sequence))
-    .limit(limit);
+    .limit(maxCount);
 }
 
 /** Excludes redemptions. */
