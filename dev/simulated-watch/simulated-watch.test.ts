@@ -1,79 +1,41 @@
 import { calculateHaversineDistanceM } from '@family-safety/contract/geometry';
 import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import { CLOSE_CODES } from '@family-safety/contract/transport';
-import { FakeSocket } from '@family-safety/socket-client/test/fake-socket';
-import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import routesGeoJson from '../demo-town/routes.geojson?raw';
-import { SimulatedWatch } from './simulated-watch';
-import { getPlacePosition, parseTown } from './town';
-
-const town = parseTown(routesGeoJson);
-
-let watch: SimulatedWatch;
-let socket: FakeSocket;
-let reportCount: number;
-let lastStatus: unknown;
-
-function openSocket() {
-  socket = new FakeSocket();
-  socket.onSend = ({ type, ...fields }) => {
-    if (type === 'ping') socket.emitFrame({ type: 'pong' });
-    if (type === 'location') reportCount += 1;
-    if (type === 'status') lastStatus = fields;
-  };
-  return socket;
-}
-
-function acceptConnection({ isBound = true } = {}) {
-  socket.emitOpen();
-  socket.emitFrame({ type: 'authenticated', isBound, serverTime: new Date().toISOString() });
-}
-
-beforeEach(() => {
-  vi.useFakeTimers();
-  reportCount = 0;
-  lastStatus = undefined;
-  watch = new SimulatedWatch(town, {
-    serverUrl: 'http://localhost',
-    credentials: generateWatchCredentials(),
-    openSocket,
-  });
-  watch.core.start();
-});
-
-afterEach(() => vi.useRealTimers());
+import { expect, test, vi } from 'vitest';
+import { connectTestWatch, startTestWatch } from './test/test-watch';
+import { getPlacePosition } from './town';
 
 test('a stationary watch reports once a minute', () => {
-  acceptConnection();
+  const { listSentFrames } = connectTestWatch();
 
   vi.advanceTimersByTime(3 * MINUTE_MS);
 
-  expect(reportCount).toBe(3);
+  expect(listSentFrames('location')).toHaveLength(3);
 });
 
 test('an unbound watch sends no report', () => {
+  const { listSentFrames, acceptConnection } = startTestWatch();
   acceptConnection({ isBound: false });
 
   vi.advanceTimersByTime(3 * MINUTE_MS);
 
-  expect(reportCount).toBe(0);
+  expect(listSentFrames('location')).toHaveLength(0);
 });
 
 test('the reports made without signal are sent after reconnecting', () => {
-  acceptConnection();
+  const { watch, listSentFrames, acceptConnection } = connectTestWatch();
   watch.core.setSignal(false);
   vi.advanceTimersByTime(3 * MINUTE_MS);
-  const offlineReportCount = reportCount;
+  const offlineReportCount = listSentFrames('location').length;
 
   watch.core.setSignal(true);
   acceptConnection();
 
-  expect([offlineReportCount, reportCount]).toEqual([0, 3]);
+  expect([offlineReportCount, listSentFrames('location').length]).toEqual([0, 3]);
 });
 
 test('a watch that the server no longer knows resets its family stores and keeps its device stores', () => {
-  acceptConnection();
+  const { watch, acceptConnection } = connectTestWatch();
   watch.locations.store.setState({ reportIntervalMs: 5 * MINUTE_MS });
   watch.battery.store.setState({ batteryPct: 12 });
 
@@ -86,65 +48,70 @@ test('a watch that the server no longer knows resets its family stores and keeps
 });
 
 test('a superseded watch stops running', () => {
-  acceptConnection();
+  const { watch, emitClose } = connectTestWatch();
 
-  socket.emitClose(CLOSE_CODES.superseded);
+  emitClose(CLOSE_CODES.superseded);
 
   expect(watch.core.store.getState().isRunning).toBe(false);
   expect(vi.getTimerCount()).toBe(0);
 });
 
 test('a trip ends at its destination', () => {
+  const { watch } = startTestWatch();
   watch.movement.travelTo('school');
 
   vi.advanceTimersByTime(10 * MINUTE_MS);
 
   expect(watch.movement.store.getState()).toMatchObject({
-    path: [getPlacePosition(town, 'school')],
+    path: [getPlacePosition(watch.town, 'school')],
     destinationId: null,
   });
 });
 
-test('a child who is sent back during a trip turns round on the spot', () => {
+test('a new trip during a trip starts from the current position', () => {
+  const { watch } = startTestWatch();
   watch.movement.travelTo('grandparent');
   vi.advanceTimersByTime(200 * SECOND_MS);
 
   watch.movement.travelTo('home');
   vi.advanceTimersByTime(200 * SECOND_MS);
 
-  expect(calculateHaversineDistanceM(watch.movement.getPosition(), getPlacePosition(town, 'home'))).toBeLessThan(1);
+  expect(calculateHaversineDistanceM(watch.movement.getPosition(), getPlacePosition(watch.town, 'home'))).toBeLessThan(1);
 });
 
 test('a watch reports its status when it connects', () => {
+  const { listSentFrames, acceptConnection } = startTestWatch();
+
   acceptConnection();
 
-  expect(lastStatus).toMatchObject({ bat: 86, charging: false, worn: true });
+  expect(listSentFrames('status').at(-1)).toMatchObject({ bat: 86, charging: false, worn: true });
 });
 
 test('a watch that is taken off reports it at once', () => {
-  acceptConnection();
+  const { watch, listSentFrames } = connectTestWatch();
 
   watch.status.store.setState({ isWorn: false });
 
-  expect(lastStatus).toMatchObject({ worn: false });
+  expect(listSentFrames('status').at(-1)).toMatchObject({ worn: false });
 });
 
 test('a watch with a flat battery reports 0% and stops', () => {
-  acceptConnection();
+  const { watch, listSentFrames } = connectTestWatch();
 
   watch.battery.store.setState({ batteryPct: 0 });
   vi.advanceTimersByTime(SECOND_MS);
 
-  expect(lastStatus).toMatchObject({ bat: 0 });
+  expect(listSentFrames('status').at(-1)).toMatchObject({ bat: 0 });
   expect(watch.core.store.getState().isRunning).toBe(false);
 });
 
 test('charging starts a watch with a flat battery', () => {
+  const { watch, listSentFrames, acceptConnection } = startTestWatch();
   watch.battery.store.setState({ batteryPct: 0 });
   vi.advanceTimersByTime(SECOND_MS);
 
   watch.battery.setCharging(true);
   acceptConnection();
 
-  expect(lastStatus).toMatchObject({ charging: true });
+  expect(listSentFrames('status').at(-1)).toMatchObject({ charging: true });
 });

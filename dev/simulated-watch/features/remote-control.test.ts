@@ -1,51 +1,37 @@
-import { FakeSocket } from '@family-safety/socket-client/test/fake-socket';
-import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
-import { expect, onTestFinished, test, vi } from 'vitest';
-import { WatchCore } from '../watch-core';
-import { attachRemoteControl, RING_DURATION_MS } from './remote-control';
+import { SECOND_MS } from '@family-safety/contract/time';
+import { expect, test, vi } from 'vitest';
+import { connectTestWatch } from '../test/test-watch';
+import { RING_DURATION_MS } from './remote-control';
 
-/** Starts a watch and sends it `cmd`. */
-function receiveCommand(cmd: string) {
-  vi.useFakeTimers();
-  onTestFinished(() => void vi.useRealTimers());
-  const socket = new FakeSocket();
-  const onSend = (socket.onSend = vi.fn());
-  const core = new WatchCore({
-    serverUrl: 'http://localhost',
-    credentials: generateWatchCredentials(),
-    openSocket: () => socket,
-  });
-  const remoteControl = attachRemoteControl(core);
-  core.start();
-  socket.emitOpen();
-  socket.emitFrame({ cmd, id: 'c_91' });
-  return { core, remoteControl, onSend };
-}
+test.for([
+  { elapsedMs: RING_DURATION_MS - SECOND_MS, isRinging: true },
+  { elapsedMs: RING_DURATION_MS, isRinging: false },
+])('$elapsedMs ms after ring, isRinging=$isRinging', ({ elapsedMs, isRinging }) => {
+  const { watch, emitFrame } = connectTestWatch();
 
-test('a ring ends by itself', () => {
-  const { store } = receiveCommand('ring').remoteControl;
-  const wasRinging = store.getState().ringEndsAtMs !== null;
+  emitFrame({ cmd: 'ring', id: 'command-1' });
+  vi.advanceTimersByTime(elapsedMs);
 
-  vi.advanceTimersByTime(RING_DURATION_MS);
-
-  expect([wasRinging, store.getState().ringEndsAtMs]).toEqual([true, null]);
+  expect(watch.remoteControl.store.getState().ringEndsAtMs !== null).toBe(isRinging);
 });
 
 test('a watch without a camera fails the photo command', async () => {
-  const { onSend } = receiveCommand('photo');
+  const { sentFrames, emitFrame } = connectTestWatch();
 
+  emitFrame({ cmd: 'photo', id: 'command-1' });
   await vi.advanceTimersByTimeAsync(0);
 
-  expect(onSend).toHaveBeenLastCalledWith({ ack: 'c_91', ok: false });
+  expect(sentFrames).toContainEqual({ ack: 'command-1', ok: false });
 });
 
 test.for([
-  ['start', false],
-  ['powerOn', true],
-] as const)('after power_off, %s() makes the watch run: %s', ([methodName, isRunning]) => {
-  const { core } = receiveCommand('power_off');
+  { methodName: 'start', isRunning: false },
+  { methodName: 'powerOn', isRunning: true },
+] as const)('after power_off and $methodName, isRunning=$isRunning', ({ methodName, isRunning }) => {
+  const { watch, emitFrame } = connectTestWatch();
+  emitFrame({ cmd: 'power_off', id: 'command-1' });
 
-  core[methodName]();
+  watch.core[methodName]();
 
-  expect(core.store.getState().isRunning).toBe(isRunning);
+  expect(watch.core.store.getState().isRunning).toBe(isRunning);
 });

@@ -1,52 +1,30 @@
 import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import type { SettingsDocument } from '@family-safety/contract/watch-settings';
-import { FakeSocket } from '@family-safety/socket-client/test/fake-socket';
-import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import routesGeoJson from '../../demo-town/routes.geojson?raw';
-import { SimulatedWatch } from '../simulated-watch';
-import { parseTown } from '../town';
+import { expect, test, vi } from 'vitest';
+import { connectTestWatch } from '../test/test-watch';
 
-const NOW = new Date('2027-01-12T10:24+07:00');
 const TUESDAY = 2;
 const UNKNOWN_PHONE = '+447700900999';
 const CONTACT = { id: crypto.randomUUID(), name: 'Linh', phone: '+447700900114', relation: 'Mum', isSos: true };
 const ALARM = { id: crypto.randomUUID(), time: '10:25', days: [TUESDAY], label: 'Snack', enabled: true };
 const QUIET_BLOCK = { id: crypto.randomUUID(), start: '07:45', end: '10:26', days: [TUESDAY], enabled: true };
 
-let watch: SimulatedWatch;
-let socket: FakeSocket;
-
-function receiveSettings(fields: Partial<SettingsDocument>) {
+function connectWithSettings(fields: Partial<SettingsDocument>) {
   const defaults = { version: 1, stepGoal: 6000, timeZone: 'Asia/Ho_Chi_Minh', reportIntervalMin: 1 };
   const settings = { ...defaults, contacts: [], alarms: [], quietBlocks: [], ...fields };
-  socket.emitFrame({ cmd: 'sync_settings', id: 'command-1', settings });
+  const testWatch = connectTestWatch({ localTime: '10:24' });
+  testWatch.emitFrame({ cmd: 'sync_settings', id: 'command-1', settings });
+  return testWatch;
 }
 
-beforeEach(() => {
-  vi.useFakeTimers({ now: NOW });
-  watch = new SimulatedWatch(parseTown(routesGeoJson), {
-    serverUrl: 'http://localhost',
-    credentials: generateWatchCredentials(),
-    openSocket: () => (socket = new FakeSocket()),
-  });
-  watch.core.start();
-  socket.emitOpen();
-  socket.emitFrame({ type: 'authenticated', isBound: true, serverTime: NOW.toISOString() });
-});
-
-afterEach(() => vi.useRealTimers());
-
 test('the watch acknowledges a document', () => {
-  socket.onSend = vi.fn();
+  const { sentFrames } = connectWithSettings({});
 
-  receiveSettings({});
-
-  expect(socket.onSend).toHaveBeenCalledWith({ ack: 'command-1', ok: true });
+  expect(sentFrames).toContainEqual({ ack: 'command-1', ok: true });
 });
 
 test("the document's report interval applies to location reports", () => {
-  receiveSettings({ reportIntervalMin: 5 });
+  const { watch } = connectWithSettings({ reportIntervalMin: 5 });
 
   expect(watch.locations.store.getState().reportIntervalMs).toBe(5 * MINUTE_MS);
 });
@@ -56,7 +34,7 @@ test.for([
   [60, true],
   [120, false],
 ] as const)('an alarm due in 60 s rings for one minute: after %d s, isRinging=%s', ([elapsedS, isExpectedRinging]) => {
-  receiveSettings({ alarms: [ALARM] });
+  const { watch } = connectWithSettings({ alarms: [ALARM] });
 
   vi.advanceTimersByTime(elapsedS * SECOND_MS);
 
@@ -64,7 +42,7 @@ test.for([
 });
 
 test('an alarm rings during quiet hours', () => {
-  receiveSettings({ alarms: [ALARM], quietBlocks: [QUIET_BLOCK] });
+  const { watch } = connectWithSettings({ alarms: [ALARM], quietBlocks: [QUIET_BLOCK] });
 
   vi.advanceTimersByTime(MINUTE_MS);
 
@@ -72,7 +50,7 @@ test('an alarm rings during quiet hours', () => {
 });
 
 test('stopping the watch silences its alarm', () => {
-  receiveSettings({ alarms: [ALARM] });
+  const { watch } = connectWithSettings({ alarms: [ALARM] });
   vi.advanceTimersByTime(MINUTE_MS);
 
   watch.core.stop();
@@ -81,7 +59,7 @@ test('stopping the watch silences its alarm', () => {
 });
 
 test('quiet hours mute a call from a non-contact', () => {
-  receiveSettings({ contacts: [CONTACT], quietBlocks: [QUIET_BLOCK] });
+  const { watch } = connectWithSettings({ contacts: [CONTACT], quietBlocks: [QUIET_BLOCK] });
 
   watch.settings.simCalls.receiveCall(UNKNOWN_PHONE);
 
@@ -89,7 +67,7 @@ test('quiet hours mute a call from a non-contact', () => {
 });
 
 test("a contact's call rings during quiet hours", () => {
-  receiveSettings({ contacts: [CONTACT], quietBlocks: [QUIET_BLOCK] });
+  const { watch } = connectWithSettings({ contacts: [CONTACT], quietBlocks: [QUIET_BLOCK] });
 
   watch.settings.simCalls.receiveCall(CONTACT.phone);
 
@@ -97,7 +75,7 @@ test("a contact's call rings during quiet hours", () => {
 });
 
 test('a call from a non-contact rings once quiet hours have ended', () => {
-  receiveSettings({ quietBlocks: [QUIET_BLOCK] });
+  const { watch } = connectWithSettings({ quietBlocks: [QUIET_BLOCK] });
   vi.advanceTimersByTime(2 * MINUTE_MS);
 
   watch.settings.simCalls.receiveCall(UNKNOWN_PHONE);
