@@ -42,6 +42,16 @@ test('a build without SQLCipher is refused', async () => {
   await expect(file.open()).rejects.toThrow('useSQLCipher');
 });
 
+test('a retry after a failure reuses the connection', async () => {
+  const { file, client, sqlite } = createFile();
+  client.execAsync.mockRejectedValueOnce(new Error('Disk I/O error'));
+  await file.open().catch(() => undefined);
+
+  await file.open();
+
+  expect(sqlite.openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
 test('the connection is closed before the file is deleted', async () => {
   const { file, client, sqlite } = createFile();
   const steps: string[] = [];

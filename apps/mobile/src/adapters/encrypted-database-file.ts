@@ -13,7 +13,6 @@ interface NativeModules {
   getRandomValues: (bytes: Uint8Array) => Uint8Array;
 }
 
-/** Synchronous, so that two concurrent calls of `open` cannot create different keys. */
 function getOrCreateHexKey({ secureStore, getRandomValues }: NativeModules): string {
   const options = { keychainAccessible: secureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
   const storedKey = secureStore.getItem(KEY_NAME, options);
@@ -31,7 +30,8 @@ export function createEncryptedDatabaseFile(modules: NativeModules): DatabaseFil
   return {
     async open() {
       const hexKey = getOrCreateHexKey(modules);
-      client = await modules.sqlite.openDatabaseAsync(FILE_NAME);
+      // expo-sqlite counts references, so a retry that opened the file again would make `delete` fail.
+      client ??= await modules.sqlite.openDatabaseAsync(FILE_NAME);
       // The x'…' form is a raw key, which skips the slow derivation from a passphrase.
       await client.execAsync(`PRAGMA key = "x'${hexKey}'"`);
       // Plain SQLite ignores both pragmas, and would store the data unencrypted.

@@ -40,6 +40,26 @@ test('a failure to open does not delete the file', async () => {
   expect(file.delete).not.toHaveBeenCalled();
 });
 
+test('concurrent calls of open share one connection', async () => {
+  const file = createFakeDatabaseFile();
+  const localDatabase = createLocalDatabase(file);
+
+  await Promise.all([localDatabase.open(), localDatabase.open()]);
+
+  expect(file.open).toHaveBeenCalledTimes(1);
+});
+
+test('open can be retried after a failure', async () => {
+  const file = createFakeDatabaseFile();
+  file.open.mockRejectedValueOnce(new Error('Keychain locked'));
+  const localDatabase = createLocalDatabase(file);
+  await localDatabase.open().catch(() => undefined);
+
+  await localDatabase.open();
+
+  expect(localDatabase.getConnection().select().from(chatDrafts).all()).toEqual([]);
+});
+
 test("deleteAllRows empties a feature's table", async () => {
   const connection = await openConnection(createFakeDatabaseFile());
   connection.insert(chatDrafts).values(DRAFT).run();

@@ -24,9 +24,17 @@ async function openOrRecreate(file: DatabaseFile): Promise<DatabaseConnection> {
 /** `open` applies the migrations. It replaces a file that is corrupt, or that a backup restored without its key. */
 export function createLocalDatabase(file: DatabaseFile): LocalDatabase {
   let connection: DatabaseConnection | null = null;
+  let openAttempt: Promise<DatabaseConnection> | null = null;
   return {
     async open() {
-      connection ??= await openOrRecreate(file);
+      // Concurrent calls share one attempt. A second connection would prevent the deletion of an unreadable file.
+      openAttempt ??= openOrRecreate(file);
+      try {
+        connection = await openAttempt;
+      } catch (error) {
+        openAttempt = null;
+        throw error;
+      }
     },
     getConnection() {
       if (connection === null) throw new Error('getConnection() was called before open() resolved');
