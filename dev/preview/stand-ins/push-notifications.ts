@@ -49,6 +49,7 @@ export const pushNotifications: PushNotifications = {
   },
   openSettings: () => externalApps.openSettings(),
   getToken: () => Promise.resolve(token),
+  dismissNotifications: () => Promise.resolve(),
   subscribeToTokenChanges: () => () => undefined,
   subscribeToTaps: () => () => undefined,
   setForegroundFilter(shouldShow) {

@@ -13,6 +13,7 @@ type NotificationsModule = ChannelModule &
     | 'addNotificationResponseReceivedListener'
     | 'addPushTokenListener'
     | 'clearLastNotificationResponse'
+    | 'dismissAllNotificationsAsync'
     | 'getExpoPushTokenAsync'
     | 'getLastNotificationResponse'
     | 'getPermissionsAsync'
@@ -137,6 +138,7 @@ export function createPushNotifications(
     },
     openSettings: (page) =>
       isAndroid ? openAndroidSettings(linking, androidPackageName, page) : linking.openSettings(),
+    dismissNotifications: () => notifications.dismissAllNotificationsAsync(),
     subscribeToTokenChanges: createTokenSubscriber(notifications),
     subscribeToTaps: createTapSubscriber(notifications),
     setForegroundFilter: installForegroundHandler(notifications),

@@ -21,6 +21,8 @@ export interface PushNotifications {
   openSettings(page: 'app' | 'sos_channel'): Promise<void>;
   /** Returns the Expo push token. Rejects without a network, and stays pending while iOS cannot reach APNs. */
   getToken(): Promise<string>;
+  /** Removes the app's notifications from the lock screen and the notification list. */
+  dismissNotifications(): Promise<void>;
   subscribeToTokenChanges(listener: () => void): Unsubscribe;
   /** Calls `listener` once for each tap, including a tap that preceded the subscription, such as one that launched the app. */
   subscribeToTaps(listener: (data: PushData) => void): Unsubscribe;

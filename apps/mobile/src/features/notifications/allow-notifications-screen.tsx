@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../design/button';
@@ -26,7 +25,7 @@ export function AllowNotificationsScreen(): ReactNode {
   const footer = (
     <>
       <Button label="Turn on alerts" icon={BellRing} isBusy={isPrompting} onPress={showPrompt} />
-      <Button variant="secondary" label="Not now" onPress={() => router.back()} />
+      <Button variant="secondary" label="Not now" onPress={closeScreen} />
     </>
   );
   return (
