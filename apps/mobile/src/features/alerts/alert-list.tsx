@@ -12,12 +12,14 @@ import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { useNow } from '../../formatting/use-now';
-import { AlertListFooter } from './alert-list-footer';
+import { NextPageFooter } from '../../paging/next-page-footer';
+import { usePagedItems } from '../../paging/use-paged-items';
 import { buildAlertListItems, type AlertListItem } from './alert-list-items';
 import { AlertRow } from './alert-row';
 import { AlertsEmptyState } from './alerts-empty-state';
 import { AlertsFallback } from './alerts-fallback';
 import { useCountUnreadAlertsQuery, useListAlertsInfiniteQuery } from './alerts.api';
+import { RETENTION_NOTE } from './retention-note';
 
 /** Within this distance of the top, the list scrolls to a new alert. Further down, the visible rows do not move. */
 const AUTOSCROLL_THRESHOLD = 100;
@@ -33,17 +35,10 @@ export function AlertList({ filter, devices }: AlertListProps): ReactNode {
   const query = useListAlertsInfiniteQuery(filter);
   const unreadCountQuery = useCountUnreadAlertsQuery(filter);
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), unreadCountQuery.refetch()]));
-  const pages = query.currentData?.pages;
-  const items = useMemo(
-    () => buildAlertListItems(pages?.flatMap((page) => page.items) ?? [], devices, localeSettings),
-    [pages, devices, localeSettings],
-  );
+  const { items: alerts, preloadNextPage } = usePagedItems(query);
+  const items = useMemo(() => buildAlertListItems(alerts, devices, localeSettings), [alerts, devices, localeSettings]);
 
-  function loadNextPage(): void {
-    if (query.hasNextPage) void query.fetchNextPage();
-  }
-
-  if (!pages) {
+  if (!query.currentData) {
     return (
       <ScrollView contentContainerStyle={styles.state}>
         <AlertsFallback query={query} />
@@ -70,7 +65,7 @@ export function AlertList({ filter, devices }: AlertListProps): ReactNode {
         getItemType={(item) => item.type}
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD }}
         refreshControl={refreshControl}
-        onEndReached={loadNextPage}
+        onEndReached={preloadNextPage}
         ListHeaderComponent={
           <View style={styles.notes}>
             {devices.map((device) => (
@@ -79,12 +74,7 @@ export function AlertList({ filter, devices }: AlertListProps): ReactNode {
           </View>
         }
         ListFooterComponent={
-          <AlertListFooter
-            hasNextPage={query.hasNextPage}
-            isLoading={query.isFetchingNextPage}
-            error={query.isFetchNextPageError ? query.error : undefined}
-            onLoad={loadNextPage}
-          />
+          <NextPageFooter query={query} buttonLabel="Show earlier alerts" endNote={RETENTION_NOTE} style={styles.footer} />
         }
         contentContainerStyle={styles.list}
       />
@@ -112,4 +102,5 @@ const styles = StyleSheet.create({
   notes: { gap: spacing.small },
   banner: { paddingHorizontal: spacing.large, paddingVertical: spacing.tiny },
   list: { paddingHorizontal: spacing.large },
+  footer: { paddingTop: spacing.tiny, paddingBottom: spacing.xxlarge },
 });

@@ -6,13 +6,14 @@ import {
   type UnreadAlertCount,
 } from '@family-safety/contract/alerts';
 import { createPageSchema, type Page } from '@family-safety/contract/primitives';
+import { CURSOR_QUERY_OPTIONS } from '../../paging/cursor-query-options';
 import { api } from '../../store/api';
 
 export const alertsApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Newest `occurredAt` first. */
     listAlerts: build.infiniteQuery<Page<Alert>, AlertFilter, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (lastPage) => lastPage.nextCursor },
+      infiniteQueryOptions: CURSOR_QUERY_OPTIONS,
       query: ({ queryArg: filter, pageParam: cursor }) => ({
         url: '/v1/alerts',
         params: { ...filter, cursor: cursor ?? undefined },

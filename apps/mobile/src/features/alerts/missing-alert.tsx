@@ -1,3 +1,4 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { Button } from '../../design/button';
 import { EmptyState } from '../../design/empty-state';
@@ -8,8 +9,7 @@ import { getErrorCode, type ApiErrorCode } from '../../errors/api-error';
 import { ErrorState } from '../../errors/error-state';
 import type { QueryStatus } from '../../errors/query-status';
 import { openTab } from '../../navigation/open-tab';
-import { RETENTION_NOTE } from './alert-list-footer';
-import BellOff from 'lucide-react-native/icons/bell-off';
+import { RETENTION_NOTE } from './retention-note';
 
 /** `invalid_input` is the answer to a link whose `alertId` is not a UUID. */
 const MISSING_ALERT_CODES: ApiErrorCode[] = ['not_found', 'invalid_input'];

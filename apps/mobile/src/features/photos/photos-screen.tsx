@@ -9,14 +9,14 @@ import { EmptyState } from '../../design/empty-state';
 import { StackHeader } from '../../design/headers';
 import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { Screen, ScrollScreen } from '../../design/screen';
-import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
 import { useRefreshControl } from '../../design/use-refresh-control';
-import { ErrorBanner } from '../../errors/error-banner';
 import { ErrorState } from '../../errors/error-state';
 import type { QueryStatus } from '../../errors/query-status';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
+import { NextPageFooter } from '../../paging/next-page-footer';
+import { usePagedItems } from '../../paging/use-paged-items';
 import type { DeviceProps } from '../devices/device-route';
 import { GalleryViewer } from './gallery-viewer';
 import { COLUMN_COUNT, PhotoGridSkeleton, PhotoTile, TILE_MARGIN } from './photo-tile';
@@ -27,17 +27,13 @@ export function PhotosScreen({ device }: DeviceProps): ReactNode {
   const refreshControl = useRefreshControl(query.refetch);
   const insets = useSafeAreaInsets();
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
-  const photos = query.currentData?.pages.flatMap((page) => page.items) ?? [];
+  const { items: photos, preloadNextPage } = usePagedItems(query);
   const openPhoto = photos.find(({ id }) => id === openPhotoId);
   const header = <StackHeader title={`Photos from ${device.childName}'s watch`} />;
 
-  function loadNextPage(): void {
-    if (query.hasNextPage) void query.fetchNextPage();
-  }
-
   function selectPhoto(photoId: string | null): void {
     setOpenPhotoId(photoId);
-    if (photoId === photos.at(-1)?.id) loadNextPage();
+    if (photoId === photos.at(-1)?.id) preloadNextPage();
   }
 
   if (photos.length === 0) {
@@ -58,7 +54,7 @@ export function PhotosScreen({ device }: DeviceProps): ReactNode {
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
-        onEndReached={loadNextPage}
+        onEndReached={preloadNextPage}
         ListHeaderComponent={
           <View style={styles.notes}>
             <StaleDataBanner query={query.isFetchNextPageError ? undefined : query} />
@@ -66,21 +62,7 @@ export function PhotosScreen({ device }: DeviceProps): ReactNode {
           </View>
         }
         ListFooterComponent={
-          <View style={[styles.notes, styles.footer, { marginBottom: insets.bottom }]}>
-            {query.isFetchNextPageError && <ErrorBanner error={query.error} />}
-            {query.hasNextPage ? (
-              <Button
-                variant="secondary"
-                label="Show earlier photos"
-                isBusy={query.isFetchingNextPage}
-                onPress={loadNextPage}
-              />
-            ) : (
-              <Text variant="label" color="textMuted" isCentered>
-                Photos are kept until an admin deletes them.
-              </Text>
-            )}
-          </View>
+          <NextPageFooter query={query} buttonLabel="Show earlier photos" endNote="Photos are kept until an admin deletes them." style={[styles.footer, { marginBottom: insets.bottom }]} />
         }
         contentContainerStyle={styles.list}
       />
@@ -112,5 +94,5 @@ function GalleryFallback({
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.large - TILE_MARGIN },
   notes: { gap: spacing.small, paddingHorizontal: TILE_MARGIN, paddingBottom: spacing.tiny },
-  footer: { paddingTop: spacing.large, paddingBottom: spacing.xxlarge },
+  footer: { paddingHorizontal: TILE_MARGIN, paddingTop: spacing.large, paddingBottom: spacing.xxlarge },
 });

@@ -1,12 +1,13 @@
 import { PhotoSchema, type Photo } from '@family-safety/contract/photos';
 import { createPageSchema, type Page } from '@family-safety/contract/primitives';
+import { CURSOR_QUERY_OPTIONS } from '../../paging/cursor-query-options';
 import { api } from '../../store/api';
 
 const photosApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Newest first. */
     listPhotos: build.infiniteQuery<Page<Photo>, string, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (lastPage) => lastPage.nextCursor },
+      infiniteQueryOptions: CURSOR_QUERY_OPTIONS,
       query: ({ queryArg: deviceId, pageParam: cursor }) => ({
         url: `/v1/devices/${deviceId}/photos`,
         params: { cursor: cursor ?? undefined },

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../design/button';
 import { CardSegment } from '../../design/card-segment';
 import { IconTile } from '../../design/icon-tile';
 import { ListCard } from '../../design/list-card';
@@ -13,9 +12,10 @@ import { SectionHeader } from '../../design/section-header';
 import { ListSkeleton } from '../../design/skeleton';
 import { spacing } from '../../design/tokens';
 import { useRefreshControl } from '../../design/use-refresh-control';
-import { ErrorBanner } from '../../errors/error-banner';
 import { ErrorState } from '../../errors/error-state';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
+import { NextPageFooter } from '../../paging/next-page-footer';
+import { usePagedItems } from '../../paging/use-paged-items';
 import type { DeviceProps } from '../devices/device-route';
 import { RewardEntryRow } from './reward-entry-row';
 import { useListRewardEntriesInfiniteQuery } from './rewards.api';
@@ -37,7 +37,7 @@ export function RewardHistory({ device, onRefresh, children }: RewardHistoryProp
   const insets = useSafeAreaInsets();
   const query = useListRewardEntriesInfiniteQuery(device.id);
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh()]));
-  const entries = query.currentData?.pages.flatMap((page) => page.items) ?? [];
+  const { items: entries, preloadNextPage } = usePagedItems(query);
 
   return (
     <FlashList
@@ -56,20 +56,8 @@ export function RewardHistory({ device, onRefresh, children }: RewardHistoryProp
           {entries.length === 0 && <HistoryFallback device={device} />}
         </View>
       }
-      ListFooterComponent={
-        <View style={styles.footer}>
-          {query.isFetchNextPageError && <ErrorBanner error={query.error} />}
-          {query.hasNextPage && (
-            <Button
-              variant="secondary"
-              label="Show earlier rewards"
-              isBusy={query.isFetchingNextPage}
-              onPress={() => void query.fetchNextPage()}
-            />
-          )}
-        </View>
-      }
-      onEndReached={query.hasNextPage ? () => void query.fetchNextPage() : undefined}
+      ListFooterComponent={<NextPageFooter query={query} buttonLabel="Show earlier rewards" />}
+      onEndReached={preloadNextPage}
       maintainVisibleContentPosition={{ disabled: true }}
       renderScrollComponent={FormScrollView}
       keyboardShouldPersistTaps="handled"
@@ -98,5 +86,4 @@ function HistoryFallback({ device }: DeviceProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.medium, paddingTop: spacing.tiny },
-  footer: { gap: spacing.medium },
 });

@@ -9,13 +9,14 @@ import {
   type RewardInput,
   type RewardSummary,
 } from '@family-safety/contract/rewards';
+import { CURSOR_QUERY_OPTIONS } from '../../paging/cursor-query-options';
 import { api } from '../../store/api';
 
 const rewardsApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Newest first. */
     listRewardEntries: build.infiniteQuery<Page<RewardEntry>, string, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (lastPage) => lastPage.nextCursor },
+      infiniteQueryOptions: CURSOR_QUERY_OPTIONS,
       query: ({ queryArg: deviceId, pageParam: cursor }) => ({
         url: `/v1/devices/${deviceId}/rewards`,
         params: { cursor: cursor ?? undefined },
