@@ -1,3 +1,5 @@
+import type { Device } from '@family-safety/contract/devices';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
@@ -13,6 +15,12 @@ import { AudibleCommandCard } from './audible-command-card';
 import { PowerOffCard } from './power-off-card';
 import { useRemoteCommand } from './use-remote-command';
 import { WatchHero } from './watch-hero';
+
+function describePhotoNotice(device: Device): string {
+  return getCapabilities(device).hasPhotoNotice
+    ? `${device.childName} will see and hear it`
+    : `This watch may not show it, so tell ${device.childName} first`;
+}
 
 export function RemoteControlScreen({ device }: DeviceProps): ReactNode {
   const commandsQuery = useListCommandsQuery(device.id);
@@ -35,7 +43,7 @@ export function RemoteControlScreen({ device }: DeviceProps): ReactNode {
         device={device}
         command={photoCommand}
         title="Take photo"
-        subtitle={`${device.childName} will see and hear it`}
+        subtitle={describePhotoNotice(device)}
         icon={Camera}
       >
         <RecentPhotos device={device} />

@@ -94,6 +94,12 @@ test('during quiet hours, a photo is requested only after the warning is confirm
   expect([typesBeforeConfirmation, listSentTypes(server)]).toEqual([[], ['photo']]);
 });
 
+test('Take photo says when the watch may not show that it takes one', async () => {
+  await renderScreen({ 'GET /v1/devices': { items: [buildDevice({ protocol: 'setracker' })] } });
+
+  expect(screen.getByText('This watch may not show it, so tell Mai first')).toBeOnTheScreen();
+});
+
 test('during an SOS, Ring warns instead of sending', async () => {
   const { server } = await renderScreen(DURING_SOS);
 

@@ -10,6 +10,7 @@ import { ModalSheet } from '../../design/modal-sheet';
 import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import type { DeviceProps } from '../devices/device-route';
+import { describeRewardDelivery } from './describe-watch-rewards';
 import { formatPoints } from './format-points';
 
 interface CelebrationSheetProps extends DeviceProps {
@@ -28,11 +29,7 @@ export function CelebrationSheet({ device, points, onClose }: CelebrationSheetPr
 
   return (
     <ModalSheet title={title} onClose={onClose}>
-      <Text color="textMuted">
-        {device.online
-          ? 'The watch is celebrating too.'
-          : 'The watch is offline. It will celebrate as soon as it is back online.'}
-      </Text>
+      <Text color="textMuted">{describeRewardDelivery(device)}</Text>
       <View style={styles.illustration}>
         <Confetti>
           <Halo size={160} tone="warning">

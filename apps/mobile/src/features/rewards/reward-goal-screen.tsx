@@ -17,6 +17,7 @@ import { useCloseScreen } from '../../forms/use-close-screen';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { DeviceRoute, type DeviceProps } from '../devices/device-route';
 import { PermissionGuard } from '../family/permission-guard';
+import { describeGoalVisibility } from './describe-watch-rewards';
 import { RewardSummaryLoader } from './reward-summary-loader';
 import { useDeleteRewardGoalMutation, useSetRewardGoalMutation } from './rewards.api';
 
@@ -64,7 +65,7 @@ function GoalForm({ device, savedGoal }: DeviceProps & { savedGoal: RewardGoal |
       <StaleDataBanner />
       <ErrorBanner error={submitError} />
       <FormIntro icon={Flag} title="Something to save for">
-        {device.childName} sees the goal on the watch, and how many points are still to go.
+        {describeGoalVisibility(device)}
       </FormIntro>
       <FormTextField
         control={control}
@@ -102,7 +103,7 @@ function RemoveGoalSheet({ device, onRemoved, onCancel }: RemoveGoalSheetProps):
   return (
     <ConfirmSheet
       title="Remove this goal?"
-      message={`It disappears from the watch. ${device.childName} keeps all the points.`}
+      message={`It disappears for the whole family. ${device.childName} keeps all the points.`}
       confirmLabel="Remove"
       isBusy={isLoading}
       errorMessage={error && describeError(error)}

@@ -75,7 +75,7 @@ function HistoryFallback({ device }: DeviceProps): ReactNode {
         <ListRow
           leading={<IconTile icon={Sparkles} tone="warning" />}
           title="No points yet"
-          subtitle={`Send the first ones, and ${device.childName}'s watch will celebrate.`}
+          subtitle={`Send ${device.childName} the first ones to say well done.`}
         />
       </ListCard>
     );
