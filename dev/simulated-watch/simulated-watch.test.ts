@@ -76,7 +76,9 @@ test('a new trip during a trip starts from the current position', () => {
   watch.movement.travelTo('home');
   vi.advanceTimersByTime(200 * SECOND_MS);
 
-  expect(calculateHaversineDistanceM(watch.movement.getPosition(), getPlacePosition(watch.town, 'home'))).toBeLessThan(1);
+  expect(calculateHaversineDistanceM(watch.movement.getPosition(), getPlacePosition(watch.town, 'home'))).toBeLessThan(
+    1,
+  );
 });
 
 test('a watch reports its status when it connects', () => {

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../design/button';
+import { ActionTile, ActionTileRow } from '../../design/action-tile';
 import { Card } from '../../design/card';
 import { Chip, ChipRow } from '../../design/chip';
 import { EmptyState } from '../../design/empty-state';
@@ -18,6 +18,8 @@ import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
+import { CallTile } from '../calls/call-tile';
+import { ChatTile } from '../chat/chat-tile';
 import { openDeviceMap } from '../devices/open-device-map';
 import { AccuracyChip } from '../locations/accuracy-chip';
 import { DirectionsButton } from '../locations/directions-button';
@@ -36,13 +38,7 @@ export function AlertDetails({ alert, device }: { alert: Alert; device: Device }
   return (
     <ScrollScreen
       header={<StackHeader title="Alert" />}
-      footer={
-        location ? (
-          <DirectionsButton variant="primary" destination={location} />
-        ) : (
-          <Button icon={MapPin} label="Open the live map" onPress={() => openDeviceMap(device.id)} />
-        )
-      }
+      footer={location && <DirectionsButton variant="primary" destination={location} />}
     >
       <StaleDataBanner />
       <Card>
@@ -62,6 +58,11 @@ export function AlertDetails({ alert, device }: { alert: Alert; device: Device }
           {location && <AccuracyChip location={location} />}
         </ChipRow>
         <TimeZoneNote device={device} />
+        <ActionTileRow>
+          <ActionTile icon={MapPin} label="Live map" onPress={() => openDeviceMap(device.id)} />
+          <ChatTile device={device} />
+          <CallTile device={device} />
+        </ActionTileRow>
       </Card>
       {location ? (
         <AlertLocationCard device={device} location={location} zoneId={zoneId} />

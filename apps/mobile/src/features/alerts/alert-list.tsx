@@ -74,7 +74,12 @@ export function AlertList({ filter, devices }: AlertListProps): ReactNode {
           </View>
         }
         ListFooterComponent={
-          <NextPageFooter query={query} buttonLabel="Show earlier alerts" endNote={RETENTION_NOTE} style={styles.footer} />
+          <NextPageFooter
+            query={query}
+            buttonLabel="Show earlier alerts"
+            endNote={RETENTION_NOTE}
+            style={styles.footer}
+          />
         }
         contentContainerStyle={styles.list}
       />

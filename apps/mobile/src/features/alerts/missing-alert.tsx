@@ -22,8 +22,8 @@ export function MissingAlert({ query }: { query: QueryStatus }): ReactNode {
   if (!query.error && query.isFetching) {
     return (
       <Skeleton label="Loading the alert">
-        <SkeletonBlock height={120} borderRadius={radius.card} />
-        <SkeletonBlock height={440} borderRadius={radius.card} />
+        <SkeletonBlock height={184} borderRadius={radius.card} />
+        <SkeletonBlock height={390} borderRadius={radius.card} />
       </Skeleton>
     );
   }

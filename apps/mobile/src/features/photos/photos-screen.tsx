@@ -62,7 +62,12 @@ export function PhotosScreen({ device }: DeviceProps): ReactNode {
           </View>
         }
         ListFooterComponent={
-          <NextPageFooter query={query} buttonLabel="Show earlier photos" endNote="Photos are kept until an admin deletes them." style={[styles.footer, { marginBottom: insets.bottom }]} />
+          <NextPageFooter
+            query={query}
+            buttonLabel="Show earlier photos"
+            endNote="Photos are kept until an admin deletes them."
+            style={[styles.footer, { marginBottom: insets.bottom }]}
+          />
         }
         contentContainerStyle={styles.list}
       />
