@@ -55,7 +55,8 @@ describe('at the deadline', () => {
     const deadline = new Date(buildTimestamp(server, '07:45'));
     async function findAddress() {
       const unlockedRows = await server.database.select().from(devices).for('share', { skipLocked: true });
-      return { address: null, placeName: unlockedRows.length === 1 ? 'Unlocked' : 'Locked' };
+      const isUnlocked = unlockedRows.some(({ id }) => id === family.deviceId);
+      return { address: null, placeName: isUnlocked ? 'Unlocked' : 'Locked' };
     }
 
     await checkDeadlines({ ...server, findAddress }, { availableSince: deadline, isInGracePeriod: false }, deadline);
