@@ -1,5 +1,4 @@
 import { program } from 'commander';
-import { systemClock } from './adapters/system-clock';
 import { AppError } from './app-error';
 import { askConfirmation } from './cli/ask-confirmation';
 import { importMap } from './cli/import-map';
@@ -29,9 +28,9 @@ program
   )
   .argument('<email>', "the account's e-mail address")
   .action((emailAddress: string) => {
-    const secretKey = requireSetting('SECRET_KEY');
+    const secretKey = requireSetting(process.env, 'SECRET_KEY');
     return runWithDatabase(async (database) =>
-      console.log(await issueCode({ database, secretKey }, emailAddress, systemClock.now())),
+      console.log(await issueCode({ database, secretKey }, emailAddress, new Date())),
     );
   });
 

@@ -1,7 +1,7 @@
 import { StartupError } from '../startup-error';
 
-export function requireSetting(name: string): string {
-  const value = process.env[name];
+export function requireSetting(environment: NodeJS.ProcessEnv, name: string): string {
+  const value = environment[name];
   if (!value) throw new StartupError(`${name} is not set (see .env.example)`);
   return value;
 }

@@ -5,7 +5,7 @@ import { requireSetting } from './require-setting';
 
 /** Runs `operation` on the database at `DATABASE_URL`, after applying any pending migrations. */
 export async function runWithDatabase(operation: (database: Database) => Promise<void>): Promise<void> {
-  const databaseUrl = requireSetting('DATABASE_URL');
+  const databaseUrl = requireSetting(process.env, 'DATABASE_URL');
   await migrateDatabase(databaseUrl);
   const database = openDatabase(databaseUrl, 1, createLogger('error'));
   try {

@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MS } from '@family-safety/contract/auth';
 import { MINUTE_MS } from '@family-safety/contract/time';
 import Handlebars from 'handlebars';
-import type { DeletionPreview } from './deletion-preview';
+import type { DeletionPreview } from './deletion-confirmation.service';
 import type { Page } from './page-layout';
 
 /** The value of the `succession` field that deletes the family. Every other value is a successor's id. */

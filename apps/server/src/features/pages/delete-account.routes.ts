@@ -8,8 +8,7 @@ import { applyErrorStatus } from '../../http/error-handling';
 import type { HttpServer } from '../../http/http-server';
 import type { JobQueue } from '../../scheduler/job-queue';
 import { deleteAccount } from '../account/delete-account.service';
-import { findUserByEmailAddress, findUserById } from '../account/find-user.queries';
-import { redeemSignInCode, sendSignInCode, type SignInDependencies } from '../auth/sign-in.service';
+import { sendSignInCode, type SignInDependencies } from '../auth/sign-in.service';
 import {
   buildCodePage,
   buildConfirmationPage,
@@ -18,8 +17,7 @@ import {
   DELETED_PAGE,
   NO_ACCOUNT_PAGE,
 } from './delete-account-pages';
-import { getDeletionPreview } from './deletion-preview';
-import { signDeletionToken, verifyDeletionToken } from './deletion-token';
+import { findUserByDeletionToken, getDeletionPreview, startDeletion } from './deletion-confirmation.service';
 import { describeFormError } from './describe-form-error';
 import type { Page, SendPage } from './page-layout';
 
@@ -60,11 +58,10 @@ async function submitIdentifier(
 }
 
 async function submitCode(
-  { database, secretKey }: DeletionDependencies,
+  dependencies: DeletionDependencies,
   form: v.InferOutput<typeof CodeFormSchema>,
   reply: FastifyReply,
 ): Promise<Page> {
-  const { now } = reply.request;
   const pageValues = { ...form, isEmailAddress: isEmailIdentifier(form.identifier) };
   const { success, issues, output: code } = v.safeParse(SignInCodeSchema, form.code);
   if (!success) {
@@ -72,11 +69,8 @@ async function submitCode(
     return buildCodePage({ ...pageValues, errorMessage: issues[0].message });
   }
   try {
-    const input = { challengeId: form.challengeId, code };
-    const user = await redeemSignInCode({ database, secretKey }, input, now, findUserByEmailAddress);
-    if (!user) return NO_ACCOUNT_PAGE;
-    const token = await signDeletionToken(secretKey, user.id, now);
-    return buildConfirmationPage({ ...(await getDeletionPreview(database, user)), token });
+    const deletion = await startDeletion(dependencies, { challengeId: form.challengeId, code }, reply.request.now);
+    return deletion ? buildConfirmationPage(deletion) : NO_ACCOUNT_PAGE;
   } catch (error) {
     return buildCodePage({ ...pageValues, errorMessage: handleFormError(error, reply) });
   }
@@ -92,7 +86,7 @@ async function submitConfirmation(
   reply: FastifyReply,
 ): Promise<Page> {
   const { now } = reply.request;
-  const user = await findUserById(database, await verifyDeletionToken(secretKey, token, now));
+  const user = await findUserByDeletionToken({ database, secretKey }, token, now);
   if (!user) return DELETED_PAGE;
   try {
     await deleteAccount({ database, jobs }, { userId: user.id, succession: parseSuccession(succession), now });
