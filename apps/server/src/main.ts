@@ -3,6 +3,7 @@ import { createExpoPushSender } from './adapters/expo-push-sender';
 import { createFfmpegTranscoder } from './adapters/ffmpeg-transcoder';
 import { loadGeoNamesTowns } from './adapters/geonames-towns';
 import { createS3FileStorage } from './adapters/s3-file-storage';
+import { createSentryErrorReporter } from './adapters/sentry-error-reporter';
 import { createSmtpMailer } from './adapters/smtp-mailer';
 import { systemClock } from './adapters/system-clock';
 import { parseProductionConfig, type ProductionConfig } from './config';
