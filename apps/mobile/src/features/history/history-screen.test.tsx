@@ -168,6 +168,30 @@ describe('the map', () => {
   });
 });
 
+describe('after a visit to another tab', () => {
+  test("Home's Map button opens the live map, not History", async () => {
+    const { user } = await renderHistory({ url: '/map' });
+    await user.press(screen.getByRole('tab', { name: 'History' }));
+    await user.press(screen.getByRole('tab', { name: 'Home' }));
+    await advanceTime();
+
+    await pressButton('Map');
+
+    expect(screen.getByRole('tab', { name: 'Live' })).toBeSelected();
+  });
+
+  test("a point's details are closed", async () => {
+    const { user } = await renderHistory({ points: [buildPoint('07:32', SCHOOL_POSITION)] });
+    await pressButton('Place: School');
+
+    await user.press(screen.getByRole('tab', { name: 'Home' }));
+    await user.press(screen.getByRole('tab', { name: 'Map' }));
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: "Mai's day so far" })).toBeOnTheScreen();
+  });
+});
+
 describe('"Save as safe zone"', () => {
   test('opens the zone editor at the stay', async () => {
     await renderHistory();

@@ -12,6 +12,7 @@ import { Slider } from '../../design/slider';
 import { StatusLine } from '../../design/status-line';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
+import { useBackButton } from '../../design/use-back-button';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import type { DeviceProps } from '../devices/device-route';
 import { AccuracyChip } from '../locations/accuracy-chip';
@@ -25,6 +26,7 @@ interface PointHeadingProps extends DeviceProps {
 
 export function PointHeading({ device, point: { recordedAt }, onClose }: PointHeadingProps): ReactNode {
   const { formatTime, formatCalendarDate, getCalendarDate } = useDateFormatter(device.timeZone);
+  useBackButton(onClose);
   return (
     <View style={styles.row}>
       <View aria-live="polite" style={styles.flexible}>

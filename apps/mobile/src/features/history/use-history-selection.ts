@@ -1,5 +1,6 @@
 import type { LocationPoint } from '@family-safety/contract/locations';
 import type { TimelineSegment } from '@family-safety/contract/timeline';
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import type { MapBounds } from '../../platform/map-view';
 import { calculateLocationBounds } from '../locations/location-bounds';
@@ -42,6 +43,13 @@ export function useHistorySelection(segments: TimelineSegment[]): HistorySelecti
     setSelectionState(newSelection);
     setIsFramed(true);
   }, []);
+
+  // A tab stays mounted after it loses focus, and open point details would keep intercepting Android's back button.
+  useFocusEffect(
+    useCallback(() => {
+      return () => setSelectionState((previous) => (previous.kind === 'points' ? WHOLE_DAY : previous));
+    }, []),
+  );
 
   function calculateSelectionBounds(): MapBounds | null {
     if (selection.kind === 'area') return selection.bounds;
