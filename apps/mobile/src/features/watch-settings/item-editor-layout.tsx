@@ -1,13 +1,12 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { Button } from '../../design/button';
-import { ConfirmSheet } from '../../design/confirm-sheet';
 import { StackHeader } from '../../design/headers';
 import { IconButton } from '../../design/icon-button';
 import { ScrollScreen } from '../../design/screen';
-import { describeError } from '../../errors/describe-error';
 import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
 import { DiscardGuard } from '../../forms/discard-guard';
 import { useCloseScreen } from '../../forms/use-close-screen';
 import { useDeleteSettingsItemMutation, type ItemKey } from './watch-settings.api';
@@ -31,6 +30,8 @@ export function ItemEditorLayout({
   children,
 }: ItemEditorLayoutProps): ReactNode {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [deleteSettingsItem] = useDeleteSettingsItemMutation();
+  const closeScreen = useCloseScreen();
   const isNew = itemId === undefined;
   return (
     <ScrollScreen
@@ -53,42 +54,17 @@ export function ItemEditorLayout({
       {children}
       {/* A deletion also discards any edit, so it leaves the screen without a second confirmation. */}
       {!isNew && isConfirmingDeletion ? (
-        <DeleteItemSheet
-          itemKey={{ ...listKey, itemId }}
+        <ConfirmRequestSheet
           title={`Delete this ${noun}?`}
           message={deletionMessage}
-          onCancel={() => setIsConfirmingDeletion(false)}
+          confirmLabel="Delete"
+          sendRequest={() => deleteSettingsItem({ ...listKey, itemId }).unwrap()}
+          onSuccess={closeScreen}
+          onClose={() => setIsConfirmingDeletion(false)}
         />
       ) : (
         <DiscardGuard formState={formState} />
       )}
     </ScrollScreen>
-  );
-}
-
-interface DeleteItemSheetProps {
-  itemKey: Required<ItemKey>;
-  title: string;
-  message: string;
-  onCancel: () => void;
-}
-
-function DeleteItemSheet({ itemKey, ...sheetProps }: DeleteItemSheetProps): ReactNode {
-  const [deleteSettingsItem, { isLoading, error }] = useDeleteSettingsItemMutation();
-  const closeScreen = useCloseScreen();
-
-  async function deleteItem(): Promise<void> {
-    const result = await deleteSettingsItem(itemKey);
-    if (!result.error) closeScreen();
-  }
-
-  return (
-    <ConfirmSheet
-      {...sheetProps}
-      confirmLabel="Delete"
-      isBusy={isLoading}
-      errorMessage={error && describeError(error)}
-      onConfirm={() => void deleteItem()}
-    />
   );
 }
