@@ -2,7 +2,8 @@
 FROM node:24-bookworm-slim AS build
 WORKDIR /app
 COPY . .
-RUN npm ci --omit=dev --workspace @family-safety/server \
+# Without --legacy-peer-deps, drizzle-orm's optional peer expo-sqlite adds all of Expo, about 600 MB.
+RUN npm ci --omit=dev --legacy-peer-deps --workspace @family-safety/server \
   && npm run build \
   && rm --recursive apps/mobile apps/server/src bench dev e2e packages
 
