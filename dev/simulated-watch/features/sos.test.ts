@@ -1,30 +1,16 @@
-import { createSocketFactory } from '@family-safety/socket-client/test/create-socket-factory';
-import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import routesGeoJson from '../../demo-town/routes.geojson?raw';
-import { SimulatedWatch } from '../simulated-watch';
-import { parseTown } from '../town';
+import { expect, test, vi } from 'vitest';
+import { startTestWatch } from '../test/test-watch';
 import { SOS_DIAL_DELAY_MS, SOS_DIAL_DURATION_MS } from './sos';
-
-beforeEach(() => void vi.useFakeTimers());
-afterEach(() => vi.useRealTimers());
 
 function buildContact(name: string, isSos: boolean) {
   return { id: crypto.randomUUID(), name, phone: '+84901234567', relation: 'Family', isSos };
 }
 
 function startWatch() {
-  const { sockets, openSocket } = createSocketFactory();
-  const credentials = generateWatchCredentials();
-  const watch = new SimulatedWatch(parseTown(routesGeoJson), {
-    serverUrl: 'http://localhost',
-    credentials,
-    openSocket,
-  });
+  const { watch, ...connection } = startTestWatch();
   const contacts = [buildContact('Coach', false), buildContact('Mum', true), buildContact('Grandma', true)];
   watch.settings.store.setState({ contacts });
-  watch.core.start();
-  return { sos: watch.sos, socket: sockets[0] };
+  return { sos: watch.sos, ...connection };
 }
 
 test.for([
@@ -41,12 +27,11 @@ test.for([
 });
 
 test('an acknowledged SOS dials nobody', async () => {
-  const { sos, socket } = startWatch();
-  socket.emitOpen();
-  socket.emitFrame({ type: 'authenticated', isBound: true, serverTime: new Date().toISOString() });
+  const { sos, acceptConnection, emitFrame } = startWatch();
+  acceptConnection();
   sos.pressButton();
 
-  socket.emitFrame({ ack: sos.store.getState().pendingPress?.id, ok: true });
+  emitFrame({ ack: sos.store.getState().pendingPress?.id, ok: true });
   await vi.advanceTimersByTimeAsync(SOS_DIAL_DELAY_MS);
 
   expect(sos.store.getState()).toMatchObject({ isDelivered: true, dialedContact: null });

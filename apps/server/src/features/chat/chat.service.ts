@@ -5,6 +5,7 @@ import {
   requireFamilyPermission,
   type DeviceRequest,
 } from '../../authorization/require-permission';
+import { buildPage, formatSequenceCursor } from '../../database/build-page';
 import { runTransaction, type Database } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
 import { listFamilyDeviceRows } from '../devices/devices.queries';
@@ -41,8 +42,7 @@ export async function listMessages(
 ): Promise<Page<Message>> {
   const { id: deviceId } = await requireDevicePermission(database, request, 'chat');
   const rows = await listNewestMessages(database, { deviceId, beforeSequence }, MESSAGE_PAGE_SIZE + 1);
-  const items = rows.slice(0, MESSAGE_PAGE_SIZE).map(serializeMessage);
-  return { items, nextCursor: rows.length > items.length ? String(items.at(-1)?.sequence) : null };
+  return buildPage(rows, MESSAGE_PAGE_SIZE, serializeMessage, formatSequenceCursor);
 }
 
 async function loadThread(database: Database, membership: MembershipRow, deviceId: string): Promise<Thread> {
