@@ -7,6 +7,7 @@ import { bindWatch, getDevice, type FamilyWithWatch } from '../../../test/scenar
 import { test } from '../../../test/server-test';
 import { pressSos } from '../../../test/sos';
 import type { TestServer } from '../../../test/test-server';
+import { TestWatch } from '../../../test/test-watch';
 import { runTransaction } from '../../database/database';
 import { lockDeviceRow } from '../devices/devices.queries';
 
@@ -78,6 +79,19 @@ test('an SOS that is resent after its resolution stays resolved', async ({ famil
   await family.watch.client.send({ type: 'sos', id: 'press' });
 
   expect(await family.admin.list('/v1/sos/unresolved')).toEqual([]);
+});
+
+test("a replacement watch's SOS with its predecessor's id is a new press", async ({ server, family }) => {
+  const oldAlert = await pressSos(family, { id: 'press' });
+  await family.admin.post(`/v1/alerts/${oldAlert.id}/resolution`, { outcome: 'safe' });
+  const newWatch = await new TestWatch(server).connect();
+  await family.admin.post(`${family.devicePath}/replacements`, { imei: newWatch.imei });
+  newWatch.client.answerCommand((await newWatch.takeCommand('bind')).id, true);
+  await newWatch.takeEvent('bind_result');
+
+  await newWatch.client.send({ type: 'sos', id: 'press' });
+
+  expect(await family.admin.list('/v1/sos/unresolved')).toHaveLength(1);
 });
 
 test('a new press updates the unresolved SOS, and makes it unopened and unread', async ({ family }) => {

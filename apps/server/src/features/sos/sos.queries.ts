@@ -30,6 +30,7 @@ export function serializeSosAlert(alert: AlertRow): SosAlert {
 /**
  * Stores the uplink, and creates or restarts the device's escalation, which locks it. Returns undefined, and changes
  * nothing, for a known `uplinkId`. It is one statement, because each round trip waits for a busy event loop.
+ * The stored id starts with `secret_hash`, because a replacement watch can repeat its predecessor's `uplinkId`.
  */
 export async function insertPress(
   transaction: Transaction,
@@ -40,7 +41,8 @@ export async function insertPress(
     name: 'insert_sos_press',
     text: `
       WITH new_uplink AS (
-        INSERT INTO sos_uplinks (device_id, uplink_id, received_at) VALUES ($1, $2, $3)
+        INSERT INTO sos_uplinks (device_id, uplink_id, received_at)
+        SELECT id, concat(secret_hash, $2::text), $3::timestamptz FROM devices WHERE id = $1
         ON CONFLICT DO NOTHING
         RETURNING device_id
       ), escalation AS (
