@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   '@gorhom',
   '@shopify/flash-list',
+  '@sentry',
   'immer',
   'react-redux',
   '@reduxjs',
