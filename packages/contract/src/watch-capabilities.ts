@@ -18,6 +18,8 @@ export interface WatchCapabilities {
   /** Every watch counts steps. */
   hasSleepAndExercise: boolean;
   hasAlarmLabels: boolean;
+  /** Whether the watch can reject every caller who is not a contact, once it has a contact. */
+  hasCallerAllowList: boolean;
   /** Whether the calls of contacts ring during quiet hours. */
   hasCallsInQuietHours: boolean;
   /** Otherwise the watch dials its SOS contacts only if the server does not acknowledge the SOS. */
@@ -42,6 +44,7 @@ export const WATCH_CAPABILITIES: Record<WatchProtocol, WatchCapabilities> = {
     hasReadReceipts: true,
     hasSleepAndExercise: true,
     hasAlarmLabels: true,
+    hasCallerAllowList: false,
     hasCallsInQuietHours: true,
     hasCallOnEverySos: false,
     hasPhotoNotice: true,
@@ -60,6 +63,7 @@ export const WATCH_CAPABILITIES: Record<WatchProtocol, WatchCapabilities> = {
     hasReadReceipts: false,
     hasSleepAndExercise: false,
     hasAlarmLabels: false,
+    hasCallerAllowList: true,
     hasCallsInQuietHours: false,
     hasCallOnEverySos: true,
     hasPhotoNotice: false,

@@ -3,10 +3,12 @@ import { formatPhoneNumber } from '@family-safety/contract/phone-number';
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import { router } from 'expo-router';
 import ContactIcon from 'lucide-react-native/icons/contact';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Plus from 'lucide-react-native/icons/plus';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../design/avatar';
+import { Banner } from '../../design/banner';
 import { Button } from '../../design/button';
 import { EmptyState } from '../../design/empty-state';
 import { StackHeader } from '../../design/headers';
@@ -64,7 +66,7 @@ function ContactList({
   contacts,
   canEdit,
 }: DeviceProps & { contacts: Contact[]; canEdit: boolean }): ReactNode {
-  const { maxContacts, hasCallsInQuietHours, hasCallOnEverySos } = getCapabilities(device);
+  const { maxContacts, hasCallerAllowList, hasCallsInQuietHours, hasCallOnEverySos } = getCapabilities(device);
   const sosCount = countSosContacts(contacts);
   const otherContacts = contacts.filter((contact) => !contact.isSos);
 
@@ -87,6 +89,13 @@ function ContactList({
     <>
       {contacts.length >= maxContacts && (
         <LimitBanner message={describeListLimit('contacts', contacts.length, maxContacts)} />
+      )}
+      {hasCallerAllowList && (
+        <Banner
+          tone="warning"
+          icon={PhoneOff}
+          message="This watch may reject calls from anyone not listed here, even family."
+        />
       )}
       <SectionHeader title="SOS contacts" detail={`${sosCount} of ${MAX_SOS_CONTACTS_PER_DEVICE}`} />
       <ListCard>

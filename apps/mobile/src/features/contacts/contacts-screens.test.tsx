@@ -1,7 +1,7 @@
 import type { Contact } from '@family-safety/contract/contacts';
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
-import { buildFamily, buildId, DEVICE_ID } from '../../../test/factories';
+import { buildDevice, buildFamily, buildId, DEVICE_ID } from '../../../test/factories';
 import { respondWithError, withholdResponse } from '../../../test/fake-server';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
 import { fillField, pressButton } from '../../../test/user-actions';
@@ -99,6 +99,14 @@ test('at 20 contacts, the reason replaces the Add button', async () => {
 
   expect(screen.getByText(/up to 20 contacts/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add a contact' })).not.toBeOnTheScreen();
+});
+
+test('a watch with a caller allow list warns that other callers are rejected', async () => {
+  const device = buildDevice({ protocol: 'setracker' });
+
+  await openContacts([buildContact()], { 'GET /v1/devices': { items: [device] } });
+
+  expect(screen.getByText(/may reject calls from anyone not listed here/)).toBeOnTheScreen();
 });
 
 test('a member sees the contacts without any control', async () => {
