@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { Chip } from '../../design/chip';
 import { Toggle } from '../../design/toggle';
+import { useShowErrorToast } from '../../errors/use-show-error-toast';
 import { useHasPermission } from '../family/use-has-permission';
-import { useShowErrorToast } from './use-show-error-toast';
 import { useSaveSettingsItemMutation, type ItemKey } from './watch-settings.api';
 
 interface EnabledToggleProps {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Banner } from '../../design/banner';
+import { useShowErrorToast } from '../../errors/use-show-error-toast';
 import type { DeviceProps } from '../devices/device-route';
 import { useHasPermission } from '../family/use-has-permission';
 import { describeSyncState } from './describe-sync-state';
-import { useShowErrorToast } from './use-show-error-toast';
 import { useGetWatchSettingsQuery, useResendSettingsMutation } from './watch-settings.api';
 
 /** Also visible in the `synced` state, so that pressing a switch does not move the controls below the banner. */

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { playErrorHaptic } from '../../design/haptics';
-import { useShowToast } from '../../design/toast';
-import { describeError } from '../../errors/describe-error';
+import { playErrorHaptic } from '../design/haptics';
+import { useShowToast } from '../design/toast';
+import { describeError } from './describe-error';
 
 /** Reports the failure of an action that has no form in which to show `error`. */
 export function useShowErrorToast(): (title: string, error: unknown) => void {
