@@ -4,6 +4,7 @@ import * as Audio from 'expo-audio';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import * as KeepAwake from 'expo-keep-awake';
 import * as Localization from 'expo-localization';
 import * as Network from 'expo-network';
 import * as Notifications from 'expo-notifications';
@@ -46,7 +47,7 @@ const services: PlatformServices = {
   foregroundMonitor,
   getLocaleSettings: createLocaleSettingsGetter(Localization, foregroundMonitor),
   externalApps,
-  archiveSharing: createArchiveSharing({ Directory, File, Paths }, Sharing),
+  archiveSharing: createArchiveSharing({ Directory, File, Paths }, Sharing, KeepAwake),
   map: createMap(Maps, { hasGoogleMapsKey: Constants.expoConfig?.extra?.hasGoogleMapsKey === true }),
   DateTimePicker,
   qrScanner,

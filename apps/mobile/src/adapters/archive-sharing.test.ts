@@ -16,7 +16,13 @@ function createAdapter({ hasDirectory = false } = {}) {
     File: Object.assign(jest.fn(), { downloadFileAsync }),
     Paths: { cache: 'file:///cache' },
   };
-  return { adapter: createArchiveSharing(fileSystem, { shareAsync: jest.fn() }), directory, downloadFileAsync };
+  const keepAwakeTags = new Set<string | undefined>();
+  const keepAwake = {
+    activateKeepAwakeAsync: async (tag?: string) => void keepAwakeTags.add(tag),
+    deactivateKeepAwake: async (tag?: string) => void keepAwakeTags.delete(tag),
+  };
+  const adapter = createArchiveSharing(fileSystem, { shareAsync: jest.fn() }, keepAwake);
+  return { adapter, directory, downloadFileAsync, keepAwakeTags };
 }
 
 test('an archive that a previous process left is deleted at startup', () => {
@@ -31,6 +37,24 @@ test('a download passes its headers and abort signal to the native module', asyn
   await adapter.downloadArchive(DOWNLOAD);
 
   expect(downloadFileAsync.mock.lastCall[2]).toMatchObject({ headers: DOWNLOAD.headers, signal: DOWNLOAD.signal });
+});
+
+test('the screen is kept awake during a download', () => {
+  const { adapter, downloadFileAsync, keepAwakeTags } = createAdapter();
+  downloadFileAsync.mockReturnValue(new Promise(() => undefined));
+
+  void adapter.downloadArchive(DOWNLOAD);
+
+  expect(keepAwakeTags.size).toBe(1);
+});
+
+test('a failed download stops keeping the screen awake', async () => {
+  const { adapter, downloadFileAsync, keepAwakeTags } = createAdapter();
+  downloadFileAsync.mockRejectedValue(new Error('The network connection was lost.'));
+
+  await expect(adapter.downloadArchive(DOWNLOAD)).rejects.toThrow();
+
+  expect(keepAwakeTags.size).toBe(0);
 });
 
 test.each([
