@@ -39,6 +39,7 @@ function createFakeSecureStorage() {
   return {
     getItem: jest.fn(async (key: string) => items.get(key) ?? null),
     setItem: async (key: string, value: string) => void items.set(key, value),
+    deleteItem: async (key: string) => void items.delete(key),
   };
 }
 

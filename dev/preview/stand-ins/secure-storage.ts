@@ -6,4 +6,8 @@ export const secureStorage: SecureStorage = {
     localStorage.setItem(key, value);
     return Promise.resolve();
   },
+  deleteItem(key) {
+    localStorage.removeItem(key);
+    return Promise.resolve();
+  },
 };

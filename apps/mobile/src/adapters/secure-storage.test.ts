@@ -28,6 +28,15 @@ test('a written value can be read', async () => {
   expect(await storage.getItem('session')).toBe('token');
 });
 
+test('a deleted value reads as null', async () => {
+  const storage = installStorage(createFakeSecureStore());
+  await storage.setItem('session', 'token');
+
+  await storage.deleteItem('session');
+
+  expect(await storage.getItem('session')).toBeNull();
+});
+
 test('a value from an earlier installation is deleted instead of returned', async () => {
   const secureStore = createFakeSecureStore();
   await installStorage(secureStore).setItem('session', 'token');

@@ -32,5 +32,6 @@ export function createSecureStorage(
       await secureStore.setItemAsync(key, value, options);
       getMarkerFile(key).create({ overwrite: true });
     },
+    deleteItem: (key) => secureStore.deleteItemAsync(key, options),
   };
 }

@@ -2,13 +2,14 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@family-safety/contract/t
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../test/advance-time';
 import { buildZoneAlert } from '../../test/alert-factory';
-import { buildDevice, buildZone, DEVICE_ID } from '../../test/factories';
+import { buildDevice, buildFamily, buildId, buildZone, DEVICE_ID } from '../../test/factories';
 import { respondWithError, withholdResponse } from '../../test/fake-server';
 import { buildHealthDay } from '../../test/health-factory';
 import { renderApp, type RenderAppOptions } from '../../test/render-app';
 import { pressButton } from '../../test/user-actions';
 import { cachedQueries } from '../database/cached-queries.tables';
 import { SAVE_DELAY_MS } from './offline-cache.listeners';
+import { readWatchPassword, writeWatchPassword } from './watch-password-storage';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
@@ -154,6 +155,35 @@ test.each(['unauthenticated', 'not_found'] as const)('the error %s for the famil
   await advanceTime(SAVE_DELAY_MS);
 
   expect(listRows(app)).toEqual([]);
+});
+
+test.each([
+  ['a revoked session', respondWithError('unauthenticated')],
+  ['a change of family on another phone', buildFamily({ id: buildId(9) })],
+])("%s erases the watches' SMS passwords", async (_cause, familyResponse) => {
+  const { imei } = buildDevice();
+  const { server, services } = await renderApp();
+  await writeWatchPassword(services.secureStorage, imei, '480213');
+  server.setResponse('GET /v1/family', familyResponse);
+
+  await server.emitEvent({ type: 'family_updated' });
+
+  expect(await readWatchPassword(services.secureStorage, imei)).toBeNull();
+});
+
+test("a removed member's delivered notifications are dismissed", async () => {
+  const { server, services } = await renderApp();
+  server.setResponse('GET /v1/family', respondWithError('not_found'));
+
+  await server.emitEvent({ type: 'family_updated' });
+
+  expect(services.pushNotifications.dismissNotifications).toHaveBeenCalled();
+});
+
+test("a member's delivered notifications are kept at startup", async () => {
+  const { services } = await renderApp();
+
+  expect(services.pushNotifications.dismissNotifications).not.toHaveBeenCalled();
 });
 
 test('a removed watch leaves nothing in the cache', async () => {

@@ -14,11 +14,13 @@ import { devicesApi } from '../features/devices/devices.api';
 import type { PlatformServices } from '../platform/platform-services';
 import { api } from './api';
 import { foregroundChanged, selectIsForeground, selectLastUpdatedAtMs } from './connectivity.slice';
+import { isAccessEnding, selectHasAccessEnded } from './family-access';
 import { OfflineCache, type QueryResult } from './offline-cache';
 import { localDataErased, queryRestored } from './offline-cache.slice';
 import { PERSISTED_ENDPOINTS, type RetentionScope } from './persisted-endpoints';
-import { selectIsSessionRestored, selectToken, sessionRestored } from './session.slice';
+import { selectIsSessionRestored, sessionRestored } from './session.slice';
 import type { AppDispatch, RootState } from './store';
+import { deleteWatchPasswords } from './watch-password-storage';
 
 /** All the changes within this time share one write. */
 export const SAVE_DELAY_MS = SECOND_MS;
@@ -35,12 +37,6 @@ const selectDevicesResult = devicesApi.endpoints.listDevices.select();
 
 function selectDeviceIds(state: RootState): string[] | undefined {
   return selectDevicesResult(state).data?.map(({ id }) => id);
-}
-
-/** True once the user is known to be signed out, or to have no family. */
-function selectHasAccessEnded(state: RootState): boolean {
-  const hasNoFamily = state.api.queries['getFamily(undefined)']?.data === null;
-  return selectIsSessionRestored(state) && (selectToken(state) === null || hasNoFamily);
 }
 
 /** Omits data that was only restored. */
@@ -125,15 +121,14 @@ function startPruning(startListening: StartListening, cache: OfflineCache): void
   });
 }
 
-function startErasing(startListening: StartListening, { localDatabase, voiceAudio }: PlatformServices): void {
-  startListening({
-    predicate: (_action, state, previousState) => selectHasAccessEnded(state) && !selectHasAccessEnded(previousState),
-    effect(_action, listenerApi) {
-      deleteAllRows(localDatabase.getConnection());
-      listenerApi.dispatch(localDataErased());
-      voiceAudio.deleteClipsExcept([]);
-    },
-  });
+/** Each kind of data has its own listener, so that one failure does not keep the others from being erased. */
+function startErasing(startListening: StartListening, services: PlatformServices): void {
+  const { localDatabase, voiceAudio, secureStorage, pushNotifications } = services;
+  startListening({ predicate: isAccessEnding, effect: () => deleteAllRows(localDatabase.getConnection()) });
+  startListening({ predicate: isAccessEnding, effect: (_action, { dispatch }) => void dispatch(localDataErased()) });
+  startListening({ predicate: isAccessEnding, effect: () => voiceAudio.deleteClipsExcept([]) });
+  startListening({ predicate: isAccessEnding, effect: () => deleteWatchPasswords(secureStorage) });
+  startListening({ predicate: isAccessEnding, effect: () => pushNotifications.dismissNotifications() });
 }
 
 /** Keeps the offline cache in step with the store. A listener's error, such as a full disk, is logged and not thrown. */

@@ -12,7 +12,11 @@ const STORED_SESSION = JSON.stringify({
 });
 
 function createStorage(storedValue: string) {
-  return { getItem: jest.fn().mockResolvedValue(storedValue), setItem: jest.fn().mockResolvedValue(undefined) };
+  return {
+    getItem: jest.fn().mockResolvedValue(storedValue),
+    setItem: jest.fn().mockResolvedValue(undefined),
+    deleteItem: jest.fn(),
+  };
 }
 
 function renderWithStorage(secureStorage: ReturnType<typeof createStorage>) {

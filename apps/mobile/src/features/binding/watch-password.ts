@@ -1,6 +1,7 @@
 import { removeSeparators } from '@family-safety/contract/text';
 import * as v from 'valibot';
 import type { PlatformServices } from '../../platform/platform-services';
+import { readWatchPassword, writeWatchPassword } from '../../store/watch-password-storage';
 
 const PASSWORD_LENGTH = 6;
 
@@ -18,13 +19,12 @@ export async function getOrCreateWatchPassword(
   { secureStorage, generateId }: Pick<PlatformServices, 'secureStorage' | 'generateId'>,
   imei: string,
 ): Promise<string> {
-  const storageKey = `watch-password.${imei}`;
-  const storedPassword = await secureStorage.getItem(storageKey);
+  const storedPassword = await readWatchPassword(secureStorage, imei);
   if (storedPassword !== null) return storedPassword;
 
   // The last 12 hex digits of a random UUID are 48 bits from the platform's secure generator.
   const randomNumber = Number.parseInt(generateId().slice(-12), 16);
   const password = String(randomNumber % 10 ** PASSWORD_LENGTH).padStart(PASSWORD_LENGTH, '0');
-  await secureStorage.setItem(storageKey, password);
+  await writeWatchPassword(secureStorage, imei, password);
   return password;
 }

@@ -15,12 +15,12 @@ export function useMembershipEnd(family: Family | null | undefined): void {
   useEffect(() => {
     const previousFamily = previousFamilyRef.current;
     previousFamilyRef.current = family;
-    if (!previousFamily || family !== null) return;
+    if (!previousFamily || family === undefined || family?.id === previousFamily.id) return;
 
     dispatch(callClosed());
     dispatch(familyApi.util.resetApiState());
-    // Without this entry `family` would be unknown, and the family's screens would open again.
-    dispatch(familyApi.util.upsertQueryEntries([{ endpointName: 'getFamily', arg: undefined, value: null }]));
+    // Without this entry a null `family` would become unknown, and the family's screens would open again.
+    dispatch(familyApi.util.upsertQueryEntries([{ endpointName: 'getFamily', arg: undefined, value: family }]));
     showToast({
       icon: Users,
       tone: 'neutral',
