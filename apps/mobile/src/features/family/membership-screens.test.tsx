@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { buildFamily, buildInstant, DEVICE_ID, OTHER_USER_ID, USER_ID } from '../../../test/factories';
+import {
+  buildDevice,
+  buildFamily,
+  buildId,
+  buildInstant,
+  DEVICE_ID,
+  OTHER_USER_ID,
+  USER_ID,
+} from '../../../test/factories';
 import { createFakePushNotifications } from '../../../test/fake-push-notifications';
 import { respondWithError, withholdResponse, type FakeResponse, type FakeServer } from '../../../test/fake-server';
 import { renderApp } from '../../../test/render-app';
@@ -33,6 +41,11 @@ function renderScreen(url: string, responses: Record<string, FakeResponse> = {})
 
 async function removeCurrentUser(server: FakeServer) {
   server.setResponse('GET /v1/family', respondWithError('not_found'));
+  await server.emitEvent({ type: 'family_updated' });
+}
+
+async function removeOtherMember(server: FakeServer) {
+  server.setResponse('GET /v1/family', buildFamily({ members: buildFamily().members.slice(0, 1) }));
   await server.emitEvent({ type: 'family_updated' });
 }
 
@@ -133,6 +146,17 @@ describe('the end of a membership', () => {
     expect(screen.queryAllByText(/Mai/)).toEqual([]);
   });
 
+  test("after a change of family on another phone, Home shows only the new family's watches", async () => {
+    const { server } = await renderApp();
+    server.setResponse('GET /v1/family', buildFamily({ id: buildId(9), name: 'Le home' }));
+    server.setResponse('GET /v1/devices', { items: [buildDevice({ id: buildId(8), childName: 'Bao' })] });
+
+    await server.emitEvent({ type: 'family_updated' });
+
+    expect(screen.queryAllByText(/Bao/)).not.toHaveLength(0);
+    expect(screen.queryAllByText(/Mai/)).toHaveLength(0);
+  });
+
   test('the owner cannot leave before choosing a successor', async () => {
     await renderScreen('/settings/leave-family');
 
@@ -150,6 +174,19 @@ describe('the end of a membership', () => {
       { body: { successorUserId: OTHER_USER_ID } },
     ]);
     expect(screen).toHavePathname('/family-setup');
+  });
+
+  test("the successor's departure during the confirmation does not delete the family", async () => {
+    const { server, user } = await renderScreen('/settings/leave-family');
+    await user.press(screen.getByRole('radio', { name: /^Grandma/ }));
+    await pressButton('Leave this family');
+
+    await removeOtherMember(server);
+    await pressButton('Leave now');
+
+    expect(server.getRequests(`DELETE /v1/family/members/${USER_ID}`)[0]?.body).toEqual({
+      successorUserId: OTHER_USER_ID,
+    });
   });
 
   test('deleting the family opens Create or Join', async () => {
