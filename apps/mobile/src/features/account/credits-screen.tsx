@@ -21,7 +21,7 @@ export function CreditsScreen(): ReactNode {
           icon={Signpost}
           tone="success"
           title="Streets and places"
-          subtitle="© OpenStreetMap contributors, ODbL"
+          subtitle="© OpenStreetMap contributors (ODbL)"
           url="https://www.openstreetmap.org/copyright"
         />
         <WebLinkRow

@@ -41,7 +41,7 @@ export function SessionSection(): ReactNode {
       </ListCard>
       {isConfirmingSignOut && (
         <SignOutSheet
-          message="This phone won't show your children's locations or alerts until you sign in again."
+          message="This phone stops getting locations and SOS alerts."
           onCancel={() => setIsConfirmingSignOut(false)}
         />
       )}

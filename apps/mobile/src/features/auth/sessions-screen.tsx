@@ -2,7 +2,9 @@ import type { SessionSummary } from '@family-safety/contract/auth';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { EmptyState } from '../../design/empty-state';
 import { StackHeader } from '../../design/headers';
+import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { ListCard } from '../../design/list-card';
 import { ScrollScreen } from '../../design/screen';
 import { SectionHeader } from '../../design/section-header';
@@ -35,7 +37,11 @@ function SessionList({ sessions, query }: { sessions: SessionSummary[] | undefin
       <SectionHeader title="This phone" />
       <ListCard>{currentSession && <SessionRow session={currentSession} />}</ListCard>
       {otherSessions.length === 0 ? (
-        <StatusLine icon={ShieldCheck} tone="success" text="You aren't signed in anywhere else" isCentered />
+        <EmptyState
+          illustration={<IconIllustration icon={ShieldCheck} tone="success" />}
+          title="Just this phone"
+          message="You aren't signed in anywhere else."
+        />
       ) : (
         <>
           <SectionHeader title="Other phones" />

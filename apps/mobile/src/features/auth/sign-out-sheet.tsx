@@ -4,7 +4,7 @@ import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { revocationRequested, signedOut } from '../../store/session.slice';
 
-const OFFLINE_NOTE = "You're offline, so notifications can still arrive until you next open the app online.";
+const OFFLINE_NOTE = 'Notifications can still arrive until you open the app online.';
 
 /** `message` names the consequence of signing out. */
 export function SignOutSheet({ message, onCancel }: { message: string; onCancel: () => void }): ReactNode {

@@ -53,8 +53,7 @@ const ROLE_CHANGE_TEXTS: Record<Role, { action: string; roleName: string; conseq
   admin: {
     action: 'Make admin',
     roleName: 'an admin',
-    consequence:
-      "They'll be able to change safe zones and contacts, power off or unbind a watch, invite or remove members, and export your family's data.",
+    consequence: "They'll manage watches, safe zones and members, and can export your data.",
   },
   member: {
     action: 'Change to member',
