@@ -7,7 +7,7 @@ import { createFamilyAdmin, type FamilyWithWatch } from './scenarios';
 import { SetrackerWatch } from './setracker-watch';
 import { startTestServer, type TestServer } from './test-server';
 
-type SetrackerServer = TestServer & { port: number };
+export type SetrackerServer = TestServer & { port: number };
 
 export type SetrackerFamily = Omit<FamilyWithWatch, 'watch'> & { watch: SetrackerWatch };
 
@@ -18,9 +18,12 @@ export async function startSetrackerServer(startTime?: Date): Promise<SetrackerS
 }
 
 /** Requests the binding of a new watch, which connects and sends a heartbeat. */
-export async function requestBinding(server: SetrackerServer, input?: Partial<DeviceInput>): Promise<SetrackerFamily> {
+export async function requestBinding(
+  server: SetrackerServer,
+  input?: Partial<DeviceInput>,
+  watch = new SetrackerWatch(server),
+): Promise<SetrackerFamily> {
   const admin = await createFamilyAdmin(server);
-  const watch = new SetrackerWatch(server);
   const deviceInput = buildDeviceInput({ ...input, imei: watch.imei, protocol: 'setracker' });
   const { id: deviceId } = await admin.post<Device>('/v1/devices', deviceInput);
   await watch.connect();

@@ -27,6 +27,8 @@ interface SetrackerWatchOptions {
   clock?: { now(): Date };
   imei?: string;
   wireId?: string;
+  /** The default is true. */
+  hasEchoes?: boolean;
 }
 
 /** The fields that follow the keyword of a position or an alarm. */
@@ -145,7 +147,8 @@ export class SetrackerWatch {
 
   private handleFrame(frame: Frame): void {
     const keyword = readKeyword(frame.content);
-    const needsEcho = !REPLY_PATTERN.test(frame.content) && !this.ignoredKeywords.has(keyword);
+    const { hasEchoes = true } = this.options;
+    const needsEcho = hasEchoes && !REPLY_PATTERN.test(frame.content) && !this.ignoredKeywords.has(keyword);
     if (needsEcho) this.send(keyword === 'TK' ? 'TK,1' : keyword);
     this.received.add(frame);
   }

@@ -9,7 +9,7 @@ export class ConnectionLog {
   constructor(private readonly logger: Logger) {}
 
   recordFault(cause: Fault | AppError['code']): void {
-    if (!this.loggedCauses.has(cause)) this.logger.warn({ cause }, 'SeTracker connection fault');
+    if (!this.loggedCauses.has(cause)) this.logger.warn({ errorCode: cause }, 'SeTracker connection fault');
     this.loggedCauses.add(cause);
   }
 

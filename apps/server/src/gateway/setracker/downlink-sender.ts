@@ -29,7 +29,8 @@ interface DownlinkChannel {
 
 /** Sends the downlinks of one connection as commands, and turns their echoes into `ack` and `chat_receipt` uplinks. */
 export class DownlinkSender {
-  private readonly runChatSequentially = pLimit(1);
+  /** Keeps a text from overtaking a voice clip that is being transcoded. */
+  private readonly encodeSequentially = pLimit(1);
 
   constructor(
     private readonly dependencies: SetrackerDependencies,
@@ -47,10 +48,11 @@ export class DownlinkSender {
   }
 
   private async sendCommand(command: WatchCommand): Promise<void> {
-    const { commands, settingsSender, media } = this.channel;
+    const { commands, settingsSender, media, writeCommand } = this.channel;
     switch (command.cmd) {
       case 'bind':
-        if (command.code) await commands.send(encodeTextCommands(command.code));
+        // Nothing depends on this echo. If it were awaited and missing, it would consume that of the first chat message.
+        if (command.code) encodeTextCommands(command.code).forEach(writeCommand);
         return;
       case 'sync_settings':
         return this.acknowledgeCommand(command.id, await settingsSender.sendSettings(command.settings));
@@ -67,7 +69,7 @@ export class DownlinkSender {
   /** Ignores the events for which the protocol has no command. */
   private async sendEvent(event: WatchEvent): Promise<void> {
     if (event.type === 'authenticated') await this.sendTimeZone();
-    else if (event.type === 'chat') await this.runChatSequentially(() => this.sendChatMessage(event));
+    else if (event.type === 'chat') await this.sendChatMessage(event);
     else if (event.type === 'points') await this.channel.commands.send([encodePoints(event.balance)]);
     else if (event.type === 'bind_result' && !event.isBound) this.eraseFamilyData();
   }
@@ -83,14 +85,19 @@ export class DownlinkSender {
     if (timeZone) settingsSender.sendInitialOffset(timeZone);
   }
 
-  private async sendChatMessage({ messageId, senderName, body, mediaUrl }: ChatEvent): Promise<void> {
-    const { connection, commands, media } = this.channel;
-    if (connection.isClosed) return;
-    const contents = mediaUrl
-      ? encodeVoiceCommands(await media.loadVoiceAsAmr(mediaUrl))
+  private async encodeChatMessage({ senderName, body, mediaUrl }: ChatEvent): Promise<string[]> {
+    return mediaUrl
+      ? encodeVoiceCommands(await this.channel.media.loadVoiceAsAmr(mediaUrl))
       : encodeTextCommands([senderName, body].filter(Boolean).join(': '));
-    if ((await commands.send(contents)) === 'accepted') {
-      await connection.receive({ type: 'chat_receipt', messageId, status: 'delivered' });
+  }
+
+  private async sendChatMessage(message: ChatEvent): Promise<void> {
+    const { connection, commands } = this.channel;
+    const contents = await this.encodeSequentially(() =>
+      connection.isClosed ? null : this.encodeChatMessage(message),
+    );
+    if (contents && (await commands.send(contents)) === 'accepted') {
+      await connection.receive({ type: 'chat_receipt', messageId: message.messageId, status: 'delivered' });
     }
   }
 

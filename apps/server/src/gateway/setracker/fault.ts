@@ -5,9 +5,10 @@ const FATAL_FAULTS = [
   'changed_id',
   'idle_timeout',
   'write_buffer_full',
+  'too_many_unidentified',
 ] as const;
 
-/** Something wrong with a peer. It is logged as `cause`, and docs/watches.md explains each value. */
+/** Something wrong with a peer. It is logged as `errorCode`, and docs/watches.md explains each value. */
 export type Fault =
   (typeof FATAL_FAULTS)[number] | 'garbage' | 'wrong_length' | 'truncated_frame' | 'unreadable_report';
 

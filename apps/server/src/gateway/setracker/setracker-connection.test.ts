@@ -1,17 +1,34 @@
 import { MINUTE_MS } from '@family-safety/contract/time';
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 import { advanceUptime } from '../../../test/advance-uptime';
 import { createFamilyWithWatch } from '../../../test/scenarios';
-import { requestBinding, test } from '../../../test/setracker-test';
+import { requestBinding, startSetrackerServer, test } from '../../../test/setracker-test';
 import { SetrackerWatch } from '../../../test/setracker-watch';
-import type { TestServer } from '../../../test/test-server';
+import { startTestServer, type TestServer } from '../../../test/test-server';
+import { MAX_UNIDENTIFIED_SOCKETS } from './setracker-gateway';
 import { FIRST_FRAME_TIMEOUT_MS, IDLE_TIMEOUT_MS } from './setracker-socket';
 
 /** Returns a function that lists the causes logged from now on. */
 function trackLoggedCauses({ logLines }: TestServer) {
   const startIndex = logLines.length;
-  return () => logLines.slice(startIndex).flatMap((line) => JSON.parse(line).cause ?? []);
+  return () => logLines.slice(startIndex).flatMap((line) => JSON.parse(line).errorCode ?? []);
 }
+
+function countTcpListeners() {
+  return process.getActiveResourcesInfo().filter((resourceType) => resourceType === 'TCPServerWrap').length;
+}
+
+test.for([
+  { setting: 'unset', startServer: () => startTestServer(), expectedCount: 1 },
+  { setting: 'set', startServer: () => startSetrackerServer(), expectedCount: 2 },
+])('the server opens $expectedCount ports if SETRACKER_PORT is $setting', async ({ startServer, expectedCount }) => {
+  const initialCount = countTcpListeners();
+
+  const server = await startServer();
+  onTestFinished(() => server.stop());
+
+  expect(countTcpListeners() - initialCount).toBe(expectedCount);
+});
 
 describe('identification', () => {
   test('a watch that nobody is binding is disconnected without a reply', async ({ server }) => {
@@ -52,6 +69,12 @@ describe('identification', () => {
 
     await expect.poll(() => watch.received.frames).toContainEqual({ ...header, index: '0021', content: 'LK' });
     await expect.poll(() => watch.received.frames).toContainEqual({ ...header, index: '0001', content: 'LZ,0,7' });
+  });
+
+  test('one connection can use both the short id and the IMEI', async ({ family: { watch } }) => {
+    watch.sendRaw(`[3G*${watch.imei}*0002*LK]`);
+
+    expect(await watch.takeFrame('LK')).toBe('LK');
   });
 
   test('a bound watch is told that it is bound', async ({ family: { watch } }) => {
@@ -147,6 +170,19 @@ describe('bad input', () => {
     await peer.closed;
 
     expect(listCauses()).toEqual(['idle_timeout']);
+  });
+
+  test('one unidentified connection too many closes only the oldest one', async ({ server, family }) => {
+    const listCauses = trackLoggedCauses(server);
+    const oldestPeer = await new SetrackerWatch(server).connect();
+    const peers = Array.from({ length: MAX_UNIDENTIFIED_SOCKETS }, () => new SetrackerWatch(server));
+    onTestFinished(() => peers.forEach((peer) => peer.disconnect()));
+
+    for (const peer of peers) await peer.connect();
+    await oldestPeer.closed;
+
+    expect(await family.watch.sendHeartbeat()).toBe('LK');
+    expect(listCauses()).toEqual(['too_many_unidentified']);
   });
 
   test('an unknown keyword keeps the connection open', async ({ family: { watch } }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { COMMAND_TIMEOUT_MS } from '@family-safety/contract/commands';
-import { MINUTE_MS } from '@family-safety/contract/time';
+import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import { describe, expect, onTestFinished } from 'vitest';
 import { buildTextInput } from '../../../test/chat';
 import { createTestAmrClip } from '../../../test/fake-transcoder';
@@ -8,14 +8,18 @@ import { postReward } from '../../../test/rewards';
 import {
   bindSetrackerWatch,
   getSyncState,
+  requestBinding,
   startSetrackerServer,
   test,
   type SetrackerFamily,
+  type SetrackerServer,
 } from '../../../test/setracker-test';
+import { SetrackerWatch } from '../../../test/setracker-watch';
 import { createTestPhoto } from '../../../test/test-photo';
 import { createTestVoiceClip } from '../../../test/test-voice-clip';
 import { addSettingsItem } from '../../../test/watch-settings';
 import { ECHO_TIMEOUT_MS } from './command-queue';
+import { encodeTextCommands } from './encode-text';
 
 describe('commands', () => {
   test.for([
@@ -188,6 +192,18 @@ describe('settings', () => {
     await expect.poll(() => getSyncState(family)).toBe('refused');
   });
 
+  test('only the newer of two documents is sent in the other dialect', async ({ server, family }) => {
+    await addContactWithoutEcho(family);
+    await addContactWithoutEcho(family);
+    await server.clock.advance(SECOND_MS);
+    await family.watch.sendHeartbeat();
+
+    await server.clock.advance(ECHO_TIMEOUT_MS);
+
+    await expect.poll(() => getSyncState(family)).toBe('synced');
+    expect(family.watch.received.frames.filter(({ content }) => content.startsWith('PHBX,1,'))).toHaveLength(1);
+  });
+
   test('each connection gets the UTC offset', async ({ family: { watch } }) => {
     await watch.connect();
     await watch.sendHeartbeat();
@@ -205,10 +221,46 @@ describe('settings', () => {
     await expect.poll(() => watch.received.frames.at(-1)?.content).toBe('LZ,0,1');
   });
 
-  test('unbinding erases the phone book before the connection closes', async ({ family }) => {
-    await family.admin.delete(family.devicePath);
+  test.for(['device', 'family'])('deleting the %s erases the numbers on the watch', async (resource, { family }) => {
+    await family.admin.delete(resource === 'device' ? family.devicePath : '/v1/family');
     await family.watch.closed;
 
     expect(await family.watch.takeFrame('PHB')).toBe('PHB,,,,,,,,,,');
+    expect(await family.watch.takeFrame('SOS')).toBe('SOS,,,');
+  });
+});
+
+describe('a watch that echoes nothing', () => {
+  async function bindWithoutEchoes(server: SetrackerServer) {
+    const family = await requestBinding(server, {}, new SetrackerWatch({ ...server, hasEchoes: false }));
+    await family.admin.post(`${family.devicePath}/bind-code`, { code: await family.watch.takeBindCode() });
+    await family.watch.takeFrame('REMOVE');
+    return family;
+  }
+
+  /** Advances the clock by a second at each poll. The watch sends no frame, so no echo timeout starts. */
+  function pollCommands({ clock }: SetrackerServer, { watch }: SetrackerFamily) {
+    return expect.poll(async () => {
+      await clock.advance(SECOND_MS);
+      return watch.received.frames.map(({ content }) => content);
+    });
+  }
+
+  test('gets every part of every text', async ({ server }) => {
+    const family = await bindWithoutEchoes(server);
+    const bodies = ['Dinner is at six. '.repeat(8).trim(), 'Call me'];
+
+    for (const body of bodies) await family.admin.post(`${family.devicePath}/messages`, buildTextInput(body));
+
+    const expectedCommands = bodies.flatMap((body) => encodeTextCommands(`Linh: ${body}`));
+    await pollCommands(server, family).toEqual(expect.arrayContaining(expectedCommands));
+  });
+
+  test('gets changed settings', async ({ server }) => {
+    const family = await bindWithoutEchoes(server);
+
+    await family.admin.patch(family.devicePath, { reportIntervalMin: 5 });
+
+    await pollCommands(server, family).toContain('UPLOAD,300');
   });
 });

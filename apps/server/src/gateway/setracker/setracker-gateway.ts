@@ -1,15 +1,19 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { createServer, type Socket } from 'node:net';
 import pLimit from 'p-limit';
 import { resolveWireId } from '../../features/devices/authenticate-watch';
 import { findDeviceTimeZone } from '../../features/devices/find-device-time-zone';
 import type { ServerContext } from '../../server-context';
 import type { WatchConnections } from '../watch-connections';
+import type { Frame } from './frame';
 import type { SetrackerDependencies } from './setracker-dependencies';
 import { SetrackerSocket } from './setracker-socket';
+import { openWatchSession, type WatchSession } from './watch-session';
 
 /** Anyone can cause a look-up, so look-ups get only a few of the pool's connections. */
 const MAX_CONCURRENT_LOOKUPS = 2;
+
+export const MAX_UNIDENTIFIED_SOCKETS = 1000;
 
 function buildDependencies(context: ServerContext, connections: WatchConnections): SetrackerDependencies {
   const { database, fileStorage, jobs, clock, logger, transcoder } = context;
@@ -27,16 +31,41 @@ function buildDependencies(context: ServerContext, connections: WatchConnections
   };
 }
 
+/** Over the limit it closes the oldest unidentified socket, so that idle peers cannot keep a watch from connecting. */
+function createSocketAcceptor(dependencies: SetrackerDependencies): (tcpSocket: Socket) => SetrackerSocket {
+  const { clock, logger, findImei } = dependencies;
+  const unidentifiedSockets = new Set<SetrackerSocket>();
+
+  async function openSession(socket: SetrackerSocket, firstFrame: Frame): Promise<WatchSession | null> {
+    const imei = await findImei(firstFrame.wireId);
+    if (imei === null) return null;
+    unidentifiedSockets.delete(socket);
+    return openWatchSession(dependencies, socket, imei, firstFrame);
+  }
+
+  return (tcpSocket) => {
+    const [oldestSocket] = unidentifiedSockets;
+    if (oldestSocket && unidentifiedSockets.size >= MAX_UNIDENTIFIED_SOCKETS) {
+      unidentifiedSockets.delete(oldestSocket);
+      oldestSocket.handleFault('too_many_unidentified');
+    }
+    const socket = new SetrackerSocket({ clock, logger, openSession }, tcpSocket);
+    unidentifiedSockets.add(socket);
+    void socket.finished.then(() => unidentifiedSockets.delete(socket));
+    return socket;
+  };
+}
+
 /** The protocol has neither encryption nor authentication, so nothing listens unless `SETRACKER_PORT` is set. */
 export async function startSetrackerGateway(context: ServerContext, connections: WatchConnections): Promise<void> {
   const { config, transcoder, events, scheduler, logger } = context;
   if (config.SETRACKER_PORT === undefined) return;
   await transcoder.checkAvailability();
 
-  const dependencies = buildDependencies(context, connections);
+  const acceptSocket = createSocketAcceptor(buildDependencies(context, connections));
   const sockets = new Set<SetrackerSocket>();
   const server = createServer({ allowHalfOpen: true, noDelay: true }, (tcpSocket) => {
-    const socket = new SetrackerSocket(dependencies, tcpSocket);
+    const socket = acceptSocket(tcpSocket);
     sockets.add(socket);
     void socket.finished.then(() => sockets.delete(socket));
     if (!events.isListening()) socket.close();

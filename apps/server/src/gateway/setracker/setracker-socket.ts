@@ -5,7 +5,7 @@ import { isFatalFault, type Fault } from './fault';
 import { WIRE_ENCODING, type Frame } from './frame';
 import { FrameSplitter } from './frame-splitter';
 import type { SetrackerDependencies } from './setracker-dependencies';
-import { openWatchSession, type WatchSession } from './watch-session';
+import type { WatchSession } from './watch-session';
 
 export const FIRST_FRAME_TIMEOUT_MS = MINUTE_MS;
 
@@ -16,7 +16,12 @@ const CLOSE_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Reading pauses while more than this has been received and not yet handled. */
 const MAX_PENDING_BYTES = 256 * 1024;
-const MAX_WRITE_BUFFER_BYTES = 256 * 1024;
+export const MAX_WRITE_BUFFER_BYTES = 256 * 1024;
+
+interface SocketDependencies extends Pick<SetrackerDependencies, 'clock' | 'logger'> {
+  /** Resolves with null if the id of `firstFrame` is unknown. */
+  openSession: (socket: SetrackerSocket, firstFrame: Frame) => Promise<WatchSession | null>;
+}
 
 /** One TCP connection. The id in its first frame identifies the watch for as long as it lasts. */
 export class SetrackerSocket {
@@ -24,13 +29,13 @@ export class SetrackerSocket {
   /** Resolves when the socket has closed and its frames have been handled. */
   readonly finished: Promise<void>;
   private readonly splitter = new FrameSplitter();
-  private identity?: { wireId: string; session: Promise<WatchSession | null> };
+  private sessionOpened?: Promise<WatchSession | null>;
   private deadline: Date;
   private pendingByteCount = 0;
   private chunksHandled: Promise<void> = Promise.resolve();
 
   constructor(
-    private readonly dependencies: SetrackerDependencies,
+    private readonly dependencies: SocketDependencies,
     private readonly socket: Socket,
   ) {
     this.log = new ConnectionLog(dependencies.logger);
@@ -62,8 +67,13 @@ export class SetrackerSocket {
     this.socket.destroy();
   }
 
+  handleFault(fault: Fault): void {
+    this.log.recordFault(fault);
+    if (isFatalFault(fault)) this.destroy();
+  }
+
   runTimers(now: Date): void {
-    if (this.deadline > now) void this.identity?.session.then((session) => session?.runTimers(now));
+    if (this.deadline > now) void this.sessionOpened?.then((session) => session?.runTimers(now));
     else if (this.socket.writable) this.handleFault('idle_timeout');
     else this.destroy();
   }
@@ -85,15 +95,17 @@ export class SetrackerSocket {
   private async handleFrame(frame: Frame): Promise<void> {
     if (!this.socket.writable) return;
     this.deadline = this.calculateDeadline(IDLE_TIMEOUT_MS);
-    this.identity ??= { wireId: frame.wireId, session: this.openSession(frame) };
-    if (frame.wireId === this.identity.wireId) await (await this.identity.session)?.handleFrame(frame);
+    this.sessionOpened ??= this.openSession(frame);
+    const session = await this.sessionOpened;
+    if (!session) return;
+    if (session.wireIds.includes(frame.wireId)) await session.handleFrame(frame);
     else this.handleFault('changed_id');
   }
 
   private async openSession(firstFrame: Frame): Promise<WatchSession | null> {
     try {
-      const imei = await this.dependencies.findImei(firstFrame.wireId);
-      if (imei !== null) return openWatchSession(this.dependencies, this, imei, firstFrame);
+      const session = await this.dependencies.openSession(this, firstFrame);
+      if (session) return session;
       this.handleFault('unknown_id');
     } catch (error) {
       this.log.recordError(error);
@@ -104,12 +116,7 @@ export class SetrackerSocket {
 
   private async closeSession(): Promise<void> {
     await this.chunksHandled;
-    (await this.identity?.session)?.close();
-  }
-
-  private handleFault(fault: Fault): void {
-    this.log.recordFault(fault);
-    if (isFatalFault(fault)) this.destroy();
+    (await this.sessionOpened)?.close();
   }
 
   private calculateDeadline(timeoutMs: number): Date {

@@ -1,5 +1,4 @@
 import type { SettingsDocument } from '@family-safety/contract/watch-settings';
-import pLimit from 'p-limit';
 import type { Clock } from '../../clock';
 import type { CommandOutcome, CommandQueue } from './command-queue';
 import {
@@ -12,7 +11,6 @@ import {
 
 /** Sends the settings of one connection. A watch knows no daylight-saving rules, so it also gets each new UTC offset. */
 export class SettingsSender {
-  private readonly runSequentially = pLimit(1);
   private newestSettings?: SettingsDocument;
   private sentZone?: { timeZone: string; offsetHours: number };
 
@@ -21,10 +19,17 @@ export class SettingsSender {
     private readonly commands: CommandQueue,
   ) {}
 
-  /** The outcome is `accepted` if the watch has echoed every part. A document that a newer one overtakes is not sent. */
-  sendSettings(settings: SettingsDocument): Promise<CommandOutcome> {
+  /** The outcome is `accepted` if the watch has echoed every part. */
+  async sendSettings(settings: SettingsDocument): Promise<CommandOutcome> {
+    const now = this.clock.now();
     this.newestSettings = settings;
-    return this.runSequentially(() => (settings === this.newestSettings ? this.sendParts(settings) : 'unanswered'));
+    this.sentZone = { timeZone: settings.timeZone, offsetHours: getUtcOffsetHours(settings.timeZone, now) };
+    const pendingOutcomes = encodeSettingsParts(settings, now).map((part) => this.sendPart(part));
+    void this.commands.send(encodeOptionalCommands(settings));
+
+    const outcomes = await Promise.all(pendingOutcomes);
+    if (outcomes.includes('refused')) return 'refused';
+    return outcomes.includes('unanswered') ? 'unanswered' : 'accepted';
   }
 
   /** The offset can have changed while the watch was offline, so each connection starts with it. */
@@ -43,19 +48,11 @@ export class SettingsSender {
     void this.sendPart(encodeUtcOffset(offsetHours));
   }
 
-  private async sendParts(settings: SettingsDocument): Promise<CommandOutcome> {
-    const now = this.clock.now();
-    this.sentZone = { timeZone: settings.timeZone, offsetHours: getUtcOffsetHours(settings.timeZone, now) };
-    const pendingOutcomes = encodeSettingsParts(settings, now).map((part) => this.sendPart(part));
-    for (const command of encodeOptionalCommands(settings)) void this.commands.send([command]);
-
-    const outcomes = await Promise.all(pendingOutcomes);
-    if (outcomes.includes('refused')) return 'refused';
-    return outcomes.includes('unanswered') ? 'unanswered' : 'accepted';
-  }
-
   private async sendPart({ commands, fallbackCommands }: SettingsPart): Promise<CommandOutcome> {
+    const settings = this.newestSettings;
     const outcome = await this.commands.send(commands);
-    return outcome === 'unanswered' && fallbackCommands ? this.commands.send(fallbackCommands) : outcome;
+    // The echo of an outdated fallback could be mistaken for that of the newer document's command.
+    const isOutdated = settings !== this.newestSettings;
+    return outcome === 'unanswered' && fallbackCommands && !isOutdated ? this.commands.send(fallbackCommands) : outcome;
   }
 }

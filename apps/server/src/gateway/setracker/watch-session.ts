@@ -1,5 +1,5 @@
 import { addMilliseconds, MINUTE_MS } from '@family-safety/contract/time';
-import { createSecretlessIdentity } from '../../features/devices/watch-identity';
+import { createSecretlessIdentity, deriveShortId } from '../../features/devices/watch-identity';
 import { CommandQueue } from './command-queue';
 import type { ConnectionLog } from './connection-log';
 import { DownlinkSender } from './downlink-sender';
@@ -20,6 +20,8 @@ interface SessionSocket {
 
 /** The protocol state of a socket whose watch is known. */
 export interface WatchSession {
+  /** The two forms of the watch's id. */
+  wireIds: string[];
   /** Never rejects. */
   handleFrame(frame: Frame): Promise<void>;
   runTimers(now: Date): void;
@@ -48,13 +50,15 @@ export function openWatchSession(
   let nextOffsetCheckAt = clock.now();
 
   return {
+    wireIds: [imei, deriveShortId(imei)],
+
     async handleFrame(frame) {
       const reply = await receiver.receive(frame);
       if (reply !== null) socket.write(encodeFrame(frame, reply));
     },
 
     runTimers(now) {
-      commands.expireCommands(now);
+      commands.runTimers(now);
       if (nextOffsetCheckAt > now) return;
       nextOffsetCheckAt = addMilliseconds(now, OFFSET_CHECK_INTERVAL_MS);
       settingsSender.refreshOffset();
