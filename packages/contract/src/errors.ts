@@ -35,6 +35,7 @@ export const ERROR_STATUSES = {
   bind_code_incorrect: 400,
   bind_code_not_sent: 409,
   bind_request_closed: 409,
+  bind_locked: 429,
   unsupported_by_watch: 409,
 
   command_limit_reached: 409,

@@ -42,6 +42,7 @@ const USER_ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   bind_code_incorrect: "That code isn't right. Check the newest message on the watch.",
   bind_code_not_sent: "The watch hasn't connected yet, so it has no code to show.",
   bind_request_closed: 'This code no longer works. Start again to get a new one.',
+  bind_locked: 'Too many wrong codes were tried for this watch. Try again tomorrow.',
   unsupported_by_watch: "This kind of watch can't do that.",
   device_limit_reached: `A family can have up to ${MAX_DEVICES_PER_FAMILY} watches.`,
   device_not_bound: "This watch hasn't joined your family yet.",

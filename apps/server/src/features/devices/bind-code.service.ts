@@ -4,6 +4,7 @@ import { AppError } from '../../app-error';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
+import { insertBindCodeFailure, requireBindAttemptsLeft } from './bind-code-failures';
 import { completeBindRequest, failBindRequest, isBindRequestOverdue, lockBindRequest } from './bind-outcome';
 import { publishBindCancellation, publishDeviceChanges } from './device-events';
 import { updateDeviceRow } from './devices.queries';
@@ -20,10 +21,12 @@ async function lockCodeRequest(transaction: Transaction, deviceRequest: DeviceRe
     throw new AppError('bind_request_closed', `No open bind request with a code: deviceId=${device.id}`);
   if (!request.isBindCodeSent)
     throw new AppError('bind_code_not_sent', `Watch has not connected to receive its code: deviceId=${device.id}`);
+  await requireBindAttemptsLeft(transaction, request.imei, now);
   return request;
 }
 
-async function recordFailedAttempt(transaction: Transaction, request: DeviceRow): Promise<void> {
+async function recordFailedAttempt(transaction: Transaction, request: DeviceRow, now: Date): Promise<void> {
+  await insertBindCodeFailure(transaction, request.imei, now);
   const bindAttemptCount = request.bindAttemptCount + 1;
   await updateDeviceRow(transaction, request.id, { bindAttemptCount });
   if (bindAttemptCount < MAX_BIND_CODE_ATTEMPTS) return;
@@ -41,7 +44,7 @@ export async function submitBindCode(
   const boundDevice = await runTransaction(database, async (transaction) => {
     const request = await lockCodeRequest(transaction, deviceRequest, now);
     if (request.bindCode !== code) {
-      await recordFailedAttempt(transaction, request);
+      await recordFailedAttempt(transaction, request, now);
       return null;
     }
     await publishEvents(transaction, [{ type: 'bind_code_accepted', imei: request.imei, protocol: request.protocol }]);

@@ -1,16 +1,18 @@
 import { MAX_BIND_CODE_ATTEMPTS, type Device } from '@family-safety/contract/devices';
-import { MINUTE_MS } from '@family-safety/contract/time';
+import { DAY_MS, MINUTE_MS } from '@family-safety/contract/time';
 import { CLOSE_CODES } from '@family-safety/contract/transport';
 import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
 import { afterAll, describe, expect, test } from 'vitest';
 import { buildDeviceInput } from '../../../test/factories';
 import { findFreePort } from '../../../test/find-free-port';
 import { openRawWatch } from '../../../test/raw-watch';
+import { findTablesContaining } from '../../../test/scan-storage';
 import { createFamilyAdmin, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
 import { startSecretlessGateway } from '../../../test/secretless-watch';
 import { startTestServer } from '../../../test/test-server';
 import { addSettingsItem, SETTINGS_ITEM_INPUTS } from '../../../test/watch-settings';
 import { resolveWireId } from './authenticate-watch';
+import { MAX_DAILY_BIND_CODE_FAILURES } from './bind-code-failures';
 import { deriveShortId } from './watch-identity';
 
 type AdminDevice = Pick<FamilyWithWatch, 'admin' | 'devicePath'>;
@@ -31,8 +33,8 @@ async function requestBinding(imei = buildDeviceInput().imei) {
   return { admin, imei, devicePath: `/v1/devices/${id}` };
 }
 
-async function receiveCode() {
-  const request = await requestBinding();
+async function receiveCode(imei?: string) {
+  const request = await requestBinding(imei);
   const watch = await gateway.connectWatch(request.imei);
   const { id: commandId, code } = await watch.takeBindCommand();
   return { ...request, watch, commandId, code, wrongCode: code === '000000' ? '000001' : '000000' };
@@ -149,6 +151,57 @@ describe('the code', () => {
     await watch.connection.receive({ type: 'ack', ack: commandId, ok: true });
 
     expect(await admin.get(devicePath)).toMatchObject({ bindState: 'pending' });
+  });
+});
+
+describe('the daily limit of wrong codes', () => {
+  /** Each request comes from a new family, which is then deleted. Returns the watch's IMEI. */
+  async function postWrongCodes(failureCount: number) {
+    const { imei } = buildDeviceInput();
+    for (let remainingCount = failureCount; remainingCount > 0; remainingCount -= MAX_BIND_CODE_ATTEMPTS) {
+      const request = await receiveCode(imei);
+      const length = Math.min(remainingCount, MAX_BIND_CODE_ATTEMPTS);
+      await Promise.all(Array.from({ length }, () => postCode(request, request.wrongCode)));
+      await request.admin.delete('/v1/family');
+    }
+    return imei;
+  }
+
+  test('refuses the correct code of an open request', async () => {
+    const request = await receiveCode(await postWrongCodes(MAX_DAILY_BIND_CODE_FAILURES - 1));
+    await postCode(request, request.wrongCode);
+
+    const response = await postCode(request, request.code);
+
+    expect(response.errorCode).toBe('bind_locked');
+  });
+
+  test('refuses a new request for any IMEI with the same short id', async () => {
+    const imei = `1111${deriveShortId(await postWrongCodes(MAX_DAILY_BIND_CODE_FAILURES))}1`;
+    const admin = await createFamilyAdmin(server);
+
+    const response = await admin.request('POST', '/v1/devices', buildDeviceInput({ imei, protocol: 'setracker' }));
+
+    expect(response.errorCode).toBe('bind_locked');
+  });
+
+  test('ends after a day', async () => {
+    const imei = await postWrongCodes(MAX_DAILY_BIND_CODE_FAILURES);
+    await server.clock.advance(DAY_MS);
+    const request = await receiveCode(imei);
+
+    const response = await postCode(request, request.code);
+
+    expect(response.body).toMatchObject({ bindState: 'bound' });
+  });
+
+  test("stores the watch's id for only a day", async () => {
+    const imei = await postWrongCodes(1);
+
+    await server.clock.advance(DAY_MS);
+    await server.retention.runTasks();
+
+    expect(await findTablesContaining(server, [deriveShortId(imei)])).toEqual([]);
   });
 });
 

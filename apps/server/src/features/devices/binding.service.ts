@@ -15,6 +15,7 @@ import {
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
 import { lockFamilyRow } from '../family/family.queries';
+import { requireBindAttemptsLeft } from './bind-code-failures';
 import { generateBindCode } from './bind-code.service';
 import { failBindRequest, isBindRequestOverdue } from './bind-outcome';
 import {
@@ -70,6 +71,7 @@ async function createBindRequest(transaction: Transaction, input: NewBindRequest
   }
 
   const { bindMethod, bindTimeoutMs } = getCapabilities(newRequest);
+  if (bindMethod === 'code') await requireBindAttemptsLeft(transaction, input.imei, now);
   const request = await insertDevice(transaction, {
     ...newRequest,
     bindState: 'pending',

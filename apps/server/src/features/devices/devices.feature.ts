@@ -1,5 +1,6 @@
 import { createBatchQueue } from '../../batch-queue';
 import type { ServerContext } from '../../server-context';
+import { deleteOldBindCodeFailures } from './bind-code-failures';
 import { registerBindingRoutes } from './binding.routes';
 import { deleteFailedBindRequests, expireBindRequests } from './binding.service';
 import { registerDeviceRoutes } from './devices.routes';
@@ -38,5 +39,6 @@ export function registerDevices(context: ServerContext): void {
   scheduler.addTask('expireBindRequests', (now) => expireBindRequests(database, now));
   scheduler.addTask('expirePresence', (now) => expirePresence(database, now));
   retention.addTask('deleteFailedBindRequests', (now) => deleteFailedBindRequests(database, now));
+  retention.addTask('deleteOldBindCodeFailures', (now) => deleteOldBindCodeFailures(database, now));
   retention.addTask('deleteExpiredClaims', (now) => deleteExpiredClaims(database, now));
 }

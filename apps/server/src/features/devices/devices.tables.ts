@@ -101,6 +101,17 @@ export const devices = pgTable(
 );
 export type DeviceRow = typeof devices.$inferSelect;
 
+/** One row for each incorrect bind code. It outlasts its request and its family, so that neither resets the limit. */
+export const bindCodeFailures = pgTable(
+  'bind_code_failures',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    shortId: text().notNull(),
+    createdAt: timestamptz().notNull(),
+  },
+  (table) => [index().on(table.shortId)],
+);
+
 /** The open connections of unbound watches, in every process. Binding fails if an IMEI's claims differ in secret. */
 export const imeiClaims = pgTable(
   'imei_claims',

@@ -20,7 +20,7 @@ import { RECORD_SETS_BY_FILE_NAME } from './record-sets';
 const PROFILE_TABLES = ['devices', 'families', 'memberships', 'notification_settings', 'sessions', 'users'];
 
 const INTERNAL_TABLES = {
-  credentials: ['imei_claims', 'invite_failures', 'push_tokens', 'sign_in_challenges'],
+  credentials: ['bind_code_failures', 'imei_claims', 'invite_failures', 'push_tokens', 'sign_in_challenges'],
   deliveryState: ['call_signals', 'push_deliveries', 'push_tickets', 'read_markers', 'sos_escalations', 'sos_uplinks'],
   rawReadings: ['step_counters'],
   publicMapData: ['places', 'street_points'],
