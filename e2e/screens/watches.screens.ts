@@ -75,7 +75,7 @@ setrackerTest('binding by text message and code', async ({ server, openApp, adva
   await captureText(page, "That code isn't right", 'setracker-bind-code');
 });
 
-setrackerTest('a watch with fewer capabilities', async ({ server, openApp, previewUrl }) => {
+setrackerTest('a watch with fewer capabilities', async ({ server, openApp, previewUrl, advanceTime }) => {
   const family = await createFamilyWithWatch(server, { simNumber: SIM_NUMBER });
   const { admin, watch, deviceId, devicePath } = family;
   await watch.reportLocation();
@@ -104,4 +104,10 @@ setrackerTest('a watch with fewer capabilities', async ({ server, openApp, previ
   }
   await pressButton(page, 'Details');
   await captureText(page, 'Others could look in', 'setracker-encryption');
+
+  await advanceTime(2 * MINUTE_MS);
+  await page.goto(`${previewUrl}/settings`);
+  await pressButton(page, "Mai's watch");
+  await pressButton(page, 'Unbind watch');
+  await captureText(page, 'It will keep your contacts', 'setracker-unbind-offline');
 });

@@ -123,6 +123,12 @@ CREATE TABLE "commands" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "bind_code_failures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"short_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"family_id" uuid NOT NULL,
@@ -412,6 +418,7 @@ CREATE INDEX "read_markers_device_id_index" ON "read_markers" USING btree ("devi
 CREATE INDEX "commands_device_id_sequence_index" ON "commands" USING btree ("device_id","sequence");--> statement-breakpoint
 CREATE INDEX "commands_requested_by_index" ON "commands" USING btree ("requested_by");--> statement-breakpoint
 CREATE INDEX "commands_expires_at_index" ON "commands" USING btree ("expires_at") WHERE state IN ('queued', 'sent');--> statement-breakpoint
+CREATE INDEX "bind_code_failures_short_id_index" ON "bind_code_failures" USING btree ("short_id");--> statement-breakpoint
 CREATE INDEX "devices_family_id_index" ON "devices" USING btree ("family_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "devices_active_imei_unique" ON "devices" USING btree ("imei","bind_state") WHERE bind_state IN ('pending', 'bound');--> statement-breakpoint
 CREATE INDEX "devices_short_id_index" ON "devices" USING btree (substr(imei, 5, 10));--> statement-breakpoint

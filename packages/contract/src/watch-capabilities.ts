@@ -12,6 +12,8 @@ export interface WatchCapabilities {
   /** `prompt`: the wearer confirms on the watch. `code`: the watch is set up by SMS, and shows a code to type in. */
   bindMethod: 'prompt' | 'code';
   bindTimeoutMs: number;
+  /** Whether a watch that was unbound while offline erases the family's settings at its next connection. */
+  hasErasureOnReconnect: boolean;
   /** Voice and video calls through the server. Without them, a call dials `simNumber`. */
   hasInAppCalls: boolean;
   hasReadReceipts: boolean;
@@ -40,6 +42,7 @@ export const WATCH_CAPABILITIES: Record<WatchProtocol, WatchCapabilities> = {
     hasShortId: false,
     bindMethod: 'prompt',
     bindTimeoutMs: BIND_TIMEOUT_MS,
+    hasErasureOnReconnect: true,
     hasInAppCalls: true,
     hasReadReceipts: true,
     hasSleepAndExercise: true,
@@ -59,6 +62,7 @@ export const WATCH_CAPABILITIES: Record<WatchProtocol, WatchCapabilities> = {
     bindMethod: 'code',
     // These watches take up to 8 minutes to connect to a new server address.
     bindTimeoutMs: 15 * MINUTE_MS,
+    hasErasureOnReconnect: false,
     hasInAppCalls: false,
     hasReadReceipts: false,
     hasSleepAndExercise: false,

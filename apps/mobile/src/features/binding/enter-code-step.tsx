@@ -43,7 +43,7 @@ export function EnterCodeStep({ device }: DeviceProps): ReactNode {
       stepNumber={3}
       device={device}
       title="Type the watch's code"
-      message={`It's in the newest message on the watch. You have ${MAX_BIND_CODE_ATTEMPTS} tries in all.`}
+      message={`See its newest message. You have ${MAX_BIND_CODE_ATTEMPTS} tries.`}
       footer={
         <>
           <ErrorBanner error={form.submitError} />

@@ -17,7 +17,7 @@ export function PendingStatus({ device }: DeviceProps): ReactNode {
       <ListCard>
         <ListRow
           leading={<IconTile icon={Hourglass} tone="primary" />}
-          title={device.isBindCodeSent ? 'Waiting for the code' : 'Waiting for the watch'}
+          title={device.isBindCodeSent ? 'Code sent to the watch' : 'Waiting for the watch'}
           subtitle={describeImei(device.imei)}
           trailing={<BindCountdown device={device} />}
         />

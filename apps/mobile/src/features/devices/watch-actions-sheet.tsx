@@ -13,6 +13,7 @@ import { useShowToast } from '../../design/toast';
 import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
 import type { DeviceProps } from './device-route';
 import { useDeleteDeviceMutation } from './devices.api';
+import { getErasureWarning } from './erasure-warning';
 
 interface SheetProps extends DeviceProps {
   onClose: () => void;
@@ -63,7 +64,14 @@ export function WatchActionsSheet({
   );
 }
 
-function UnbindSheet({ device: { id, childName }, onClose }: SheetProps): ReactNode {
+function describeUnbinding(device: Device): string {
+  const consequence = `This erases ${device.childName}'s locations, safe zones, chat, photos, health and points for good. To keep them, choose Replace watch instead.`;
+  const warning = getErasureWarning(device);
+  return warning ? `${consequence}\n\n${warning.title}. ${warning.subtitle}` : consequence;
+}
+
+function UnbindSheet({ device, onClose }: SheetProps): ReactNode {
+  const { id, childName } = device;
   const [deleteDevice] = useDeleteDeviceMutation();
   const showToast = useShowToast();
 
@@ -75,7 +83,7 @@ function UnbindSheet({ device: { id, childName }, onClose }: SheetProps): ReactN
   return (
     <ConfirmRequestSheet
       title={`Unbind ${childName}'s watch?`}
-      message={`This erases ${childName}'s locations, safe zones, chat, photos, health and points for good. To keep them, choose Replace watch instead.`}
+      message={describeUnbinding(device)}
       confirmLabel="Unbind and erase"
       sendRequest={unbindWatch}
       onClose={onClose}

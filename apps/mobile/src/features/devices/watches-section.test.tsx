@@ -42,6 +42,14 @@ test('Unbind says that the records are erased before it sends a request', async 
   expect(server.getRequests(UNBIND_ROUTE)).toEqual([]);
 });
 
+test('Unbind says that an offline SeTracker watch keeps its contacts', async () => {
+  await selectWatch({ 'GET /v1/devices': { items: [buildDevice({ protocol: 'setracker', online: false })] } });
+
+  await pressButton(/^Unbind watch/);
+
+  expect(screen.getByText(/It will keep your contacts and SOS numbers/)).toBeOnTheScreen();
+});
+
 test('a failed Unbind keeps the dialog open, with the reason', async () => {
   await selectWatch({ [UNBIND_ROUTE]: respondWithError('forbidden') });
   await pressButton(/^Unbind watch/);

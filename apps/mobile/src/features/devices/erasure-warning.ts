@@ -1,0 +1,21 @@
+import type { Device } from '@family-safety/contract/devices';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { Fact } from '../../design/fact-list';
+import { useBoundDevices } from './use-bound-devices';
+
+/** Returns null if unbinding `device` now also erases the settings on its watch. */
+export function getErasureWarning(device: Device): Fact | null {
+  if (device.online || getCapabilities(device).hasErasureOnReconnect) return null;
+  return {
+    icon: WifiOff,
+    tone: 'warning',
+    title: `${device.childName}'s watch is offline`,
+    subtitle: "It will keep your contacts and SOS numbers. Wait until it's online, or reset it afterwards.",
+  };
+}
+
+export function useErasureWarnings(): Fact[] {
+  const { devices = [] } = useBoundDevices();
+  return devices.flatMap((device) => getErasureWarning(device) ?? []);
+}
