@@ -189,6 +189,14 @@ describe('the end of a membership', () => {
     });
   });
 
+  test('deleting the family warns of an offline watch that would keep its contacts', async () => {
+    const device = buildDevice({ protocol: 'setracker', online: false });
+
+    await renderScreen('/settings/delete-family', { 'GET /v1/devices': { items: [device] } });
+
+    expect(screen.getByText(/^It will keep your contacts/)).toBeOnTheScreen();
+  });
+
   test('deleting the family opens Create or Join', async () => {
     await renderScreen('/settings/delete-family', { 'DELETE /v1/family': null });
 
