@@ -12,8 +12,7 @@ export function addMilliseconds(instant: Date, durationMs: number): Date {
 
 /** Rejects a day that its month does not have, such as 2027-02-30, which `Date` would roll over into March. */
 export function isExistingDate(isoDate: string): boolean {
-  const date = new Date(`${isoDate}T00:00:00Z`);
-  return !Number.isNaN(date.getTime()) && date.toISOString().startsWith(isoDate);
+  return new Date(isoDate).getUTCDate() === Number(isoDate.slice(8));
 }
 
 function isIanaTimeZone(timeZone: string): boolean {

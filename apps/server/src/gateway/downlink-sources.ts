@@ -1,9 +1,11 @@
 import type { Downlink } from '@family-safety/contract/watch-protocol';
 import type { BoundWatch } from '../features/devices/watch-identity';
+import type { DownlinkSourceName } from '../realtime/events';
 import { SetMultimap } from '../set-multimap';
 
 /** A feature that stores messages for watches. */
 export interface DownlinkSource {
+  name: DownlinkSourceName;
   /** Returns the stored downlinks that have not been sent on `watch.connectionId`, and records that they now have. */
   takeDownlinks: (watch: BoundWatch, now: Date) => Promise<Downlink[]>;
   /** Selects, in one query, those of `deviceIds` that may have a downlink for a new connection. */

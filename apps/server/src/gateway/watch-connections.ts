@@ -51,8 +51,9 @@ export class WatchConnections {
   }
 
   private subscribeToEvents(events: EventListener): void {
-    events.subscribe('downlink_pending', ({ imei }) => {
-      for (const connection of this.byImei.get(imei)) void connection.sendPendingDownlinks();
+    events.subscribe('downlink_pending', ({ imei, sourceName }) => {
+      const sources = this.dependencies.downlinks.sources.filter(({ name }) => !sourceName || name === sourceName);
+      for (const connection of this.byImei.get(imei)) void connection.sendPendingDownlinks(sources);
     });
     events.subscribe('watch_event', ({ imei, deviceId, event }) => {
       for (const { isAuthenticated, watch, transport } of this.byImei.get(imei)) {

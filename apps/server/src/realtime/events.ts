@@ -8,6 +8,8 @@ export const EVENT_CHANNEL = 'server_events';
 /** PostgreSQL aborts the transaction when a `NOTIFY` payload has 8,000 bytes or more. */
 export const MAX_PAYLOAD_BYTES = 7999;
 
+export type DownlinkSourceName = 'calls' | 'chat' | 'commands' | 'rewards' | 'watch-settings';
+
 /** A notification from one server process to all of them, itself included. Events are not durable. */
 export type ServerEvent =
   /** Forwarded to the app sockets of the family's members. */
@@ -24,8 +26,8 @@ export type ServerEvent =
   | { type: 'device_changed'; familyId: string; deviceId: string }
   | { type: 'membership_changed'; userId: string; familyId: string | null }
   | { type: 'session_revoked'; userId: string; sessionId: string }
-  /** The process that holds the watch's connection queries its downlink sources. */
-  | { type: 'downlink_pending'; imei: string }
+  /** The process that holds the watch's connection queries the named downlink source, or else all of them. */
+  | { type: 'downlink_pending'; imei: string; sourceName?: DownlinkSourceName }
   | { type: 'bind_requested'; imei: string }
   /** The connections of `imei` that speak `protocol` become bound without reconnecting. The others are closed. */
   | { type: 'bind_code_accepted'; imei: string; protocol: WatchProtocol }

@@ -44,7 +44,7 @@ export function relayPhoneFrame(
 
     const event: ServerEvent =
       frame.type === 'call_signal'
-        ? { type: 'downlink_pending', imei: device.imei }
+        ? { type: 'downlink_pending', imei: device.imei, sourceName: 'calls' }
         : { type: 'watch_event', imei: device.imei, deviceId: device.id, event: frame };
     await publishEvents(transaction, [event]);
   });

@@ -19,6 +19,7 @@ export function registerCalls(context: ServerContext): void {
   uplinks.addHandler('call_signal', (watch, frame, now) => relayWatchFrame(database, watch, frame, now));
   uplinks.addHandler('call_heartbeat', (watch, frame, now) => relayWatchFrame(database, watch, frame, now));
   downlinks.addSource({
+    name: 'calls',
     takeDownlinks: (watch, now) => takeCallDownlinks(dependencies, watch, now),
     listPendingDevices: (deviceIds) => listDevicesWithOpenCall(database, deviceIds),
   });

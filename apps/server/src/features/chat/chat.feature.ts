@@ -9,6 +9,7 @@ export function registerChat({ httpServer, database, fileStorage, jobs, uplinks,
   registerChatRoutes(httpServer, dependencies);
   registerWatchChatRoutes(httpServer, dependencies);
   downlinks.addSource({
+    name: 'chat',
     takeDownlinks: (watch) => takeUndeliveredMessages(database, watch),
     listPendingDevices: (deviceIds) => listDevicesWithUndeliveredMessages(database, deviceIds),
   });

@@ -49,7 +49,8 @@ export function postMessage(
     if (!message) return getRepeatedMessage(transaction, envelope);
 
     if (mediaFile) await attachMedia(transaction, mediaFile, { deviceId: device.id, familyId: device.familyId });
-    if (envelope.userId !== null) await publishEvents(transaction, [{ type: 'downlink_pending', imei: device.imei }]);
+    if (envelope.userId !== null)
+      await publishEvents(transaction, [{ type: 'downlink_pending', imei: device.imei, sourceName: 'chat' }]);
     await enqueuePushes(transaction, jobs, [buildMessagePush(device, message)]);
     return message;
   });

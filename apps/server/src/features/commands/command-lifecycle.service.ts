@@ -47,7 +47,7 @@ export async function queueCommand(
   });
   await publishEvents(transaction, [
     buildUpdateEvent(device.familyId, command),
-    { type: 'downlink_pending', imei: device.imei },
+    { type: 'downlink_pending', imei: device.imei, sourceName: 'commands' },
   ]);
   return command;
 }

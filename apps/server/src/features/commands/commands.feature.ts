@@ -14,6 +14,7 @@ export function registerCommands({
 }: ServerContext): void {
   registerCommandRoutes(httpServer, database);
   downlinks.addSource({
+    name: 'commands',
     takeDownlinks: (watch, now) => takePendingCommands(database, watch, now),
     listPendingDevices: (deviceIds) => listDevicesWithOpenCommands(database, deviceIds),
   });

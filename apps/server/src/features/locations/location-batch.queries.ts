@@ -5,6 +5,11 @@ import type { MovementWithBattery } from '../device-status/track-movement-batter
 import type { BatchDevice } from './device-movement';
 import type { LocationPointRow } from './locations.tables';
 
+/** Formats an array parameter without the driver's escaping, which UUIDs, numbers and enum values do not need. */
+function formatArray<Row>(rows: Row[], getValue: (row: Row) => string | number | boolean | null | undefined): string {
+  return `{${rows.map((row) => getValue(row) ?? 'NULL').join()}}`;
+}
+
 /** Locks the devices in id order, which prevents deadlocks between batches. Skips devices that are no longer bound. */
 export async function lockBoundDevices(transaction: Transaction, deviceIds: string[]): Promise<BatchDevice[]> {
   const { rows } = await transaction.$client.query<BatchDevice>({
@@ -18,7 +23,7 @@ export async function lockBoundDevices(transaction: Transaction, deviceIds: stri
       WHERE id = ANY($1::uuid[]) AND bind_state = 'bound'
       ORDER BY id
       FOR NO KEY UPDATE`,
-    values: [deviceIds],
+    values: [formatArray(deviceIds, String)],
   });
   return rows;
 }
@@ -28,16 +33,18 @@ export async function insertPoints(transaction: Transaction, points: LocationPoi
     name: 'insert_points',
     text: `
       INSERT INTO location_points (device_id, recorded_at, lat, lng, accuracy_m, battery_pct, source)
-      SELECT * FROM unnest($1::uuid[], $2::timestamptz[], $3::float8[], $4::float8[], $5::int[], $6::smallint[], $7::text[])
+      SELECT device_id, to_timestamp(recorded_at_ms / 1000), lat, lng, accuracy_m, battery_pct, source
+      FROM unnest($1::uuid[], $2::float8[], $3::float8[], $4::float8[], $5::int[], $6::smallint[], $7::text[])
+        AS point(device_id, recorded_at_ms, lat, lng, accuracy_m, battery_pct, source)
       ON CONFLICT DO NOTHING`,
     values: [
-      points.map((point) => point.deviceId),
-      points.map((point) => point.recordedAt.toISOString()),
-      points.map((point) => point.lat),
-      points.map((point) => point.lng),
-      points.map((point) => point.accuracyM),
-      points.map((point) => point.batteryPct),
-      points.map((point) => point.source),
+      formatArray(points, (point) => point.deviceId),
+      formatArray(points, (point) => point.recordedAt.getTime()),
+      formatArray(points, (point) => point.lat),
+      formatArray(points, (point) => point.lng),
+      formatArray(points, (point) => point.accuracyM),
+      formatArray(points, (point) => point.batteryPct),
+      formatArray(points, (point) => point.source),
     ],
   });
 }
@@ -51,20 +58,21 @@ export async function updateMovedDevices(
     name: 'update_moved_devices',
     text: `
       UPDATE devices
-      SET last_recorded_at = movement.recorded_at,
+      SET last_recorded_at = to_timestamp(movement.recorded_at_ms / 1000),
           battery_pct = movement.battery_pct,
           battery_recorded_at = to_timestamp(movement.battery_recorded_at_ms / 1000),
           is_battery_low = movement.is_battery_low,
           last_seen_at = $6
-      FROM unnest($1::uuid[], $2::timestamptz[], $3::smallint[], $4::float8[], $5::boolean[])
-        AS movement(device_id, recorded_at, battery_pct, battery_recorded_at_ms, is_battery_low)
-      WHERE id = movement.device_id`,
+      FROM unnest($1::uuid[], $2::float8[], $3::smallint[], $4::float8[], $5::boolean[])
+        AS movement(device_id, recorded_at_ms, battery_pct, battery_recorded_at_ms, is_battery_low)
+      -- The second condition keeps the planner from scanning the whole table for the join.
+      WHERE id = movement.device_id AND id = ANY($1::uuid[])`,
     values: [
-      movements.map(({ device }) => device.id),
-      movements.map(({ newPoints }) => newPoints.at(-1)?.recordedAt.toISOString()),
-      movements.map(({ battery }) => battery.batteryPct),
-      movements.map(({ battery }) => battery.batteryRecordedAtMs),
-      movements.map(({ battery }) => battery.isBatteryLow),
+      formatArray(movements, ({ device }) => device.id),
+      formatArray(movements, ({ newPoints }) => newPoints.at(-1)?.recordedAt.getTime()),
+      formatArray(movements, ({ battery }) => battery.batteryPct),
+      formatArray(movements, ({ battery }) => battery.batteryRecordedAtMs),
+      formatArray(movements, ({ battery }) => battery.isBatteryLow),
       now,
     ],
   });

@@ -12,7 +12,7 @@ import { collectMovements } from './device-movement';
 import { insertPoints, lockBoundDevices, updateMovedDevices } from './location-batch.queries';
 import type { LocationPointRow } from './locations.tables';
 
-const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 1000;
 
 interface LocationPipeline extends Omit<BatchQueue<LocationPointRow>, 'drain'> {
   /** Processes the remaining batches, without retries. */

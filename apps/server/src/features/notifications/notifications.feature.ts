@@ -1,3 +1,4 @@
+import { createBatchQueue } from '../../batch-queue';
 import type { ServerContext } from '../../server-context';
 import { listChildAlerts } from './alert-pushes.queries';
 import { buildAlertPushes } from './build-alert-pushes';
@@ -6,6 +7,12 @@ import { registerNotificationRoutes } from './notifications.routes';
 import { createDeliveries, type AddressedPush } from './push-deliveries.service';
 import { createPushDispatcher } from './push-dispatcher';
 import { deleteOldDeliveries, processDueReceipts } from './push-results.service';
+
+const MAX_JOBS_PER_BATCH = 10;
+
+function addressFamilyPush({ familyId, exceptUserId, title, body, data }: FamilyPush): AddressedPush {
+  return { familyId, exceptUserId, content: { kind: data.type, title, body, data } };
+}
 
 export async function registerNotifications(context: ServerContext): Promise<void> {
   const { httpServer, database, clock, jobs, scheduler, retention, addShutdownStep } = context;
@@ -16,18 +23,18 @@ export async function registerNotifications(context: ServerContext): Promise<voi
     await dispatcher.dispatch();
   }
 
-  function deliverFamilyPush({ familyId, exceptUserId, title, body, data }: FamilyPush): Promise<void> {
-    return deliverPushes([{ familyId, exceptUserId, content: { kind: data.type, title, body, data } }]);
-  }
+  // The jobs of one poll share their queries. Run separately, they would occupy the whole pool and delay new alerts.
+  const pushQueue = createBatchQueue(MAX_JOBS_PER_BATCH, deliverPushes);
+  const alertQueue = createBatchQueue<string[]>(MAX_JOBS_PER_BATCH, async (alertIdLists) =>
+    deliverPushes(buildAlertPushes(await listChildAlerts(database, alertIdLists.flat()))),
+  );
 
   registerNotificationRoutes(httpServer, database, dispatcher);
   scheduler.addTask('dispatchDuePushes', () => dispatcher.dispatch());
   scheduler.addTask('processDueReceipts', (now) => processDueReceipts(context, now));
   retention.addTask('deleteOldDeliveries', (now) => deleteOldDeliveries(database, now));
   addShutdownStep(() => dispatcher.stop());
-  await jobs.addWorker(URGENT_PUSH_JOB, deliverFamilyPush);
-  await jobs.addWorker(PUSH_JOB, deliverFamilyPush);
-  await jobs.addWorker(ALERT_PUSH_JOB, async ({ alertIds }) =>
-    deliverPushes(buildAlertPushes(await listChildAlerts(database, alertIds))),
-  );
+  await jobs.addWorker(URGENT_PUSH_JOB, (push) => deliverPushes([addressFamilyPush(push)]));
+  await jobs.addWorker(PUSH_JOB, (push) => pushQueue.enqueue(addressFamilyPush(push)));
+  await jobs.addWorker(ALERT_PUSH_JOB, ({ alertIds }) => alertQueue.enqueue(alertIds));
 }

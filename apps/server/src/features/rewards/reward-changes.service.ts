@@ -31,7 +31,7 @@ function changeRewards<Result>(
     const result = await applyChange(transaction, device);
     await publishEvents(transaction, [
       { type: 'family_event', familyId: device.familyId, event: { type: 'rewards_updated', deviceId: device.id } },
-      { type: 'downlink_pending', imei: device.imei },
+      { type: 'downlink_pending', imei: device.imei, sourceName: 'rewards' },
     ]);
     return result;
   });

@@ -6,6 +6,7 @@ import { takePointsEvents } from './take-points-events';
 export function registerRewards({ httpServer, database, downlinks }: ServerContext): void {
   registerRewardRoutes(httpServer, database);
   downlinks.addSource({
+    name: 'rewards',
     takeDownlinks: (watch) => takePointsEvents(database, watch),
     listPendingDevices: (deviceIds) => listDevicesWithAccount(database, deviceIds),
   });

@@ -25,7 +25,7 @@ export async function saveNextVersion(
   });
   await publishEvents(transaction, [
     { type: 'family_event', familyId: device.familyId, event: { type: 'settings_updated', deviceId: device.id } },
-    { type: 'downlink_pending', imei: device.imei },
+    { type: 'downlink_pending', imei: device.imei, sourceName: 'watch-settings' },
   ]);
 }
 

@@ -6,6 +6,7 @@ import { registerWatchSettingsRoutes } from './watch-settings.routes';
 export function registerWatchSettings({ httpServer, database, uplinks, downlinks }: ServerContext): void {
   registerWatchSettingsRoutes(httpServer, database);
   downlinks.addSource({
+    name: 'watch-settings',
     takeDownlinks: (watch) => takePendingSettings(database, watch),
     listPendingDevices: (deviceIds) => listDevicesWithUnsyncedSettings(database, deviceIds),
   });

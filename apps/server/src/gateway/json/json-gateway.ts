@@ -11,6 +11,7 @@ import type { HttpServer } from '../../http/http-server';
 import type { Logger } from '../../logger';
 import { decodeFrameText, sendJsonFrame } from '../../realtime/json-socket';
 import type { AdmitSocket } from '../../realtime/socket-admission';
+import type { PaceFrame } from '../frame-pacer';
 import type { WatchConnection } from '../watch-connection';
 import type { WatchConnections } from '../watch-connections';
 import { decodeUplink, parseFrameText, readUplinkId } from './decode-frame';
@@ -22,6 +23,7 @@ interface JsonGatewayDependencies {
   connections: WatchConnections;
   admitSocket: AdmitSocket;
   logger: Logger;
+  paceFrame: PaceFrame;
 }
 
 /** Returns the answer to the frame, or null for a valid frame without an `id`. */
@@ -42,7 +44,7 @@ async function handleFrame(connection: WatchConnection, text: string, logger: Lo
 function serveSocket(
   socket: WebSocket,
   credentials: WatchCredentials,
-  { connections, logger }: JsonGatewayDependencies,
+  { connections, logger, paceFrame }: JsonGatewayDependencies,
 ): void {
   const connection = connections.add(createWatchIdentity(credentials), {
     send: (downlink) => sendJsonFrame(socket, downlink),
@@ -55,6 +57,7 @@ function serveSocket(
     connection.recordActivity();
     pendingFrameCount += 1;
     if (pendingFrameCount > MAX_PENDING_FRAMES) socket.pause();
+    if (!text.includes('"sos"')) await paceFrame();
     const result = await handleFrame(connection, text, logger);
     if (result) sendJsonFrame(socket, result);
     pendingFrameCount -= 1;
