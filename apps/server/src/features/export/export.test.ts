@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { EXPORT_PATH } from '@family-safety/contract/export';
-import { addMilliseconds } from '@family-safety/contract/time';
+import { addMilliseconds, SECOND_MS } from '@family-safety/contract/time';
 import { getTableName } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { TOWN_CENTER } from '../../../test/factories';
 import { createMarkedFamily } from '../../../test/marked-family';
 import { addFamilyMember, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
@@ -162,6 +162,19 @@ test("signing out ends that session's download", async ({ server, family }) => {
   const response = await family.admin.fetch('GET', EXPORT_PATH);
 
   await family.admin.delete('/v1/auth/sessions/current');
+
+  await expect(response.arrayBuffer()).rejects.toThrow('terminated');
+});
+
+test('losing the LISTEN connection ends a download', async ({ server, family }) => {
+  // The server reconnects at its next tick.
+  onTestFinished(() => server.clock.advance(SECOND_MS));
+  await addMediaFile(server, family, Buffer.alloc(LARGE_FILE_BYTES));
+  const response = await family.admin.fetch('GET', EXPORT_PATH);
+
+  await server.database.execute(
+    "SELECT pg_terminate_backend(pid, timeout => 5000) FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'",
+  );
 
   await expect(response.arrayBuffer()).rejects.toThrow('terminated');
 });

@@ -13,6 +13,8 @@ export class RunningExports {
     events.subscribe('session_revoked', ({ sessionId }) =>
       this.abortMatching((claims) => claims.sessionId === sessionId),
     );
+    // A missed event can be either of the above.
+    events.onInterruption(() => this.abortAll());
   }
 
   add(archive: Readable, claims: SessionClaims): void {
