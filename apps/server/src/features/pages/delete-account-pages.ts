@@ -30,7 +30,7 @@ export const buildIdentifierPage = compilePage<{ identifier?: string }>(
     <dt>What is deleted</dt>
     <dd>Your profile, your signed-in phones and the messages you sent. If you're the only member, your family and all its watch records go too.</dd>
     <dt>What stays</dt>
-    <dd>If your family carries on without you, it keeps the children's records.</dd>
+    <dd>If your family carries on without you, it keeps the children's records. If your number is a contact on a watch, an admin can remove it.</dd>
   </dl>
 </section>`,
 );
