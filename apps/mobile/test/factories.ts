@@ -19,7 +19,7 @@ export function buildInstant(offsetMs = 0) {
 
 export const USER_ID = buildId(9001);
 export const OTHER_USER_ID = buildId(9002);
-export const FAMILY_ID = buildId(9003);
+const FAMILY_ID = buildId(9003);
 export const DEVICE_ID = buildId(9004);
 export const ZONE_ID = buildId(9005);
 

@@ -2,6 +2,7 @@ import type { UplinkOfType, UplinkResult, WatchCommand, WatchEvent } from '@fami
 import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
 import { WatchClient } from '@family-safety/watch-client/watch-client';
 import { WebSocket } from 'ws';
+import type { Clock } from '../src/clock';
 import { TOWN_CENTER } from './factories';
 import { FrameLog } from './frame-log';
 import type { TestServer } from './test-server';
@@ -15,7 +16,7 @@ export class TestWatch {
   private lastReportTimeMs = 0;
 
   constructor(
-    private readonly server: Pick<TestServer, 'url' | 'clock' | 'onStop'>,
+    private readonly server: Pick<TestServer, 'url' | 'onStop'> & { clock: Clock },
     credentials = generateWatchCredentials(),
   ) {
     this.imei = credentials.imei;

@@ -4,7 +4,7 @@ import { api } from '../../store/api';
 
 const HealthDayListSchema = createListSchema(HealthDaySchema);
 
-export const healthApi = api.injectEndpoints({
+const healthApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** The last 7 days. The argument has no date, so one cache entry serves Home on every day. */
     listRecentHealthDays: build.query<HealthDay[], string>({

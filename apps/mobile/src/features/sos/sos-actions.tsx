@@ -1,12 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hand from 'lucide-react-native/icons/hand';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../design/button';
-import { useShowToast } from '../../design/toast';
 import { spacing } from '../../design/tokens';
-import { describeError } from '../../errors/describe-error';
+import { useShowErrorToast } from '../../errors/use-show-error-toast';
 import { useNow } from '../../formatting/use-now';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/session.slice';
@@ -25,7 +23,7 @@ interface SosActionsProps {
 export function SosActions({ sos, onOpen, onResolve }: SosActionsProps): ReactNode {
   const userId = useAppSelector(selectUserId);
   const [respondToSos, { isLoading }] = useRespondToSosMutation();
-  const showToast = useShowToast();
+  const showErrorToast = useShowErrorToast();
   const location = describeSosLocation(sos, useNow())?.location;
   const { respondedBy } = sos.alert.payload;
   const hasResponded = respondedBy.some((responderId) => responderId === userId);
@@ -35,12 +33,7 @@ export function SosActions({ sos, onOpen, onResolve }: SosActionsProps): ReactNo
     onOpen();
     const { error } = await respondToSos(sos.alert.id);
     if (!error) return;
-    showToast({
-      icon: CircleAlert,
-      tone: 'danger',
-      title: "We couldn't tell your family",
-      message: describeError(error),
-    });
+    showErrorToast("We couldn't tell your family", error);
   }
 
   return (

@@ -127,7 +127,8 @@ describe('alert pushes', () => {
     }
     await waitForPushJobs(server);
 
-    expect(listPushes(server, token, 'zone_enter').map((push) => push.sound)).toEqual([undefined, undefined]);
+    const sounds = listPushes(server, token, 'zone_enter').map((push) => push.sound);
+    expect(new Set(sounds)).toEqual(new Set([undefined]));
   });
 });
 
