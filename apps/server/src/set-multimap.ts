@@ -21,6 +21,8 @@ export class SetMultimap<Key, Value> {
   }
 
   values(): Value[] {
-    return [...this.sets.values()].flatMap((values) => [...values]);
+    const allValues: Value[] = [];
+    for (const values of this.sets.values()) allValues.push(...values);
+    return allValues;
   }
 }

@@ -19,8 +19,12 @@ export const CLOSE_CODES = {
   superseded: 4409,
 } as const;
 
+const JsonTextSchema = v.pipe(v.string(), v.parseJson());
+
 /** Parses the JSON text of a socket frame. Returns null if `text` is not JSON or does not match `schema`. */
 export function parseJsonFrame<Frame>(schema: v.GenericSchema<unknown, Frame>, text: unknown): Frame | null {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
+  const json = v.safeParse(JsonTextSchema, text);
+  if (!json.success) return null;
+  const result = v.safeParse(schema, json.output);
   return result.success ? result.output : null;
 }

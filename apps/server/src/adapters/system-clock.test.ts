@@ -3,6 +3,7 @@ import { systemClock } from './system-clock';
 
 beforeEach(() => {
   vi.useFakeTimers();
+  vi.spyOn(Math, 'random').mockReturnValue(1);
 });
 
 function createSlowTask(durationMs: number) {

@@ -5,9 +5,14 @@ export const systemClock: Clock = {
 
   repeat(intervalMs, task) {
     let currentRun = Promise.resolve();
-    const timer = setTimeout(() => {
-      currentRun = task().then(() => void timer.refresh());
-    }, intervalMs);
+    // A random first delay keeps tasks with the same interval from occupying the database pool at the same moment.
+    let timer = setTimeout(startRun, intervalMs * Math.random());
+
+    function startRun(): void {
+      currentRun = task().then(() => {
+        timer = setTimeout(startRun, intervalMs);
+      });
+    }
 
     return async () => {
       await currentRun;

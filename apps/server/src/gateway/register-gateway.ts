@@ -9,7 +9,13 @@ export function registerGateway(context: ServerContext): WatchConnections {
   const { database, clock, logger, uplinks, downlinks, events, scheduler, httpServer, admitSocket } = context;
   const starter = createConnectionStarter({ database, clock, downlinks });
   const connections = new WatchConnections({ database, clock, logger, uplinks, downlinks, starter }, events);
-  registerJsonGateway(httpServer, { connections, admitSocket, logger, paceFrame: createFramePacer() });
+  registerJsonGateway(httpServer, {
+    connections,
+    admitSocket,
+    logger,
+    paceUplink: createFramePacer(),
+    paceResult: createFramePacer(),
+  });
   scheduler.addTask('sendHeartbeats', (now) => sendHeartbeats(database, connections.list(), now));
   context.addShutdownStep(() => connections.drain());
   return connections;

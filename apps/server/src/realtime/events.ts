@@ -22,8 +22,8 @@ export type ServerEvent =
   | { type: 'call_signal_stored'; userId: string; sessionId: string; callId: string; sequence: number }
   /** Forwarded to the connection that is bound to `deviceId`, or to the unbound connections if that is null. */
   | { type: 'watch_event'; imei: string; deviceId: string | null; event: WatchEvent }
-  /** A process that holds a socket of the family loads the device and sends `device_updated`. */
-  | { type: 'device_changed'; familyId: string; deviceId: string }
+  /** A process that holds a socket of a device's family loads that device and sends `device_updated`. */
+  | { type: 'devices_changed'; devices: [familyId: string, deviceId: string][] }
   | { type: 'membership_changed'; userId: string; familyId: string | null }
   | { type: 'session_revoked'; userId: string; sessionId: string }
   /** The process that holds the watch's connection queries the named downlink source, or else all of them. */
@@ -62,8 +62,9 @@ export async function publishEvents(transaction: Transaction, events: ServerEven
   if (events.length === 0) return;
   await transaction.$client.query({
     name: 'publish_events',
-    text: 'SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload',
-    values: [EVENT_CHANNEL, serializeEvents(events)],
+    // JSON has no raw line break. An array parameter would make the driver escape every quote.
+    text: 'SELECT pg_notify($1, payload) FROM string_to_table($2, chr(10)) AS payload',
+    values: [EVENT_CHANNEL, serializeEvents(events).join('\n')],
   });
 }
 

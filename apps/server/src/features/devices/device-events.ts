@@ -1,16 +1,21 @@
 import type { Transaction } from '../../database/database';
-import { publishEvents } from '../../realtime/events';
+import { publishEvents, type ServerEvent } from '../../realtime/events';
 import type { DeviceRow } from './devices.tables';
+
+/** Each takes 80 of an event's 7,999 bytes. */
+const MAX_DEVICES_PER_EVENT = 96;
 
 /** Sends the current state of each device to the apps of its family, once `transaction` commits. */
 export function publishDeviceChanges(
   transaction: Transaction,
   changedDevices: Pick<DeviceRow, 'id' | 'familyId'>[],
 ): Promise<void> {
-  return publishEvents(
-    transaction,
-    changedDevices.map(({ id, familyId }) => ({ type: 'device_changed', familyId, deviceId: id })),
-  );
+  const remainingDevices = changedDevices.map(({ id, familyId }): [string, string] => [familyId, id]);
+  const events: ServerEvent[] = [];
+  while (remainingDevices.length > 0) {
+    events.push({ type: 'devices_changed', devices: remainingDevices.splice(0, MAX_DEVICES_PER_EVENT) });
+  }
+  return publishEvents(transaction, events);
 }
 
 /** Tells the unbound watch with `imei` to remove its confirmation prompt. */

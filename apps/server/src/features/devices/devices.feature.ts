@@ -25,9 +25,10 @@ function forwardDeviceChanges({
       appConnections.sendToFamily(device.familyId, { type: 'device_updated', device });
     }
   });
-  events.subscribe('device_changed', ({ familyId, deviceId }) =>
-    appConnections.hasFamily(familyId) ? changeQueue.enqueue(deviceId) : undefined,
-  );
+  events.subscribe('devices_changed', ({ devices }) => {
+    const subscribedDevices = devices.filter(([familyId]) => appConnections.hasFamily(familyId));
+    return Promise.all(subscribedDevices.map(([, deviceId]) => changeQueue.enqueue(deviceId)));
+  });
   addShutdownStep(() => changeQueue.drain());
 }
 

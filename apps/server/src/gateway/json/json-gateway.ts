@@ -23,7 +23,8 @@ interface JsonGatewayDependencies {
   connections: WatchConnections;
   admitSocket: AdmitSocket;
   logger: Logger;
-  paceFrame: PaceFrame;
+  paceUplink: PaceFrame;
+  paceResult: PaceFrame;
 }
 
 /** Returns the answer to the frame, or null for a valid frame without an `id`. */
@@ -44,7 +45,7 @@ async function handleFrame(connection: WatchConnection, text: string, logger: Lo
 function serveSocket(
   socket: WebSocket,
   credentials: WatchCredentials,
-  { connections, logger, paceFrame }: JsonGatewayDependencies,
+  { connections, logger, paceUplink, paceResult }: JsonGatewayDependencies,
 ): void {
   const connection = connections.add(createWatchIdentity(credentials), {
     send: (downlink) => sendJsonFrame(socket, downlink),
@@ -57,8 +58,10 @@ function serveSocket(
     connection.recordActivity();
     pendingFrameCount += 1;
     if (pendingFrameCount > MAX_PENDING_FRAMES) socket.pause();
-    if (!text.includes('"sos"')) await paceFrame();
+    const isUrgent = text.includes('"sos"');
+    if (!isUrgent) await paceUplink();
     const result = await handleFrame(connection, text, logger);
+    if (!isUrgent) await paceResult();
     if (result) sendJsonFrame(socket, result);
     pendingFrameCount -= 1;
     if (socket.isPaused && pendingFrameCount <= MAX_PENDING_FRAMES) socket.resume();
