@@ -25,7 +25,14 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Queryable = Database | Transaction;
 
 export function openDatabase(databaseUrl: string, maxConnectionCount: number, logger: Logger): Database {
-  const pool = new pg.Pool({ ...CONNECTION_OPTIONS, connectionString: databaseUrl, min: 1, max: maxConnectionCount });
+  const pool = new pg.Pool({
+    ...CONNECTION_OPTIONS,
+    connectionString: databaseUrl,
+    min: 1,
+    max: maxConnectionCount,
+    // With the default of 10 s, most bursts would wait for new connections.
+    idleTimeoutMillis: 300 * SECOND_MS,
+  });
   // An 'error' event without a listener ends the process. The pool re-emits the errors of its idle clients.
   pool.on('connect', (client) =>
     client.on('error', (error) => logger.error({ err: error }, 'Database connection failed')),
