@@ -6,12 +6,6 @@ import type { TestServer } from './test-server';
 import { signIn, type TestUser } from './test-user';
 import { TestWatch } from './test-watch';
 
-/** What it takes to sign a user in. */
-export interface SignInServer {
-  url: string;
-  mailer: Pick<TestServer['mailer'], 'getLatestCode'>;
-}
-
 export interface FamilyWithWatch {
   admin: TestUser;
   watch: TestWatch;
