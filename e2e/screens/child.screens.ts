@@ -13,7 +13,7 @@ test("the child's page", async ({ server, openApp }) => {
   await captureScreen(page, 'child');
 
   await page.context().setOffline(true);
-  await expect(page.getByRole('alert')).toContainText('Offline');
+  await expect(page.getByRole('alert').filter({ hasText: 'Offline' })).toBeVisible();
   await captureScreen(page, 'child-phone-offline');
 });
 
