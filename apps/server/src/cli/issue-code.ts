@@ -2,7 +2,7 @@ import { createIdentifierSchema, isEmailIdentifier, SIGN_IN_CODE_LIFETIME_MS } f
 import { MINUTE_MS } from '@family-safety/contract/time';
 import * as v from 'valibot';
 import { AppError } from '../app-error';
-import { findUserByEmailAddress } from '../features/account/find-user.queries';
+import { findUserByEmailAddress } from '../features/account/account.queries';
 import { issueOperatorCode, type ChallengeDependencies } from '../features/auth/sign-in.service';
 
 function parseEmailAddress(text: string): string {

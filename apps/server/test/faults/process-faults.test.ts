@@ -38,12 +38,14 @@ function startChildServer(server: TestServer, port: number) {
   });
 }
 
-async function bindWatchAt(server: TestServer, watchServerUrl: string): Promise<FamilyWithWatch> {
+async function bindWatchThroughServer(server: TestServer, watchServerUrl: string): Promise<FamilyWithWatch> {
   return bindWatch({ ...server, url: watchServerUrl }, await createFamilyAdmin(server));
 }
 
-async function startLoadAt(server: TestServer, watchServerUrl: string) {
-  const families = await Promise.all(Array.from({ length: WATCH_COUNT }, () => bindWatchAt(server, watchServerUrl)));
+async function startLoadOnServer(server: TestServer, watchServerUrl: string) {
+  const families = await Promise.all(
+    Array.from({ length: WATCH_COUNT }, () => bindWatchThroughServer(server, watchServerUrl)),
+  );
   const load = startWatchLoad(families, new Date());
   await load.waitForProgress();
   return load;
@@ -58,7 +60,7 @@ async function cutChildConnections(server: TestServer) {
 test('after SIGKILL under load and a restart, every acknowledged uplink is stored once', async ({ server }) => {
   const port = await findFreePort();
   const childServer = await startChildServer(server, port);
-  const load = await startLoadAt(server, childServer.url);
+  const load = await startLoadOnServer(server, childServer.url);
 
   await childServer.stop('SIGKILL');
   await startChildServer(server, port);
@@ -70,7 +72,7 @@ test('after SIGKILL under load and a restart, every acknowledged uplink is store
 
 test('the watch of a killed process goes offline after PRESENCE_TIMEOUT_MS', async ({ server }) => {
   const childServer = await startChildServer(server, await findFreePort());
-  const family = await bindWatchAt(server, childServer.url);
+  const family = await bindWatchThroughServer(server, childServer.url);
   const socket = await family.admin.openSocket();
 
   await childServer.stop('SIGKILL');
@@ -82,7 +84,7 @@ test('the watch of a killed process goes offline after PRESENCE_TIMEOUT_MS', asy
 
 test('after three connection cuts under load, every acknowledged uplink is stored once', async ({ server }) => {
   const childServer = await startChildServer(server, await findFreePort());
-  const load = await startLoadAt(server, childServer.url);
+  const load = await startLoadOnServer(server, childServer.url);
 
   for (let cutCount = 0; cutCount < 3; cutCount += 1) {
     await cutChildConnections(server);
@@ -95,7 +97,7 @@ test('after three connection cuts under load, every acknowledged uplink is store
 
 test('a command that is sent while the connections are cut reaches the watch', async ({ server }) => {
   const childServer = await startChildServer(server, await findFreePort());
-  const family = await bindWatchAt(server, childServer.url);
+  const family = await bindWatchThroughServer(server, childServer.url);
 
   await cutChildConnections(server);
   const { id } = await sendCommand(family, 'locate');

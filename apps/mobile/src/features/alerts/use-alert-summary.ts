@@ -2,7 +2,7 @@ import type { Alert } from '@family-safety/contract/alerts';
 import type { Device } from '@family-safety/contract/devices';
 import { HOUR_MS } from '@family-safety/contract/time';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
-import { useBatteryEmptyAt } from '../devices/use-battery-empty-at';
+import { useBatteryEmptyTime } from '../devices/use-battery-empty-time';
 import { useFormatMember } from '../family/use-format-member';
 import { summarizeAlert } from './summarize-alert';
 
@@ -18,6 +18,6 @@ function isAboutCurrentDischarge(alert: Alert, { batteryPct, lastSeenAt }: Devic
 export function useAlertSummary(alert: Alert, device: Device): string | undefined {
   const formatter = useDateFormatter(device.timeZone);
   const formatMember = useFormatMember();
-  const batteryEmptyAt = useBatteryEmptyAt(isAboutCurrentDischarge(alert, device) ? device : null);
+  const batteryEmptyAt = useBatteryEmptyTime(isAboutCurrentDischarge(alert, device) ? device : null);
   return summarizeAlert(alert, { formatter, formatMember, batteryEmptyAt });
 }

@@ -10,7 +10,7 @@ import { useNow } from '../../formatting/use-now';
 import { useFormatMember } from '../family/use-format-member';
 import type { DeviceProps } from './device-route';
 import { formatStartTime } from './format-start-time';
-import { useBatteryEmptyAt } from './use-battery-empty-at';
+import { useBatteryEmptyTime } from './use-battery-empty-time';
 
 /** One line for each thing about the watch that needs attention. Shows nothing for a watch in good order. */
 export function WatchCondition({ device }: DeviceProps): ReactNode {
@@ -48,7 +48,7 @@ function RemovalLine({ device: { online, removedAt, isCharging, timeZone } }: De
 
 function BatteryForecastLine({ device }: DeviceProps): ReactNode {
   const { formatTime } = useDateFormatter(device.timeZone);
-  const emptyAt = useBatteryEmptyAt(device);
+  const emptyAt = useBatteryEmptyTime(device);
   if (emptyAt === null) return null;
   const tone = device.batteryPct !== null && device.batteryPct < LOW_BATTERY_PCT ? 'warning' : 'neutral';
   return <StatusLine icon={Hourglass} tone={tone} text={`Battery should last until about ${formatTime(emptyAt)}`} />;

@@ -17,7 +17,7 @@ function buildCommandEvent(state) {
   return { type: 'command_updated', command: buildCommand({ state }) } as const;
 }
 
-function buildDeviceLocatedAt(offsetMs) {
+function buildLocatedDevice(offsetMs) {
   return buildDevice({ lastLocation: buildLocation({ recordedAt: buildInstant(offsetMs), accuracyM: 8 }) });
 }
 
@@ -56,14 +56,14 @@ test.each([
 test('a new location completes the refresh', async () => {
   const { server } = await requestLocation();
 
-  await server.emitEvent({ type: 'device_updated', device: buildDeviceLocatedAt(SECOND_MS) });
+  await server.emitEvent({ type: 'device_updated', device: buildLocatedDevice(SECOND_MS) });
 
   expect(screen.getByText('Location updated')).toBeOnTheScreen();
   expect(getRefreshButton()).toBeEnabled();
 });
 
 test("the previous location does not complete the refresh when the watch's clock is ahead", async () => {
-  await requestLocation({ 'GET /v1/devices': { items: [buildDeviceLocatedAt(MINUTE_MS)] } });
+  await requestLocation({ 'GET /v1/devices': { items: [buildLocatedDevice(MINUTE_MS)] } });
 
   expect(screen.getByText(QUEUED_TEXT)).toBeOnTheScreen();
 });
@@ -103,7 +103,7 @@ test('a late location replaces "Watch did not answer"', async () => {
   const { server } = await requestLocation();
   await advanceTime(LOCATE_TIMEOUT_MS);
 
-  await server.emitEvent({ type: 'device_updated', device: buildDeviceLocatedAt(LOCATE_TIMEOUT_MS) });
+  await server.emitEvent({ type: 'device_updated', device: buildLocatedDevice(LOCATE_TIMEOUT_MS) });
 
   expect(screen.getByText('GPS · within 8 m')).toBeOnTheScreen();
   expect(screen.queryByText('Watch did not answer')).not.toBeOnTheScreen();

@@ -12,6 +12,16 @@ export async function getUser(database: Queryable, userId: string): Promise<User
   return serializeUser(getSingleRow(await database.select().from(users).where(eq(users.id, userId))));
 }
 
+export async function findUserById(database: Queryable, userId: string): Promise<UserRow | undefined> {
+  const [user] = await database.select().from(users).where(eq(users.id, userId));
+  return user;
+}
+
+export async function findUserByEmailAddress(database: Queryable, emailAddress: string): Promise<UserRow | undefined> {
+  const [user] = await database.select().from(users).where(eq(users.authId, emailAddress));
+  return user;
+}
+
 export async function findEmailAddressByPhone(database: Queryable, phone: string): Promise<string | null> {
   const [user] = await database.select({ authId: users.authId }).from(users).where(eq(users.phone, phone));
   return user?.authId ?? null;

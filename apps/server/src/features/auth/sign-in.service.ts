@@ -12,7 +12,7 @@ import { lockKey, runTransaction, type Database, type Transaction } from '../../
 import type { Logger } from '../../logger';
 import type { Mailer } from '../../mail/mailer';
 import { findEmailAddressByPhone, findOrInsertUser } from '../account/account.queries';
-import { deriveDisplayName } from '../account/default-display-name';
+import { deriveDisplayName } from '../account/derive-display-name';
 import type { SignInChallengeRow } from './auth.tables';
 import { signSessionToken } from './session-token';
 import { insertSession } from './sessions.queries';

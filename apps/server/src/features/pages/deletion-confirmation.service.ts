@@ -3,7 +3,7 @@ import type { Member } from '@family-safety/contract/family';
 import { findMembership } from '../../authorization/authorization.queries';
 import type { Database } from '../../database/database';
 import type { UserRow } from '../account/account.tables';
-import { findUserByEmailAddress, findUserById } from '../account/find-user.queries';
+import { findUserByEmailAddress, findUserById } from '../account/account.queries';
 import { redeemSignInCode, type ChallengeDependencies } from '../auth/sign-in.service';
 import { getFamilyRow, listMembers } from '../family/family.queries';
 import { signDeletionToken, verifyDeletionToken } from './deletion-token';

@@ -5,7 +5,7 @@ import { addFamilyMember, createFamilyAdmin } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import { startTestServer, type TestServer } from '../../../test/test-server';
 import { generateEmailAddress, signIn, type TestUser } from '../../../test/test-user';
-import { findUserByEmailAddress } from '../account/find-user.queries';
+import { findUserByEmailAddress } from '../account/account.queries';
 import { DELETION_TOKEN_LIFETIME_MS } from './deletion-token';
 
 async function postForm(server: TestServer, path: string, fields: Record<string, string>) {

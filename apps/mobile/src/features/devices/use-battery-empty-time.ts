@@ -17,7 +17,7 @@ function buildForecastKey({ id, batteryPct, online, isCharging }: Device): Batte
 }
 
 /** The time at which the battery of `device` will be empty. Null unless there is a current forecast. */
-export function useBatteryEmptyAt(device: Device | null): string | null {
+export function useBatteryEmptyTime(device: Device | null): string | null {
   const isPhoneOffline = useAppSelector(selectIsOffline);
   const key = device && !isPhoneOffline ? buildForecastKey(device) : null;
   // `data` keeps the previous forecast while a new `batteryPct` loads, so the layout does not change at each percent.
