@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { joinUnits } from '../formatting/join-units';
 import { useTheme } from './theme';
 import { typography, type ColorName } from './tokens';
 
@@ -12,11 +13,13 @@ interface TextProps extends NativeTextProps {
   isCentered?: boolean;
 }
 
+/** Keeps a number and its unit on one line, if they are in the same string child. */
 export function Text({
   variant = 'body',
   color = 'text',
   isCentered = false,
   style,
+  children,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
@@ -25,6 +28,8 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
-    />
+    >
+      {Children.map(children, (child) => (typeof child === 'string' ? joinUnits(child) : child))}
+    </NativeText>
   );
 }

@@ -42,7 +42,7 @@ async function emitAlerts(server: FakeServer, alerts: Alert[]) {
 }
 
 function getDaysAndTitles() {
-  return screen.getAllByText(/^(Today|Yesterday|Mai (entered|left) \w+)$/).map((text) => text.props.children);
+  return screen.getAllByText(/^(Today|Yesterday|Mai (entered|left) \w+)$/).flatMap((text) => text.props.children);
 }
 
 describe('the list', () => {

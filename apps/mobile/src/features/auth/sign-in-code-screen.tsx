@@ -88,7 +88,7 @@ function DeliveryNote({ identifier }: { identifier: string }): ReactNode {
   if (isEmailIdentifier(identifier)) {
     return (
       <>
-        Your code works for {SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS} minutes. We sent it to{' '}
+        Your code works for {SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS}&nbsp;minutes. We sent it to{' '}
         <Text variant="bodyStrong">{identifier}</Text>
       </>
     );

@@ -51,7 +51,7 @@ function StepProgress({ steps, stepGoal, isToday }: { steps: number; stepGoal: n
     <ProgressRing value={steps} target={stepGoal} color={colors.chartSteps}>
       <Text variant="bodyStrong">{steps >= stepGoal ? 'Goal reached' : remainderText}</Text>
       <Text variant="label" color="textMuted">
-        {formatNumber(steps)} of {formatNumber(stepGoal)} steps
+        {`${formatNumber(steps)} of ${formatNumber(stepGoal)} steps`}
       </Text>
     </ProgressRing>
   );

@@ -1,0 +1,14 @@
+import { joinUnits } from './join-units';
+
+test.each([
+  ['GPS · within 20 m', 'GPS · within 20\u00A0m'],
+  ['9 h 24 min', '9\u00A0h 24\u00A0min'],
+  ['Deleted after 30 days.', 'Deleted after 30\u00A0days.'],
+  ['Since 7:32 AM', 'Since 7:32\u00A0AM'],
+])('"%s" gets a no-break space before each unit', (text, expectedText) => {
+  expect(joinUnits(text)).toBe(expectedText);
+});
+
+test('a word that only starts with a unit keeps its space', () => {
+  expect(joinUnits('Home, School and 2 more')).toBe('Home, School and 2 more');
+});
