@@ -15,6 +15,8 @@ export const LocationPointSchema = v.object({
   lng: v.number(),
   accuracyM: v.number(),
   source: LocationSourceSchema,
+  /** Present if the watch sent no accuracy or no source, so that `accuracyM` and `source` may hold defaults. */
+  isAccuracyAssumed: v.optional(v.literal(true)),
   recordedAt: InstantSchema,
 });
 export type LocationPoint = v.InferOutput<typeof LocationPointSchema>;

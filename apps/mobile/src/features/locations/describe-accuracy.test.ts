@@ -9,3 +9,7 @@ test.each([
 ] as const)('source=%s with accuracyM=%s reads "%s"', (source, accuracyM, expectedText) => {
   expect(describeAccuracy({ source, accuracyM })).toBe(expectedText);
 });
+
+test('an assumed accuracy reads as unknown', () => {
+  expect(describeAccuracy({ source: 'gps', accuracyM: 100, isAccuracyAssumed: true })).toBe('Accuracy unknown');
+});

@@ -25,11 +25,12 @@ export const AccuracyCircle = memo(function AccuracyCircle({
   location,
   color = 'primary',
 }: {
-  location: Pick<LocationPoint, 'lat' | 'lng' | 'accuracyM'>;
+  location: Pick<LocationPoint, 'lat' | 'lng' | 'accuracyM' | 'isAccuracyAssumed'>;
   color?: 'primary' | 'danger';
 }): ReactNode {
   const map = useMap();
   const { colors } = useTheme();
+  if (location.isAccuracyAssumed) return null;
   return (
     <map.Circle
       center={location}

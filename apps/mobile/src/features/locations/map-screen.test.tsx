@@ -36,6 +36,13 @@ describe('the location', () => {
     expect(screen.getByLabelText('Battery 62%')).toBeOnTheScreen();
   });
 
+  test('has neither an accuracy figure nor a circle when its accuracy is assumed', async () => {
+    await renderMap([buildDevice({ lastLocation: buildLocation({ accuracyM: 100, isAccuracyAssumed: true }) })]);
+
+    expect(screen.getByText('Accuracy unknown')).toBeOnTheScreen();
+    expect(getCircles()).toEqual([]);
+  });
+
   test("is compared with its zone's arrival deadline", async () => {
     const currentZone = buildCurrentZone({ enteredAt: '2027-01-12T03:02:00Z', expectedAt: '2027-01-12T03:15:00Z' });
 

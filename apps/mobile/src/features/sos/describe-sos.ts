@@ -42,22 +42,25 @@ function isSamePoint(first: LocationPoint, second: LocationPoint | null): boolea
   return first.recordedAt === second?.recordedAt && first.lat === second.lat && first.lng === second.lng;
 }
 
+function getPressLocation({ location, isAccuracyAssumed }: SosAlert['payload']): LocationPoint | null {
+  return location && isAccuracyAssumed ? { ...location, isAccuracyAssumed } : location;
+}
+
 /** Describes the newer of the alert's location and the watch's last one. Null if neither exists. */
 export function describeSosLocation({ alert: { payload }, device }: Sos, now: Date): SosLocationDescription | null {
   const lastLocation = device?.lastLocation ?? null;
   const isLastLocationNewer =
     lastLocation && (!payload.location || lastLocation.recordedAt > payload.location.recordedAt);
-  const location = isLastLocationNewer ? lastLocation : payload.location;
+  const location = isLastLocationNewer ? lastLocation : getPressLocation(payload);
   if (!location) return null;
 
   const address = isSamePoint(location, lastLocation) ? lastLocation?.address : null;
   const age = formatAge(location.recordedAt, now);
-  const isAccuracyAssumed = payload.isAccuracyAssumed && !isLastLocationNewer;
   const isCurrent = isLocationCurrent(new Date(location.recordedAt), SOS_REPORT_INTERVAL_MIN, now);
   return {
     location,
     title: address ?? formatCoordinates(location),
-    detail: `${isAccuracyAssumed ? 'Accuracy unknown' : describeAccuracy(location)} · ${age}`,
+    detail: `${describeAccuracy(location)} · ${age}`,
     isOutdated: location.recordedAt < payload.pressedAt || !isCurrent,
   };
 }

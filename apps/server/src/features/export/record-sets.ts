@@ -38,6 +38,7 @@ export const LOCATION_RECORDS = defineRecordSet(locationPoints, locationPoints.r
   'accuracyM',
   'batteryPct',
   'source',
+  'isAccuracyAssumed',
 ]);
 
 export const MEDIA_RECORDS = defineRecordSet(mediaFiles, mediaFiles.id, [

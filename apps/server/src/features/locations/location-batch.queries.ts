@@ -32,10 +32,11 @@ export async function insertPoints(transaction: Transaction, points: LocationPoi
   await transaction.$client.query({
     name: 'insert_points',
     text: `
-      INSERT INTO location_points (device_id, recorded_at, lat, lng, accuracy_m, battery_pct, source)
-      SELECT device_id, to_timestamp(recorded_at_ms / 1000), lat, lng, accuracy_m, battery_pct, source
-      FROM unnest($1::uuid[], $2::float8[], $3::float8[], $4::float8[], $5::int[], $6::smallint[], $7::text[])
-        AS point(device_id, recorded_at_ms, lat, lng, accuracy_m, battery_pct, source)
+      INSERT INTO location_points (device_id, recorded_at, lat, lng, accuracy_m, battery_pct, source, is_accuracy_assumed)
+      SELECT device_id, to_timestamp(recorded_at_ms / 1000), lat, lng, accuracy_m, battery_pct, source, is_accuracy_assumed
+      FROM unnest($1::uuid[], $2::float8[], $3::float8[], $4::float8[], $5::int[], $6::smallint[], $7::text[],
+                  $8::boolean[])
+        AS point(device_id, recorded_at_ms, lat, lng, accuracy_m, battery_pct, source, is_accuracy_assumed)
       ON CONFLICT DO NOTHING`,
     values: [
       formatArray(points, (point) => point.deviceId),
@@ -45,6 +46,7 @@ export async function insertPoints(transaction: Transaction, points: LocationPoi
       formatArray(points, (point) => point.accuracyM),
       formatArray(points, (point) => point.batteryPct),
       formatArray(points, (point) => point.source),
+      formatArray(points, (point) => point.isAccuracyAssumed),
     ],
   });
 }

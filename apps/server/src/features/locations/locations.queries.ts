@@ -28,17 +28,20 @@ export async function listPoints(
   deviceId: string,
   { start, end }: TimeRange,
 ): Promise<LocationPointRow[]> {
-  const { rows } = await database.$client.query<[number, number, number, number, number | null, LocationSource]>({
+  const { rows } = await database.$client.query<
+    [number, number, number, number, number | null, LocationSource, boolean]
+  >({
     name: 'list_points',
     text: `
-      SELECT round(date_part('epoch', recorded_at) * 1000), lat, lng, accuracy_m, battery_pct, source
+      SELECT round(date_part('epoch', recorded_at) * 1000), lat, lng, accuracy_m, battery_pct, source,
+             is_accuracy_assumed
       FROM location_points
       WHERE device_id = $1 AND recorded_at >= $2 AND recorded_at < $3
       ORDER BY recorded_at`,
     values: [deviceId, start, end],
     rowMode: 'array',
   });
-  return rows.map(([recordedAtMs, lat, lng, accuracyM, batteryPct, source]) => ({
+  return rows.map(([recordedAtMs, lat, lng, accuracyM, batteryPct, source, isAccuracyAssumed]) => ({
     deviceId,
     recordedAt: new Date(recordedAtMs),
     lat,
@@ -46,6 +49,7 @@ export async function listPoints(
     accuracyM,
     batteryPct,
     source,
+    isAccuracyAssumed,
   }));
 }
 

@@ -1,5 +1,5 @@
 import type { LocationSource } from '@family-safety/contract/locations';
-import { doublePrecision, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
 import { devices } from '../devices/devices.tables';
 
@@ -15,6 +15,8 @@ export const locationPoints = pgTable(
     accuracyM: integer().notNull(),
     batteryPct: smallint(),
     source: text().$type<LocationSource>().notNull(),
+    /** True if the watch sent no accuracy or no source. The rules use the defaults that replace them. */
+    isAccuracyAssumed: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.deviceId, table.recordedAt] })],
 );

@@ -6,6 +6,9 @@ import { calculateRetentionCutoff } from './retention-cutoff';
 
 const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;
 
+/** Only the server sets `isAccuracyAssumed`, on a report that it has completed with a default `acc` or `src`. */
+export type LocationReport = UplinkOfType<'location'> & { isAccuracyAssumed?: boolean };
+
 /** Parses the `t` of a report, or throws if it is in the future or older than the retention period. */
 export function parseRecordedAt(t: string, now: Date): Date {
   const recordedAt = new Date(t);
@@ -22,11 +25,11 @@ export function parseRecordedAt(t: string, now: Date): Date {
 }
 
 /** Converts a report to a row, or throws. An invalid row in a batch would fail the reports of every other watch. */
-export function parseLocationReport(deviceId: string, report: UplinkOfType<'location'>, now: Date): LocationPointRow {
-  const { t, lat, lng, acc, src, bat } = report;
+export function parseLocationReport(deviceId: string, report: LocationReport, now: Date): LocationPointRow {
+  const { t, lat, lng, acc, src, bat, isAccuracyAssumed = false } = report;
   const recordedAt = parseRecordedAt(t, now);
   if (lat === 0 && lng === 0) {
     throw new AppError('invalid_input', 'Invalid position: lat=0, lng=0 is what a receiver without a fix reports');
   }
-  return { deviceId, recordedAt, lat, lng, accuracyM: acc, batteryPct: bat ?? null, source: src };
+  return { deviceId, recordedAt, lat, lng, accuracyM: acc, batteryPct: bat ?? null, source: src, isAccuracyAssumed };
 }

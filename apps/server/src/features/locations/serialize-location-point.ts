@@ -7,7 +7,9 @@ export function serializeLocationPoint({
   lng,
   accuracyM,
   source,
+  isAccuracyAssumed,
   recordedAt,
 }: LocationPointRow): LocationPoint {
-  return { deviceId, lat, lng, accuracyM, source, recordedAt: recordedAt.toISOString() };
+  const point = { deviceId, lat, lng, accuracyM, source, recordedAt: recordedAt.toISOString() };
+  return isAccuracyAssumed ? { ...point, isAccuracyAssumed } : point;
 }

@@ -45,7 +45,7 @@ export async function startSosReceiver({
 
     if (press.position) {
       // Not awaited: the location queue can be seconds behind, and the alert already holds the position.
-      const report = { type: 'location', ...press.position } as const;
+      const report = { type: 'location', ...press.position, isAccuracyAssumed: press.isAccuracyAssumed } as const;
       uplinks.getRoute('location').handleUplink(watch, report, now).catch(logFollowUpError);
     }
     await requestLocation(watch, now).catch(logFollowUpError);

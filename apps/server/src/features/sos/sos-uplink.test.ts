@@ -28,6 +28,12 @@ test('an SOS with only lat and lng alerts with that position', async ({ server, 
   expect(alert).toMatchObject({ type: 'sos', payload: { location: POSITION, isAccuracyAssumed: true } });
 });
 
+test('the position of an SOS without acc becomes a location with isAccuracyAssumed', async ({ server, family }) => {
+  await sendRawSos(server, family, POSITION);
+
+  await expect.poll(() => getDevice(family)).toMatchObject({ lastLocation: { ...POSITION, isAccuracyAssumed: true } });
+});
+
 test.for([
   { problem: 'no position', fields: {} },
   { problem: 'a null position', fields: { lat: null, lng: null } },

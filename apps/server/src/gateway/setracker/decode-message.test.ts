@@ -132,11 +132,11 @@ describe('reports', () => {
   });
 
   test.each([
-    ['12.6', 13],
-    ['0.0', 30],
-    ['-66', 30],
-  ])('the last field %s gives an accuracy of %i m', (lastField, acc) => {
-    expect(buildUplinks(`UD,${SOS_FIELDS.with(-1, lastField)}`)[0]).toMatchObject({ acc });
+    ['12.6', 13, false],
+    ['0.0', 30, true],
+    ['-66', 30, true],
+  ])('the last field %s gives acc=%i and isAccuracyAssumed=%s', (lastField, acc, isAccuracyAssumed) => {
+    expect(buildUplinks(`UD,${SOS_FIELDS.with(-1, lastField)}`)[0]).toMatchObject({ acc, isAccuracyAssumed });
   });
 
   test('the wrist bit alone reports no removal', () => {

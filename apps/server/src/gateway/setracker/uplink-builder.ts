@@ -1,4 +1,5 @@
 import type { Uplink, UplinkOfType } from '@family-safety/contract/watch-protocol';
+import type { LocationReport } from '../../features/locations/parse-location-report';
 import type { Heartbeat, ReportMessage } from './decode-message';
 import type { Report } from './parse-report';
 
@@ -7,10 +8,13 @@ const ASSUMED_ACCURACY_M = 30;
 
 type Status = Pick<Report, 'batteryPct' | 'isWorn'>;
 
-function buildLocationUplinks({ recordedAt, fix, batteryPct }: Report): Uplink[] {
+function buildLocationUplinks({ recordedAt, fix, batteryPct }: Report): LocationReport[] {
   if (!fix || recordedAt === undefined) return [];
   const { lat, lng, accuracyM = ASSUMED_ACCURACY_M } = fix;
-  return [{ type: 'location', t: recordedAt, lat, lng, acc: accuracyM, src: 'gps', bat: batteryPct }];
+  const isAccuracyAssumed = fix.accuracyM === undefined;
+  return [
+    { type: 'location', t: recordedAt, lat, lng, acc: accuracyM, src: 'gps', bat: batteryPct, isAccuracyAssumed },
+  ];
 }
 
 /** A repeated alarm has the same `recordedAt`, and therefore the same `id`. */

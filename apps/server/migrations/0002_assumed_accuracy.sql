@@ -1,0 +1,1 @@
+ALTER TABLE "location_points" ADD COLUMN "is_accuracy_assumed" boolean DEFAULT false NOT NULL;
