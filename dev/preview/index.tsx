@@ -3,6 +3,7 @@ import './phone-frame.css';
 import { AppRoot } from '@family-safety/mobile/src/app-root';
 import type { PlatformServices } from '@family-safety/mobile/src/platform/platform-services';
 import { registerRootComponent } from 'expo';
+import { simulateFontScale } from './font-scale';
 import { archiveSharing } from './stand-ins/archive-sharing';
 import { callTransport } from './stand-ins/call-transport';
 import { chartRenderer } from './stand-ins/chart-renderer';
@@ -52,4 +53,5 @@ const services: PlatformServices = {
   pushNotifications,
 };
 
+simulateFontScale();
 registerRootComponent(() => <AppRoot services={services} />);
