@@ -34,7 +34,7 @@ export function ConfirmSheet({
       <Text color="textMuted">{message}</Text>
       {errorMessage !== undefined && <Banner tone="danger" icon={CircleAlert} message={errorMessage} />}
       <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
-      <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+      <Button variant="secondary" label={cancelLabel} isDisabled={isBusy} onPress={onCancel} />
     </ModalSheet>
   );
 }

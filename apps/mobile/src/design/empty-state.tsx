@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { spacing } from './tokens';
+import { useTextSpace } from './use-text-space';
 
 interface EmptyStateProps {
   illustration: ReactNode;
@@ -12,9 +13,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
+  const { isNarrow, isShort } = useTextSpace();
   return (
-    <View style={styles.state}>
-      <View style={styles.illustration}>{illustration}</View>
+    <View style={[styles.state, !isNarrow && styles.horizontalPadding, !isShort && styles.verticalPadding]}>
+      {!isShort && <View style={styles.illustration}>{illustration}</View>}
       <View style={styles.texts}>
         <Text role="heading" variant="headline" isCentered>
           {title}
@@ -29,13 +31,9 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
 }
 
 const styles = StyleSheet.create({
-  state: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.medium,
-    paddingHorizontal: spacing.large,
-    paddingVertical: spacing.xxlarge,
-  },
-  illustration: { alignItems: 'center' },
-  texts: { gap: spacing.small, paddingTop: spacing.large, paddingBottom: spacing.small },
+  state: { flexGrow: 1, justifyContent: 'center', gap: spacing.medium },
+  horizontalPadding: { paddingHorizontal: spacing.large },
+  verticalPadding: { paddingVertical: spacing.xxlarge },
+  illustration: { alignItems: 'center', paddingBottom: spacing.large },
+  texts: { gap: spacing.small, paddingBottom: spacing.small },
 });

@@ -46,7 +46,7 @@ export function LargeHeader({ title, action, overline }: HeaderProps & { overlin
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="display" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+        <Text role="heading" variant="display" numberOfLines={2}>
           {title}
         </Text>
       </View>

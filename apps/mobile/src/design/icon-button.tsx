@@ -14,9 +14,11 @@ interface IconButtonProps {
 
 /** A round, raised button for a header or over a map. */
 export function IconButton({ icon: Icon, ...touchableProps }: IconButtonProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // The shadow is invisible on a dark surface, so a lighter fill separates the button from it.
+  const backgroundColor = isDark ? colors.surfaceMuted : colors.surface;
   return (
-    <Touchable style={[styles.button, { backgroundColor: colors.surface }]} {...touchableProps}>
+    <Touchable style={[styles.button, { backgroundColor }]} {...touchableProps}>
       <Icon size={22} color={colors.text} />
     </Touchable>
   );

@@ -5,12 +5,13 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { CONTROL_HEIGHT, spacing, type ColorName } from './tokens';
 import { Touchable } from './touchable';
+import { useTextSpace } from './use-text-space';
 
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
-  /** An `IconTile` or an `Avatar`. */
+  /** An `IconTile` or an `Avatar`. It is omitted when enlarged text needs its width. */
   leading?: ReactNode;
   /** A time or a `Chip` beside the texts. It moves below them when both do not fit on one line. */
   annotation?: ReactNode;
@@ -37,9 +38,10 @@ export function ListRow({
   isDisabled,
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
+  const { isNarrow } = useTextSpace();
   const content = (
     <>
-      {leading}
+      {!isNarrow && leading}
       <View style={styles.body}>
         <View style={styles.texts}>
           <Text variant="bodyStrong" color={titleColor}>

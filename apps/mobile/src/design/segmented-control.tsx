@@ -6,6 +6,9 @@ import { useTheme } from './theme';
 import { MIN_TOUCH_TARGET, radius, shadows, spacing } from './tokens';
 import { Touchable } from './touchable';
 
+/** Like the platform's own control, it stays compact. On iOS, a long press shows a label at full size. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   selectedValue: Value;
@@ -41,11 +44,18 @@ export function SegmentedControl<Value extends string | number>({
             role="tab"
             label={label}
             aria-selected={value === selectedValue}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => selectValue(value)}
             style={styles.target}
           >
             <View style={[styles.segment, value === selectedValue && selectedStyle]}>
-              <Text variant="labelStrong" color={value === selectedValue ? 'text' : 'textMuted'} numberOfLines={1}>
+              <Text
+                variant="labelStrong"
+                color={value === selectedValue ? 'text' : 'textMuted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              >
                 {label}
               </Text>
             </View>

@@ -112,3 +112,5 @@ export const typography = {
   captionStrong: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
