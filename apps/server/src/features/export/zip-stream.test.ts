@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createZipStream } from './zip-stream';
 
 const MEBIBYTE = 1024 ** 2;
@@ -41,6 +41,19 @@ test('destroying an archive closes its source and every opened stream', async ()
   archive.destroy();
 
   await expect.poll(() => source.isClosed && source.openedStreams.every((stream) => stream.destroyed)).toBe(true);
+});
+
+test('an archive that is destroyed between two entries reports no error', async () => {
+  async function* generateEntries() {
+    await setImmediate();
+    yield { path: 'family.json', content: Readable.from(['{}']), isCompressible: true };
+  }
+  const handleError = vi.fn();
+
+  createZipStream(generateEntries()).on('error', handleError).destroy();
+  await setImmediate();
+
+  expect(handleError).not.toHaveBeenCalled();
 });
 
 test('a failing entry fails the archive instead of completing it', async () => {

@@ -23,6 +23,8 @@ export function createZipStream(entries: AsyncIterable<ZipEntry>): Readable {
     for await (const { path, content, isCompressible } of entries) {
       // Archiver neither listens for the errors of a source nor destroys it.
       addAbortSignal(signal, content).once('error', (error) => archive.destroy(error));
+      // Archiver reports a destroyed source as an error.
+      if (signal.aborted) return;
       await once(archive.append(content, { name: path, store: !isCompressible }), 'entry', { signal });
     }
     await archive.finalize();
