@@ -16,7 +16,9 @@ export interface TrackPoint extends PositionEstimate {
 
 /** The part of the distance between two positions that their errors cannot explain. It can be negative. */
 export function calculateCertainDistanceM(first: PositionEstimate, second: PositionEstimate): number {
-  return calculateHaversineDistanceM(first, second) - ACCURACY_FACTOR * Math.hypot(first.accuracyM, second.accuracyM);
+  // This runs several times for each point, and `Math.hypot` is slower.
+  const combinedErrorM = Math.sqrt(first.accuracyM ** 2 + second.accuracyM ** 2);
+  return calculateHaversineDistanceM(first, second) - ACCURACY_FACTOR * combinedErrorM;
 }
 
 export function isSamePlace(first: PositionEstimate, second: PositionEstimate): boolean {

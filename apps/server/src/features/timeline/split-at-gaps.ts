@@ -5,32 +5,41 @@ import { calculateElapsedMs, type TrackPoint } from './position-estimate';
 
 const GAP_MARGIN_MS = 8 * MINUTE_MS;
 const MAX_REPORT_INTERVAL_MS = Math.max(...REPORT_INTERVALS_MIN) * MINUTE_MS;
-const SAMPLED_INTERVAL_COUNT = 3;
+const SAMPLE_POINT_COUNT = 4;
 
-/** Returns the median as a list of one, or an empty list if `intervalsMs` is too short to tell. */
-function listMedian(intervalsMs: number[]): number[] {
-  if (intervalsMs.length < SAMPLED_INTERVAL_COUNT) return [];
-  return intervalsMs.toSorted((first, second) => first - second).slice(1, 2);
+function calculateMedian(values: number[]): number {
+  return values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)] ?? Number.NaN;
 }
 
-/** The watch's setting may have changed since, so the intervals before and after `index` decide where they can. */
-function estimateReportIntervalMs(intervalsMs: number[], index: number, configuredIntervalMs: number): number {
-  const observedIntervalsMs = [
-    ...listMedian(intervalsMs.slice(Math.max(0, index - SAMPLED_INTERVAL_COUNT), index)),
-    ...listMedian(intervalsMs.slice(index + 1, index + 1 + SAMPLED_INTERVAL_COUNT)),
-  ];
-  if (observedIntervalsMs.length === 0) return configuredIntervalMs;
-  return Math.min(MAX_REPORT_INTERVAL_MS, Math.max(...observedIntervalsMs));
+/** The watch's setting may have changed since, so the points on each side of a pause decide where there are enough. */
+function estimateReportIntervalMs(points: TrackPoint[], indexAfterPause: number, configuredIntervalMs: number): number {
+  const samples = [
+    points.slice(Math.max(0, indexAfterPause - SAMPLE_POINT_COUNT), indexAfterPause),
+    points.slice(indexAfterPause, indexAfterPause + SAMPLE_POINT_COUNT),
+  ].filter((sample) => sample.length === SAMPLE_POINT_COUNT);
+  if (samples.length === 0) return configuredIntervalMs;
+  const medianIntervalsMs = samples.map((sample) =>
+    calculateMedian(listAdjacentPairs(sample).map(([earlier, later]) => calculateElapsedMs(earlier, later))),
+  );
+  return Math.min(MAX_REPORT_INTERVAL_MS, Math.max(...medianIntervalsMs));
+}
+
+function isAfterGap(points: TrackPoint[], index: number, configuredIntervalMs: number): boolean {
+  const previous = points[index - 1];
+  const point = points[index];
+  if (!previous || !point) return false;
+  const excessMs = calculateElapsedMs(previous, point) - GAP_MARGIN_MS;
+  // The first condition spares nearly every point the estimate.
+  return excessMs > 0 && excessMs > 2 * estimateReportIntervalMs(points, index, configuredIntervalMs);
 }
 
 /** Splits `points` wherever no report came for two report intervals plus `GAP_MARGIN_MS`. No track is empty. */
 export function splitAtGaps(points: TrackPoint[], configuredIntervalMs: number): TrackPoint[][] {
-  if (points.length === 0) return [];
-  const intervalsMs = listAdjacentPairs(points).map(([earlier, later]) => calculateElapsedMs(earlier, later));
-  const indexesAfterGaps = intervalsMs.flatMap((intervalMs, index) => {
-    if (intervalMs <= GAP_MARGIN_MS) return [];
-    const thresholdMs = 2 * estimateReportIntervalMs(intervalsMs, index, configuredIntervalMs) + GAP_MARGIN_MS;
-    return intervalMs > thresholdMs ? [index + 1] : [];
-  });
-  return listAdjacentPairs([0, ...indexesAfterGaps, points.length]).map(([start, end]) => points.slice(start, end));
+  const tracks: TrackPoint[][] = [];
+  for (const [index, point] of points.entries()) {
+    const track = tracks.at(-1);
+    if (!track || isAfterGap(points, index, configuredIntervalMs)) tracks.push([point]);
+    else track.push(point);
+  }
+  return tracks;
 }
