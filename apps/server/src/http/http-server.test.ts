@@ -1,14 +1,19 @@
 import { MAX_JSON_BYTES } from '@family-safety/contract/transport';
+import * as v from 'valibot';
 import { expect, onTestFinished } from 'vitest';
 import { ApiClient } from '../../test/api-client';
 import { test } from '../../test/server-test';
 import { startTestServer } from '../../test/test-server';
 import { generateEmailAddress, signIn } from '../../test/test-user';
 
-async function startServerWithSettings(environment: Record<string, string>) {
-  const server = await startTestServer({ environment });
+async function startOwnServer(options: Parameters<typeof startTestServer>[0]) {
+  const server = await startTestServer(options);
   onTestFinished(() => server.stop());
   return server;
+}
+
+function startServerWithSettings(environment: Record<string, string>) {
+  return startOwnServer({ environment });
 }
 
 test('an unknown route gets the error format', async ({ server }) => {
@@ -50,6 +55,19 @@ test('a request without a body may declare a JSON Content-Type', async ({ server
   });
 
   expect(response.status).toBe(204);
+});
+
+test('a response omits the fields that its schema does not declare', async () => {
+  const schema = { response: { 200: v.object({ user: v.object({ name: v.string() }) }) } };
+  const body = { user: { name: 'Linh', secretHash: 'nested' }, token: 'top-level' };
+  const server = await startOwnServer({
+    extension: {
+      publicRoutes: ['GET /example'],
+      register: (httpServer) => void httpServer.get('/example', { schema }, () => body),
+    },
+  });
+
+  expect(await new ApiClient(server.url).get('/example')).toEqual({ user: { name: 'Linh' } });
 });
 
 test('responses forbid caching', async ({ family }) => {

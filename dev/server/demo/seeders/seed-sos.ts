@@ -1,6 +1,6 @@
 import { addMilliseconds, MINUTE_MS } from '@family-safety/contract/time';
 import { insertAlerts } from '@family-safety/server/features/alerts/alerts.queries';
-import { listPoints } from '@family-safety/server/features/locations/locations.queries';
+import { listPoints } from '@family-safety/server/features/locations/history.queries';
 import { serializeLocationPoint } from '@family-safety/server/features/locations/serialize-location-point';
 import { DateTime } from 'luxon';
 import type { SeedContext } from '../seed-context';

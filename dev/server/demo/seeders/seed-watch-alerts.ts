@@ -6,7 +6,7 @@ import { serializeAlertLocation } from '@family-safety/server/features/alerts/al
 import { listAlerts } from '@family-safety/server/features/alerts/alerts.service';
 import { raiseAlerts, type NewAlert } from '@family-safety/server/features/alerts/raise-alerts';
 import { OFFLINE_ALERT_DELAY_MS } from '@family-safety/server/features/device-status/offline-alerts.service';
-import { listPoints } from '@family-safety/server/features/locations/locations.queries';
+import { listPoints } from '@family-safety/server/features/locations/history.queries';
 import type { LocationPointRow } from '@family-safety/server/features/locations/locations.tables';
 import { PLACE_NAMES } from '@family-safety/simulated-watch/town';
 import { DateTime } from 'luxon';

@@ -2,8 +2,8 @@ import type { BatteryForecast } from '@family-safety/contract/device-status';
 import { addMilliseconds } from '@family-safety/contract/time';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
 import type { Database } from '../../database/database';
-import { listPoints } from '../locations/locations.queries';
-import { FORECAST_WINDOW_MS, forecastBatteryEmptyAt } from './battery-forecast';
+import { listPoints } from '../locations/history.queries';
+import { FORECAST_WINDOW_MS, forecastEmptyTime } from './battery-forecast';
 import { hasBatteryLevel } from './battery-rule';
 
 export async function getBatteryForecast(
@@ -18,5 +18,5 @@ export async function getBatteryForecast(
   const earlierPoints = await listPoints(database, id, { start, end: batteryRecordedAt });
   // The newest reading can come from a `status` uplink, which stores no point.
   const readings = [...earlierPoints.filter(hasBatteryLevel), { batteryPct, recordedAt: batteryRecordedAt }];
-  return { emptyAt: forecastBatteryEmptyAt(readings, now)?.toISOString() ?? null };
+  return { emptyAt: forecastEmptyTime(readings, now)?.toISOString() ?? null };
 }

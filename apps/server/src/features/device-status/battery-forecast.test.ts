@@ -1,7 +1,7 @@
 import { addMilliseconds, MINUTE_MS } from '@family-safety/contract/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { FORECAST_RESOLUTION_MS, forecastBatteryEmptyAt, MAX_FORECAST_MS } from './battery-forecast';
+import { FORECAST_RESOLUTION_MS, forecastEmptyTime, MAX_FORECAST_MS } from './battery-forecast';
 
 const NOW = new Date('2027-01-12T10:00:00Z');
 
@@ -14,19 +14,19 @@ function buildReadings(levels: number[], intervalMin = 15) {
 }
 
 test('a steady discharge is extrapolated to 0%', () => {
-  expect(forecastBatteryEmptyAt(buildReadings([24, 22, 20, 18, 16]), NOW)).toEqual(new Date('2027-01-12T12:00:00Z'));
+  expect(forecastEmptyTime(buildReadings([24, 22, 20, 18, 16]), NOW)).toEqual(new Date('2027-01-12T12:00:00Z'));
 });
 
 test('the readings before a charge are ignored', () => {
   const readings = buildReadings([9, 3, 14, 22, 20, 18, 16]);
 
-  expect(forecastBatteryEmptyAt(readings, NOW)).toEqual(new Date('2027-01-12T12:00:00Z'));
+  expect(forecastEmptyTime(readings, NOW)).toEqual(new Date('2027-01-12T12:00:00Z'));
 });
 
 test('the time spent full on the charger does not lower the rate', () => {
   const readings = buildReadings([100, 100, 100, 100, 95, 90]);
 
-  expect(forecastBatteryEmptyAt(readings, NOW)).toEqual(new Date('2027-01-12T14:30:00Z'));
+  expect(forecastEmptyTime(readings, NOW)).toEqual(new Date('2027-01-12T14:30:00Z'));
 });
 
 test.each([
@@ -38,20 +38,20 @@ test.each([
   ['a sudden drop', buildReadings([86, 85, 84, 83, 14])],
   ['a battery that lasts more than 8 hours', buildReadings([54, 53, 52, 51, 50])],
 ])('there is no forecast from %s', (_description, readings) => {
-  expect(forecastBatteryEmptyAt(readings, NOW)).toBeNull();
+  expect(forecastEmptyTime(readings, NOW)).toBeNull();
 });
 
 test('there is no forecast once the newest reading is old', () => {
   const readings = buildReadings([24, 22, 20, 18, 16]);
 
-  expect(forecastBatteryEmptyAt(readings, addMilliseconds(NOW, 32 * MINUTE_MS))).toBeNull();
+  expect(forecastEmptyTime(readings, addMilliseconds(NOW, 32 * MINUTE_MS))).toBeNull();
 });
 
 test('a forecast is always within the next 8 hours', () => {
   const levelsArbitrary = fc.array(fc.integer({ min: 0, max: 100 })).map((levels) => levels.sort((a, b) => b - a));
   fc.assert(
     fc.property(levelsArbitrary, (levels) => {
-      const emptyAt = forecastBatteryEmptyAt(buildReadings(levels), NOW);
+      const emptyAt = forecastEmptyTime(buildReadings(levels), NOW);
       fc.pre(emptyAt !== null);
 
       expect(emptyAt.getTime()).toBeGreaterThan(NOW.getTime());
@@ -65,7 +65,7 @@ test('for whole-percent readings of a constant rate, the error is at most 15% pl
     fc.property(fc.integer({ min: 4, max: 10 }), fc.integer({ min: 120, max: 400 }), (pctPerHour, remainingMin) => {
       const levels = Array.from({ length: 181 }, (_, minute) => (pctPerHour * (remainingMin + 180 - minute)) / 60);
 
-      const emptyAt = forecastBatteryEmptyAt(buildReadings(levels.map(Math.round), 1), NOW);
+      const emptyAt = forecastEmptyTime(buildReadings(levels.map(Math.round), 1), NOW);
 
       const remainingMs = remainingMin * MINUTE_MS;
       const errorMs = Math.abs(Number(emptyAt) - NOW.getTime() - remainingMs);

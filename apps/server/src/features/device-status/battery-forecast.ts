@@ -55,7 +55,7 @@ function calculateDischargeRate(readings: BatteryReading[]): number | null {
  * Extrapolates `readings`, oldest first, to 0%, and rounds down to `FORECAST_RESOLUTION_MS`. Returns null if they
  * show no steady, recent discharge, or if the result is not within `MAX_FORECAST_MS` after `now`.
  */
-export function forecastBatteryEmptyAt(readings: BatteryReading[], now: Date): Date | null {
+export function forecastEmptyTime(readings: BatteryReading[], now: Date): Date | null {
   const recentReadings = readings.filter((reading) => calculateElapsedMs(reading, now) <= FORECAST_WINDOW_MS);
   const newest = recentReadings.at(-1);
   if (!newest || calculateElapsedMs(newest, now) > MAX_READING_AGE_MS) return null;

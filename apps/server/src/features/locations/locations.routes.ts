@@ -15,6 +15,8 @@ export function registerLocationRoutes(server: HttpServer, database: Database): 
         querystring: DateQuerySchema,
         response: { 200: createListSchema(LocationPointSchema) },
       },
+      // Validating each point would take a quarter of the request's time. The query names every field of an item.
+      serializerCompiler: () => JSON.stringify,
     },
     async ({ userId, params, query, now }) => ({
       items: await listDayLocations(database, { userId, ...params }, query.date, now),

@@ -2,25 +2,17 @@ import type { LocationPoint } from '@family-safety/contract/locations';
 import { AppError } from '../../app-error';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
 import type { Database } from '../../database/database';
-import { getDayRange } from '../../local-time';
-import type { DeviceRow } from '../devices/devices.tables';
-import { listPoints } from './locations.queries';
-import type { LocationPointRow } from './locations.tables';
+import { getDayRange, type TimeRange } from '../../local-time';
+import { listSerializedPoints } from './history.queries';
 import { calculateRetentionCutoff } from './retention-cutoff';
-import { serializeLocationPoint } from './serialize-location-point';
 
-/** Returns the retained points of the calendar day `date` in the watch's time zone, oldest first. */
-export async function listDayPoints(
-  database: Database,
-  { id: deviceId, timeZone }: DeviceRow,
-  date: string,
-  now: Date,
-): Promise<LocationPointRow[]> {
+/** Returns the retained part of the calendar day `date` in `timeZone`, or throws if that day is in the future. */
+export function getHistoryRange(date: string, timeZone: string, now: Date): TimeRange {
   const { start, end } = getDayRange(date, timeZone);
   if (start > now)
     throw new AppError('invalid_input', `Invalid date: ${date} is in the future in timeZone=${timeZone}`);
   const cutoff = calculateRetentionCutoff(now);
-  return listPoints(database, deviceId, { start: start > cutoff ? start : cutoff, end });
+  return { start: start > cutoff ? start : cutoff, end };
 }
 
 export async function listDayLocations(
@@ -30,6 +22,5 @@ export async function listDayLocations(
   now: Date,
 ): Promise<LocationPoint[]> {
   const device = await requireDevicePermission(database, request, 'view');
-  const points = await listDayPoints(database, device, date, now);
-  return points.map(serializeLocationPoint);
+  return listSerializedPoints(database, device.id, getHistoryRange(date, device.timeZone, now));
 }

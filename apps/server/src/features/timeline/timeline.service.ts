@@ -3,7 +3,8 @@ import { MINUTE_MS } from '@family-safety/contract/time';
 import type { TimelineSegment } from '@family-safety/contract/timeline';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
 import type { DeviceReadDependencies } from '../devices/devices.service';
-import { listDayPoints } from '../locations/locations.service';
+import { listTrackPoints } from '../locations/history.queries';
+import { getHistoryRange } from '../locations/locations.service';
 import { listZoneRows } from '../zones/zones.queries';
 import type { SafeZoneRow } from '../zones/zones.tables';
 import { buildTimeline, type UnnamedStay } from './build-timeline';
@@ -24,7 +25,7 @@ export async function getTimeline(
 ): Promise<TimelineSegment[]> {
   const device = await requireDevicePermission(database, request, 'view');
   const [points, zones] = await Promise.all([
-    listDayPoints(database, device, date, now),
+    listTrackPoints(database, device.id, getHistoryRange(date, device.timeZone, now)),
     listZoneRows(database, [device.id]),
   ]);
   return Promise.all(

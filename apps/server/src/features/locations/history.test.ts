@@ -1,0 +1,67 @@
+import { LocationPointSchema, MAX_POINTS_PER_DAY, type LocationPoint } from '@family-safety/contract/locations';
+import { sql } from 'drizzle-orm';
+import * as v from 'valibot';
+import { expect } from 'vitest';
+import { buildPosition } from '../../../test/factories';
+import type { FamilyWithWatch } from '../../../test/scenarios';
+import { test } from '../../../test/server-test';
+import { getHistoryRange } from './locations.service';
+import { locationPoints, type LocationPointRow } from './locations.tables';
+import { serializeLocationPoint } from './serialize-location-point';
+
+function listDayPoints({ admin, devicePath }: FamilyWithWatch) {
+  return admin.list<LocationPoint>(`${devicePath}/locations?date=2027-01-11`);
+}
+
+test("a day's history follows the watch's time zone", async ({ family }) => {
+  const times = [
+    '2027-01-10T16:59:59.999Z',
+    '2027-01-10T17:00:00.000Z',
+    '2027-01-11T16:59:59.999Z',
+    '2027-01-11T17:00:00.000Z',
+  ];
+  await Promise.all(times.map((t) => family.watch.reportLocation({ t })));
+
+  const points = await listDayPoints(family);
+
+  expect(points.map((point) => point.recordedAt)).toEqual(times.slice(1, 3));
+});
+
+test.for([false, true])(
+  'a point with isAccuracyAssumed=%s has exactly the fields of its schema',
+  async (isAccuracyAssumed, { server, family }) => {
+    const row: LocationPointRow = {
+      deviceId: family.deviceId,
+      recordedAt: new Date('2027-01-11T03:04:05.060Z'),
+      ...buildPosition(100),
+      accuracyM: 20,
+      batteryPct: 62,
+      source: 'wifi',
+      isAccuracyAssumed,
+    };
+    await server.database.insert(locationPoints).values(row);
+
+    expect(await listDayPoints(family)).toStrictEqual([v.parse(LocationPointSchema, serializeLocationPoint(row))]);
+  },
+);
+
+test("a day's history has at most 30,000 points", async ({ server, family }) => {
+  await server.database.execute(sql`
+    INSERT INTO location_points (device_id, recorded_at, lat, lng, accuracy_m, source)
+    SELECT ${family.deviceId}, timestamptz '2027-01-11Z' + n * interval '1 s', 10.77, 106.7, 20, 'gps'
+    FROM generate_series(0, ${MAX_POINTS_PER_DAY}::int) AS n`);
+
+  expect(await listDayPoints(family)).toHaveLength(MAX_POINTS_PER_DAY);
+});
+
+test("the oldest day's history starts at the retention cutoff", () => {
+  const { start } = getHistoryRange('2026-12-13', 'UTC', new Date('2027-01-12T10:00:00Z'));
+
+  expect(start).toEqual(new Date('2026-12-13T10:00:00Z'));
+});
+
+test.for(['2027-02-30', '11/01/2027', '2099-01-01'])('the history date %s is refused', async (date, { family }) => {
+  const response = await family.admin.request('GET', `${family.devicePath}/locations?date=${date}`);
+
+  expect(response.errorCode).toBe('invalid_input');
+});
