@@ -30,7 +30,8 @@ async function processJobBatch({ boss, logger, jobName, handleJob }: JobWorker):
 
   const jobs = await boss.fetch(jobName, { batchSize: BATCH_SIZE });
   await Promise.all(jobs.map(runJob));
-  if (succeededJobIds.length > 0) await boss.complete(jobName, succeededJobIds);
+  // A completed job would be kept for two hours, and `deleteJobsReferencing` reads every stored job.
+  if (succeededJobIds.length > 0) await boss.deleteJob(jobName, succeededJobIds);
   return jobs.length;
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PushData } from '@family-safety/contract/notifications';
 import { and, arrayContains, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/database';
-import { alerts } from '../alerts/alerts.tables';
+import { alerts, HAS_READER, IS_SOS } from '../alerts/alerts.tables';
 import { calls } from '../calls/calls.tables';
 import { messages } from '../chat/chat.tables';
 import { mediaFiles } from '../media/media.tables';
@@ -33,12 +33,12 @@ export async function removeUserReferences(transaction: Transaction, userId: str
   await transaction
     .update(alerts)
     .set({ readBy: sql`array_remove(${alerts.readBy}, ${userId})` })
-    .where(arrayContains(alerts.readBy, [userId]));
+    .where(and(HAS_READER, arrayContains(alerts.readBy, [userId])));
   // An unrelated id preserves the fact that someone opened, handled or resolved the SOS.
   await transaction
     .update(alerts)
     .set({ payload: sql`replace(${alerts.payload}::text, ${userId}, ${randomUUID()})::jsonb` })
-    .where(and(eq(alerts.type, 'sos'), sql`strpos(${alerts.payload}::text, ${userId}) > 0`));
+    .where(and(IS_SOS, sql`strpos(${alerts.payload}::text, ${userId}) > 0`));
   await transaction
     .update(calls)
     .set({ declinedUserIds: sql`array_remove(${calls.declinedUserIds}, ${userId})` })

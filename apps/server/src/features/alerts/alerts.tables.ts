@@ -1,7 +1,12 @@
 import type { Alert } from '@family-safety/contract/alerts';
+import { sql } from 'drizzle-orm';
 import { bigserial, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
 import { devices } from '../devices/devices.tables';
+
+// A query has to repeat these conditions with literal values for PostgreSQL to use the partial indexes.
+export const HAS_READER = sql`read_by <> '{}'`;
+export const IS_SOS = sql`type = 'sos'`;
 
 export const alerts = pgTable(
   'alerts',
@@ -24,6 +29,9 @@ export const alerts = pgTable(
     index().on(table.familyId, table.occurredAt, table.sequence),
     index().on(table.deviceId),
     index().on(table.occurredAt),
+    // These two serve account deletion. With `fastupdate`, an occasional write would wait for a bulk index update.
+    index().using('gin', table.readBy).with({ fastupdate: 'off' }).where(HAS_READER),
+    index('alerts_sos_index').on(table.familyId).where(IS_SOS),
   ],
 );
 export type AlertRow = typeof alerts.$inferSelect;

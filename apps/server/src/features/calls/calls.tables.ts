@@ -50,6 +50,7 @@ export const calls = pgTable(
     index().on(table.deviceId, table.sequence),
     index().on(table.userId),
     index().on(table.sessionId),
+    index().using('gin', table.declinedUserIds).with({ fastupdate: 'off' }),
     uniqueIndex('calls_open_device_id_unique')
       .on(table.deviceId)
       .where(sql`ended_at IS NULL`),

@@ -93,6 +93,9 @@ export const devices = pgTable(
       .on(table.bindExpiresAt)
       .where(sql`bind_expires_at IS NOT NULL`),
     index().on(table.onlineUntil),
+    index()
+      .on(table.poweredOffBy)
+      .where(sql`powered_off_by IS NOT NULL`),
     index('devices_pending_offline_alert_index')
       .on(table.id)
       .where(sql`online_until IS NULL AND offline_alert_id IS NULL AND powered_off_at IS NULL`),

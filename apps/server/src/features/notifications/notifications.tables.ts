@@ -52,6 +52,8 @@ export const pushDeliveries = pgTable(
   },
   (table) => [
     index().on(table.sessionId),
+    index().on(table.familyId),
+    index().on(table.deviceId),
     index().on(table.tag),
     index()
       .on(table.nextAttemptAt)

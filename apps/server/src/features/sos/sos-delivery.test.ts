@@ -32,10 +32,11 @@ async function collectPushesAfter(server: TestServer, token: string, durationMs:
     .map(({ body }) => body);
 }
 
-/** Counts the jobs, which exist as soon as the clock has advanced. The mails follow later. */
-async function countMailJobs({ database }: TestServer, { user }: TestUser) {
-  const query = "SELECT FROM pgboss.job WHERE name = $1 AND data ->> 'userId' = $2";
-  return (await database.$client.query(query, [SOS_MAIL_JOB.name, user.id])).rowCount;
+/** The jobs exist as soon as the clock has advanced, and each is deleted once its mail is sent. */
+async function countSosMails({ database, mailer }: TestServer, { user }: TestUser) {
+  const listJobs = () => database.$client.query('SELECT FROM pgboss.job WHERE name = $1', [SOS_MAIL_JOB.name]);
+  await expect.poll(listJobs).toMatchObject({ rowCount: 0 });
+  return mailer.sentMails.filter(({ to, subject }) => to === user.authId && subject === 'SOS from Mai').length;
 }
 
 describe('the first push', () => {
@@ -169,7 +170,7 @@ describe('the e-mail', () => {
     await server.clock.advance(SOS_REPEAT_INTERVAL_MS);
     await server.clock.advance(SOS_REPEAT_INTERVAL_MS);
 
-    expect(await countMailJobs(server, family.admin)).toBe(1);
+    expect(await countSosMails(server, family.admin)).toBe(1);
   });
 
   test('is not sent for an opened SOS', async ({ server, family }) => {
@@ -178,7 +179,7 @@ describe('the e-mail', () => {
 
     await server.clock.advance(SOS_REMINDER_DELAY_MS);
 
-    expect(await countMailJobs(server, family.admin)).toBe(0);
+    expect(await countSosMails(server, family.admin)).toBe(0);
   });
 });
 
