@@ -18,6 +18,7 @@ export const AlarmFieldsSchema = v.strictObject({
 
 export const AlarmInputSchema = v.strictObject({
   ...AlarmFieldsSchema.entries,
+  id: v.optional(IdSchema),
   label: v.optional(AlarmLabelSchema, ''),
   enabled: v.optional(v.boolean(), true),
 });

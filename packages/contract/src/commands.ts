@@ -30,7 +30,8 @@ export const CommandSchema = v.object({
 });
 export type Command = v.InferOutput<typeof CommandSchema>;
 
-export const CommandInputSchema = v.strictObject({ type: CommandTypeSchema });
+/** A client can generate `id`, so that a retry returns the stored command. */
+export const CommandInputSchema = v.strictObject({ id: v.optional(IdSchema), type: CommandTypeSchema });
 export type CommandInput = v.InferOutput<typeof CommandInputSchema>;
 
 export const CommandParamsSchema = v.object({ deviceId: IdSchema, commandId: IdSchema });

@@ -18,6 +18,7 @@ const ContactFieldsSchema = v.strictObject({
 
 export const ContactInputSchema = v.strictObject({
   ...ContactFieldsSchema.entries,
+  id: v.optional(IdSchema),
   relation: v.optional(RelationSchema, ''),
   isSos: v.optional(v.boolean(), false),
 });

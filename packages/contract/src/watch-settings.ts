@@ -22,6 +22,8 @@ export type SettingsListName = keyof typeof SETTINGS_LIST_PATHS;
 
 export const SettingsItemSchema = v.union([ContactSchema, AlarmSchema, QuietBlockSchema]);
 export type SettingsItem = v.InferOutput<typeof SettingsItemSchema>;
+
+/** A client can generate `id`. Creating an item with that `id` again replaces it, so a retry adds no duplicate. */
 export type SettingsItemInput = ContactInput | AlarmInput | QuietBlockInput;
 
 export const SettingsItemParamsSchema = v.object({ deviceId: IdSchema, itemId: IdSchema });

@@ -34,8 +34,22 @@ test('a new contact is sent with its national number in E.164 format', async () 
   await pressButton('Save contact');
 
   expect(server.getRequests(CREATE_ROUTE).map(({ body }) => body)).toEqual([
-    { name: 'Hoa', phone: '+84901234567', relation: 'Aunt', isSos: false },
+    { id: expect.any(String), name: 'Hoa', phone: '+84901234567', relation: 'Aunt', isSos: false },
   ]);
+});
+
+test('a new contact keeps its id when it is corrected after a failed save', async () => {
+  const { server } = await openContacts([], { [CREATE_ROUTE]: respondWithError('internal_error') });
+  await pressButton('Add a contact');
+  await fillField('Name', 'Hoa');
+  await fillField('Phone number', '090 123 4567');
+  await pressButton('Save contact');
+  const { id } = server.getRequests(CREATE_ROUTE)[0]?.body as Contact;
+
+  await fillField('Name', 'Hoa Tran');
+  await pressButton('Save contact');
+
+  expect(server.getRequests(CREATE_ROUTE)[1]?.body).toMatchObject({ id, name: 'Hoa Tran' });
 });
 
 test('an incomplete number is refused under its field', async () => {
@@ -87,6 +101,17 @@ test('deleting an edited contact returns to the list without asking about the ed
   await pressButton(/^Hoa/);
   await fillField('Name', 'Hoa Tran');
   server.setResponse(SETTINGS_ROUTE, withholdResponse);
+
+  await pressButton('Delete contact');
+  await pressButton('Delete');
+
+  expect(screen.getByText('No contacts yet')).toBeOnTheScreen();
+});
+
+test('deleting a contact that is already deleted returns to the list', async () => {
+  const { server } = await openContacts([buildContact()], { [DELETE_ROUTE]: respondWithError('not_found') });
+  await pressButton(/^Hoa/);
+  server.setResponse(SETTINGS_ROUTE, buildWatchSettings());
 
   await pressButton('Delete contact');
   await pressButton('Delete');

@@ -1,4 +1,4 @@
-import type { Command, CommandType } from '@family-safety/contract/commands';
+import type { Command, CommandInput } from '@family-safety/contract/commands';
 import type { Photo } from '@family-safety/contract/photos';
 import { HOUR_MS, SECOND_MS } from '@family-safety/contract/time';
 import { screen } from '@testing-library/react-native';
@@ -49,8 +49,12 @@ function renderScreen(responses: Record<string, FakeResponse> = {}, url = `/devi
   });
 }
 
+function listSentInputs(server: FakeServer) {
+  return server.getRequests(COMMAND_ROUTE).map(({ body }) => body as Required<CommandInput>);
+}
+
 function listSentTypes(server: FakeServer) {
-  return server.getRequests(COMMAND_ROUTE).map(({ body }) => (body as { type: CommandType }).type);
+  return listSentInputs(server).map(({ type }) => type);
 }
 
 test.each([
@@ -82,6 +86,26 @@ test('a refused command shows the reason', async () => {
   await pressButton(/^Ring watch/);
 
   expect(screen.getByText(/Many requests are already waiting/)).toBeOnTheScreen();
+});
+
+test('a command that is retried after a failure keeps its id', async () => {
+  const { server } = await renderScreen({ [COMMAND_ROUTE]: respondWithError('internal_error') });
+  await pressButton(/^Take photo/);
+
+  await pressButton(/^Take photo/);
+
+  const [firstInput, secondInput] = listSentInputs(server);
+  expect(secondInput).toEqual({ id: firstInput?.id, type: 'photo' });
+});
+
+test('a command whose response was lost shows its state instead of the error', async () => {
+  const { server } = await renderScreen({ [COMMAND_ROUTE]: respondWithError('internal_error') });
+  await pressButton(/^Ring watch/);
+  const [input] = listSentInputs(server);
+
+  await server.emitEvent({ type: 'command_updated', command: buildCommand({ ...input, state: 'done' }) });
+
+  expect(screen.getByText(/^Done/)).toBeOnTheScreen();
 });
 
 test('during quiet hours, a photo is requested only after the warning is confirmed', async () => {

@@ -61,7 +61,12 @@ const watchSettingsApi = api.injectEndpoints({
       invalidatesTags: (_item, _error, { deviceId }) => [{ type: 'WatchSettings', id: deviceId }],
     }),
     deleteSettingsItem: build.mutation<void, ListKey & { itemId: string }>({
-      query: ({ itemId, ...listKey }) => ({ method: 'DELETE', url: `${buildListUrl(listKey)}/${itemId}` }),
+      query: ({ itemId, ...listKey }) => ({
+        method: 'DELETE',
+        url: `${buildListUrl(listKey)}/${itemId}`,
+        // 404 means that another admin, or an attempt whose response was lost, has already deleted the item.
+        validateStatus: ({ ok, status }) => ok || status === 404,
+      }),
       async onQueryStarted({ itemId, ...listKey }, { dispatch, queryFulfilled }): Promise<void> {
         const result = await queryFulfilled.catch(() => null);
         if (result) dispatch(editCachedList(listKey, (items) => items.filter(({ id }) => id !== itemId)));

@@ -3,6 +3,7 @@ import { IdSchema } from '@family-safety/contract/primitives';
 import { addMilliseconds } from '@family-safety/contract/time';
 import type { UplinkOfType, WatchCommand } from '@family-safety/contract/watch-protocol';
 import * as v from 'valibot';
+import { AppError } from '../../app-error';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { publishEvents, type ServerEvent } from '../../realtime/events';
 import { publishDeviceChanges } from '../devices/device-events';
@@ -22,6 +23,7 @@ import { serializeCommand } from './serialize-command';
 export type CommandTarget = Pick<DeviceRow, 'id' | 'familyId' | 'imei'>;
 
 interface NewCommand {
+  id?: string;
   type: CommandType;
   /** Null for a command that the server issues by itself. */
   requestedBy: string | null;
@@ -45,6 +47,7 @@ export async function queueCommand(
     createdAt: now,
     expiresAt,
   });
+  if (!command) throw new AppError('id_conflict', `Command id already used for another command: id=${fields.id}`);
   await publishEvents(transaction, [
     buildUpdateEvent(device.familyId, command),
     { type: 'downlink_pending', imei: device.imei, sourceName: 'commands' },

@@ -13,8 +13,10 @@ export interface CommandKey {
   commandId: string;
 }
 
-export async function insertCommand(database: Queryable, command: typeof commands.$inferInsert): Promise<CommandRow> {
-  return getSingleRow(await database.insert(commands).values(command).returning());
+/** Returns undefined if `command.id` is already in use. */
+export async function insertCommand(database: Queryable, command: typeof commands.$inferInsert): Promise<CommandRow | undefined> {
+  const [insertedCommand] = await database.insert(commands).values(command).onConflictDoNothing().returning();
+  return insertedCommand;
 }
 
 export async function findCommand(

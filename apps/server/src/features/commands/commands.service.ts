@@ -18,7 +18,7 @@ import {
 } from './commands.queries';
 import { serializeCommand } from './serialize-command';
 
-const MAX_OPEN_COMMANDS_PER_DEVICE = 20;
+export const MAX_OPEN_COMMANDS_PER_DEVICE = 20;
 const MAX_LISTED_COMMANDS = 50;
 const AUTOMATIC_LOCATE_INTERVAL_MS = 5 * MINUTE_MS;
 
@@ -48,17 +48,20 @@ async function requirePowerOffConnection(transaction: Transaction, device: Devic
 export function requestCommand(
   database: Database,
   request: DeviceRequest,
-  { type }: CommandInput,
+  { id, type }: CommandInput,
   now: Date,
 ): Promise<Command> {
   return runTransaction(database, async (transaction) => {
     const isPowerOff = type === 'power_off';
     await requireDevicePermission(transaction, request, isPowerOff ? 'power_off' : 'send_command');
     const device = await lockDeviceRow(transaction, request.deviceId);
+    const storedCommand = id && (await findCommand(transaction, { deviceId: device.id, commandId: id }));
+    if (storedCommand && storedCommand.type === type) return serializeCommand(storedCommand);
+
     await requireCommandsAccepted(transaction, device);
     const requiredConnectionId = isPowerOff ? await requirePowerOffConnection(transaction, device, now) : undefined;
     return serializeCommand(
-      await queueCommand(transaction, device, { type, requestedBy: request.userId, requiredConnectionId, now }),
+      await queueCommand(transaction, device, { id, type, requestedBy: request.userId, requiredConnectionId, now }),
     );
   });
 }
@@ -69,8 +72,8 @@ export async function requestAutomaticLocate(
   device: CommandTarget,
   now: Date,
 ): Promise<void> {
-  if (await hasAutomaticLocateSince(transaction, device.id, addMilliseconds(now, -AUTOMATIC_LOCATE_INTERVAL_MS)))
-    return;
+  const intervalStart = addMilliseconds(now, -AUTOMATIC_LOCATE_INTERVAL_MS);
+  if (await hasAutomaticLocateSince(transaction, device.id, intervalStart)) return;
   await queueCommand(transaction, device, { type: 'locate', requestedBy: null, now });
 }
 

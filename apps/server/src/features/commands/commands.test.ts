@@ -1,16 +1,23 @@
-import { COMMAND_TIMEOUT_MS, type Command } from '@family-safety/contract/commands';
+import { randomUUID } from 'node:crypto';
+import { COMMAND_TIMEOUT_MS, type Command, type CommandInput } from '@family-safety/contract/commands';
 import type { Device } from '@family-safety/contract/devices';
 import { expect } from 'vitest';
 import { buildDeviceInput } from '../../../test/factories';
+import { getCommand, sendCommand } from '../../../test/remote-control';
 import { createFamilyWithWatch, disconnectWatch, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
+import { MAX_OPEN_COMMANDS_PER_DEVICE } from './commands.service';
 
-function requestLocate({ admin, devicePath }: FamilyWithWatch) {
-  return admin.post<Command>(`${devicePath}/commands`, { type: 'locate' });
+function requestLocate(family: FamilyWithWatch) {
+  return sendCommand(family, 'locate');
 }
 
-async function getCommandState({ admin, devicePath }: FamilyWithWatch, { id }: Command) {
-  return (await admin.get<Command>(`${devicePath}/commands/${id}`)).state;
+function postCommand({ admin, devicePath }: FamilyWithWatch, input: CommandInput) {
+  return admin.request('POST', `${devicePath}/commands`, input);
+}
+
+async function getCommandState(family: FamilyWithWatch, command: Command) {
+  return (await getCommand(family, command)).state;
 }
 
 test("an answered command passes through queued, sent and done on the family's socket", async ({ family }) => {
@@ -95,4 +102,37 @@ test('a pending device accepts no command', async ({ family }) => {
   const response = await family.admin.request('POST', `/v1/devices/${device.id}/commands`, { type: 'locate' });
 
   expect(response.errorCode).toBe('device_not_bound');
+});
+
+test('a watch with 20 open commands accepts no further one', async ({ family }) => {
+  await Promise.all(Array.from({ length: MAX_OPEN_COMMANDS_PER_DEVICE }, () => requestLocate(family)));
+
+  const response = await postCommand(family, { type: 'ring' });
+
+  expect(response.errorCode).toBe('command_limit_reached');
+});
+
+test('a request that is repeated with its id stores one command', async ({ family }) => {
+  const input = { id: randomUUID(), type: 'photo' } as const;
+
+  const responses = await Promise.all([postCommand(family, input), postCommand(family, input)]);
+
+  expect(responses.map(({ status }) => status)).toEqual([201, 201]);
+  expect(await family.admin.list(`${family.devicePath}/commands`)).toMatchObject([input]);
+});
+
+test('a command cannot reuse the id of a command of another type', async ({ family }) => {
+  const { id } = await requestLocate(family);
+
+  const response = await postCommand(family, { id, type: 'ring' });
+
+  expect(response.errorCode).toBe('id_conflict');
+});
+
+test("a command cannot reuse the id of another watch's command", async ({ server, family }) => {
+  const { id } = await requestLocate(await createFamilyWithWatch(server));
+
+  const response = await postCommand(family, { id, type: 'locate' });
+
+  expect(response.errorCode).toBe('id_conflict');
 });

@@ -19,6 +19,12 @@ function getItem(items: SettingsItem[], itemId: string): SettingsItem {
   return item;
 }
 
+/** An item that replaces another keeps its index, which is the order in which a watch dials its SOS contacts. */
+function upsertItem(items: SettingsItem[], item: SettingsItem): SettingsItem[] {
+  const itemIndex = items.findIndex(({ id }) => id === item.id);
+  return itemIndex === -1 ? [...items, item] : items.with(itemIndex, item);
+}
+
 async function saveItems(
   transaction: Transaction,
   { device, row }: LockedSettings,
@@ -44,8 +50,8 @@ export function createSettingsItem(
 ): Promise<SettingsItem> {
   return runTransaction(database, async (transaction) => {
     const settings = await lockSettingsForEdit(transaction, request);
-    const newItem = { id: randomUUID(), ...input };
-    await saveItems(transaction, settings, list, [...settings.row[list.name], newItem]);
+    const newItem = { ...input, id: input.id ?? randomUUID() };
+    await saveItems(transaction, settings, list, upsertItem(settings.row[list.name], newItem));
     return newItem;
   });
 }
@@ -59,10 +65,9 @@ export function updateSettingsItem(
   return runTransaction(database, async (transaction) => {
     const settings = await lockSettingsForEdit(transaction, request);
     const items = settings.row[list.name];
-    const { id, ...storedInput } = getItem(items, request.itemId);
-    const editedItem = { id, ...parseInput(list.inputSchema, { ...storedInput, ...update }, 'body') };
-    const editedItems = items.map((item) => (item.id === id ? editedItem : item));
-    await saveItems(transaction, settings, list, editedItems);
+    const input = parseInput(list.inputSchema, { ...getItem(items, request.itemId), ...update }, 'body');
+    const editedItem = { ...input, id: request.itemId };
+    await saveItems(transaction, settings, list, upsertItem(items, editedItem));
     return editedItem;
   });
 }

@@ -23,6 +23,14 @@ describe.for([
     expect(body).toEqual({ id: expect.any(String), deviceId: family.deviceId, ...input });
   });
 
+  test('a second POST with the same id replaces the item', async ({ family }) => {
+    const item = await addSettingsItem(family, listPath, { id: randomUUID() });
+
+    await addSettingsItem(family, listPath, { id: item.id, ...update });
+
+    expect(await family.admin.list(getListUrl(family))).toEqual([{ ...item, ...update }]);
+  });
+
   test('PATCH changes only the given fields of the given item', async ({ family }) => {
     const firstItem = await addSettingsItem(family, listPath);
     const secondItem = await addSettingsItem(family, listPath);
@@ -57,6 +65,13 @@ describe.for([
     expect(responses.flatMap((response) => response.errorCode ?? [])).toEqual([errorCode, errorCode]);
     expect(await family.admin.list(getListUrl(family))).toHaveLength(maxCount);
   });
+});
+
+test('a repeat of the POST that filled a list succeeds', async ({ family }) => {
+  await runConcurrently(4, () => addSettingsItem(family, 'alarms'));
+  const lastAlarm = await addSettingsItem(family, 'alarms');
+
+  expect(await addSettingsItem(family, 'alarms', { id: lastAlarm.id })).toEqual(lastAlarm);
 });
 
 test('deleting an unknown item is not found', async ({ family }) => {
