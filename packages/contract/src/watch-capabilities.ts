@@ -12,7 +12,10 @@ export interface WatchCapabilities {
   /** `prompt`: the wearer confirms on the watch. `code`: the watch is set up by SMS, and shows a code to type in. */
   bindMethod: 'prompt' | 'code';
   bindTimeoutMs: number;
-  /** Whether a watch that was unbound while offline erases the family's settings at its next connection. */
+  /**
+   * Whether a watch that was unbound while offline erases the family's settings by itself at its next connection.
+   * Otherwise the server erases them, if that connection is within 30 days.
+   */
   hasErasureOnReconnect: boolean;
   /** Voice and video calls through the server. Without them, a call dials `simNumber`. */
   hasInAppCalls: boolean;

@@ -49,7 +49,7 @@ export async function releaseImei(
     const lockedDevice = await lockDeviceRow(transaction, device.id);
     // The family may have replaced the watch while the prompt was open.
     if (lockedDevice.imei !== imei) throw new AppError('not_found', `Binding ended meanwhile: imei=${imei}`);
-    await eraseDevice(transaction, lockedDevice);
+    await eraseDevice(transaction, lockedDevice, new Date());
   });
   return `Released IMEI ${imei}. The watch can now be bound again.`;
 }

@@ -11,7 +11,7 @@ export function getErasureWarning(device: Device): Fact | null {
     icon: WifiOff,
     tone: 'warning',
     title: `${device.childName}'s watch is offline`,
-    subtitle: "It will keep your contacts and SOS numbers. Wait until it's online, or reset it afterwards.",
+    subtitle: 'It will keep your contacts and SOS numbers until it next connects. After 30 days, only a reset erases them.',
   };
 }
 

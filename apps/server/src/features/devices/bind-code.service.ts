@@ -48,7 +48,7 @@ export async function submitBindCode(
       return null;
     }
     await publishEvents(transaction, [{ type: 'bind_code_accepted', imei: request.imei, protocol: request.protocol }]);
-    const device = await completeBindRequest(transaction, request, null);
+    const device = await completeBindRequest(transaction, request, null, now);
     await publishDeviceChanges(transaction, [device]);
     return device;
   });

@@ -57,6 +57,7 @@ export async function answerBindRequest(
     }
     await deleteClaims(transaction, [connectionId]);
     await publishEvents(transaction, [{ type: 'binding_changed', imei, exceptConnectionId: connectionId }]);
-    return setWatchOnline(transaction, await completeBindRequest(transaction, request, secretHash), connectionId, now);
+    const boundDevice = await completeBindRequest(transaction, request, secretHash, now);
+    return setWatchOnline(transaction, boundDevice, connectionId, now);
   });
 }

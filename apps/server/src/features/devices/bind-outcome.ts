@@ -1,6 +1,7 @@
 import type { BindFailureReason } from '@family-safety/contract/devices';
 import type { Transaction } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
+import { scheduleErasure } from '../watch-settings/pending-erasures';
 import { incrementSettingsVersion } from '../watch-settings/settings-sync.service';
 import { lockImei, lockPendingRequest } from './binding.queries';
 import { publishDeviceChanges } from './device-events';
@@ -49,6 +50,7 @@ async function replaceWatch(
   transaction: Transaction,
   deviceId: string,
   { id: replacementRequestId, imei, protocol, simNumber, secretHash }: DeviceRow,
+  now: Date,
 ): Promise<DeviceRow> {
   const previousDevice = await lockDeviceRow(transaction, deviceId);
   const update = {
@@ -62,6 +64,7 @@ async function replaceWatch(
   await deleteDeviceRow(transaction, replacementRequestId);
   await updateDeviceRow(transaction, deviceId, update);
   if (previousDevice.imei !== imei) {
+    await scheduleErasure(transaction, previousDevice, now);
     await publishEvents(transaction, [{ type: 'binding_changed', imei: previousDevice.imei }]);
   }
   const device = { ...previousDevice, ...update };
@@ -74,8 +77,11 @@ export async function completeBindRequest(
   transaction: Transaction,
   request: DeviceRow,
   secretHash: string | null,
+  now: Date,
 ): Promise<DeviceRow> {
-  if (request.replacesDeviceId) return replaceWatch(transaction, request.replacesDeviceId, { ...request, secretHash });
+  if (request.replacesDeviceId) {
+    return replaceWatch(transaction, request.replacesDeviceId, { ...request, secretHash }, now);
+  }
   const update = { ...CLOSED_REQUEST, bindState: 'bound', secretHash } satisfies Partial<DeviceRow>;
   await updateDeviceRow(transaction, request.id, update);
   return { ...request, ...update };

@@ -67,7 +67,7 @@ async function createBindRequest(transaction: Transaction, input: NewBindRequest
   await requireAvailableImei(transaction, newRequest, now);
   // The new request replaces the family's failed ones, which would otherwise accumulate on Home.
   for (const device of await listFamilyDeviceRows(transaction, input.familyId)) {
-    if (device.bindState === 'failed') await eraseDevice(transaction, device);
+    if (device.bindState === 'failed') await eraseDevice(transaction, device, now);
   }
 
   const { bindMethod, bindTimeoutMs } = getCapabilities(newRequest);

@@ -50,8 +50,8 @@ export function registerDeviceRoutes(
         response: { 204: NoContentSchema },
       },
     },
-    async ({ userId, params }, reply) => {
-      await deleteDevice(database, { userId, ...params });
+    async ({ userId, params, now }, reply) => {
+      await deleteDevice(database, { userId, ...params }, now);
       return reply.code(204).send();
     },
   );

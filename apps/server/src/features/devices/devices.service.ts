@@ -10,6 +10,7 @@ import { publishEvents, publishFamilyEvent } from '../../realtime/events';
 import { deleteJobsReferencing } from '../../scheduler/job-queue';
 import type { FindAddress } from '../addresses/address';
 import { rescheduleDeadlines } from '../arrivals/reschedule-deadlines';
+import { scheduleErasure } from '../watch-settings/pending-erasures';
 import { hasSettingsChange } from '../watch-settings/settings-document';
 import { incrementSettingsVersion } from '../watch-settings/settings-sync.service';
 import { listReplacementRequests } from './binding.queries';
@@ -76,21 +77,25 @@ export function updateDevice(
 /** Deletes the device with all of its records, and tells its family and its watch. */
 export async function eraseDevice(
   transaction: Transaction,
-  { id, familyId, imei, bindState }: DeviceRow,
+  { id, familyId, imei, protocol, bindState }: DeviceRow,
+  now: Date,
 ): Promise<void> {
-  for (const request of await listReplacementRequests(transaction, id)) await eraseDevice(transaction, request);
+  for (const request of await listReplacementRequests(transaction, id)) await eraseDevice(transaction, request, now);
   await deleteDeviceRow(transaction, id);
   await deleteJobsReferencing(transaction, id);
   await publishFamilyEvent(transaction, familyId, { type: 'device_removed', deviceId: id });
   // A failed request sends nothing to the watch, which may have been bound to another family since.
-  if (bindState === 'bound') await publishEvents(transaction, [{ type: 'binding_changed', imei }]);
+  if (bindState === 'bound') {
+    await scheduleErasure(transaction, { imei, protocol }, now);
+    await publishEvents(transaction, [{ type: 'binding_changed', imei }]);
+  }
   if (bindState === 'pending') await publishBindCancellation(transaction, imei);
 }
 
 /** Unbinds a bound watch, cancels a pending request, or dismisses a failed one. */
-export function deleteDevice(database: Database, request: DeviceRequest): Promise<void> {
+export function deleteDevice(database: Database, request: DeviceRequest, now: Date): Promise<void> {
   return runTransaction(database, async (transaction) => {
     await requireDevicePermission(transaction, request, 'manage_devices');
-    await eraseDevice(transaction, await lockDeviceRow(transaction, request.deviceId));
+    await eraseDevice(transaction, await lockDeviceRow(transaction, request.deviceId), now);
   });
 }

@@ -54,7 +54,7 @@ async function eraseFamily(transaction: Transaction, jobs: JobQueue, owner: Fami
   const devices = await lockFamilyDevices(transaction, owner.familyId);
   const members = await listMembers(transaction, owner.familyId);
   for (const { userId } of members) await revokeMembership(transaction, jobs, userId, now);
-  for (const device of devices) await eraseDevice(transaction, device);
+  for (const device of devices) await eraseDevice(transaction, device, now);
   await deleteFamilyRow(transaction, owner.familyId);
   await deleteJobsReferencing(transaction, owner.familyId);
 

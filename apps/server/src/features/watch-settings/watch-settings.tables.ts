@@ -3,6 +3,7 @@ import type { Contact } from '@family-safety/contract/contacts';
 import type { QuietBlock } from '@family-safety/contract/quiet-hours';
 import type { SyncState } from '@family-safety/contract/watch-settings';
 import { integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { timestamptz } from '../../database/columns';
 import { devices } from '../devices/devices.tables';
 
 /**
@@ -24,3 +25,9 @@ export const watchSettings = pgTable('watch_settings', {
   sentConnectionId: uuid(),
 });
 export type WatchSettingsRow = typeof watchSettings.$inferSelect;
+
+/** The unbound watches that may still hold a family's settings. A row refers to no family, child or device. */
+export const pendingErasures = pgTable('pending_erasures', {
+  shortId: text().primaryKey(),
+  createdAt: timestamptz().notNull(),
+});

@@ -121,12 +121,13 @@ export function encodeOptionalCommands({ contacts }: SettingsDocument): string[]
   return [...encodeAllowList(contacts), 'WALKTIME,00:00-23:59,00:00-00:00,00:00-00:00', 'PEDO,1', 'REMOVE,1'];
 }
 
-/** Erases a family's data from a watch, in every dialect. */
+/** Erases a family's data in every dialect. Every model knows the last command, so its echo confirms the whole list. */
 export function encodeErasureCommands(): string[] {
-  const parts = [encodePhoneBook([]), encodeSosNumbers([]), encodeAlarms([]), encodeQuietHours([])];
+  const parts = [encodePhoneBook([]), encodeAlarms([]), encodeQuietHours([])];
   return [
     ...parts.flatMap(({ commands, fallbackCommands = [] }) => [...commands, ...fallbackCommands]),
     ...encodeAllowList([]),
     encodePoints(0),
+    ...encodeSosNumbers([]).commands,
   ];
 }

@@ -4,6 +4,8 @@ export const WIRE_ENCODING = 'latin1';
 /** The largest value of the length field, which has 4 hexadecimal digits. */
 export const MAX_CONTENT_LENGTH = 0xffff;
 
+const COMMAND_INDEX = '0001';
+
 export interface FrameHeader {
   vendor: string;
   /** The watch's IMEI, or 10 of its digits. */
@@ -16,6 +18,11 @@ export interface FrameHeader {
 export interface Frame extends FrameHeader {
   /** A keyword and its comma-separated fields. */
   content: string;
+}
+
+/** Commands mirror the header of the watch's first frame, because firmware can ignore another dialect. */
+export function buildCommandHeader({ vendor, wireId, index }: FrameHeader): FrameHeader {
+  return { vendor, wireId, index: index === undefined ? undefined : COMMAND_INDEX };
 }
 
 export function encodeFrame({ vendor, wireId, index }: FrameHeader, content: string): string {

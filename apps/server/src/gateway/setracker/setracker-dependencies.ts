@@ -8,5 +8,6 @@ export interface SetrackerDependencies extends Pick<
   connections: WatchConnections;
   /** Resolves with null unless an admin is binding or has bound the watch. */
   findImei: (wireId: string) => Promise<string | null>;
+  hasPendingErasure: (shortId: string) => Promise<boolean>;
   findTimeZone: (deviceId: string) => Promise<string | undefined>;
 }

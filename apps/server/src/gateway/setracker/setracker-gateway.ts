@@ -3,8 +3,11 @@ import { createServer, type Socket } from 'node:net';
 import pLimit from 'p-limit';
 import { resolveWireId } from '../../features/devices/authenticate-watch';
 import { findDeviceTimeZone } from '../../features/devices/find-device-time-zone';
+import { deriveShortId } from '../../features/devices/watch-identity';
+import { hasPendingErasure } from '../../features/watch-settings/pending-erasures';
 import type { ServerContext } from '../../server-context';
 import type { WatchConnections } from '../watch-connections';
+import { openErasureSession } from './erasure-session';
 import type { Frame } from './frame';
 import type { SetrackerDependencies } from './setracker-dependencies';
 import { SetrackerSocket } from './setracker-socket';
@@ -12,6 +15,8 @@ import { openWatchSession, type WatchSession } from './watch-session';
 
 /** Anyone can cause a look-up, so look-ups get only a few of the pool's connections. */
 const MAX_CONCURRENT_LOOKUPS = 2;
+
+const IMEI_LENGTH = 15;
 
 export const MAX_UNIDENTIFIED_SOCKETS = 1000;
 
@@ -27,6 +32,7 @@ function buildDependencies(context: ServerContext, connections: WatchConnections
     transcoder,
     connections,
     findImei: (wireId) => limitLookups(() => resolveWireId(database, { protocol: 'setracker', wireId }, clock.now())),
+    hasPendingErasure: (shortId) => limitLookups(() => hasPendingErasure(database, shortId)),
     findTimeZone: (deviceId) => limitLookups(() => findDeviceTimeZone(database, deviceId)),
   };
 }
@@ -37,10 +43,15 @@ function createSocketAcceptor(dependencies: SetrackerDependencies): (tcpSocket: 
   const unidentifiedSockets = new Set<SetrackerSocket>();
 
   async function openSession(socket: SetrackerSocket, firstFrame: Frame): Promise<WatchSession | null> {
-    const imei = await findImei(firstFrame.wireId);
-    if (imei === null) return null;
-    unidentifiedSockets.delete(socket);
-    return openWatchSession(dependencies, socket, imei, firstFrame);
+    const { wireId } = firstFrame;
+    const imei = await findImei(wireId);
+    if (imei !== null) {
+      unidentifiedSockets.delete(socket);
+      return openWatchSession(dependencies, socket, imei, firstFrame);
+    }
+    const shortId = wireId.length === IMEI_LENGTH ? deriveShortId(wireId) : wireId;
+    const needsErasure = await dependencies.hasPendingErasure(shortId);
+    return needsErasure ? openErasureSession(dependencies, socket, shortId, firstFrame) : null;
   }
 
   return (tcpSocket) => {

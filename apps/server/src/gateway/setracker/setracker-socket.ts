@@ -116,7 +116,7 @@ export class SetrackerSocket {
 
   private async closeSession(): Promise<void> {
     await this.chunksHandled;
-    (await this.sessionOpened)?.close();
+    (await this.sessionOpened)?.close?.();
   }
 
   private calculateDeadline(timeoutMs: number): Date {

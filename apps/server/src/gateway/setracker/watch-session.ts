@@ -3,16 +3,15 @@ import { createSecretlessIdentity, deriveShortId } from '../../features/devices/
 import { CommandQueue } from './command-queue';
 import type { ConnectionLog } from './connection-log';
 import { DownlinkSender } from './downlink-sender';
-import { encodeFrame, type Frame, type FrameHeader } from './frame';
+import { buildCommandHeader, encodeFrame, type Frame, type FrameHeader } from './frame';
 import { MediaTransfer } from './media-transfer';
 import type { SetrackerDependencies } from './setracker-dependencies';
 import { SettingsSender } from './settings-sender';
 import { UplinkReceiver } from './uplink-receiver';
 
 const OFFSET_CHECK_INTERVAL_MS = MINUTE_MS;
-const COMMAND_INDEX = '0001';
 
-interface SessionSocket {
+export interface SessionSocket {
   log: ConnectionLog;
   write(data: string): void;
   close(): void;
@@ -25,18 +24,18 @@ export interface WatchSession {
   /** Never rejects. */
   handleFrame(frame: Frame): Promise<void>;
   runTimers(now: Date): void;
-  close(): void;
+  close?(): void;
 }
 
-/** Commands mirror the header of the watch's first frame, because firmware can ignore another dialect. */
+/** Connects the socket of a pending or bound watch to the features. */
 export function openWatchSession(
   dependencies: SetrackerDependencies,
   socket: SessionSocket,
   imei: string,
-  { vendor, wireId, index }: FrameHeader,
+  firstHeader: FrameHeader,
 ): WatchSession {
   const { connections, clock } = dependencies;
-  const commandHeader = { vendor, wireId, index: index === undefined ? undefined : COMMAND_INDEX };
+  const commandHeader = buildCommandHeader(firstHeader);
   const writeCommand = (content: string): void => socket.write(encodeFrame(commandHeader, content));
   const connection = connections.add(createSecretlessIdentity(imei, 'setracker'), {
     send: (downlink): void => void sender.send(downlink),
