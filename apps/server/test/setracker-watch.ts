@@ -19,6 +19,7 @@ export interface ReportFields {
   lng?: number;
   hasFix?: boolean;
   batteryPct?: number;
+  steps?: number;
   status?: string;
 }
 
@@ -38,13 +39,14 @@ export function formatReport({
   lng = TOWN_CENTER.lng,
   hasFix = true,
   batteryPct = 80,
+  steps = 0,
   status = REPORT_STATUSES.normal,
 }: ReportFields): string {
   const time = recordedAt.toISOString().replace(/^20(..)-(..)-(..)T(..):(..):(..).*/, '$3$2$1,$4$5$6');
   const latitude = `${Math.abs(lat).toFixed(6)},${lat < 0 ? 'S' : 'N'}`;
   const longitude = `${Math.abs(lng).toFixed(6)},${lng < 0 ? 'W' : 'E'}`;
   const position = `${hasFix ? 'A' : 'V'},${latitude},${longitude}`;
-  return `${time},${position},0.00,0.0,0.0,9,100,${batteryPct},0,0,${status},1,255,452,1,1201,3301,150,0,15.0`;
+  return `${time},${position},0.00,0.0,0.0,9,100,${batteryPct},${steps},0,${status},1,255,452,1,1201,3301,150,0,15.0`;
 }
 
 export function decodeHexText(hexText: string): string {

@@ -2,7 +2,7 @@ import { LatitudeSchema, LongitudeSchema, type Coordinates } from '@family-safet
 import { BatteryPctSchema, WatchTimestampSchema } from '@family-safety/contract/watch-frame';
 import * as v from 'valibot';
 
-const FIELD_INDEXES = { date: 0, time: 1, validity: 2, latitude: 3, longitude: 5, battery: 12, status: 15 };
+const FIELD_INDEXES = { date: 0, time: 1, validity: 2, latitude: 3, longitude: 5, battery: 12, steps: 13, status: 15 };
 const STATUS_BITS = { offWrist: 1 << 3, sos: 1 << 16, removalAlarm: 1 << 20 };
 
 export interface GpsFix extends Coordinates {
@@ -14,6 +14,7 @@ export interface Report {
   recordedAt?: string;
   fix?: GpsFix;
   batteryPct?: number;
+  stepCounter?: number;
   isSos?: boolean;
   isWorn?: boolean;
 }
@@ -68,6 +69,7 @@ export function parseReport(fields: string[]): Report {
     recordedAt: parseTimestamp(fields[FIELD_INDEXES.date], fields[FIELD_INDEXES.time]),
     fix: parseFix(fields),
     batteryPct: parseBatteryPct(fields[FIELD_INDEXES.battery]),
+    stepCounter: parseCount(fields[FIELD_INDEXES.steps]),
     ...parseStatus(fields[FIELD_INDEXES.status]),
   };
 }

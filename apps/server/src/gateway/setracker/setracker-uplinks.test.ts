@@ -123,6 +123,19 @@ describe('steps', () => {
     expect(await admin.list(`${devicePath}/health`)).toMatchObject([{ steps: 480 }]);
   });
 
+  test('a watch with bare heartbeats has its steps counted from its positions', async ({ family }) => {
+    const { admin, watch, devicePath } = family;
+    await watch.connect();
+
+    for (const steps of [5000, 5300]) {
+      watch.sendPosition({ steps });
+      watch.send('LK');
+      await watch.takeFrame('LK');
+    }
+
+    expect(await admin.list(`${devicePath}/health`)).toMatchObject([{ steps: 300 }]);
+  });
+
   test('the daily total includes the steps during a server restart', async ({ server, family }) => {
     const { admin, watch, devicePath } = family;
     await watch.sendHeartbeat({ steps: 5000 });

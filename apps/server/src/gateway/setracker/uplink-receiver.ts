@@ -10,6 +10,7 @@ import { encodeReply } from './encode-reply';
 import type { Frame } from './frame';
 import type { MediaTransfer } from './media-transfer';
 import type { SetrackerDependencies } from './setracker-dependencies';
+import { StepCounterSource } from './step-counter-source';
 import { UplinkBuilder } from './uplink-builder';
 
 interface UplinkChannel {
@@ -22,6 +23,7 @@ interface UplinkChannel {
 /** Passes the frames of one connection to the features. An alarm waits for no earlier frame. */
 export class UplinkReceiver {
   private readonly uplinkBuilder: UplinkBuilder;
+  private readonly stepCounterSource = new StepCounterSource();
   /** A step counter that is stored out of order would look like a restarted one. */
   private readonly runHeartbeatSequentially = pLimit(1);
 
@@ -77,7 +79,7 @@ export class UplinkReceiver {
   private async handleHeartbeat(heartbeat: Heartbeat): Promise<void> {
     const { database, clock } = this.dependencies;
     const { watch } = this.channel.connection;
-    const { stepCounter } = heartbeat;
+    const stepCounter = this.stepCounterSource.selectCounter(heartbeat);
     await this.submitUplinks(heartbeat);
     if (watch && stepCounter !== undefined) await recordStepCounter(database, watch, stepCounter, clock.now());
   }
@@ -85,6 +87,7 @@ export class UplinkReceiver {
   private handleReport(report: ReportMessage): Promise<void> {
     const isReadable = report.recordedAt !== undefined && report.isSos !== undefined;
     if (!isReadable) this.channel.log.recordFault('unreadable_report');
+    this.stepCounterSource.addReport(report);
     return this.submitUplinks(report);
   }
 
