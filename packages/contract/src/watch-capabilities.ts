@@ -22,6 +22,7 @@ export interface WatchCapabilities {
   hasReadReceipts: boolean;
   /** Every watch counts steps. */
   hasSleepAndExercise: boolean;
+  hasStepGoalScreen: boolean;
   hasAlarmLabels: boolean;
   /** Whether the watch can reject every caller who is not a contact, once it has a contact. */
   hasCallerAllowList: boolean;
@@ -49,6 +50,7 @@ export const WATCH_CAPABILITIES: Record<WatchProtocol, WatchCapabilities> = {
     hasInAppCalls: true,
     hasReadReceipts: true,
     hasSleepAndExercise: true,
+    hasStepGoalScreen: true,
     hasAlarmLabels: true,
     hasCallerAllowList: false,
     hasCallsInQuietHours: true,
@@ -69,6 +71,7 @@ export const WATCH_CAPABILITIES: Record<WatchProtocol, WatchCapabilities> = {
     hasInAppCalls: false,
     hasReadReceipts: false,
     hasSleepAndExercise: false,
+    hasStepGoalScreen: false,
     hasAlarmLabels: false,
     hasCallerAllowList: true,
     hasCallsInQuietHours: false,

@@ -5,13 +5,10 @@ import { useTheme } from '../../design/theme';
 import { useNumberFormatter } from '../../formatting/use-number-formatter';
 import type { DeviceProps } from '../devices/device-route';
 import { DayRing, ProgressRing } from './day-ring';
-import { calculateSleepMin, type DayTotals } from './health-week';
+import { calculateSleepMin, RECOMMENDED_EXERCISE_MIN, type DayTotals } from './health-week';
 import { MetricCard } from './metric-card';
 import { buildSleepSegments, SleepStageRows } from './sleep-stages';
 import { StepGoalChip } from './step-goal-chip';
-
-/** The World Health Organization's guideline for ages 5 to 17. */
-const RECOMMENDED_EXERCISE_MIN = 60;
 
 interface DayViewProps extends DeviceProps {
   day: DayTotals;
@@ -36,7 +33,7 @@ export function DayView({ device, day, isToday }: DayViewProps): ReactNode {
       )}
       {(hasSleepAndExercise || day.exerciseMin !== null) && (
         <MetricCard metric="exercise" title="Exercise" value={day.exerciseMin}>
-          {day.exerciseMin !== null && <ExerciseProgress exerciseMin={day.exerciseMin} />}
+          {day.exerciseMin !== null && <ExerciseProgress exerciseMin={day.exerciseMin} isToday={isToday} />}
         </MetricCard>
       )}
     </>
@@ -57,12 +54,13 @@ function StepProgress({ steps, stepGoal, isToday }: { steps: number; stepGoal: n
   );
 }
 
-function ExerciseProgress({ exerciseMin }: { exerciseMin: number }): ReactNode {
+function ExerciseProgress({ exerciseMin, isToday }: { exerciseMin: number; isToday: boolean }): ReactNode {
   const { colors } = useTheme();
   const remainingMin = RECOMMENDED_EXERCISE_MIN - exerciseMin;
+  const remainderText = `${remainingMin} min ${isToday ? 'to go' : 'short of an hour'}`;
   return (
     <ProgressRing value={exerciseMin} target={RECOMMENDED_EXERCISE_MIN} color={colors.chartExercise}>
-      <Text variant="bodyStrong">{remainingMin > 0 ? `${remainingMin} min short of an hour` : 'An active day'}</Text>
+      <Text variant="bodyStrong">{remainingMin > 0 ? remainderText : 'An active day'}</Text>
       <Text variant="label" color="textMuted">
         An hour a day is recommended for children
       </Text>

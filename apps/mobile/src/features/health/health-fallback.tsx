@@ -6,7 +6,7 @@ import type { QueryStatus } from '../../errors/query-status';
 import type { PeriodUnit } from './use-health-period';
 
 /** The height of what follows the heading of the steps, sleep and exercise cards. */
-const CARD_BODY_HEIGHTS = { day: [96, 96, 96], week: [183, 147, 116] };
+const CARD_BODY_HEIGHTS = { day: [96, 96, 96], week: [199, 167, 167] };
 
 /** Replaces the cards while `query` has no data: its error, or the cards' shape. */
 export function HealthFallback({ query, unit }: { query: QueryStatus; unit: PeriodUnit }): ReactNode {

@@ -65,6 +65,12 @@ test('a screen reader can tell a day without data from a day of 0 steps', async 
   expect(screen.getByRole('button', { name: /12 January, 0 steps/ })).toBeOnTheScreen();
 });
 
+test("the week's heading has today's steps until the first day has ended", async () => {
+  await renderHealth([TUESDAY]);
+
+  expect(screen.getByRole('heading', { name: 'Steps today, 4,210' })).toBeOnTheScreen();
+});
+
 test('a watch that only counts steps shows its sleep as missing', async () => {
   await renderHealth([TUESDAY]);
 

@@ -4,7 +4,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Info from 'lucide-react-native/icons/info';
 import Watch from 'lucide-react-native/icons/watch';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ChipRow } from '../../design/chip';
 import { EmptyState } from '../../design/empty-state';
 import { StackHeader } from '../../design/headers';
@@ -46,13 +46,16 @@ function HealthOverview({ device }: DeviceProps): ReactNode {
   const query = period.isCurrentWeek ? currentWeekQuery : earlierWeekQuery;
   const days = query.currentData;
   const { currentData: settings } = useGetWatchSettingsQuery(device.id);
+  // `syncState` covers every setting, so it concerns this screen only after a change of the goal.
+  const [initialStepGoal] = useState(device.stepGoal);
+  const isGoalUnsynced = device.stepGoal !== initialStepGoal && settings?.syncState !== 'synced';
 
   return (
     <ScrollScreen header={<HealthHeader device={device} period={period} />} onRefresh={query.refetch}>
       {days ? (
         <>
           <StaleDataBanner query={query} />
-          {settings?.syncState !== 'synced' && <SettingsSyncBanner device={device} />}
+          {isGoalUnsynced && <SettingsSyncBanner device={device} />}
           <PeriodCards device={device} period={period} days={days} />
           {!getCapabilities(device).hasSleepAndExercise && (
             <StatusLine icon={Info} tone="neutral" text="This watch doesn't measure sleep or exercise" isCentered />
@@ -84,7 +87,7 @@ function PeriodCards({ device, period, days }: PeriodProps & { days: HealthDay[]
     return <DayView device={device} day={day} isToday={period.includesToday} />;
   }
   if (period.unit === 'week' && week.some(hasKnownTotal)) {
-    return <WeekView device={device} week={week} onSelectDate={period.selectDay} />;
+    return <WeekView device={device} week={week} today={period.today} onSelectDate={period.selectDay} />;
   }
   const metricNames = getCapabilities(device).hasSleepAndExercise ? 'Steps, exercise and sleep' : 'Steps';
   return (

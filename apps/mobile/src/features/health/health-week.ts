@@ -2,8 +2,14 @@ import { DAYS_PER_WEEK, type HealthDay, type HealthRange } from '@family-safety/
 import { DAY_MS } from '@family-safety/contract/time';
 import { addCalendarDays } from '../../formatting/date-formatter';
 
+/** The World Health Organization's guideline for ages 5 to 17. */
+export const RECOMMENDED_EXERCISE_MIN = 60;
+
 /** Every total is null on a date without a report. */
 export type DayTotals = Omit<HealthDay, 'deviceId' | 'updatedAt'>;
+
+/** The totals that grow until the end of their day. A night's sleep is complete in the morning. */
+export type ActivityField = 'steps' | 'exerciseMin';
 
 const UNKNOWN_TOTALS = { steps: null, exerciseMin: null, sleepDeepMin: null, sleepLightMin: null, awakeMin: null };
 
@@ -37,4 +43,9 @@ export function calculateAverage(values: (number | null)[]): number | null {
   const knownValues = values.filter((value) => value !== null);
   if (knownValues.length === 0) return null;
   return Math.round(knownValues.reduce((sum, value) => sum + value, 0) / knownValues.length);
+}
+
+/** Excludes `today`, whose total is still growing. Null if no earlier day has data. */
+export function calculateDailyAverage(days: DayTotals[], field: ActivityField, today: string): number | null {
+  return calculateAverage(days.filter((day) => day.date < today).map((day) => day[field]));
 }

@@ -42,7 +42,7 @@ export function MetricCard({ metric, title, value, action, children }: MetricCar
             <Text variant="label" color="textMuted">
               {title}
             </Text>
-            <Text variant="headline" color={value === null ? 'textMuted' : 'text'} maxFontSizeMultiplier={1.5}>
+            <Text variant="headline" color={value === null ? 'textMuted' : 'text'}>
               {valueText}
             </Text>
           </View>

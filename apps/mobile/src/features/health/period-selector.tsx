@@ -22,13 +22,15 @@ interface PeriodSelectorProps {
   timeZone: string;
 }
 
-function usePeriodTitle({ unit, date, weekRange, isCurrentWeek }: HealthPeriod, timeZone: string): string {
+function usePeriodTitle({ unit, today, date, weekRange, isCurrentWeek }: HealthPeriod, timeZone: string): string {
   const { formatRelativeDay, formatCalendarDate } = useDateFormatter(timeZone);
   const now = useNow();
   if (unit === 'day') return formatRelativeDay(date, now);
   if (isCurrentWeek) return 'Last 7 days';
   const firstDay = formatCalendarDate(weekRange.from, { day: 'numeric', month: 'short' });
-  return `${firstDay} – ${formatCalendarDate(weekRange.to, { day: 'numeric', month: 'short', year: 'numeric' })}`;
+  const isThisYear = weekRange.to.slice(0, 4) === today.slice(0, 4);
+  const lastDay = formatCalendarDate(weekRange.to, { day: 'numeric', month: 'short', ...(!isThisYear && { year: 'numeric' }) });
+  return `${firstDay} – ${lastDay}`;
 }
 
 export function PeriodSelector({ period, timeZone }: PeriodSelectorProps): ReactNode {

@@ -5,7 +5,7 @@ import { useTheme } from '../../design/theme';
 import { radius, spacing, type Colors } from '../../design/tokens';
 import type { ChartSegment } from './chart-options';
 import { formatMinutes } from './health-descriptions';
-import { calculateSleepMin, type DayTotals } from './health-week';
+import type { DayTotals } from './health-week';
 
 const SLEEP_STAGES = [
   { name: 'Deep', field: 'sleepDeepMin', colorName: 'chartSleepDeep' },
@@ -24,12 +24,8 @@ export function buildSleepSegments(day: DayTotals, colors: Colors): ChartSegment
   return SLEEP_STAGES.map(({ field, colorName }) => ({ value: day[field], color: colors[colorName] }));
 }
 
-/** Null if the night's sleep is unknown. */
-export function describeSleep(day: DayTotals): string | null {
-  const sleepMin = calculateSleepMin(day);
-  if (sleepMin === null) return null;
-  const stageTexts = SLEEP_STAGES.map((stage) => `${stage.name} ${formatStageDuration(day, stage)}`);
-  return `${formatMinutes(sleepMin)} of sleep. ${stageTexts.join(', ')}`;
+export function describeSleepStages(day: DayTotals): string {
+  return SLEEP_STAGES.map((stage) => `${stage.name} ${formatStageDuration(day, stage)}`).join(', ');
 }
 
 function StageName({ stage }: { stage: SleepStage }): ReactNode {

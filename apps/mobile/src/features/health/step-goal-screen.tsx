@@ -1,4 +1,5 @@
 import { StepGoalSchema } from '@family-safety/contract/devices';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import * as v from 'valibot';
@@ -11,6 +12,7 @@ import { ValueButton } from '../../design/value-button';
 import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { useNumberFormatter } from '../../formatting/use-number-formatter';
+import { useToday } from '../../formatting/use-today';
 import { DiscardGuard } from '../../forms/discard-guard';
 import { FormTextField } from '../../forms/form-text-field';
 import { createTypedIntegerSchema } from '../../forms/typed-integer-schema';
@@ -19,6 +21,8 @@ import { useValidatedForm } from '../../forms/use-validated-form';
 import { DeviceRoute, type DeviceProps } from '../devices/device-route';
 import { useUpdateDeviceMutation } from '../devices/devices.api';
 import { PermissionGuard } from '../family/permission-guard';
+import { calculateDailyAverage } from './health-week';
+import { useListRecentHealthDaysQuery } from './health.api';
 
 const SUGGESTED_STEP_GOALS = [4000, 6000, 8000, 10_000];
 
@@ -36,6 +40,8 @@ function StepGoalForm({ device }: DeviceProps): ReactNode {
   const [updateDevice] = useUpdateDeviceMutation();
   const closeScreen = useCloseScreen();
   const formatNumber = useNumberFormatter();
+  const { currentData: recentDays = [] } = useListRecentHealthDaysQuery(device.id);
+  const averageSteps = calculateDailyAverage(recentDays, 'steps', useToday(device.timeZone));
   const { control, formState, setValue, submit, submitError } = useValidatedForm({
     schema: StepGoalFormSchema,
     defaultValues: { stepGoal: String(device.stepGoal) },
@@ -53,9 +59,11 @@ function StepGoalForm({ device }: DeviceProps): ReactNode {
       <StaleDataBanner />
       <ErrorBanner error={submitError} />
       <FormIntro icon={Footprints} title="A daily goal">
-        {device.childName} sees it on the watch.
+        {getCapabilities(device).hasStepGoalScreen
+          ? `${device.childName} sees it on the watch.`
+          : `This watch can't show it, so choose it together with ${device.childName}.`}
       </FormIntro>
-      <FormTextField control={control} name="stepGoal" label="Steps a day" inputMode="numeric" selectTextOnFocus />
+      <FormTextField control={control} name="stepGoal" label="Steps a day" hint={averageSteps === null ? undefined : `${device.childName}'s recent average is ${formatNumber(averageSteps)}.`} inputMode="numeric" selectTextOnFocus />
       <ChipRow>
         {SUGGESTED_STEP_GOALS.map((stepGoal) => (
           <ValueButton

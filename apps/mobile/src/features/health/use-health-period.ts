@@ -9,6 +9,7 @@ export type PeriodUnit = 'day' | 'week';
 
 export interface HealthPeriod {
   unit: PeriodUnit;
+  today: string;
   date: string;
   /** The week that contains `date`. */
   weekRange: HealthRange;
@@ -37,6 +38,7 @@ export function useHealthPeriod({ timeZone }: Device): HealthPeriod {
 
   return {
     unit,
+    today,
     date,
     weekRange,
     isCurrentWeek,
