@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Field } from '../../design/field';
 import { playSelectionHaptic } from '../../design/haptics';
-import { useTheme, type Tone } from '../../design/theme';
-import { CONTROL_HEIGHT, MIN_TOUCH_TARGET, radius, spacing, typography } from '../../design/tokens';
+import { useTheme } from '../../design/theme';
+import { CONTROL_HEIGHT, radius, spacing, typography } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
 
 interface PointsStepperProps {
@@ -28,13 +28,11 @@ export function PointsStepper({ text, error, onChangeText }: PointsStepperProps)
   }
 
   return (
-    <View style={styles.field}>
       <Field error={error}>
         <View style={styles.stepper}>
           <StepButton
             label="Fewer points"
             icon={Minus}
-            tone="neutral"
             isDisabled={points <= MIN_REWARD_POINTS}
             onPress={() => changePoints(-1)}
           />
@@ -55,26 +53,23 @@ export function PointsStepper({ text, error, onChangeText }: PointsStepperProps)
           <StepButton
             label="More points"
             icon={Plus}
-            tone="primary"
             isDisabled={points >= MAX_REWARD_POINTS}
             onPress={() => changePoints(1)}
           />
         </View>
       </Field>
-    </View>
   );
 }
 
 interface StepButtonProps {
   label: string;
   icon: LucideIcon;
-  tone: Tone;
   isDisabled: boolean;
   onPress: () => void;
 }
 
-function StepButton({ icon: Icon, tone, ...touchableProps }: StepButtonProps): ReactNode {
-  const { backgroundColor, color } = useTheme().tones[tone];
+function StepButton({ icon: Icon, ...touchableProps }: StepButtonProps): ReactNode {
+  const { backgroundColor, color } = useTheme().tones.primary;
   return (
     <Touchable style={[styles.button, { backgroundColor }]} {...touchableProps}>
       <Icon size={22} color={color} />
@@ -83,20 +78,19 @@ function StepButton({ icon: Icon, tone, ...touchableProps }: StepButtonProps): R
 }
 
 const styles = StyleSheet.create({
-  field: { alignSelf: 'center', maxWidth: '100%' },
-  stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.medium },
+  stepper: { flexDirection: 'row', gap: spacing.small },
   button: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,
   },
   input: {
-    width: 76,
+    width: 104,
     height: CONTROL_HEIGHT,
     padding: 0,
-    borderBottomWidth: 2,
+    borderWidth: 1.5,
+    borderRadius: radius.control,
     fontFamily: typography.display.fontFamily,
     fontSize: typography.display.fontSize,
     textAlign: 'center',

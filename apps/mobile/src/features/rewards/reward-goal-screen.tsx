@@ -1,15 +1,16 @@
 import { PointsCostSchema, RewardGoalInputSchema, type RewardGoal } from '@family-safety/contract/rewards';
 import Flag from 'lucide-react-native/icons/flag';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { Button } from '../../design/button';
-import { ConfirmSheet } from '../../design/confirm-sheet';
 import { FormIntro } from '../../design/form-intro';
 import { StackHeader } from '../../design/headers';
+import { IconButton } from '../../design/icon-button';
 import { ScrollScreen } from '../../design/screen';
-import { describeError } from '../../errors/describe-error';
 import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
 import { DiscardGuard } from '../../forms/discard-guard';
 import { FormTextField } from '../../forms/form-text-field';
 import { createTypedIntegerSchema } from '../../forms/typed-integer-schema';
@@ -26,7 +27,7 @@ const GoalFormSchema = v.object({
   points: createTypedIntegerSchema(PointsCostSchema),
 });
 
-const header = <StackHeader title="Points goal" />;
+const TITLE = 'Points goal';
 
 export function RewardGoalScreen(): ReactNode {
   return (
@@ -38,7 +39,7 @@ export function RewardGoalScreen(): ReactNode {
 
 function GoalEditor({ device }: DeviceProps): ReactNode {
   return (
-    <RewardSummaryLoader deviceId={device.id} header={header}>
+    <RewardSummaryLoader deviceId={device.id} header={<StackHeader title={TITLE} />}>
       {({ goal }) => <GoalForm device={device} savedGoal={goal} />}
     </RewardSummaryLoader>
   );
@@ -46,6 +47,7 @@ function GoalEditor({ device }: DeviceProps): ReactNode {
 
 function GoalForm({ device, savedGoal }: DeviceProps & { savedGoal: RewardGoal | null }): ReactNode {
   const [setRewardGoal] = useSetRewardGoalMutation();
+  const [deleteRewardGoal] = useDeleteRewardGoalMutation();
   const [isRemoving, setIsRemoving] = useState(false);
   const closeScreen = useCloseScreen();
   const { control, formState, setFocus, submit, submitError } = useValidatedForm({
@@ -56,10 +58,11 @@ function GoalForm({ device, savedGoal }: DeviceProps & { savedGoal: RewardGoal |
       closeScreen();
     },
   });
+  const removeButton = <IconButton label="Remove goal" icon={Trash} onPress={() => setIsRemoving(true)} />;
 
   return (
     <ScrollScreen
-      header={header}
+      header={<StackHeader title={TITLE} action={savedGoal && removeButton} />}
       footer={<Button label="Save goal" isBusy={formState.isSubmitting} onPress={submit} />}
     >
       <StaleDataBanner />
@@ -77,38 +80,18 @@ function GoalForm({ device, savedGoal }: DeviceProps & { savedGoal: RewardGoal |
         onSubmitEditing={() => setFocus('points')}
       />
       <FormTextField control={control} name="points" label="Points needed" inputMode="numeric" selectTextOnFocus />
-      {savedGoal && <Button variant="danger" label="Remove goal" onPress={() => setIsRemoving(true)} />}
       {isRemoving ? (
-        <RemoveGoalSheet device={device} onRemoved={closeScreen} onCancel={() => setIsRemoving(false)} />
+        <ConfirmRequestSheet
+          title="Remove this goal?"
+          message={`It disappears for the whole family. ${device.childName} keeps all the points.`}
+          confirmLabel="Remove"
+          sendRequest={() => deleteRewardGoal(device.id).unwrap()}
+          onSuccess={closeScreen}
+          onClose={() => setIsRemoving(false)}
+        />
       ) : (
         <DiscardGuard formState={formState} />
       )}
     </ScrollScreen>
-  );
-}
-
-interface RemoveGoalSheetProps extends DeviceProps {
-  onRemoved: () => void;
-  onCancel: () => void;
-}
-
-function RemoveGoalSheet({ device, onRemoved, onCancel }: RemoveGoalSheetProps): ReactNode {
-  const [deleteRewardGoal, { isLoading, error }] = useDeleteRewardGoalMutation();
-
-  async function removeGoal(): Promise<void> {
-    const result = await deleteRewardGoal(device.id);
-    if (!result.error) onRemoved();
-  }
-
-  return (
-    <ConfirmSheet
-      title="Remove this goal?"
-      message={`It disappears for the whole family. ${device.childName} keeps all the points.`}
-      confirmLabel="Remove"
-      isBusy={isLoading}
-      errorMessage={error && describeError(error)}
-      onConfirm={() => void removeGoal()}
-      onCancel={onCancel}
-    />
   );
 }

@@ -46,8 +46,8 @@ function RewardsContent({ device, summary }: DeviceProps & { summary: RewardSumm
       <RewardHistory device={device} onRefresh={() => Promise.all([summaryQuery.refetch(), devicesQuery.refetch()])}>
         <StaleDataBanner query={summaryQuery} />
         <BalanceCard balance={device.pointsBalance} goal={summary.goal} />
-        {canManageRewards && <AdminActions device={device} goal={summary.goal} />}
         <SendPointsCard device={device} summary={summary} onSent={setSentPoints} />
+        {canManageRewards && <AdminActions device={device} goal={summary.goal} />}
       </RewardHistory>
       {sentPoints !== null && (
         <CelebrationSheet device={device} points={sentPoints} onClose={() => setSentPoints(null)} />
