@@ -22,6 +22,7 @@ async function captureWhenVisible(page: Page, text: string, name: string) {
 
 test('photos', async ({ server, openApp }) => {
   const family = await createFamilyWithWatch(server);
+  await family.watch.reportLocation({ bat: 62 });
   const user = await addFamilyMember(server, family.admin);
   for (const placeId of [undefined, 'home', 'grandparent', 'school', 'park'] as const) {
     await takePhoto(family, { user, file: await renderScene(placeId) });
@@ -42,6 +43,11 @@ test('photos', async ({ server, openApp }) => {
 test('commands', async ({ server, openApp, advanceTime }) => {
   const family = await createFamilyWithWatch(server);
   const page = await openApp({ user: family.admin, path: `/devices/${family.deviceId}/remote-control` });
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Ring watch');
+  family.watch.client.answerCommand((await family.watch.takeCommand('ring')).id, false);
+  await captureWhenVisible(page, "The watch couldn't ring", 'remote-failed-and-sent');
+
   await pressButton(page, 'Power off');
   await captureWhenVisible(page, 'Keep it on', 'remote-power-off');
   await pressButton(page, 'Keep it on');
@@ -68,7 +74,7 @@ test('Find and the sound warning', async ({ server, openApp }) => {
 
   await admin.post(`${devicePath}/quiet-blocks`, { start: '00:00', end: '23:59', days: ALL_WEEKDAYS, enabled: true });
   await captureWhenVisible(page, 'Quiet hours are on', 'remote-find-quiet');
-  await pressButton(page, /^Done$/);
+  await pressButton(page, /^Close$/);
   await pressButton(page, /Mai/);
   await pressButton(page, 'Remote control');
   await pressButton(page, 'Take photo');

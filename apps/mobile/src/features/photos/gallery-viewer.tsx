@@ -1,8 +1,7 @@
 import type { Photo } from '@family-safety/contract/photos';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { ConfirmSheet } from '../../design/confirm-sheet';
-import { describeError } from '../../errors/describe-error';
+import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
 import { useHasPermission } from '../family/use-has-permission';
 import { PhotoViewer } from '../media/photo-viewer';
 import { ViewerButton } from '../media/viewer-button';
@@ -21,6 +20,7 @@ interface GalleryViewerProps {
 export function GalleryViewer({ photo, photos, timeZone, onSelect }: GalleryViewerProps): ReactNode {
   const { time, requester } = usePhotoCaption(photo, timeZone);
   const canDelete = useHasPermission('delete_photos');
+  const [deletePhoto] = useDeletePhotoMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const previousPhoto = photos[photos.indexOf(photo) - 1];
   const nextPhoto = photos[photos.indexOf(photo) + 1];
@@ -41,36 +41,15 @@ export function GalleryViewer({ photo, photos, timeZone, onSelect }: GalleryView
         onClose={closeViewer}
       />
       {isConfirming && (
-        <DeletePhotoSheet photo={photo} onDeleted={closeViewer} onCancel={() => setIsConfirming(false)} />
+        <ConfirmRequestSheet
+          title="Delete this photo?"
+          message="It will be deleted for the whole family. This can't be undone."
+          confirmLabel="Delete for everyone"
+          sendRequest={() => deletePhoto(photo).unwrap()}
+          onSuccess={closeViewer}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
-  );
-}
-
-interface DeletePhotoSheetProps {
-  photo: Photo;
-  onDeleted: () => void;
-  onCancel: () => void;
-}
-
-function DeletePhotoSheet({ photo, onDeleted, onCancel }: DeletePhotoSheetProps): ReactNode {
-  const [deletePhoto, { isLoading, error }] = useDeletePhotoMutation();
-
-  async function confirmDeletion(): Promise<void> {
-    const result = await deletePhoto(photo);
-    if (!result.error) onDeleted();
-  }
-
-  return (
-    <ConfirmSheet
-      title="Delete this photo?"
-      message="It will be deleted for the whole family. This can't be undone."
-      confirmLabel="Delete for everyone"
-      cancelLabel="Keep photo"
-      isBusy={isLoading}
-      errorMessage={error && describeError(error)}
-      onConfirm={() => void confirmDeletion()}
-      onCancel={onCancel}
-    />
   );
 }

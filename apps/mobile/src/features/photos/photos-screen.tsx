@@ -86,13 +86,15 @@ function GalleryFallback({
   if (!hasLoaded && query.error !== undefined) return <ErrorState title="We couldn't load the photos" query={query} />;
   if (!hasLoaded) return <PhotoGridSkeleton rowCount={4} />;
   return (
-    <EmptyState
+    <>
+<StaleDataBanner query={query} />
+<EmptyState
       illustration={<IconIllustration icon={Images} tone="primary" />}
       title="No photos yet"
       message={`Ask the watch for a photo to see what's around ${device.childName}.`}
     >
       <Button label="Go to Remote control" onPress={() => router.dismissTo(`/devices/${device.id}/remote-control`)} />
-    </EmptyState>
+    </EmptyState></>
   );
 }
 

@@ -23,8 +23,9 @@ export function RecentPhotos({ device: { id: deviceId, timeZone } }: DeviceProps
     return <Banner tone="neutral" icon={CloudAlert} message="We couldn't load the photos" action={action} />;
   }
   if (!photos) return <PhotoGridSkeleton rowCount={1} />;
-  if (photos.length === 0)
+  if (photos.length === 0) {
     return <StatusLine icon={Images} tone="neutral" text="Photos appear here for the whole family" />;
+  }
 
   const openPhoto = photos.find(({ id }) => id === openPhotoId);
   const tiles = photos

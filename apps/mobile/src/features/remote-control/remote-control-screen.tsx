@@ -29,7 +29,7 @@ export function RemoteControlScreen({ device }: DeviceProps): ReactNode {
   const canPowerOff = useHasPermission('power_off');
 
   return (
-    <ScrollScreen header={<StackHeader title="Remote control" />}>
+    <ScrollScreen header={<StackHeader title="Remote control" />} onRefresh={commandsQuery.refetch}>
       <StaleDataBanner query={commandsQuery} />
       <WatchHero device={device} ringCommand={ringCommand} />
       <AudibleCommandCard

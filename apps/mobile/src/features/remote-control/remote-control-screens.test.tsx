@@ -1,6 +1,6 @@
 import type { Command, CommandInput } from '@family-safety/contract/commands';
 import type { Photo } from '@family-safety/contract/photos';
-import { HOUR_MS, SECOND_MS } from '@family-safety/contract/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
 import { buildCommand } from '../../../test/command-factory';
@@ -69,15 +69,16 @@ test.each([
   expect(screen.getByText(/^Queued/)).toBeOnTheScreen();
 });
 
-test("another member's command shows its live state", async () => {
+test("another member's command shows its live state, requester and age", async () => {
   const { server } = await renderScreen();
 
   await server.emitEvent({
     type: 'command_updated',
-    command: buildCommand({ type: 'ring', state: 'done', requestedBy: OTHER_USER_ID }),
+    command: buildCommand({ type: 'ring', state: 'done', requestedBy: OTHER_USER_ID, createdAt: buildInstant(-2.5 * MINUTE_MS) }),
   });
 
   expect(screen.getByText('Done. The watch started ringing.')).toBeOnTheScreen();
+  expect(screen.getByText('Requested by Grandma 2 min ago')).toBeOnTheScreen();
 });
 
 test('a refused command shows the reason', async () => {
