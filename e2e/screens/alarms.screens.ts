@@ -3,10 +3,12 @@ import { addFamilyMember, createFamilyWithWatch, disconnectWatch } from '@family
 import type { TestServer } from '@family-safety/server/test/test-server';
 import { addSettingsItem, answerCurrentSettings } from '@family-safety/server/test/watch-settings';
 import { expect } from '@playwright/test';
-import { failRequests } from '../fixtures/api-faults';
+import { failRequests, stallRequests } from '../fixtures/api-faults';
 import { test } from '../fixtures/app-test';
 import { captureScreen } from '../fixtures/capture-screen';
 import { addDemoSettings } from '../fixtures/demo-settings';
+
+const ALARMS_GLOB = '**/v1/devices/*/alarms';
 
 async function createFamilyWithSettings(server: TestServer) {
   const family = await createFamilyWithWatch(server);
@@ -35,10 +37,12 @@ test('alarm list and editors', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Add' }).click();
   await captureScreen(page, 'alarms-add');
   await page.getByRole('button', { name: 'Quiet time' }).click();
-  await page.getByRole('button', { name: 'From' }).click();
-  await page.getByLabel('From picker').fill('21:00');
-  await page.getByRole('button', { name: 'Done' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  for (const [label, timeOfDay] of Object.entries({ From: '21:00', Until: '06:30' })) {
+    await page.getByRole('button', { name: label }).click();
+    await page.getByLabel(`${label} picker`).fill(timeOfDay);
+    await page.getByRole('button', { name: 'Done' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
   await captureScreen(page, 'alarms-quiet-editor');
   await page.getByRole('button', { name: 'Save quiet time' }).click();
 
@@ -46,6 +50,27 @@ test('alarm list and editors', async ({ server, openApp }) => {
   await page.getByRole('switch', { name: 'Alarm at 17:30' }).click();
   await expect(page.getByText("We couldn't switch that off")).toBeVisible();
   await captureScreen(page, 'alarms-switch-failed');
+});
+
+test('an alarm that is invalid, being saved and not saved', async ({ server, openApp }) => {
+  const { admin, deviceId } = await createFamilyWithWatch(server);
+  const page = await openApp({ user: admin, path: `/devices/${deviceId}/alarms/new` });
+  await failRequests(page, ALARMS_GLOB);
+  await page.getByRole('button', { name: 'Save alarm' }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'alarms-save-failed');
+
+  for (const name of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await page.getByRole('button', { name: 'Save alarm' }).click();
+  await expect(page.getByText('Choose at least one day')).toBeVisible();
+  await captureScreen(page, 'alarms-save-invalid');
+
+  await stallRequests(page, ALARMS_GLOB);
+  await page.getByRole('checkbox', { name: 'Friday' }).click();
+  await page.getByRole('button', { name: 'Save alarm' }).click();
+  await captureScreen(page, 'alarms-saving');
 });
 
 test('alarms at the limit, on a 12-hour phone in another time zone', async ({ server, openApp }) => {

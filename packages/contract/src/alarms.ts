@@ -29,19 +29,16 @@ export const AlarmUpdateSchema = v.partial(AlarmFieldsSchema);
 export const AlarmSchema = v.object({ id: IdSchema, ...AlarmFieldsSchema.entries });
 export type Alarm = v.InferOutput<typeof AlarmSchema>;
 
-interface AlarmOccurrence {
-  alarm: Alarm;
-  ringsAt: Date;
-}
+export type AlarmSchedule = Pick<Alarm, 'time' | 'days' | 'enabled'>;
 
 /**
  * The first enabled alarm that rings after `now`. At a daylight-saving change, an alarm in the skipped hour rings when
  * that hour ends, and an alarm in the repeated hour rings only the first time.
  */
-export function findNextAlarm(
-  { alarms, timeZone }: { alarms: Alarm[]; timeZone: string },
+export function findNextAlarm<Schedule extends AlarmSchedule>(
+  { alarms, timeZone }: { alarms: Schedule[]; timeZone: string },
   now: Date,
-): AlarmOccurrence | undefined {
+): { alarm: Schedule; ringsAt: Date } | undefined {
   const currentTime = getWallClockTime(now, timeZone);
   const occurrences = alarms
     .filter((alarm) => alarm.enabled)

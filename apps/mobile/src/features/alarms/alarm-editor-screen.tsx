@@ -1,14 +1,20 @@
-import { AlarmFieldsSchema, type Alarm, type AlarmInput } from '@family-safety/contract/alarms';
+import { AlarmFieldsSchema, findNextAlarm, type Alarm, type AlarmInput, type AlarmSchedule } from '@family-safety/contract/alarms';
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Card } from '../../design/card';
+import { StatusLine } from '../../design/status-line';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
+import { useDateFormatter } from '../../formatting/use-date-formatter';
+import { useNow } from '../../formatting/use-now';
 import { MONDAY_TO_FRIDAY } from '../../formatting/weekdays';
 import { FormTextField } from '../../forms/form-text-field';
 import { TimeButton } from '../../forms/time-button';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import type { DeviceProps } from '../devices/device-route';
+import { formatUpcomingTime } from '../watch-settings/format-upcoming-time';
 import { ItemEditorGuard, type ItemEditorProps } from '../watch-settings/item-editor-guard';
 import { ItemEditorLayout } from '../watch-settings/item-editor-layout';
 import { DaysField, EnabledField } from '../watch-settings/schedule-fields';
@@ -43,6 +49,7 @@ function AlarmEditor({ device, item: alarm }: ItemEditorProps<Alarm>): ReactNode
     >
       <Card>
         <TimeButton variant="tile" label="Alarm time" timeOfDay={timeField.value} onChange={timeField.onChange} />
+        <NextRingLine alarm={{ time: timeField.value, days: daysField.value, enabled: enabledField.value }} timeZone={device.timeZone} />
         <TimeZoneNote device={device} />
         <DaysField days={daysField.value} error={daysState.error?.message} onChange={daysField.onChange} />
       </Card>
@@ -57,4 +64,13 @@ function AlarmEditor({ device, item: alarm }: ItemEditorProps<Alarm>): ReactNode
       {alarm && <EnabledField isEnabled={enabledField.value} onChange={enabledField.onChange} />}
     </ItemEditorLayout>
   );
+}
+
+function NextRingLine({ alarm, timeZone }: { alarm: AlarmSchedule; timeZone: string }): ReactNode {
+  const formatter = useDateFormatter(timeZone);
+  const now = useNow();
+  const occurrence = findNextAlarm({ alarms: [alarm], timeZone }, now);
+  if (!occurrence) return <StatusLine icon={AlarmClockOff} tone="neutral" text="This alarm won't ring" />;
+  const text = `Next rings at ${formatUpcomingTime(occurrence.ringsAt, now, formatter)}`;
+  return <StatusLine icon={AlarmClock} tone="primary" text={text} />;
 }

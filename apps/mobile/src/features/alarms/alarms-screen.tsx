@@ -15,7 +15,6 @@ import { IconTile } from '../../design/icon-tile';
 import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { ListRow } from '../../design/list-row';
 import { ModalSheet } from '../../design/modal-sheet';
-import { describeError } from '../../errors/describe-error';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import type { DeviceProps } from '../devices/device-route';
 import { useHasPermission } from '../family/use-has-permission';
@@ -113,7 +112,7 @@ function AddItemSheet({ device, settings, onClose }: SettingsProps & { onClose: 
         <ListRow
           leading={<IconTile icon={Moon} tone={canAddBlock ? 'sleep' : 'neutral'} />}
           title="Quiet time"
-          subtitle={canAddBlock ? 'For lessons or bedtime' : describeError({ code: 'quiet_block_limit_reached' })}
+          subtitle={canAddBlock ? 'For lessons or bedtime' : describeListLimit('quiet times', settings.quietBlocks.length, MAX_QUIET_BLOCKS_PER_DEVICE)}
           onPress={canAddBlock ? () => openEditor('quiet-hours') : undefined}
         />
       </View>

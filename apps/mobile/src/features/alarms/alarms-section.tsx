@@ -16,9 +16,8 @@ import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { formatWeekdays } from '../../formatting/weekdays';
 import type { DeviceProps } from '../devices/device-route';
 import { useHasPermission } from '../family/use-has-permission';
-import { describeListLimit } from '../watch-settings/describe-list-limit';
 import { EnabledToggle } from '../watch-settings/enabled-toggle';
-import { LimitBanner } from '../watch-settings/list-notes';
+import { LimitNote } from '../watch-settings/list-notes';
 import type { SettingsProps } from '../watch-settings/settings-loader';
 
 export function AlarmsSection({ device, settings }: SettingsProps): ReactNode {
@@ -28,7 +27,6 @@ export function AlarmsSection({ device, settings }: SettingsProps): ReactNode {
   return (
     <>
       <SectionHeader title="Alarms" detail={`${alarms.length} of ${maxAlarms}`} />
-      {alarms.length >= maxAlarms && <LimitBanner message={describeListLimit('alarms', alarms.length, maxAlarms)} />}
       <ListCard>
         {alarms.map((alarm) => (
           <AlarmListRow
@@ -47,6 +45,7 @@ export function AlarmsSection({ device, settings }: SettingsProps): ReactNode {
           />
         )}
       </ListCard>
+      <LimitNote pluralNoun="alarms" itemCount={alarms.length} maxCount={maxAlarms} />
     </>
   );
 }
@@ -68,7 +67,6 @@ function AlarmListRow({ device, alarm, canEdit, isOverLimit }: AlarmListRowProps
       <Text
         variant="headline"
         color={alarm.enabled && !isOverLimit ? 'text' : 'textMuted'}
-        maxFontSizeMultiplier={1.4}
         style={styles.time}
       >
         {time}

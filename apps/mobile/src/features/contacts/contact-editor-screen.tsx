@@ -28,7 +28,10 @@ import { useSaveItem } from '../watch-settings/use-save-item';
 import type { ItemKey } from '../watch-settings/watch-settings.api';
 import { RelationField } from './relation-field';
 
-const NEW_CONTACT: ContactInput = { name: '', phone: '', relation: '', isSos: false };
+/** A watch should have an SOS contact, so its first contact starts as one. */
+function buildNewContact(contacts: Contact[]): ContactInput {
+  return { name: '', phone: '', relation: '', isSos: contacts.length === 0 };
+}
 
 export function ContactEditorScreen({ device }: DeviceProps): ReactNode {
   return (
@@ -40,7 +43,7 @@ function ContactEditor({ device, settings, item: contact }: ItemEditorProps<Cont
   const { regionCode } = useLocaleSettings();
   const { maxContactNameLength } = getCapabilities(device);
   const itemKey: ItemKey = { deviceId: device.id, listName: 'contacts', itemId: contact?.id };
-  const { name, phone, relation, isSos } = contact ?? NEW_CONTACT;
+  const { name, phone, relation, isSos } = contact ?? buildNewContact(settings.contacts);
   const form = useValidatedForm({
     schema: createContactFormSchema(regionCode),
     defaultValues: { name, phone: formatPhoneNumber(phone), relation, isSos },
@@ -59,11 +62,10 @@ function ContactEditor({ device, settings, item: contact }: ItemEditorProps<Cont
         control={form.control}
         name="name"
         label="Name"
-        placeholder="As the watch will show it"
         hint={
           maxContactNameLength < MAX_NAME_LENGTH
             ? `This watch shows the first ${maxContactNameLength} characters.`
-            : undefined
+            : 'As the watch will show it.'
         }
         autoCapitalize="words"
         autoCorrect={false}

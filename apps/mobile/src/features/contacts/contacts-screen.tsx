@@ -19,8 +19,7 @@ import { ListRow } from '../../design/list-row';
 import { SectionHeader } from '../../design/section-header';
 import type { DeviceProps } from '../devices/device-route';
 import { useHasPermission } from '../family/use-has-permission';
-import { describeListLimit } from '../watch-settings/describe-list-limit';
-import { LimitBanner, SectionNote } from '../watch-settings/list-notes';
+import { LimitNote, SectionNote } from '../watch-settings/list-notes';
 import { SettingsListLayout } from '../watch-settings/settings-list-layout';
 import { SettingsLoader } from '../watch-settings/settings-loader';
 
@@ -72,12 +71,13 @@ function ContactList({
 
   function renderContact(contact: Contact): ReactNode {
     const isOverLimit = contacts.indexOf(contact) >= maxContacts;
+    const unbreakablePhone = formatPhoneNumber(contact.phone).replaceAll(' ', '\u00A0');
     return (
       <ListRow
         key={contact.id}
         leading={<Avatar name={contact.name} colorIndex={contacts.indexOf(contact)} size={40} />}
         title={contact.name}
-        subtitle={[isOverLimit && 'Not in the phone book', contact.relation, formatPhoneNumber(contact.phone)]
+        subtitle={[isOverLimit && 'Not in the phone book', contact.relation, unbreakablePhone]
           .filter(Boolean)
           .join(' · ')}
         onPress={canEdit ? () => router.push(`/devices/${device.id}/contacts/${contact.id}`) : undefined}
@@ -87,9 +87,7 @@ function ContactList({
 
   return (
     <>
-      {contacts.length >= maxContacts && (
-        <LimitBanner message={describeListLimit('contacts', contacts.length, maxContacts)} />
-      )}
+      <LimitNote pluralNoun="contacts" itemCount={contacts.length} maxCount={maxContacts} />
       {hasCallerAllowList && (
         <Banner
           tone="warning"

@@ -25,7 +25,7 @@ function openContacts(contacts: Contact[], responses?: RenderAppOptions['respons
 }
 
 test('a new contact is sent with its national number in E.164 format', async () => {
-  const { server } = await openContacts([], { [CREATE_ROUTE]: buildContact() });
+  const { server } = await openContacts(buildContacts(1), { [CREATE_ROUTE]: buildContact() });
   await pressButton('Add a contact');
 
   await fillField('Name', 'Hoa');
@@ -36,6 +36,14 @@ test('a new contact is sent with its national number in E.164 format', async () 
   expect(server.getRequests(CREATE_ROUTE).map(({ body }) => body)).toEqual([
     { id: expect.any(String), name: 'Hoa', phone: '+84901234567', relation: 'Aunt', isSos: false },
   ]);
+});
+
+test("a watch's first contact starts as an SOS contact", async () => {
+  await openContacts([]);
+
+  await pressButton('Add a contact');
+
+  expect(screen.getByRole('switch', { name: 'SOS contact' })).toBeChecked();
 });
 
 test('a new contact keeps its id when it is corrected after a failed save', async () => {

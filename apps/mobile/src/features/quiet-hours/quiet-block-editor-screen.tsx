@@ -1,5 +1,5 @@
 import { QuietBlockInputSchema, type QuietBlock, type QuietBlockInput } from '@family-safety/contract/quiet-hours';
-import { ALL_WEEKDAYS } from '@family-safety/contract/time';
+import { ALL_WEEKDAYS, MINUTE_MS } from '@family-safety/contract/time';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -8,6 +8,7 @@ import { Card } from '../../design/card';
 import { Field } from '../../design/field';
 import { StatusLine } from '../../design/status-line';
 import { spacing } from '../../design/tokens';
+import { formatDuration } from '../../formatting/durations';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { MONDAY_TO_FRIDAY } from '../../formatting/weekdays';
 import { TimeButton } from '../../forms/time-button';
@@ -20,13 +21,18 @@ import { useSaveItem } from '../watch-settings/use-save-item';
 import type { ItemKey } from '../watch-settings/watch-settings.api';
 import { DayBar } from './day-bar';
 import { QuietHoursNote } from './quiet-hours-note';
-import { listQuietSpans, type QuietSpan } from './quiet-spans';
+import { calculateDurationMin, listQuietSpans, type QuietSpan } from './quiet-spans';
 
 const NEW_BLOCK: QuietBlockInput = { start: '08:00', end: '15:00', days: MONDAY_TO_FRIDAY, enabled: true };
 
 /** Repeats the hours daily, so that both parts of a block across midnight fall on the same day. */
 function listPreviewSpans(start: string, end: string): QuietSpan[] {
   return listQuietSpans([{ start, end, days: [...ALL_WEEKDAYS], enabled: start !== end }], 0);
+}
+
+function describeQuietDuration(start: string, end: string): string {
+  const duration = formatDuration(calculateDurationMin(start, end) * MINUTE_MS);
+  return end < start ? `Quiet for ${duration}, into the next day` : `Quiet for ${duration}`;
 }
 
 export function QuietBlockEditorScreen({ device }: DeviceProps): ReactNode {
@@ -70,9 +76,7 @@ function QuietBlockEditor({ device, item: block }: ItemEditorProps<QuietBlock>):
           </View>
         </Field>
         <DayBar spans={listPreviewSpans(startField.value, endField.value)} />
-        {endField.value < startField.value && (
-          <StatusLine icon={Moon} tone="sleep" text="Runs overnight into the next day" />
-        )}
+        <StatusLine icon={Moon} tone="sleep" text={describeQuietDuration(startField.value, endField.value)} />
         <TimeZoneNote device={device} />
         <DaysField days={daysField.value} error={daysState.error?.message} onChange={daysField.onChange} />
       </Card>

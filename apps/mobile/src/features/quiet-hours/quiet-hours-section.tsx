@@ -4,7 +4,7 @@ import type { WatchSettings } from '@family-safety/contract/watch-settings';
 import { router } from 'expo-router';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../design/icon-tile';
 import { ListCard } from '../../design/list-card';
 import { ListRow } from '../../design/list-row';
@@ -17,16 +17,12 @@ import { useNow } from '../../formatting/use-now';
 import { formatWeekday, formatWeekdays, listWeekdays } from '../../formatting/weekdays';
 import type { DeviceProps } from '../devices/device-route';
 import { useHasPermission } from '../family/use-has-permission';
-import { describeListLimit } from '../watch-settings/describe-list-limit';
 import { EnabledToggle } from '../watch-settings/enabled-toggle';
-import { LimitBanner } from '../watch-settings/list-notes';
+import { LimitNote } from '../watch-settings/list-notes';
 import type { SettingsProps } from '../watch-settings/settings-loader';
 import { DayBar } from './day-bar';
 import { QuietHoursNote } from './quiet-hours-note';
 import { convertToMinutes, listQuietSpans } from './quiet-spans';
-
-/** Below this window width per unit of `fontScale`, a row omits its icon so that its words do not break. */
-const MIN_WIDTH_WITH_ICON = 330;
 
 export function QuietHoursSection({ device, settings }: SettingsProps): ReactNode {
   const canEdit = useHasPermission('manage_watch_settings');
@@ -34,9 +30,6 @@ export function QuietHoursSection({ device, settings }: SettingsProps): ReactNod
   return (
     <>
       <SectionHeader title="Quiet hours" detail={`${blocks.length} of ${MAX_QUIET_BLOCKS_PER_DEVICE}`} />
-      {blocks.length >= MAX_QUIET_BLOCKS_PER_DEVICE && (
-        <LimitBanner message={describeListLimit('quiet times', blocks.length, MAX_QUIET_BLOCKS_PER_DEVICE)} />
-      )}
       <ListCard>
         {blocks.length > 0 ? (
           <UpcomingQuietDay settings={settings} />
@@ -51,6 +44,7 @@ export function QuietHoursSection({ device, settings }: SettingsProps): ReactNod
           <QuietBlockRow key={block.id} device={device} block={block} canEdit={canEdit} />
         ))}
       </ListCard>
+      <LimitNote pluralNoun="quiet times" itemCount={blocks.length} maxCount={MAX_QUIET_BLOCKS_PER_DEVICE} />
       <QuietHoursNote device={device} />
     </>
   );
@@ -78,13 +72,11 @@ function UpcomingQuietDay({ settings: { quietBlocks, timeZone } }: { settings: W
 
 function QuietBlockRow({ device, block, canEdit }: DeviceProps & { block: QuietBlock; canEdit: boolean }): ReactNode {
   const { formatTimeOfDay } = useDateFormatter();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = width / fontScale >= MIN_WIDTH_WITH_ICON;
   const hours = `${formatTimeOfDay(block.start)} – ${formatTimeOfDay(block.end)}`;
   const days = formatWeekdays(block.days, useLocaleSettings());
   return (
     <ListRow
-      leading={hasIcon && <IconTile icon={Moon} tone={block.enabled ? 'sleep' : 'neutral'} />}
+      leading={<IconTile icon={Moon} tone={block.enabled ? 'sleep' : 'neutral'} />}
       title={hours}
       titleColor={block.enabled ? 'text' : 'textMuted'}
       subtitle={block.end < block.start ? `${days} · overnight` : days}

@@ -1,7 +1,7 @@
 import { isQuietWeekTime } from '@family-safety/contract/quiet-hours';
 import { ALL_WEEKDAYS } from '@family-safety/contract/time';
 import fc from 'fast-check';
-import { convertToMinutes, listQuietSpans } from './quiet-spans';
+import { calculateDurationMin, convertToMinutes, listQuietSpans } from './quiet-spans';
 
 const [FRIDAY, SATURDAY] = [5, 6];
 
@@ -12,6 +12,10 @@ test('a block across midnight is split between the day on which it starts and th
     [{ startMin: 21 * 60, endMin: 24 * 60 }],
     [{ startMin: 0, endMin: 6.5 * 60 }],
   ]);
+});
+
+test('the duration of a block across midnight includes both days', () => {
+  expect(calculateDurationMin('21:00', '06:30')).toBe(9.5 * 60);
 });
 
 test('overlapping blocks form one span', () => {

@@ -26,3 +26,8 @@ export function listQuietSpans(quietBlocks: QuietBlockInput[], weekday: number):
   }
   return spans;
 }
+
+/** In wall-clock minutes. An `end` before `start` is on the next day. */
+export function calculateDurationMin(start: string, end: string): number {
+  return (convertToMinutes(end) - convertToMinutes(start) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+}
