@@ -16,7 +16,11 @@ const QuietBlockFieldsSchema = v.strictObject({
 });
 
 export const QuietBlockInputSchema = v.pipe(
-  v.strictObject({ ...QuietBlockFieldsSchema.entries, id: v.optional(IdSchema), enabled: v.optional(v.boolean(), true) }),
+  v.strictObject({
+    ...QuietBlockFieldsSchema.entries,
+    id: v.optional(IdSchema),
+    enabled: v.optional(v.boolean(), true),
+  }),
   v.forward(
     v.check((block) => block.start !== block.end, 'Choose an end that differs from the start'),
     ['end'],

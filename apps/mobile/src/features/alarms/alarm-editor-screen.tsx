@@ -1,4 +1,10 @@
-import { AlarmFieldsSchema, findNextAlarm, type Alarm, type AlarmInput, type AlarmSchedule } from '@family-safety/contract/alarms';
+import {
+  AlarmFieldsSchema,
+  findNextAlarm,
+  type Alarm,
+  type AlarmInput,
+  type AlarmSchedule,
+} from '@family-safety/contract/alarms';
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
@@ -49,7 +55,10 @@ function AlarmEditor({ device, item: alarm }: ItemEditorProps<Alarm>): ReactNode
     >
       <Card>
         <TimeButton variant="tile" label="Alarm time" timeOfDay={timeField.value} onChange={timeField.onChange} />
-        <NextRingLine alarm={{ time: timeField.value, days: daysField.value, enabled: enabledField.value }} timeZone={device.timeZone} />
+        <NextRingLine
+          alarm={{ time: timeField.value, days: daysField.value, enabled: enabledField.value }}
+          timeZone={device.timeZone}
+        />
         <TimeZoneNote device={device} />
         <DaysField days={daysField.value} error={daysState.error?.message} onChange={daysField.onChange} />
       </Card>

@@ -112,7 +112,11 @@ function AddItemSheet({ device, settings, onClose }: SettingsProps & { onClose: 
         <ListRow
           leading={<IconTile icon={Moon} tone={canAddBlock ? 'sleep' : 'neutral'} />}
           title="Quiet time"
-          subtitle={canAddBlock ? 'For lessons or bedtime' : describeListLimit('quiet times', settings.quietBlocks.length, MAX_QUIET_BLOCKS_PER_DEVICE)}
+          subtitle={
+            canAddBlock
+              ? 'For lessons or bedtime'
+              : describeListLimit('quiet times', settings.quietBlocks.length, MAX_QUIET_BLOCKS_PER_DEVICE)
+          }
           onPress={canAddBlock ? () => openEditor('quiet-hours') : undefined}
         />
       </View>

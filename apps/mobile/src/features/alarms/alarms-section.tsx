@@ -64,11 +64,7 @@ function AlarmListRow({ device, alarm, canEdit, isOverLimit }: AlarmListRowProps
     .join(' · ');
   const texts = (
     <>
-      <Text
-        variant="headline"
-        color={alarm.enabled && !isOverLimit ? 'text' : 'textMuted'}
-        style={styles.time}
-      >
+      <Text variant="headline" color={alarm.enabled && !isOverLimit ? 'text' : 'textMuted'} style={styles.time}>
         {time}
       </Text>
       <Text variant="label" color="textMuted">

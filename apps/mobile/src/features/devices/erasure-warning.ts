@@ -11,7 +11,8 @@ export function getErasureWarning(device: Device): Fact | null {
     icon: WifiOff,
     tone: 'warning',
     title: `${device.childName}'s watch is offline`,
-    subtitle: 'It will keep your contacts and SOS numbers until it next connects. After 30 days, only a reset erases them.',
+    subtitle:
+      'It will keep your contacts and SOS numbers until it next connects. After 30 days, only a reset erases them.',
   };
 }
 

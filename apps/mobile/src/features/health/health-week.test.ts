@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { buildHealthDay } from '../../../test/health-factory';
 import { addCalendarDays } from '../../formatting/date-formatter';
 import { abbreviateSteps, describeTargetDays } from './health-descriptions';
-import { calculateAverage, calculateDailyAverage, calculateSleepMin, getWeekRange, listWeekTotals } from './health-week';
+import {
+  calculateAverage,
+  calculateDailyAverage,
+  calculateSleepMin,
+  getWeekRange,
+  listWeekTotals,
+} from './health-week';
 
 const TODAY = '2027-01-12';
 

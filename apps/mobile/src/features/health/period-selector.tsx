@@ -29,7 +29,11 @@ function usePeriodTitle({ unit, today, date, weekRange, isCurrentWeek }: HealthP
   if (isCurrentWeek) return 'Last 7 days';
   const firstDay = formatCalendarDate(weekRange.from, { day: 'numeric', month: 'short' });
   const isThisYear = weekRange.to.slice(0, 4) === today.slice(0, 4);
-  const lastDay = formatCalendarDate(weekRange.to, { day: 'numeric', month: 'short', ...(!isThisYear && { year: 'numeric' }) });
+  const lastDay = formatCalendarDate(weekRange.to, {
+    day: 'numeric',
+    month: 'short',
+    ...(!isThisYear && { year: 'numeric' }),
+  });
   return `${firstDay} – ${lastDay}`;
 }
 

@@ -63,7 +63,16 @@ function StepGoalForm({ device }: DeviceProps): ReactNode {
           ? `${device.childName} sees it on the watch.`
           : `This watch can't show it, so choose it together with ${device.childName}.`}
       </FormIntro>
-      <FormTextField control={control} name="stepGoal" label="Steps a day" hint={averageSteps === null ? undefined : `${device.childName}'s recent average is ${formatNumber(averageSteps)}.`} inputMode="numeric" selectTextOnFocus />
+      <FormTextField
+        control={control}
+        name="stepGoal"
+        label="Steps a day"
+        hint={
+          averageSteps === null ? undefined : `${device.childName}'s recent average is ${formatNumber(averageSteps)}.`
+        }
+        inputMode="numeric"
+        selectTextOnFocus
+      />
       <ChipRow>
         {SUGGESTED_STEP_GOALS.map((stepGoal) => (
           <ValueButton

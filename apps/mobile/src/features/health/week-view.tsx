@@ -5,7 +5,14 @@ import { useTheme } from '../../design/theme';
 import { useNumberFormatter } from '../../formatting/use-number-formatter';
 import type { DeviceProps } from '../devices/device-route';
 import { abbreviateSteps, describeTargetDays, formatMinutes } from './health-descriptions';
-import { calculateAverage, calculateDailyAverage, calculateSleepMin, RECOMMENDED_EXERCISE_MIN, type ActivityField, type DayTotals } from './health-week';
+import {
+  calculateAverage,
+  calculateDailyAverage,
+  calculateSleepMin,
+  RECOMMENDED_EXERCISE_MIN,
+  type ActivityField,
+  type DayTotals,
+} from './health-week';
 import { MetricCard } from './metric-card';
 import { buildSleepSegments, describeSleepStages, SleepLegend } from './sleep-stages';
 import { StepGoalChip } from './step-goal-chip';
@@ -52,12 +59,19 @@ function WeekSteps({ device, week, today, onSelectDate }: DeviceProps & WeekProp
   const bars = week.map(({ date, steps }) => ({
     date,
     stack: [{ value: steps, color: (steps ?? 0) >= device.stepGoal ? colors.chartSteps : colors.chartStepsBelowGoal }],
-    texts: steps === null ? null : { total: abbreviateSteps(steps, formatNumber), description: `${formatNumber(steps)} steps` },
+    texts:
+      steps === null
+        ? null
+        : { total: abbreviateSteps(steps, formatNumber), description: `${formatNumber(steps)} steps` },
   }));
   const goalLine = { value: device.stepGoal, color: colors.textMuted };
   const goalDays = describeTargetDays(week, { field: 'steps', target: device.stepGoal }, today);
   return (
-    <MetricCard metric="steps" {...summarizeActivity('Steps', week, 'steps', today)} action={<StepGoalChip device={device} />}>
+    <MetricCard
+      metric="steps"
+      {...summarizeActivity('Steps', week, 'steps', today)}
+      action={<StepGoalChip device={device} />}
+    >
       <WeekChart bars={bars} height={120} goalLine={goalLine} today={today} onSelectDate={onSelectDate} />
       {goalDays !== null && <Text variant="label" color="textMuted">{`Goal reached on ${goalDays}`}</Text>}
     </MetricCard>
@@ -72,7 +86,10 @@ function WeekSleep({ week, today, onSelectDate }: WeekProps): ReactNode {
     const bar = { date: day.date, stack: buildSleepSegments(day, colors) };
     if (sleepMin === null) return { ...bar, texts: null };
     const total = `${formatNumber(Number((sleepMin / 60).toFixed(1)))}h`;
-    return { ...bar, texts: { total, description: `${formatMinutes(sleepMin)} of sleep. ${describeSleepStages(day)}` } };
+    return {
+      ...bar,
+      texts: { total, description: `${formatMinutes(sleepMin)} of sleep. ${describeSleepStages(day)}` },
+    };
   });
   return (
     <MetricCard metric="sleep" title="Sleep a night" value={calculateAverage(week.map(calculateSleepMin))}>
@@ -87,7 +104,10 @@ function WeekExercise({ week, today, onSelectDate }: WeekProps): ReactNode {
   const bars = week.map(({ date, exerciseMin }) => ({
     date,
     stack: [{ value: exerciseMin, color: colors.chartExercise }],
-    texts: exerciseMin === null ? null : { total: `${exerciseMin}m`, description: `${formatMinutes(exerciseMin)} of exercise` },
+    texts:
+      exerciseMin === null
+        ? null
+        : { total: `${exerciseMin}m`, description: `${formatMinutes(exerciseMin)} of exercise` },
   }));
   const goalLine = { value: RECOMMENDED_EXERCISE_MIN, color: colors.textMuted };
   const activeDays = describeTargetDays(week, { field: 'exerciseMin', target: RECOMMENDED_EXERCISE_MIN }, today);

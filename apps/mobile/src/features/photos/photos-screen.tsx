@@ -87,14 +87,15 @@ function GalleryFallback({
   if (!hasLoaded) return <PhotoGridSkeleton rowCount={4} />;
   return (
     <>
-<StaleDataBanner query={query} />
-<EmptyState
-      illustration={<IconIllustration icon={Images} tone="primary" />}
-      title="No photos yet"
-      message={`Ask the watch for a photo to see what's around ${device.childName}.`}
-    >
-      <Button label="Go to Remote control" onPress={() => router.dismissTo(`/devices/${device.id}/remote-control`)} />
-    </EmptyState></>
+      <StaleDataBanner query={query} />
+      <EmptyState
+        illustration={<IconIllustration icon={Images} tone="primary" />}
+        title="No photos yet"
+        message={`Ask the watch for a photo to see what's around ${device.childName}.`}
+      >
+        <Button label="Go to Remote control" onPress={() => router.dismissTo(`/devices/${device.id}/remote-control`)} />
+      </EmptyState>
+    </>
   );
 }
 

@@ -74,7 +74,12 @@ test("another member's command shows its live state, requester and age", async (
 
   await server.emitEvent({
     type: 'command_updated',
-    command: buildCommand({ type: 'ring', state: 'done', requestedBy: OTHER_USER_ID, createdAt: buildInstant(-2.5 * MINUTE_MS) }),
+    command: buildCommand({
+      type: 'ring',
+      state: 'done',
+      requestedBy: OTHER_USER_ID,
+      createdAt: buildInstant(-2.5 * MINUTE_MS),
+    }),
   });
 
   expect(screen.getByText('Done. The watch started ringing.')).toBeOnTheScreen();

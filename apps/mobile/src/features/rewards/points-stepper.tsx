@@ -28,36 +28,36 @@ export function PointsStepper({ text, error, onChangeText }: PointsStepperProps)
   }
 
   return (
-      <Field error={error}>
-        <View style={styles.stepper}>
-          <StepButton
-            label="Fewer points"
-            icon={Minus}
-            isDisabled={points <= MIN_REWARD_POINTS}
-            onPress={() => changePoints(-1)}
-          />
-          <TextInput
-            aria-label="Points to send"
-            inputMode="numeric"
-            returnKeyType="done"
-            selectTextOnFocus
-            maxFontSizeMultiplier={1.4}
-            cursorColor={colors.primary}
-            value={text}
-            onChangeText={onChangeText}
-            style={[
-              styles.input,
-              { color: colors.text, borderColor: error === undefined ? colors.border : colors.danger },
-            ]}
-          />
-          <StepButton
-            label="More points"
-            icon={Plus}
-            isDisabled={points >= MAX_REWARD_POINTS}
-            onPress={() => changePoints(1)}
-          />
-        </View>
-      </Field>
+    <Field error={error}>
+      <View style={styles.stepper}>
+        <StepButton
+          label="Fewer points"
+          icon={Minus}
+          isDisabled={points <= MIN_REWARD_POINTS}
+          onPress={() => changePoints(-1)}
+        />
+        <TextInput
+          aria-label="Points to send"
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+          maxFontSizeMultiplier={1.4}
+          cursorColor={colors.primary}
+          value={text}
+          onChangeText={onChangeText}
+          style={[
+            styles.input,
+            { color: colors.text, borderColor: error === undefined ? colors.border : colors.danger },
+          ]}
+        />
+        <StepButton
+          label="More points"
+          icon={Plus}
+          isDisabled={points >= MAX_REWARD_POINTS}
+          onPress={() => changePoints(1)}
+        />
+      </View>
+    </Field>
   );
 }
 

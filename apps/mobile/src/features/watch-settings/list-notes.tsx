@@ -27,7 +27,11 @@ export function LimitNote({ pluralNoun, itemCount, maxCount }: LimitNoteProps): 
   const canEdit = useHasPermission('manage_watch_settings');
   if (!canEdit || itemCount < maxCount) return null;
   const message = describeListLimit(pluralNoun, itemCount, maxCount);
-  return itemCount > maxCount ? <Banner tone="warning" icon={Info} message={message} /> : <SectionNote>{message}</SectionNote>;
+  return itemCount > maxCount ? (
+    <Banner tone="warning" icon={Info} message={message} />
+  ) : (
+    <SectionNote>{message}</SectionNote>
+  );
 }
 
 const styles = StyleSheet.create({ note: { paddingHorizontal: spacing.tiny } });

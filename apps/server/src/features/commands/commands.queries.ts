@@ -14,7 +14,10 @@ export interface CommandKey {
 }
 
 /** Returns undefined if `command.id` is already in use. */
-export async function insertCommand(database: Queryable, command: typeof commands.$inferInsert): Promise<CommandRow | undefined> {
+export async function insertCommand(
+  database: Queryable,
+  command: typeof commands.$inferInsert,
+): Promise<CommandRow | undefined> {
   const [insertedCommand] = await database.insert(commands).values(command).onConflictDoNothing().returning();
   return insertedCommand;
 }

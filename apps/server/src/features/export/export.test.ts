@@ -21,7 +21,15 @@ const PROFILE_TABLES = ['devices', 'families', 'memberships', 'notification_sett
 
 const INTERNAL_TABLES = {
   credentials: ['bind_code_failures', 'imei_claims', 'invite_failures', 'push_tokens', 'sign_in_challenges'],
-  deliveryState: ['call_signals', 'pending_erasures', 'push_deliveries', 'push_tickets', 'read_markers', 'sos_escalations', 'sos_uplinks'],
+  deliveryState: [
+    'call_signals',
+    'pending_erasures',
+    'push_deliveries',
+    'push_tickets',
+    'read_markers',
+    'sos_escalations',
+    'sos_uplinks',
+  ],
   rawReadings: ['step_counters'],
   publicMapData: ['places', 'street_points'],
 };

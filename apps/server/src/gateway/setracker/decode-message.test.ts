@@ -74,7 +74,13 @@ describe('sample frames', () => {
   test.each(REPORT_SAMPLES)('$name is a report', ({ message, expected }) => {
     const { recordedAt, gpsValid, lat, lng, batteryPct, steps: stepCounter, isSos } = expected;
 
-    expect(message).toMatchObject({ recordedAt, batteryPct, stepCounter, isSos, fix: gpsValid ? { lat, lng } : undefined });
+    expect(message).toMatchObject({
+      recordedAt,
+      batteryPct,
+      stepCounter,
+      isSos,
+      fix: gpsValid ? { lat, lng } : undefined,
+    });
   });
 
   test.each(REPORT_SAMPLES)('$name gives coordinates to a feature only with a GPS fix', ({ frame, expected }) => {

@@ -5,13 +5,16 @@ test.for([
   { kind: 'position', stepCounter: 5120, expectedCounter: 5120 },
   { kind: 'position', stepCounter: 0, expectedCounter: undefined },
   { kind: 'backlog', stepCounter: 5120, expectedCounter: undefined },
-] as const)('after a $kind with $stepCounter steps, a bare heartbeat records $expectedCounter', ({ expectedCounter, ...report }) => {
-  const source = new StepCounterSource();
+] as const)(
+  'after a $kind with $stepCounter steps, a bare heartbeat records $expectedCounter',
+  ({ expectedCounter, ...report }) => {
+    const source = new StepCounterSource();
 
-  source.addReport(report);
+    source.addReport(report);
 
-  expect(source.selectCounter({ kind: 'heartbeat' })).toBe(expectedCounter);
-});
+    expect(source.selectCounter({ kind: 'heartbeat' })).toBe(expectedCounter);
+  },
+);
 
 test('the counter of a report is ignored once a heartbeat has had one', () => {
   const source = new StepCounterSource();
