@@ -1,70 +1,16 @@
 import { MAX_BIND_CODE_ATTEMPTS, type Device } from '@family-safety/contract/devices';
 import { DAY_MS, MINUTE_MS } from '@family-safety/contract/time';
-import { CLOSE_CODES } from '@family-safety/contract/transport';
-import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
 import { afterAll, describe, expect, test } from 'vitest';
+import { postCode, startCodeBindingServers } from '../../../test/code-binding';
 import { buildDeviceInput } from '../../../test/factories';
-import { findFreePort } from '../../../test/find-free-port';
-import { openRawWatch } from '../../../test/raw-watch';
 import { findTablesContaining } from '../../../test/scan-storage';
-import { createFamilyAdmin, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
-import { startSecretlessGateway } from '../../../test/secretless-watch';
-import { startTestServer } from '../../../test/test-server';
-import { addSettingsItem, SETTINGS_ITEM_INPUTS } from '../../../test/watch-settings';
-import { resolveWireId } from './authenticate-watch';
+import { createFamilyAdmin } from '../../../test/scenarios';
 import { MAX_DAILY_BIND_CODE_FAILURES } from './bind-code-failures';
 import { deriveShortId } from './watch-identity';
 
-type AdminDevice = Pick<FamilyWithWatch, 'admin' | 'devicePath'>;
-
-const gatewayPort = await findFreePort();
-const server = await startTestServer({
-  environment: { SETRACKER_PORT: String(gatewayPort), PUBLIC_URL: 'http://family.example.org:8080' },
-});
-const gateway = await startSecretlessGateway(server);
-afterAll(async () => {
-  await gateway.stop();
-  await server.stop();
-});
-
-async function requestBinding(imei = buildDeviceInput().imei) {
-  const admin = await createFamilyAdmin(server);
-  const { id } = await admin.post<Device>('/v1/devices', buildDeviceInput({ imei, protocol: 'setracker' }));
-  return { admin, imei, devicePath: `/v1/devices/${id}` };
-}
-
-async function receiveCode(imei?: string) {
-  const request = await requestBinding(imei);
-  const watch = await gateway.connectWatch(request.imei);
-  const { id: commandId, code } = await watch.takeBindCommand();
-  return { ...request, watch, commandId, code, wrongCode: code === '000000' ? '000001' : '000000' };
-}
-
-function postCode({ admin, devicePath }: AdminDevice, code: string) {
-  return admin.request<Device>('POST', `${devicePath}/bind-code`, { code });
-}
-
-async function bindByCode() {
-  const request = await receiveCode();
-  await postCode(request, request.code);
-  await request.watch.downlinks.take((downlink) => 'isBound' in downlink && downlink.isBound);
-  return request;
-}
-
-async function requestReplacement({ admin, devicePath }: AdminDevice, imei: string) {
-  const { id } = await admin.post<Device>(`${devicePath}/replacements`, { imei, protocol: 'setracker' });
-  return { admin, devicePath: `/v1/devices/${id}` };
-}
-
-async function replaceByCode(family: AdminDevice, imei = buildDeviceInput().imei) {
-  const request = await requestReplacement(family, imei);
-  const { code } = await (await gateway.connectWatch(imei)).takeBindCommand();
-  return postCode(request, code);
-}
-
-function resolveId(wireId: string) {
-  return resolveWireId(server.database, { protocol: 'setracker', wireId }, server.clock.now());
-}
+const { server, gateway, gatewayPort, requestBinding, receiveCode, bindByCode, stopServers } =
+  await startCodeBindingServers();
+afterAll(stopServers);
 
 test('the gateway is listed with its public host and its port', async () => {
   const admin = await createFamilyAdmin(server);
@@ -116,7 +62,7 @@ describe('the code', () => {
   test('is compared 5 times in 50 concurrent guesses', async () => {
     const request = await receiveCode();
 
-    const responses = await Promise.all(Array.from({ length: 50 }, () => postCode(request, request.wrongCode)));
+    const responses = await Promise.all(Array.from({ length: 50 }, () => postCode(request, request.incorrectCode)));
 
     expect(responses.filter(({ errorCode }) => errorCode === 'bind_code_incorrect')).toHaveLength(5);
   });
@@ -124,9 +70,9 @@ describe('the code', () => {
   test.for([
     { failureCount: MAX_BIND_CODE_ATTEMPTS - 1, bindState: 'bound', bindFailureReason: null },
     { failureCount: MAX_BIND_CODE_ATTEMPTS, bindState: 'failed', bindFailureReason: 'attempts_exhausted' },
-  ])('leaves the device $bindState after $failureCount wrong codes', async ({ failureCount, ...expectedState }) => {
+  ])('leaves the device $bindState after $failureCount incorrect codes', async ({ failureCount, ...expectedState }) => {
     const request = await receiveCode();
-    await Promise.all(Array.from({ length: failureCount }, () => postCode(request, request.wrongCode)));
+    await Promise.all(Array.from({ length: failureCount }, () => postCode(request, request.incorrectCode)));
 
     await postCode(request, request.code);
 
@@ -154,22 +100,22 @@ describe('the code', () => {
   });
 });
 
-describe('the daily limit of wrong codes', () => {
+describe('the daily limit of incorrect codes', () => {
   /** Each request comes from a new family, which is then deleted. Returns the watch's IMEI. */
-  async function postWrongCodes(failureCount: number) {
+  async function postIncorrectCodes(failureCount: number) {
     const { imei } = buildDeviceInput();
     for (let remainingCount = failureCount; remainingCount > 0; remainingCount -= MAX_BIND_CODE_ATTEMPTS) {
       const request = await receiveCode(imei);
       const length = Math.min(remainingCount, MAX_BIND_CODE_ATTEMPTS);
-      await Promise.all(Array.from({ length }, () => postCode(request, request.wrongCode)));
+      await Promise.all(Array.from({ length }, () => postCode(request, request.incorrectCode)));
       await request.admin.delete('/v1/family');
     }
     return imei;
   }
 
   test('refuses the correct code of an open request', async () => {
-    const request = await receiveCode(await postWrongCodes(MAX_DAILY_BIND_CODE_FAILURES - 1));
-    await postCode(request, request.wrongCode);
+    const request = await receiveCode(await postIncorrectCodes(MAX_DAILY_BIND_CODE_FAILURES - 1));
+    await postCode(request, request.incorrectCode);
 
     const response = await postCode(request, request.code);
 
@@ -177,7 +123,7 @@ describe('the daily limit of wrong codes', () => {
   });
 
   test('refuses a new request for any IMEI with the same short id', async () => {
-    const imei = `1111${deriveShortId(await postWrongCodes(MAX_DAILY_BIND_CODE_FAILURES))}1`;
+    const imei = `1111${deriveShortId(await postIncorrectCodes(MAX_DAILY_BIND_CODE_FAILURES))}1`;
     const admin = await createFamilyAdmin(server);
 
     const response = await admin.request('POST', '/v1/devices', buildDeviceInput({ imei, protocol: 'setracker' }));
@@ -186,7 +132,7 @@ describe('the daily limit of wrong codes', () => {
   });
 
   test('ends after a day', async () => {
-    const imei = await postWrongCodes(MAX_DAILY_BIND_CODE_FAILURES);
+    const imei = await postIncorrectCodes(MAX_DAILY_BIND_CODE_FAILURES);
     await server.clock.advance(DAY_MS);
     const request = await receiveCode(imei);
 
@@ -196,147 +142,11 @@ describe('the daily limit of wrong codes', () => {
   });
 
   test("stores the watch's id for only a day", async () => {
-    const imei = await postWrongCodes(1);
+    const imei = await postIncorrectCodes(1);
 
     await server.clock.advance(DAY_MS);
     await server.retention.runTasks();
 
     expect(await findTablesContaining(server, [deriveShortId(imei)])).toEqual([]);
-  });
-});
-
-describe('a wire id', () => {
-  test('of 10 or 15 digits resolves to the IMEI of a request', async () => {
-    await requestBinding('861247000000175');
-
-    expect([await resolveId('4700000017'), await resolveId('861247000000175')]).toEqual([
-      '861247000000175',
-      '861247000000175',
-    ]);
-  });
-
-  test('of a cancelled request resolves to null', async () => {
-    const { admin, devicePath, imei } = await requestBinding();
-
-    await admin.delete(devicePath);
-
-    expect(await resolveId(imei)).toBeNull();
-  });
-
-  test('of a watch with a secret resolves to null', async () => {
-    const { watch } = await createFamilyWithWatch(server);
-
-    expect(await resolveId(watch.imei)).toBeNull();
-  });
-
-  test('belongs to one of two concurrent requests with different IMEIs', async () => {
-    const shortId = deriveShortId(buildDeviceInput().imei);
-
-    const results = await Promise.allSettled([requestBinding(`1111${shortId}1`), requestBinding(`2222${shortId}2`)]);
-
-    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
-  });
-});
-
-describe('a connection of the other protocol', () => {
-  test('is refused for a watch that is bound with a secret', async () => {
-    const { watch } = await createFamilyWithWatch(server);
-
-    const { closeCodes, downlinks } = await gateway.connectWatch(watch.imei);
-
-    expect(closeCodes.frames).toEqual([CLOSE_CODES.unauthenticated]);
-    expect(downlinks.frames).toEqual([]);
-  });
-
-  test('is refused for a watch that is being bound with a secret', async () => {
-    const { imei } = await (await createFamilyAdmin(server)).post<Device>('/v1/devices', buildDeviceInput());
-
-    const { closeCodes } = await gateway.connectWatch(imei);
-
-    expect(closeCodes.frames).toEqual([CLOSE_CODES.unauthenticated]);
-  });
-
-  test.for([
-    { state: 'being bound', createDevice: () => requestBinding() },
-    { state: 'bound', createDevice: bindByCode },
-  ])('is refused for a watch that is $state by code', async ({ createDevice }) => {
-    const { imei } = await createDevice();
-
-    const rawWatch = await openRawWatch(server, { ...generateWatchCredentials(), imei });
-
-    expect(await rawWatch.closed).toBe(CLOSE_CODES.unauthenticated);
-  });
-});
-
-test('unbinding tells the watch before it closes the connection', async () => {
-  const { admin, devicePath, watch } = await bindByCode();
-
-  await admin.delete(devicePath);
-  await watch.closeCodes.take();
-
-  expect(watch.downlinks.frames.at(-1)).toEqual({ type: 'bind_result', isBound: false });
-});
-
-describe('a replacement', () => {
-  test("changes the protocol of the child's device", async () => {
-    const family = await createFamilyWithWatch(server);
-
-    const response = await replaceByCode(family);
-
-    expect(response.body).toMatchObject({ id: family.deviceId, protocol: 'setracker' });
-  });
-
-  test("refuses the uplinks of the old watch's closing connection", async () => {
-    const family = await bindByCode();
-    await replaceByCode(family);
-    await family.watch.closeCodes.take();
-
-    const result = family.watch.connection.receive({ type: 'sos' });
-
-    await expect(result).rejects.toMatchObject({ code: 'device_not_bound' });
-  });
-
-  test('sends its code to the bound connection of the same IMEI', async () => {
-    const family = await bindByCode();
-    const request = await requestReplacement(family, family.imei);
-
-    const response = await postCode(request, (await family.watch.takeBindCommand()).code);
-
-    expect(response.body).toMatchObject({ imei: family.imei, bindState: 'bound' });
-  });
-
-  test("leaves a list that exceeds the new watch's limit editable", async () => {
-    const family = await createFamilyWithWatch(server);
-    const [alarm] = await Promise.all(Array.from({ length: 5 }, () => addSettingsItem(family, 'alarms')));
-    await replaceByCode(family);
-
-    const response = await family.admin.request('DELETE', `${family.devicePath}/alarms/${alarm.id}`);
-
-    expect(response.status).toBe(204);
-  });
-});
-
-describe('capabilities', () => {
-  test('an in-app call is refused', async () => {
-    const { admin, devicePath } = await bindByCode();
-
-    const response = await admin.request('POST', `${devicePath}/calls`, { kind: 'voice' });
-
-    expect(response.errorCode).toBe('unsupported_by_watch');
-  });
-
-  test.for([
-    { listPath: 'contacts', maxCount: 10, expectedCode: 'contact_limit_reached' },
-    { listPath: 'alarms', maxCount: 3, expectedCode: 'alarm_limit_reached' },
-  ] as const)('$listPath stop at $maxCount', async ({ listPath, maxCount, expectedCode }) => {
-    const { admin, devicePath } = await bindByCode();
-
-    const responses = await Promise.all(
-      Array.from({ length: maxCount + 1 }, () =>
-        admin.request('POST', `${devicePath}/${listPath}`, SETTINGS_ITEM_INPUTS[listPath]),
-      ),
-    );
-
-    expect(responses.flatMap(({ errorCode }) => errorCode ?? [])).toEqual([expectedCode]);
   });
 });
