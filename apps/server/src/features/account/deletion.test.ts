@@ -12,7 +12,7 @@ import {
   listFamilyTables,
   runNextRetention,
 } from '../../../test/scan-storage';
-import { addFamilyMember, createFamilyAdmin } from '../../../test/scenarios';
+import { addFamilyMember, createFamilyAdmin, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import { pressSos } from '../../../test/sos';
 import type { TestServer } from '../../../test/test-server';
@@ -41,9 +41,8 @@ describe('family deletion', () => {
     expect(tableNames).toEqual(expect.arrayContaining(await listFamilyTables(server)));
   });
 
-  test('no table contains a marker of the deleted family', async ({ server }) => {
+  test('no table contains a marker of the deleted family, or the IMEI of its offline watch', async ({ server }) => {
     const { admin, watch, familyMarkers } = await createMarkedFamily(server);
-    // A connected watch would claim its IMEI again as an unbound watch.
     watch.client.disconnect();
 
     await admin.delete('/v1/family');
@@ -91,12 +90,6 @@ describe('family deletion', () => {
     expect(await findStoredMediaIds(server, mediaIds)).toEqual(mediaIds);
   });
 
-  test('the watch reconnects as unbound', async ({ family }) => {
-    await family.admin.delete('/v1/family');
-
-    expect(await family.watch.takeEvent('authenticated')).toMatchObject({ isBound: false });
-  });
-
   test('the other members are told by e-mail', async ({ server, family }) => {
     const member = await addFamilyMember(server, family.admin);
 
@@ -107,6 +100,42 @@ describe('family deletion', () => {
       .toContainEqual(
         expect.objectContaining({ to: member.user.authId, subject: expect.stringMatching(/^Your family was deleted/) }),
       );
+  });
+});
+
+describe("a deleted family's connected watch", () => {
+  async function deleteFamily({ admin, watch }: FamilyWithWatch) {
+    await admin.delete('/v1/family');
+    return watch.takeEvent('authenticated');
+  }
+
+  test('reconnects as unbound', async ({ family }) => {
+    expect(await deleteFamily(family)).toMatchObject({ isBound: false });
+  });
+
+  test('restores no marker of the family', async ({ server }) => {
+    const family = await createMarkedFamily(server);
+    await deleteFamily(family);
+
+    await family.watch.reportLocation();
+
+    expect(await findTablesContaining(server, family.familyMarkers)).toEqual([]);
+  });
+
+  test('has its IMEI in its claim only', async ({ server, family }) => {
+    await deleteFamily(family);
+
+    await family.watch.reportLocation();
+
+    expect(await findTablesContaining(server, [family.watch.imei])).toEqual(['public.imei_claims']);
+  });
+
+  test('loses its claim when it disconnects', async ({ server, family }) => {
+    await deleteFamily(family);
+
+    family.watch.client.disconnect();
+
+    await expect.poll(() => findTablesContaining(server, [family.watch.imei])).toEqual([]);
   });
 });
 

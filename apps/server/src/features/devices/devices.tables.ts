@@ -115,7 +115,10 @@ export const bindCodeFailures = pgTable(
   (table) => [index().on(table.shortId)],
 );
 
-/** The open connections of unbound watches, in every process. Binding fails if an IMEI's claims differ in secret. */
+/**
+ * The open connections of unbound watches, in every process. Binding fails if an IMEI's claims differ in secret.
+ * A row refers to no family, and is deleted when its connection closes or, after a crash, by retention.
+ */
 export const imeiClaims = pgTable(
   'imei_claims',
   {

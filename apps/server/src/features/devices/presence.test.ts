@@ -1,6 +1,8 @@
 import { CLOSE_CODES } from '@family-safety/contract/transport';
+import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
 import { expect } from 'vitest';
 import { openRawWatch } from '../../../test/raw-watch';
+import { findTablesContaining, runNextRetention } from '../../../test/scan-storage';
 import { getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import { TestWatch } from '../../../test/test-watch';
@@ -64,4 +66,14 @@ test('a watch whose connection no process renews reaches the family as offline',
   expect(await socket.takeEvent('device_updated', ({ device }) => !device.online)).toMatchObject({
     device: { id: family.deviceId },
   });
+});
+
+test('retention deletes a claim that no process renews', async ({ server }) => {
+  const identity = createWatchIdentity(generateWatchCredentials());
+  await connectWatch(server.database, identity, server.clock.now());
+  expect(await findTablesContaining(server, [identity.imei])).toEqual(['public.imei_claims']);
+
+  await runNextRetention(server);
+
+  expect(await findTablesContaining(server, [identity.imei])).toEqual([]);
 });

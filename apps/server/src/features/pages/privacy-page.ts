@@ -28,6 +28,8 @@ const renderContent = Handlebars.compile<{ retentionDays: number; hasSetrackerGa
     <dd>Name, birth date, photo, the watch's IMEI and SIM number, safe zones, contacts, alarms and quiet hours. Kept until you unbind the watch.</dd>
     <dt>Your account</dt>
     <dd>Your e-mail address, name, phone number if you add one, and your signed-in phones. Kept until you delete your account. The app never reads your own phone's location.</dd>
+    <dt>A watch that isn't in a family</dt>
+    <dd>Its IMEI, so that it can be bound, with no name, location or link to an earlier family. Kept only while the watch is connected, or for about an hour more after a server fault.</dd>
     <dt>Sign-in and invite attempts</dt>
     <dd>To stop anyone guessing a code. A wrong invite code is stored with its network address. Kept for about a day at most.</dd>
   </dl>
