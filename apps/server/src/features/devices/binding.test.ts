@@ -118,6 +118,15 @@ test('of two concurrent requests for one IMEI, one succeeds', async ({ server })
   expect(responses.flatMap((response) => response.errorCode ?? [])).toEqual(['bind_in_progress']);
 });
 
+test('an unanswered request does not reserve its IMEI after 120 s', async ({ server }) => {
+  const { watch } = await requestBinding(server);
+  await server.clock.advance(BIND_TIMEOUT_MS);
+
+  const otherRequest = await requestBinding(server, watch);
+
+  expect(await getDevice(otherRequest)).toMatchObject({ bindState: 'pending' });
+});
+
 test('a new request replaces the failed one', async ({ server }) => {
   const { admin, watch } = await requestBinding(server);
   await server.clock.advance(BIND_TIMEOUT_MS);
@@ -180,6 +189,13 @@ test('a request for a protocol without a gateway is refused', async ({ family })
   const response = await family.admin.request('POST', '/v1/devices', buildDeviceInput({ protocol: 'setracker' }));
 
   expect(response.errorCode).toBe('gateway_unavailable');
+});
+
+test('an IMEI with an incorrect check digit is accepted', async ({ family }) => {
+  // The Luhn check digit of 49015420323751 is 8.
+  const response = await family.admin.request('POST', '/v1/devices', buildDeviceInput({ imei: '490154203237510' }));
+
+  expect(response.status).toBe(201);
 });
 
 test('an IMEI typed with spaces and dashes is stored as 15 digits', async ({ family }) => {

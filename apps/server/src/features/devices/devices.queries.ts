@@ -15,8 +15,13 @@ export async function lockDeviceRow(transaction: Transaction, deviceId: string):
   return device;
 }
 
+/** Oldest device first. */
 export function listFamilyDeviceRows(database: Queryable, familyId: string): Promise<DeviceRow[]> {
-  return database.select().from(devices).where(eq(devices.familyId, familyId));
+  return database
+    .select()
+    .from(devices)
+    .where(eq(devices.familyId, familyId))
+    .orderBy(devices.createdAt, devices.colorIndex, devices.id);
 }
 
 export async function updateDeviceRow(

@@ -6,7 +6,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { expect, onTestFinished } from 'vitest';
 import { TOWN_CENTER } from '../../../test/factories';
 import { createMarkedFamily } from '../../../test/marked-family';
-import { addFamilyMember, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
+import { addFamilyMember, bindWatch, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import type { TestServer } from '../../../test/test-server';
 import type { TestUser } from '../../../test/test-user';
@@ -110,6 +110,15 @@ test.for([0, EXPORT_PAGE_SIZE, 2 * EXPORT_PAGE_SIZE + 1])(
     expect(points.map((point) => new Date(point.recordedAt))).toEqual(times);
   },
 );
+
+test('the watches are numbered in the order of their binding', async ({ server, family }) => {
+  await bindWatch(server, family.admin, { childName: 'Bảo' });
+  await family.watch.reportLocation();
+
+  const { readText } = await downloadArchive(family.admin);
+
+  expect(JSON.parse(readText('watch-1/watch.json'))).toMatchObject({ id: family.deviceId });
+});
 
 test('GPX has decimal notation for a longitude near zero', async ({ family }) => {
   await family.watch.reportLocation({ lat: 51.4779, lng: 1e-7 });

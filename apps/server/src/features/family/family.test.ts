@@ -4,6 +4,7 @@ import { addFamilyMember, createFamilyAdmin } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import type { TestServer } from '../../../test/test-server';
 import { signIn, type TestUser } from '../../../test/test-user';
+import { generateInviteCode } from './invites.service';
 
 async function createInvite(server: TestServer) {
   const admin = await createFamilyAdmin(server);
@@ -48,6 +49,20 @@ test('an invite code works in lower case and with spaces', async ({ server }) =>
   );
 
   expect(response.body).toMatchObject({ name: 'Tran home', role: 'member' });
+});
+
+test('invite codes contain no look-alike characters', () => {
+  const inviteCodes = Array.from({ length: 1000 }, generateInviteCode);
+
+  expect(inviteCodes.join('')).not.toMatch(/[0O1ILBSZ]/);
+});
+
+test('a member of one family cannot join another', async ({ server }) => {
+  const { inviteCode } = await createInvite(server);
+
+  const response = await joinFamily(await createFamilyAdmin(server), inviteCode);
+
+  expect(response.errorCode).toBe('already_in_family');
 });
 
 test('a member does not receive the invite code', async ({ server }) => {

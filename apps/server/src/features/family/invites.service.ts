@@ -20,7 +20,7 @@ const MAX_FAILURES_PER_USER_HOUR = 10;
 // An account costs only an e-mail address, so failures are also counted by network address.
 const MAX_FAILURES_PER_ADDRESS_HOUR = 60;
 
-function generateInviteCode(): string {
+export function generateInviteCode(): string {
   const characters = Array.from({ length: INVITE_CODE_LENGTH }, () =>
     INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
   );

@@ -245,10 +245,15 @@ describe('member details', () => {
     expect(await findDetails(owner, member)).toMatchObject({ lastActiveAt: server.clock.now().toISOString() });
   });
 
-  test('only an admin receives the phone aliases', async ({ owner, member }) => {
+  test('an admin receives the phone aliases', async ({ owner, member }) => {
     await member.patch('/v1/me', { phone: '+84901234567' });
 
     expect(await findDetails(owner, member)).toHaveProperty('phone', '+84901234567');
-    expect(await findDetails(member, member)).not.toHaveProperty('phone');
+  });
+
+  test('a member receives no phone alias', async ({ owner, member }) => {
+    await owner.patch('/v1/me', { phone: '+84907654321' });
+
+    expect(await findDetails(member, owner)).not.toHaveProperty('phone');
   });
 });
