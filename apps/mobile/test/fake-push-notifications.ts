@@ -35,6 +35,7 @@ export function createFakePushNotifications({ launchData, ...statusOverrides }: 
       if (status.permission === 'requestable') status.permission = 'granted';
     }),
     openSettings: jest.fn().mockResolvedValue(undefined),
+    unregister: jest.fn().mockResolvedValue(undefined),
     dismissNotifications: jest.fn().mockResolvedValue(undefined),
     subscribeToTokenChanges(listener: () => void) {
       tokenListeners.add(listener);

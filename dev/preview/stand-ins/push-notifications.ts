@@ -20,7 +20,11 @@ const permission = createSimulatedPermission('notifications');
 const soundPermission = createSimulatedPermission('notificationSound');
 const sosChannelPermission = createSimulatedPermission('sosChannel');
 
-const token = `ExponentPushToken[${crypto.randomUUID()}]`;
+function generateToken(): string {
+  return `ExponentPushToken[${crypto.randomUUID()}]`;
+}
+
+let token = generateToken();
 let handledPushCount = 0;
 
 /** Shows the pushes that the development server has recorded for this page since the previous call. */
@@ -49,6 +53,11 @@ export const pushNotifications: PushNotifications = {
   },
   openSettings: () => externalApps.openSettings(),
   getToken: () => Promise.resolve(token),
+  unregister() {
+    token = generateToken();
+    handledPushCount = 0;
+    return Promise.resolve();
+  },
   dismissNotifications: () => Promise.resolve(),
   subscribeToTokenChanges: () => () => undefined,
   subscribeToTaps: () => () => undefined,

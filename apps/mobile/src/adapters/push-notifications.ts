@@ -19,6 +19,7 @@ type NotificationsModule = ChannelModule &
     | 'getPermissionsAsync'
     | 'requestPermissionsAsync'
     | 'setNotificationHandler'
+    | 'unregisterForNotificationsAsync'
   >;
 
 type LinkingModule = Pick<typeof Linking, 'openSettings' | 'sendIntent'>;
@@ -138,6 +139,7 @@ export function createPushNotifications(
     },
     openSettings: (page) =>
       isAndroid ? openAndroidSettings(linking, androidPackageName, page) : linking.openSettings(),
+    unregister: () => notifications.unregisterForNotificationsAsync(),
     dismissNotifications: () => notifications.dismissAllNotificationsAsync(),
     subscribeToTokenChanges: createTokenSubscriber(notifications),
     subscribeToTaps: createTapSubscriber(notifications),

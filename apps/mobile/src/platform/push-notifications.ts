@@ -21,6 +21,8 @@ export interface PushNotifications {
   openSettings(page: 'app' | 'sos_channel'): Promise<void>;
   /** Returns the Expo push token. Rejects without a network, and stays pending while iOS cannot reach APNs. */
   getToken(): Promise<string>;
+  /** Invalidates the phone's token until the next `getToken`. Android needs a network for it, and rejects without one. */
+  unregister(): Promise<void>;
   /** Removes the app's notifications from the lock screen and the notification list. */
   dismissNotifications(): Promise<void>;
   subscribeToTokenChanges(listener: () => void): Unsubscribe;

@@ -1,9 +1,15 @@
 import { ERROR_STATUSES } from '@family-safety/contract/errors';
 import { SECOND_MS } from '@family-safety/contract/time';
 import { useEffect } from 'react';
+import { usePlatformServices } from '../../platform/platform-services';
 import { selectHasNetwork } from '../../store/connectivity.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { revocationConfirmed, selectPendingRevocations, type PendingRevocation } from '../../store/session.slice';
+import {
+  revocationConfirmed,
+  selectPendingRevocations,
+  selectToken,
+  type PendingRevocation,
+} from '../../store/session.slice';
 import type { AppThunk } from '../../store/store';
 
 export const REVOCATION_RETRY_INTERVAL_MS = 15 * SECOND_MS;
@@ -19,11 +25,19 @@ function sendRevocation(revocation: PendingRevocation): AppThunk<Promise<void>> 
   };
 }
 
-/** Retries each sign-out until its server confirms it. Until then, the session's push token still receives pushes. */
+/** Retries each sign-out until its server confirms it. Until then, the server keeps sending pushes to the session's token. */
 export function usePendingRevocations(): void {
+  const { pushNotifications } = usePlatformServices();
   const dispatch = useAppDispatch();
   const revocations = useAppSelector(selectPendingRevocations);
   const hasNetwork = useAppSelector(selectHasNetwork);
+  const isSignOutPending = useAppSelector(selectToken) === null && revocations.length > 0;
+
+  // This stops the pushes without the server. It also runs at a launch, at which expo-notifications registers again.
+  useEffect(() => {
+    // After a failure, the pushes stop with the revocation.
+    if (isSignOutPending) pushNotifications.unregister().catch(() => undefined);
+  }, [isSignOutPending, pushNotifications]);
 
   useEffect(() => {
     if (!hasNetwork || revocations.length === 0) return;
