@@ -1,6 +1,6 @@
 import { BIND_TIMEOUT_MS, type Device } from '@family-safety/contract/devices';
 import { buildDeviceInput } from '@family-safety/server/test/factories';
-import { createFamilyAdmin } from '@family-safety/server/test/scenarios';
+import { addFamilyMember, createFamilyAdmin } from '@family-safety/server/test/scenarios';
 import { TestWatch } from '@family-safety/server/test/test-watch';
 import { expect } from '@playwright/test';
 import { failRequests, stallRequests } from '../fixtures/api-faults';
@@ -10,7 +10,8 @@ import { captureScreen } from '../fixtures/capture-screen';
 
 test('the three steps', async ({ server, openApp }) => {
   const watch = await new TestWatch(server).connect();
-  const page = await openApp({ user: await createFamilyAdmin(server), path: '/bind' });
+  const admin = await createFamilyAdmin(server);
+  const page = await openApp({ user: admin, path: '/bind' });
   await expect(page.getByText("Find the watch's code")).toBeVisible();
   await captureScreen(page, 'bind-imei');
 
@@ -39,6 +40,14 @@ test('the three steps', async ({ server, openApp }) => {
   watch.client.answerCommand((await watch.takeCommand('bind')).id, true);
   await expect(page.getByText("Mai's watch is ready")).toBeVisible();
   await captureScreen(page, 'bind-bound');
+
+  await page.getByRole('button', { name: 'Invite your family' }).click();
+  await addFamilyMember(server, admin);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: 'Invite your family, Done' })).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByRole('alert').filter({ hasText: 'Offline' })).toBeVisible();
+  await captureScreen(page, 'bind-bound-step-done-offline');
 });
 
 test('failed requests', async ({ server, openApp, advanceTime }) => {
@@ -75,12 +84,12 @@ test('scanning', async ({ server, openApp }) => {
   await expect(page.getByText('Scan with your camera')).toBeVisible();
   await captureScreen(page, 'bind-scan-permission');
 
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Allow camera' }).click();
   await expect(page.getByText('Scan the code')).toBeVisible();
   await captureScreen(page, 'bind-scan');
 
   await page.evaluate(() => window.postMessage({ qrText: 'https://example.org/manual' }));
-  await expect(page.getByText('That code has no IMEI')).toBeVisible();
+  await expect(page.getByText("That isn't the watch's code")).toBeVisible();
   await captureScreen(page, 'bind-scan-no-imei');
 
   await page.evaluate(() => window.postMessage({ hasCameraError: true }));

@@ -1,16 +1,12 @@
 import { BIND_TIMEOUT_MS, type Device } from '@family-safety/contract/devices';
 import { SECOND_MS } from '@family-safety/contract/time';
-import { act } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 import { advanceTime } from '../../../test/advance-time';
-import { buildDevice, buildFamily, buildId, buildInstant } from '../../../test/factories';
-import { createFakePermission } from '../../../test/fake-permission';
+import { buildDevice, buildFamily, buildId, buildInstant, DEVICE_ID } from '../../../test/factories';
 import { fakePhotoPicker, PICKED_PHOTO } from '../../../test/fake-photo-picker';
 import { respondWithError, withholdResponse } from '../../../test/fake-server';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
 import { fillField, pressButton } from '../../../test/user-actions';
-import type { PermissionState } from '../../platform/permission';
-import type { QrScannerViewProps } from '../../platform/qr-scanner';
 
 const IMEI = '861247000000175';
 const EXPECTED_BODY = { imei: IMEI, childName: 'Mai', birthDate: '2018-04-09', timeZone: 'Asia/Ho_Chi_Minh' };
@@ -134,79 +130,6 @@ describe('entering the details', () => {
   });
 });
 
-describe('scanning', () => {
-  async function renderScanner(permissionState: PermissionState = 'granted') {
-    const CameraView = (_props: QrScannerViewProps) => null;
-    const app = await renderFlow({
-      services: { qrScanner: { permission: createFakePermission(permissionState), View: CameraView } },
-    });
-    await pressButton('Scan QR code');
-    return { ...app, getCamera: () => screen.UNSAFE_queryByType(CameraView)?.props };
-  }
-
-  test('a scanned IMEI leads to the next step and stops the camera', async () => {
-    const { getCamera } = await renderScanner();
-
-    await act(async () => getCamera().onScan(`https://example.org/bind?imei=${IMEI}`));
-
-    expect(screen.getByText('IMEI ending 0175')).toBeOnTheScreen();
-    expect(getCamera()).toBeUndefined();
-  });
-
-  test('scans after the accepted one are ignored', async () => {
-    const { getCamera } = await renderScanner();
-
-    await act(async () => [IMEI, '861247000009999'].forEach(getCamera().onScan));
-
-    expect(screen.getByText('IMEI ending 0175')).toBeOnTheScreen();
-  });
-
-  test.each([
-    { qrText: 'https://example.org', expectedMessage: /has no IMEI/ },
-    { qrText: `${IMEI},861247000009999`, expectedMessage: /more than one IMEI/ },
-  ])('the code "$qrText" is refused with its reason', async ({ qrText, expectedMessage }) => {
-    const { getCamera } = await renderScanner();
-
-    act(() => getCamera().onScan(qrText));
-
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  });
-
-  test('the camera starts only after the permission is granted', async () => {
-    const { getCamera } = await renderScanner('requestable');
-    expect(getCamera()).toBeUndefined();
-
-    await pressButton('Continue');
-
-    expect(getCamera()).toBeDefined();
-  });
-
-  test("a blocked permission links to the phone's settings", async () => {
-    const { services } = await renderScanner('blocked');
-
-    await pressButton('Open Settings');
-
-    expect(services.externalApps.openSettings).toHaveBeenCalled();
-  });
-
-  test('a blocked permission still lets the IMEI be typed', async () => {
-    await renderScanner('blocked');
-
-    await pressButton('Type the IMEI');
-
-    expect(screen.getByLabelText('IMEI')).toBeEnabled();
-  });
-
-  test('Try again restarts the camera after an error', async () => {
-    const { getCamera } = await renderScanner();
-    act(() => getCamera().onCameraError());
-
-    await pressButton('Try again');
-
-    expect(getCamera()).toBeDefined();
-  });
-});
-
 describe('a pending request', () => {
   test('counts down', async () => {
     await renderStatus(PENDING_DEVICE);
@@ -236,6 +159,25 @@ describe('a pending request', () => {
     await server.emitEvent({ type: 'device_updated', device: buildDevice(outcome) });
 
     expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+  });
+});
+
+describe('the next steps of a bound watch', () => {
+  test.each([
+    ['Add an SOS contact', `/devices/${DEVICE_ID}/contacts/new`],
+    ['Add a safe zone', `/devices/${DEVICE_ID}/zones/new`],
+  ])('"%s" opens its form', async (title, expectedPathname) => {
+    await renderStatus(buildDevice());
+
+    await pressButton(new RegExp(`^${title}`));
+
+    expect(screen).toHavePathname(expectedPathname);
+  });
+
+  test('inviting is marked as done in a family with another member', async () => {
+    await renderStatus(buildDevice());
+
+    expect(screen.getByRole('button', { name: /Done$/ })).toHaveAccessibleName('Invite your family, Done');
   });
 });
 

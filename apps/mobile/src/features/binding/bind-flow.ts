@@ -1,5 +1,5 @@
 import type { Device } from '@family-safety/contract/devices';
-import { router, useNavigationContainerRef } from 'expo-router';
+import { router, useNavigation, useNavigationContainerRef } from 'expo-router';
 import { createContext, use } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLocaleSettings } from '../../formatting/use-locale-settings';
@@ -45,7 +45,9 @@ export function useBindFlow(): BindFlow {
 
 export function useBindFlowState(): BindFlow {
   const dispatch = useAppDispatch();
-  const navigation = useNavigationContainerRef();
+  const rootNavigation = useNavigationContainerRef();
+  // The user can leave the flow during a request, whose response then must not navigate.
+  const flowNavigation = useNavigation();
   const { timeZone, regionCode } = useLocaleSettings();
   const { data: gateways = [] } = useListWatchGatewaysQuery();
   const [requestReplacement] = useRequestReplacementMutation();
@@ -64,13 +66,14 @@ export function useBindFlowState(): BindFlow {
     const device = await postRequest(values);
     dispatch(addCachedDevice(device));
     bindPhoto.uploadPhoto(device.id, photo);
+    if (!flowNavigation.isFocused()) return;
     // The status replaces every earlier step, so that going back from it leads to Home.
-    navigation.reset({ routes: [{ name: '[deviceId]', params: { deviceId: device.id } }] });
+    rootNavigation.reset({ routes: [{ name: '[deviceId]', params: { deviceId: device.id } }] });
   }
 
   async function deleteRequest(device: Device): Promise<void> {
     const { error } = await deleteDevice(device.id);
-    if (!error) router.dismissTo('/');
+    if (!error && flowNavigation.isFocused()) router.dismissTo('/');
   }
 
   const form = useValidatedForm({

@@ -9,10 +9,12 @@ import type { DeviceProps } from '../devices/device-route';
 import { useBindFlow } from './bind-flow';
 import { BindStep } from './bind-step';
 import { describeWatch, isReplacementDevice } from './describe-bind-request';
+import { NextSteps } from './next-steps';
 import { PhotoUploadStatus } from './photo-upload-status';
 
 export function BoundStep({ device }: DeviceProps): ReactNode {
   const { photoUpload } = useBindFlow();
+  const isReplacement = isReplacementDevice(device);
   useEffect(() => playSuccessHaptic(), []);
 
   return (
@@ -28,13 +30,14 @@ export function BoundStep({ device }: DeviceProps): ReactNode {
       }
       title={`${describeWatch(device)} is ready`}
       message={
-        isReplacementDevice(device)
+        isReplacement
           ? 'All records are kept. Contacts, alarms and points are on their way to it.'
-          : `Your family can now see where ${device.childName} is.`
+          : 'Finish setting up now, or any time later.'
       }
       footer={<Button label="Go to Home" isBusy={photoUpload.isLoading} onPress={() => router.dismissTo('/')} />}
     >
       <PhotoUploadStatus device={device} />
+      {!isReplacement && <NextSteps device={device} />}
     </BindStep>
   );
 }

@@ -7,20 +7,24 @@ import { Button } from '../../design/button';
 import { WatchIllustration } from '../../design/illustrations/watch-illustration';
 import { useTheme } from '../../design/theme';
 import { FormTextField } from '../../forms/form-text-field';
+import { usePlatformServices } from '../../platform/platform-services';
 import { useBindFlow } from './bind-flow';
 import { BindStep } from './bind-step';
 import { StepFooter, useConfirmStep } from './step-footer';
 
-function openScanner(): void {
-  Keyboard.dismiss();
-  router.navigate('/bind/scan');
-}
-
 export function EnterImeiScreen(): ReactNode {
   const { colors } = useTheme();
+  const { qrScanner } = usePlatformServices();
   const { form, isReplacement, pathAfterImei } = useBindFlow();
   const confirmStep = useConfirmStep('imei', pathAfterImei);
   const replacementMessage = `${form.getValues('childName')}'s records are kept, and the current watch works until the new one is confirmed.`;
+
+  async function openScanner(): Promise<void> {
+    Keyboard.dismiss();
+    // The press explains the system prompt. The scanner's screen explains a refusal.
+    await qrScanner.permission.request();
+    router.navigate('/bind/scan');
+  }
 
   return (
     <BindStep
@@ -34,7 +38,7 @@ export function EnterImeiScreen(): ReactNode {
       message={isReplacement ? replacementMessage : 'Switch the watch on, then scan its QR code or type its IMEI.'}
       footer={<StepFooter isLastStep={pathAfterImei === undefined} onConfirm={confirmStep} />}
     >
-      <Button variant="secondary" label="Scan QR code" icon={ScanLine} onPress={openScanner} />
+      <Button variant="secondary" label="Scan QR code" icon={ScanLine} onPress={() => void openScanner()} />
       <FormTextField
         control={form.control}
         name="imei"

@@ -14,8 +14,8 @@ import { BindStep } from './bind-step';
 import { extractImeis } from './extract-imeis';
 import { Viewfinder } from './viewfinder';
 
-const NO_IMEI_MESSAGE = 'That code has no IMEI. Scan the one on the watch.';
-const SEVERAL_IMEIS_MESSAGE = 'That code has more than one IMEI. Type it instead.';
+const NO_IMEI_MESSAGE = "That isn't the watch's code";
+const SEVERAL_IMEIS_MESSAGE = 'That code has more than one IMEI';
 
 export function ScanImeiScreen(): ReactNode {
   const { qrScanner, externalApps } = usePlatformServices();
@@ -28,7 +28,7 @@ export function ScanImeiScreen(): ReactNode {
         illustration={<IconIllustration icon={Camera} tone="primary" />}
         title="Scan with your camera"
         message="We need the camera to read the QR code on the watch. Nothing is recorded."
-        footer={<Button label="Continue" onPress={() => void permission.request()} />}
+        footer={<Button label="Allow camera" onPress={() => void permission.request()} />}
       />
     );
   }
