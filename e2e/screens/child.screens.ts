@@ -1,6 +1,6 @@
 import { addFamilyMember, createFamilyWithWatch } from '@family-safety/server/test/scenarios';
 import { expect } from '@playwright/test';
-import { failRequests } from '../fixtures/api-faults';
+import { failRequests, stallRequests } from '../fixtures/api-faults';
 import { test } from '../fixtures/app-test';
 import { addChildPhoto } from '../fixtures/bind-steps';
 import { captureScreen } from '../fixtures/capture-screen';
@@ -15,6 +15,33 @@ test("the child's page", async ({ server, openApp }) => {
   await page.context().setOffline(true);
   await expect(page.getByRole('alert').filter({ hasText: 'Offline' })).toBeVisible();
   await captureScreen(page, 'child-phone-offline');
+
+  await page.getByText('IMEI', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'child-end');
+});
+
+test("the child's page, loading", async ({ server, openApp }) => {
+  const { admin, deviceId } = await createFamilyWithWatch(server);
+  const page = await openApp({
+    user: admin,
+    path: `/devices/${deviceId}`,
+    preparePage: (newPage) => stallRequests(newPage, '**/v1/devices'),
+  });
+
+  await expect(page.getByRole('progressbar', { name: 'Loading the watch' })).toBeVisible();
+  await captureScreen(page, 'child-loading');
+});
+
+test("the child's page, error", async ({ server, openApp }) => {
+  const { admin, deviceId } = await createFamilyWithWatch(server);
+  const page = await openApp({
+    user: admin,
+    path: `/devices/${deviceId}`,
+    preparePage: (newPage) => failRequests(newPage, '**/v1/devices'),
+  });
+
+  await expect(page.getByText("We couldn't load this watch")).toBeVisible();
+  await captureScreen(page, 'child-error');
 });
 
 test('a member in another time zone, and a removed watch', async ({ server, openApp }) => {

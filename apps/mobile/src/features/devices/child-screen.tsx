@@ -8,6 +8,7 @@ import { BackButton } from '../../design/headers';
 import { IconButton } from '../../design/icon-button';
 import { IconTile } from '../../design/icon-tile';
 import { ListCard } from '../../design/list-card';
+import { ListRow } from '../../design/list-row';
 import { ScrollScreen } from '../../design/screen';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
@@ -31,8 +32,8 @@ import { BatteryChip, PresenceChips } from './device-chips';
 import { DeviceRoute, type DeviceProps } from './device-route';
 import { useListDevicesQuery } from './devices.api';
 import { EncryptionNotice } from './encryption-notice';
-import { LocationCard } from './location-card';
 import { openDeviceMap } from './open-device-map';
+import { useLocationDescription } from './use-location-description';
 import { WatchCondition } from './watch-condition';
 import { WatchDetails } from './watch-details';
 
@@ -46,11 +47,7 @@ function ChildOverview({ device }: DeviceProps): ReactNode {
     <ScrollScreen header={<ChildHeader device={device} />} onRefresh={devicesQuery.refetch}>
       <StaleDataBanner query={devicesQuery} />
       <ChildProfile device={device} />
-      <LocationCard
-        device={device}
-        mapFallback={<IconTile icon={MapPin} tone="primary" />}
-        onPress={() => openDeviceMap(device.id)}
-      />
+      <LocationRow device={device} />
       <TimeZoneNote device={device} />
       <EncryptionNotice device={device} />
       <View style={styles.tiles}>
@@ -61,8 +58,8 @@ function ChildOverview({ device }: DeviceProps): ReactNode {
         <ZonesRow device={device} />
         <ContactsRow device={device} />
         <AlarmsRow device={device} />
-        <ReportIntervalRow device={device} />
         <RemoteControlRow device={device} />
+        <ReportIntervalRow device={device} />
       </ListCard>
       <SettingsSyncLine device={device} />
       <WatchDetails device={device} />
@@ -102,6 +99,20 @@ function ChildProfile({ device }: DeviceProps): ReactNode {
       </ChipRow>
       <WatchCondition device={device} />
     </View>
+  );
+}
+
+function LocationRow({ device }: DeviceProps): ReactNode {
+  const { headline, detail } = useLocationDescription(device);
+  return (
+    <ListCard>
+      <ListRow
+        leading={<IconTile icon={MapPin} tone="primary" />}
+        title={headline}
+        subtitle={detail}
+        onPress={() => openDeviceMap(device.id)}
+      />
+    </ListCard>
   );
 }
 

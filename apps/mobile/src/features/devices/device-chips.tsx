@@ -53,7 +53,7 @@ function selectBatteryIcon(batteryPct: number): LucideIcon {
 }
 
 export function BatteryChip({ device: { batteryPct, isCharging, online } }: DeviceProps): ReactNode {
-  if (batteryPct === null) return <Chip icon={Battery} text="Unknown" label="Battery unknown" />;
+  if (batteryPct === null) return <Chip icon={Battery} text="Battery unknown" />;
   if (isCharging && online) {
     return (
       <Chip

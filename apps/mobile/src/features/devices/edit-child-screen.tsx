@@ -1,5 +1,4 @@
 import { formatPhoneNumber } from '@family-safety/contract/phone-number';
-import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -12,9 +11,9 @@ import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { DiscardGuard } from '../../forms/discard-guard';
 import { FormTextField } from '../../forms/form-text-field';
+import { useCloseScreen } from '../../forms/use-close-screen';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { PermissionGuard } from '../family/permission-guard';
-import { SettingsSyncBanner } from '../watch-settings/settings-sync-banner';
 import { ChildFields } from './child-fields';
 import { DeviceRoute, type DeviceProps } from './device-route';
 import { useUpdateDeviceMutation } from './devices.api';
@@ -33,6 +32,7 @@ export function EditChildScreen(): ReactNode {
 function EditChildForm({ device }: DeviceProps): ReactNode {
   const { childName, birthDate, timeZone, simNumber } = device;
   const { regionCode } = useLocaleSettings();
+  const closeScreen = useCloseScreen();
   const [updateDevice] = useUpdateDeviceMutation();
   const photoDraft = usePhotoDraft(device);
   const form = useValidatedForm({
@@ -47,7 +47,7 @@ function EditChildForm({ device }: DeviceProps): ReactNode {
       await updateDevice({ deviceId: device.id, update }).unwrap();
       await photoDraft.savePhoto();
       playSuccessHaptic();
-      router.back();
+      closeScreen();
     },
   });
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
@@ -67,13 +67,12 @@ function EditChildForm({ device }: DeviceProps): ReactNode {
         <ChildFields photo={photoDraft.photo} onPhotoChange={photoDraft.setPhoto} />
         <TimeZoneField />
       </FormProvider>
-      <SettingsSyncBanner device={device} />
       <FormTextField
         control={form.control}
         name="simNumber"
         label="SIM number (optional)"
         icon={Phone}
-        hint="The phone number of the SIM card in the watch."
+        hint="Lets you phone the watch when it has no internet."
         keyboardType="phone-pad"
         autoComplete="off"
       />

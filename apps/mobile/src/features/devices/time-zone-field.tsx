@@ -21,7 +21,7 @@ export function TimeZoneField(): ReactNode {
         label="Time zone"
         icon={Globe}
         text={describeTimeZone(field.value)}
-        hint="Safe zone hours follow this time zone."
+        hint="Alarms, quiet hours and safe zones follow it."
         error={fieldState.error?.message}
         onPress={() => setIsPickerOpen(true)}
       />

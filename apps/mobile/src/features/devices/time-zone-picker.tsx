@@ -74,6 +74,7 @@ function TimeZoneList({
         <ListRow
           title={title}
           subtitle={subtitle}
+          label={timeZone === selectedTimeZone ? `${title}, ${subtitle}, selected` : undefined}
           trailing={timeZone === selectedTimeZone ? <Check size={22} color={colors.primary} /> : null}
           onPress={() => onSelect(timeZone)}
         />
