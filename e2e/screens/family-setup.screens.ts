@@ -40,6 +40,18 @@ test('join a family', async ({ server, openApp }) => {
   await captureScreen(page, 'family-setup-offline');
 });
 
+test('the account of a user without a family', async ({ server, openApp }) => {
+  const page = await openApp({ user: await signIn(server, 'minh@example.org') });
+
+  await page.getByRole('button', { name: 'Your account' }).click();
+  await expect(page.getByRole('button', { name: 'Delete account' })).toBeInViewport();
+  await captureScreen(page, 'family-setup-account');
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+  await captureScreen(page, 'family-setup-delete-account');
+});
+
 test('family setup, loading', async ({ server, openApp }) => {
   const page = await openApp({
     user: await signIn(server),

@@ -60,7 +60,11 @@ test('web pages', async ({ server, openPage }) => {
   await owner.post('/v1/family', { name: 'Tran home' });
   await addFamilyMember(server, owner);
   const page = await openPage();
-  await page.goto(`${server.url}/privacy`);
+  await page.goto(`${server.url}/join?code=K7M4QX`);
+  await captureScreen(page, 'web-invitation');
+
+  await page.getByRole('link', { name: 'Privacy' }).click();
+  await expect(page.getByRole('heading', { name: 'In short' })).toBeVisible();
   await captureScreen(page, 'web-privacy');
 
   await page.getByRole('link', { name: 'delete your account here' }).click();

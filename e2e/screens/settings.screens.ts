@@ -1,4 +1,4 @@
-import { INVITE_CODE_LIFETIME_MS } from '@family-safety/contract/family';
+import { INVITE_CODE_LIFETIME_MS, MAX_MEMBERS_PER_FAMILY } from '@family-safety/contract/family';
 import { addFamilyMember } from '@family-safety/server/test/scenarios';
 import type { TestServer } from '@family-safety/server/test/test-server';
 import { signIn } from '@family-safety/server/test/test-user';
@@ -41,6 +41,10 @@ test('settings of an admin', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('button', { name: 'Stay signed in' })).toBeInViewport();
   await captureScreen(page, 'settings-sign-out');
+
+  await page.getByRole('button', { name: 'Sign out of this phone' }).click();
+  await expect(page.getByText("Your sign-out hasn't reached the server")).toBeVisible();
+  await captureScreen(page, 'sign-in-pending-sign-out');
 });
 
 test('settings when someone joins', async ({ server, openApp }) => {
@@ -69,6 +73,15 @@ test('settings with an expired invite code', async ({ server, openApp, advanceTi
 
   await expect(page.getByText('Your invite code has expired')).toBeVisible();
   await captureScreen(page, 'settings-invite-expired');
+});
+
+test('settings of a full family', async ({ server, openApp }) => {
+  const admin = await createAdmin(server);
+  await Promise.all(Array.from({ length: MAX_MEMBERS_PER_FAMILY - 1 }, () => addFamilyMember(server, admin)));
+  const page = await openApp({ user: admin, path: '/settings/invite' });
+
+  await expect(page.getByText('Your family is full')).toBeVisible();
+  await captureScreen(page, 'settings-invite-full');
 });
 
 test('settings, loading', async ({ server, openApp }) => {
@@ -105,7 +118,8 @@ test('profile', async ({ server, openApp }) => {
 });
 
 test('phone alias', async ({ server, openApp }) => {
-  const page = await openApp({ user: await createAdmin(server), path: '/settings/phone' });
+  const page = await openApp({ user: await createAdmin(server), path: '/settings' });
+  await page.getByRole('button', { name: 'Phone number' }).click();
   const phoneInput = page.getByRole('textbox', { name: 'Your number' });
   await expect(phoneInput).toBeVisible();
   await captureScreen(page, 'settings-phone-add');

@@ -82,3 +82,14 @@ test('server address', async ({ openApp }) => {
   await expect(page.getByText(/^We can't reach this server/)).toBeVisible();
   await captureScreen(page, 'sign-in-server-unreachable');
 });
+
+test('invitation link', async ({ server, openApp }) => {
+  const path = `/join?${new URLSearchParams({ server: server.url, code: 'K7M4QX' })}`;
+  const page = await openApp({ path, storageState: { cookies: [], origins: [] } });
+  await expect(page.getByText('Your link has filled in its address')).toBeVisible();
+  await captureScreen(page, 'sign-in-invited-server');
+
+  await page.getByRole('button', { name: 'Connect' }).click();
+  await expect(page.getByText('Sign in to join your family')).toBeVisible();
+  await captureScreen(page, 'sign-in-invited');
+});

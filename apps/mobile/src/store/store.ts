@@ -8,6 +8,7 @@ import {
 } from '@reduxjs/toolkit';
 import { callSlice } from '../features/calls/call.slice';
 import { outboxSlice } from '../features/chat/outbox.slice';
+import { invitationSlice } from '../features/family/invitation.slice';
 import { notificationsSlice } from '../features/notifications/notifications.slice';
 import type { PlatformServices } from '../platform/platform-services';
 import { api } from './api';
@@ -24,6 +25,7 @@ const rootReducer = combineSlices(
   callSlice,
   outboxSlice,
   notificationsSlice,
+  invitationSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

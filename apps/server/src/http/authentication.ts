@@ -1,4 +1,5 @@
 import { APP_SOCKET_PATH } from '@family-safety/contract/app-socket';
+import { INVITATION_PATH } from '@family-safety/contract/invitation-link';
 import { WATCH_ROUTE_PREFIX, WATCH_SOCKET_PATH } from '@family-safety/contract/watch-protocol';
 import { AppError } from '../app-error';
 import type { Database } from '../database/database';
@@ -13,6 +14,8 @@ export const PUBLIC_ROUTES: readonly string[] = [
   'GET /readiness',
   'GET /openapi.json',
   'GET /pages.css',
+  'GET /',
+  `GET ${INVITATION_PATH}`,
   'GET /privacy',
   'GET /delete-account',
   'POST /delete-account/code',

@@ -1,6 +1,5 @@
 import type { User } from '@family-safety/contract/account';
 import { createPhoneNumberSchema, formatPhoneNumber } from '@family-safety/contract/phone-number';
-import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
@@ -16,6 +15,7 @@ import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
 import { DiscardGuard } from '../../forms/discard-guard';
 import { FormTextField } from '../../forms/form-text-field';
+import { useCloseScreen } from '../../forms/use-close-screen';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { useUpdateProfileMutation } from './account.api';
 import { ProfileLoader } from './profile-loader';
@@ -26,12 +26,9 @@ export function PhoneAliasScreen(): ReactNode {
   return <ProfileLoader header={header}>{(user) => <PhoneAliasForm user={user} />}</ProfileLoader>;
 }
 
-function returnToSettings(): void {
-  router.dismissTo('/settings');
-}
-
 function PhoneAliasForm({ user }: { user: User }): ReactNode {
   const { regionCode } = useLocaleSettings();
+  const closeScreen = useCloseScreen();
   const [updateProfile] = useUpdateProfileMutation();
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { control, formState, submit, submitError } = useValidatedForm({
@@ -40,7 +37,7 @@ function PhoneAliasForm({ user }: { user: User }): ReactNode {
     errorFields: { phone_in_use: 'phone' },
     async onSubmit(update) {
       await updateProfile(update).unwrap();
-      returnToSettings();
+      closeScreen();
     },
   });
 
@@ -73,7 +70,7 @@ function PhoneAliasForm({ user }: { user: User }): ReactNode {
           message="You'll sign in with your e-mail address only."
           confirmLabel="Remove"
           sendRequest={() => updateProfile({ phone: null }).unwrap()}
-          onSuccess={returnToSettings}
+          onSuccess={closeScreen}
           onClose={() => setIsConfirmingRemoval(false)}
         />
       ) : (

@@ -8,18 +8,17 @@ import { ErrorState } from '../../errors/error-state';
 import { useGetProfileQuery } from './account.api';
 
 interface ProfileLoaderProps {
-  /** The header and footer of the loading and error states. */
+  /** The header of the loading and error states. */
   header: ReactNode;
-  footer?: ReactNode;
   children: (user: User) => ReactNode;
 }
 
 /** Renders a form screen once the signed-in user, who supplies its default values, has loaded. */
-export function ProfileLoader({ header, footer, children }: ProfileLoaderProps): ReactNode {
+export function ProfileLoader({ header, children }: ProfileLoaderProps): ReactNode {
   const profileQuery = useGetProfileQuery();
   if (profileQuery.data) return children(profileQuery.data);
   return (
-    <ScrollScreen header={header} footer={footer}>
+    <ScrollScreen header={header}>
       {profileQuery.error ? (
         <ErrorState title="We couldn't load your account" query={profileQuery} />
       ) : (

@@ -1,6 +1,5 @@
 import type { User } from '@family-safety/contract/account';
 import { NameSchema } from '@family-safety/contract/text';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
@@ -14,6 +13,7 @@ import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { DiscardGuard } from '../../forms/discard-guard';
 import { FormTextField } from '../../forms/form-text-field';
+import { useCloseScreen } from '../../forms/use-close-screen';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { MemberAvatar } from '../family/member-avatar';
 import { useUpdateProfileMutation } from './account.api';
@@ -29,13 +29,14 @@ export function ProfileScreen(): ReactNode {
 }
 
 function ProfileForm({ user }: { user: User }): ReactNode {
+  const closeScreen = useCloseScreen();
   const [updateProfile] = useUpdateProfileMutation();
   const { control, formState, submit, submitError } = useValidatedForm({
     schema: ProfileFormSchema,
     defaultValues: { displayName: user.displayName },
     async onSubmit(update) {
       await updateProfile(update).unwrap();
-      router.dismissTo('/settings');
+      closeScreen();
     },
   });
 

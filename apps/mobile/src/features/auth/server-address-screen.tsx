@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Globe from 'lucide-react-native/icons/globe';
 import Server from 'lucide-react-native/icons/server';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import * as v from 'valibot';
 import { Button } from '../../design/button';
 import { FormIntro } from '../../design/form-intro';
@@ -15,6 +15,7 @@ import { useValidatedForm } from '../../forms/use-validated-form';
 import { usePlatformServices } from '../../platform/platform-services';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectServerUrl, serverUrlChanged } from '../../store/session.slice';
+import { selectInvitationServerUrl } from '../family/invitation.slice';
 import { useCheckServerMutation } from './auth.api';
 import { NoNetworkBanner } from './no-network-banner';
 import { usePendingChallenge } from './pending-challenge';
@@ -30,13 +31,20 @@ export function ServerAddressScreen(): ReactNode {
   const { isCleartextAllowed } = usePlatformServices();
   const dispatch = useAppDispatch();
   const currentServerUrl = useAppSelector(selectServerUrl);
+  const invitationServerUrl = useAppSelector(selectInvitationServerUrl);
+  const isFromLink = invitationServerUrl !== undefined && invitationServerUrl !== currentServerUrl;
   const { setChallenge } = usePendingChallenge();
   const [checkServer] = useCheckServerMutation();
-  const { control, formState, setError, submit } = useValidatedForm({
+  const { control, formState, setError, reset, submit } = useValidatedForm({
     schema: v.object({ serverUrl: createServerUrlSchema(isCleartextAllowed) }),
     defaultValues: { serverUrl: formatServerUrl(currentServerUrl ?? '') },
     onSubmit: selectServer,
   });
+
+  // A link can also arrive while this screen is open.
+  useEffect(() => {
+    if (isFromLink) reset({ serverUrl: formatServerUrl(invitationServerUrl) });
+  }, [isFromLink, invitationServerUrl, reset]);
 
   async function selectServer({ serverUrl }: { serverUrl: string }): Promise<void> {
     const { error } = await checkServer(serverUrl);
@@ -57,8 +65,10 @@ export function ServerAddressScreen(): ReactNode {
     >
       <NoNetworkBanner />
       <FormIntro icon={Server} title="Your family's server">
-        It keeps your account and your children&apos;s locations. Its address is in your invitation, or ask whoever set
-        it up.
+        It keeps your account and your children&apos;s locations.{' '}
+        {isFromLink
+          ? 'Your link has filled in its address. Connect only if someone you trust sent it.'
+          : 'Its address is in your invitation, or ask whoever set it up.'}
       </FormIntro>
       <FormTextField
         control={control}
@@ -70,7 +80,7 @@ export function ServerAddressScreen(): ReactNode {
         textContentType="URL"
         autoCapitalize="none"
         autoCorrect={false}
-        autoFocus
+        autoFocus={!isFromLink}
         returnKeyType="go"
         onSubmitEditing={submit}
       />

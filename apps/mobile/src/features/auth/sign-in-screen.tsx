@@ -5,9 +5,13 @@ import { Button } from '../../design/button';
 import { FootnoteLink } from '../../design/footnote-link';
 import { useAppSelector } from '../../store/hooks';
 import { selectServerUrl } from '../../store/session.slice';
+import { selectInviteCode } from '../family/invitation.slice';
 import { IdentifierForm } from './identifier-form';
+import { PendingSignOutBanner } from './pending-sign-out-banner';
 import { formatServerUrl } from './server-address';
 import { WelcomeLayout } from './welcome-layout';
+
+const CODE_MESSAGE = `We'll e-mail you a ${SIGN_IN_CODE_LENGTH}-digit code.`;
 
 function openServerAddress(): void {
   router.navigate('/sign-in/server');
@@ -15,6 +19,7 @@ function openServerAddress(): void {
 
 export function SignInScreen(): ReactNode {
   const serverUrl = useAppSelector(selectServerUrl);
+  const isInvited = useAppSelector((state) => selectInviteCode(state, serverUrl)) !== undefined;
   if (serverUrl === null) {
     return (
       <WelcomeLayout message="First, connect to your family's server.">
@@ -23,7 +28,8 @@ export function SignInScreen(): ReactNode {
     );
   }
   return (
-    <WelcomeLayout message={`We'll e-mail you a ${SIGN_IN_CODE_LENGTH}-digit code.`}>
+    <WelcomeLayout message={isInvited ? `Sign in to join your family. ${CODE_MESSAGE}` : CODE_MESSAGE}>
+      <PendingSignOutBanner />
       <IdentifierForm />
       <FootnoteLink text={`Server: ${formatServerUrl(serverUrl)}`} actionLabel="Change" onPress={openServerAddress} />
     </WelcomeLayout>

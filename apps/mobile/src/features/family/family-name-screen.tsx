@@ -1,5 +1,4 @@
 import { FamilyInputSchema } from '@family-safety/contract/family';
-import { router } from 'expo-router';
 import HouseHeart from 'lucide-react-native/icons/house-heart';
 import type { ReactNode } from 'react';
 import { Button } from '../../design/button';
@@ -10,6 +9,7 @@ import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { DiscardGuard } from '../../forms/discard-guard';
 import { FormTextField } from '../../forms/form-text-field';
+import { useCloseScreen } from '../../forms/use-close-screen';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { FamilyLoader } from './family-loader';
 import { useRenameFamilyMutation } from './family.api';
@@ -26,13 +26,14 @@ export function FamilyNameScreen(): ReactNode {
 }
 
 function FamilyNameForm({ name }: { name: string }): ReactNode {
+  const closeScreen = useCloseScreen();
   const [renameFamily] = useRenameFamilyMutation();
   const { control, formState, submit, submitError } = useValidatedForm({
     schema: FamilyInputSchema,
     defaultValues: { name },
     async onSubmit(input) {
       await renameFamily(input).unwrap();
-      router.dismissTo('/settings');
+      closeScreen();
     },
   });
 

@@ -24,7 +24,7 @@ export function FamilySetupFields({ form, isJoining }: { form: FamilySetupForm; 
           name="inviteCode"
           label="Invite code"
           placeholder={`${INVITE_CODE_LENGTH} characters`}
-          hint="Your family's admin finds it in Settings."
+          hint="It's in your invitation, or ask your family's admin."
           autoComplete="off"
           autoCapitalize="characters"
           autoCorrect={false}
@@ -49,4 +49,4 @@ export function FamilySetupFields({ form, isJoining }: { form: FamilySetupForm; 
   );
 }
 
-const styles = StyleSheet.create({ fields: { flexGrow: 1, gap: spacing.large, paddingTop: spacing.tiny } });
+const styles = StyleSheet.create({ fields: { gap: spacing.large, paddingTop: spacing.tiny } });

@@ -122,7 +122,8 @@ test('Retry shows the form after the profile failed to load', async () => {
 test('a user without a family can sign out', async () => {
   await renderFamilySetup();
 
-  await pressButton(/Sign out$/);
+  await pressButton('Your account');
+  await pressButton('Sign out, linh@example.org');
   await pressButton('Sign out of this phone');
 
   expect(screen).toHavePathname('/sign-in');

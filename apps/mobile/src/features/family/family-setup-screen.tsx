@@ -1,11 +1,10 @@
 import type { User } from '@family-safety/contract/account';
 import HouseHeart from 'lucide-react-native/icons/house-heart';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../design/button';
-import { FootnoteLink } from '../../design/footnote-link';
 import { LargeHeader } from '../../design/headers';
 import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { ScrollScreen } from '../../design/screen';
@@ -14,9 +13,8 @@ import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
 import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
-import { DeleteAccountLink } from '../account/delete-account-link';
+import { AccountButton } from '../account/account-button';
 import { ProfileLoader } from '../account/profile-loader';
-import { SignOutSheet } from '../auth/sign-out-sheet';
 import { FamilySetupFields } from './family-setup-fields';
 import { useFamilySetupForm } from './use-family-setup-form';
 
@@ -25,14 +23,10 @@ const MODE_OPTIONS = [
   { value: 'join', label: 'Join' },
 ] as const;
 
-const header = <LargeHeader title="Your family" />;
+const header = <LargeHeader title="Your family" action={<AccountButton />} />;
 
 export function FamilySetupScreen(): ReactNode {
-  return (
-    <ProfileLoader header={header} footer={<SignOutLink text="Signed in" />}>
-      {(user) => <FamilySetupContent user={user} />}
-    </ProfileLoader>
-  );
+  return <ProfileLoader header={header}>{(user) => <FamilySetupContent user={user} />}</ProfileLoader>;
 }
 
 function FamilySetupContent({ user }: { user: User }): ReactNode {
@@ -65,24 +59,10 @@ function FamilySetupContent({ user }: { user: User }): ReactNode {
         onChange={(newMode) => form.setValue('mode', newMode)}
       />
       <FamilySetupFields form={form} isJoining={isJoining} />
-      <View>
-        <SignOutLink text={user.authId} />
-        <DeleteAccountLink />
-      </View>
     </ScrollScreen>
   );
 }
 
-function SignOutLink({ text }: { text: string }): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <FootnoteLink text={text} actionLabel="Sign out" onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <SignOutSheet message="You'll need a new code to sign in again." onCancel={() => setIsConfirming(false)} />
-      )}
-    </>
-  );
-}
-
-const styles = StyleSheet.create({ illustration: { alignItems: 'center', gap: spacing.medium } });
+const styles = StyleSheet.create({
+  illustration: { alignItems: 'center', gap: spacing.large, paddingVertical: spacing.medium },
+});

@@ -221,10 +221,19 @@ describe('deleting the account', () => {
     expect(screen).toHavePathname('/settings/delete-account');
   });
 
+  test('offers the export if the family is deleted too', async () => {
+    const family = buildFamily({ members: buildFamily().members.slice(0, 1) });
+
+    await renderScreen('/settings/delete-account', { 'GET /v1/family': family });
+
+    expect(screen.getByRole('button', { name: /^Export family data/ })).toBeOnTheScreen();
+  });
+
   test('works without a family', async () => {
     await renderScreen('/', { 'GET /v1/family': respondWithError('not_found'), 'DELETE /v1/me': null });
 
-    await pressButton(/Delete account$/);
+    await pressButton('Your account');
+    await pressButton('Delete account');
     await pressButton('Delete for good');
 
     expect(screen).toHavePathname('/sign-in');

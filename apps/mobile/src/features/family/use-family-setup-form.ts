@@ -1,11 +1,15 @@
 import type { User } from '@family-safety/contract/account';
 import { InviteCodeSchema } from '@family-safety/contract/family';
 import { NameSchema } from '@family-safety/contract/text';
+import { useEffect } from 'react';
 import * as v from 'valibot';
 import { playSuccessHaptic } from '../../design/haptics';
 import { useValidatedForm, type ValidatedForm } from '../../forms/use-validated-form';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectServerUrl } from '../../store/session.slice';
 import { useUpdateProfileMutation } from '../account/account.api';
 import { useCreateFamilyMutation, useJoinFamilyMutation } from './family.api';
+import { invitationClosed, selectInviteCode } from './invitation.slice';
 
 interface FamilySetupValues {
   mode: 'create' | 'join';
@@ -23,10 +27,12 @@ const FamilySetupSchema: v.GenericSchema<FamilySetupValues> = v.variant('mode', 
 ]);
 
 export function useFamilySetupForm(user: User): FamilySetupForm {
+  const dispatch = useAppDispatch();
+  const linkInviteCode = useAppSelector((state) => selectInviteCode(state, selectServerUrl(state)));
   const [updateProfile] = useUpdateProfileMutation();
   const [createFamily] = useCreateFamilyMutation();
   const [joinFamily] = useJoinFamilyMutation();
-  return useValidatedForm({
+  const form: FamilySetupForm = useValidatedForm({
     schema: FamilySetupSchema,
     defaultValues: { mode: 'create', displayName: user.displayName, familyName: '', inviteCode: '' },
     errorFields: {
@@ -39,7 +45,18 @@ export function useFamilySetupForm(user: User): FamilySetupForm {
       if (displayName !== user.displayName) await updateProfile({ displayName }).unwrap();
       if (mode === 'create') await createFamily({ name: familyName }).unwrap();
       else await joinFamily({ inviteCode }).unwrap();
+      dispatch(invitationClosed());
       playSuccessHaptic();
     },
   });
+
+  // A link can also arrive while the form is open.
+  const { setValue } = form;
+  useEffect(() => {
+    if (linkInviteCode === undefined) return;
+    setValue('mode', 'join');
+    setValue('inviteCode', linkInviteCode, { shouldValidate: true });
+  }, [linkInviteCode, setValue]);
+
+  return form;
 }

@@ -1,10 +1,17 @@
+import { InviteCodeSchema } from '@family-safety/contract/family';
+import { INVITATION_PATH } from '@family-safety/contract/invitation-link';
 import formBody from '@fastify/formbody';
+import * as v from 'valibot';
 import type { ValibotTypeProvider } from '../../http/http-server';
 import type { ServerContext } from '../../server-context';
 import { registerDeleteAccountRoutes } from './delete-account.routes';
 import { createPageSender } from './page-layout';
 import { buildPrivacyPage } from './privacy-page';
 import { STYLESHEET, STYLESHEET_PATH } from './stylesheet';
+import { buildWelcomePage } from './welcome-page';
+
+// A messaging app can truncate the link or append parameters of its own.
+const InvitationQuerySchema = v.object({ code: v.fallback(v.optional(InviteCodeSchema), undefined) });
 
 export async function registerPages({
   httpServer,
@@ -18,6 +25,10 @@ export async function registerPages({
   const privacyPage = buildPrivacyPage(config.SETRACKER_PORT !== undefined);
   const routeOptions = { schema: { hide: true } };
   httpServer.get(STYLESHEET_PATH, routeOptions, (_request, reply) => reply.type('text/css').send(STYLESHEET));
+  httpServer.get('/', routeOptions, (_request, reply) => sendPage(reply, buildWelcomePage(config.PUBLIC_URL)));
+  httpServer.get(INVITATION_PATH, { schema: { hide: true, querystring: InvitationQuerySchema } }, ({ query }, reply) =>
+    sendPage(reply, buildWelcomePage(config.PUBLIC_URL, query.code)),
+  );
   httpServer.get('/privacy', routeOptions, (_request, reply) => sendPage(reply, privacyPage));
 
   // A scope of their own keeps the form parser and the HTML error handler away from the API's routes.

@@ -54,6 +54,35 @@ test('the API accepts no form body', async ({ server }) => {
   expect(status).toBe(400);
 });
 
+describe('the welcome page', () => {
+  async function getAppLink(server: TestServer, path: string) {
+    const html = await (await fetch(server.url + path)).text();
+    return /href="(familysafety:.*?)"/.exec(html)?.[1].replaceAll('&#x3D;', '=').replaceAll('&amp;', '&');
+  }
+
+  test("opens the app with the server's address", async ({ server }) => {
+    expect(await getAppLink(server, '/')).toBe('familysafety:///join?server=http%3A%2F%2Flocalhost');
+  });
+
+  test("passes an invitation's code to the app", async ({ server }) => {
+    expect(await getAppLink(server, '/join?code=K7M4QX&utm_source=chat')).toMatch(/&code=K7M4QX$/);
+  });
+
+  test('omits a malformed code', async ({ server }) => {
+    expect(await getAppLink(server, '/join?code=%3Cb%3E')).toBe(await getAppLink(server, '/'));
+  });
+
+  test('is the same for a valid code and a replaced one', async ({ server }) => {
+    const admin = await createFamilyAdmin(server);
+    const invitationUrl = `${server.url}/join?code=${(await admin.get<Family>('/v1/family')).inviteCode}`;
+    const expectedHtml = await (await fetch(invitationUrl)).text();
+
+    await admin.post('/v1/family/invite-code');
+
+    expect(await (await fetch(invitationUrl)).text()).toBe(expectedHtml);
+  });
+});
+
 describe('the deletion page', () => {
   test("deletes a sole member's account", async ({ server }) => {
     const owner = await createFamilyAdmin(server);

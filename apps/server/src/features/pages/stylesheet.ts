@@ -32,8 +32,8 @@ nav a { padding: 14px 0; }
 h1 { font-size: 1.875rem; line-height: 1.2; letter-spacing: -0.02em; }
 h2 { font-size: 1.375rem; line-height: 1.3; letter-spacing: -0.01em; }
 a { color: var(--primary); font-weight: 600; text-underline-offset: 3px; }
-ul { display: grid; gap: 8px; padding-left: 1.2em; }
-li::marker { color: var(--primary); }
+ul, ol { display: grid; gap: 8px; padding-left: 1.4em; }
+li::marker { color: var(--primary); font-weight: 700; }
 dt { font-weight: 600; }
 dd + dt { margin-top: 12px; padding-top: 12px; border-top: 1px solid var(--border); }
 dd, small, .introduction { color: var(--text-muted); }
@@ -41,6 +41,7 @@ small { display: block; font-size: 0.875rem; font-weight: 400; }
 .introduction { margin-bottom: 8px; }
 .introduction strong { color: var(--text); }
 .card { padding: 20px; border-radius: 24px; background: var(--surface); box-shadow: 0 2px 12px rgb(13 16 27 / 5%); }
+.value { color: var(--text); font-size: 1.25rem; font-weight: 700; user-select: all; }
 .summary { background: var(--primary-muted); box-shadow: none; }
 .success-icon { width: 72px; padding: 18px; border-radius: 50%; background: var(--success-muted); color: var(--success); }
 .error { padding: 12px 16px; border-radius: 16px; background: var(--danger-muted); color: var(--danger); font-weight: 600; }
@@ -48,11 +49,12 @@ small { display: block; font-size: 0.875rem; font-weight: 400; }
 label, legend { font-weight: 600; }
 legend { padding: 0 0 12px; }
 fieldset { min-width: 0; padding: 0; border: 0; }
-input[type='text'], button { width: 100%; min-height: 52px; padding: 12px 16px; border-radius: 16px; font: inherit; }
+input[type='text'], button, .button { width: 100%; min-height: 52px; padding: 12px 16px; border-radius: 16px; font: inherit; }
 input[type='text'] { border: 1px solid var(--text-muted); background: var(--background); color: inherit; }
 #code { font-size: 1.5rem; font-weight: 700; letter-spacing: 0.25em; text-align: center; }
-button { border: 0; background: var(--primary); color: var(--on-primary); font-weight: 700; cursor: pointer; }
-button:hover, button:active { opacity: 0.88; }
+button, .button { border: 0; background: var(--primary); color: var(--on-primary); font-weight: 700; cursor: pointer; }
+.button { align-content: center; text-align: center; text-decoration: none; }
+:is(button, .button):is(:hover, :active) { opacity: 0.88; }
 button.danger { background: var(--danger); color: var(--surface); }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
 input[type='text']:focus-visible { outline-offset: -1px; }
