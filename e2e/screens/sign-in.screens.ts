@@ -86,7 +86,7 @@ test('server address', async ({ openApp }) => {
 test('invitation link', async ({ server, openApp }) => {
   const path = `/join?${new URLSearchParams({ server: server.url, code: 'K7M4QX' })}`;
   const page = await openApp({ path, storageState: { cookies: [], origins: [] } });
-  await expect(page.getByText('Your link has filled in its address')).toBeVisible();
+  await expect(page.getByText('Connect only if you trust')).toBeVisible();
   await captureScreen(page, 'sign-in-invited-server');
 
   await page.getByRole('button', { name: 'Connect' }).click();

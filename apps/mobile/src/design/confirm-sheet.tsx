@@ -11,6 +11,7 @@ interface ConfirmSheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  isDestructive?: boolean;
   isBusy?: boolean;
   /** Why the last attempt failed. */
   errorMessage?: string;
@@ -18,12 +19,13 @@ interface ConfirmSheetProps {
   onCancel: () => void;
 }
 
-/** Asks before a destructive action. It is open while it is mounted. */
+/** Asks before an action. It is open while it is mounted. */
 export function ConfirmSheet({
   title,
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  isDestructive = true,
   isBusy,
   errorMessage,
   onConfirm,
@@ -33,7 +35,7 @@ export function ConfirmSheet({
     <ModalSheet title={title} onClose={onCancel}>
       <Text color="textMuted">{message}</Text>
       {errorMessage !== undefined && <Banner tone="danger" icon={CircleAlert} message={errorMessage} />}
-      <Button variant="danger" label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
+      <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
       <Button variant="secondary" label={cancelLabel} isDisabled={isBusy} onPress={onCancel} />
     </ModalSheet>
   );

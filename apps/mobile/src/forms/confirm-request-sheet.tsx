@@ -7,6 +7,7 @@ interface ConfirmRequestSheetProps {
   /** Names the consequence. */
   message: string;
   confirmLabel: string;
+  isDestructive?: boolean;
   /** If it rejects, the sheet stays open and shows the error. */
   sendRequest: () => Promise<unknown>;
   onClose: () => void;

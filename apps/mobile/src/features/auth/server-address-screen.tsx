@@ -65,16 +65,18 @@ export function ServerAddressScreen(): ReactNode {
     >
       <NoNetworkBanner />
       <FormIntro icon={Server} title="Your family's server">
-        It keeps your account and your children&apos;s locations.{' '}
-        {isFromLink
-          ? 'Your link has filled in its address. Connect only if someone you trust sent it.'
-          : 'Its address is in your invitation, or ask whoever set it up.'}
+        It keeps your account and your children&apos;s locations.
       </FormIntro>
       <FormTextField
         control={control}
         name="serverUrl"
         label="Server address"
         placeholder="family.example.org"
+        hint={
+          isFromLink
+            ? 'Connect only if you trust whoever sent the link.'
+            : "It's in your invitation, or ask whoever set it up."
+        }
         icon={Globe}
         inputMode="url"
         textContentType="URL"

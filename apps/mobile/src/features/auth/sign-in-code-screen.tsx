@@ -6,12 +6,13 @@ import {
 } from '@family-safety/contract/auth';
 import { formatPhoneNumber } from '@family-safety/contract/phone-number';
 import { MINUTE_MS } from '@family-safety/contract/time';
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { Button } from '../../design/button';
+import { FootnoteLink } from '../../design/footnote-link';
 import { FormIntro } from '../../design/form-intro';
 import { playSuccessHaptic } from '../../design/haptics';
 import { StackHeader } from '../../design/headers';
@@ -80,6 +81,9 @@ function CodeForm({ challenge }: { challenge: PendingChallenge }): ReactNode {
       <CodeField code={enteredCode} error={formState.errors.code?.message} onChange={changeCode} />
       <ErrorBanner error={submitError} />
       <ResendCodeButton challenge={challenge} />
+      {!isEmailIdentifier(challenge.identifier) && (
+        <FootnoteLink text="If you're new" actionLabel="Use your e-mail address" onPress={() => router.back()} />
+      )}
     </ScrollScreen>
   );
 }
@@ -96,7 +100,7 @@ function DeliveryNote({ identifier }: { identifier: string }): ReactNode {
   return (
     <>
       If <Text variant="bodyStrong">{formatPhoneNumber(identifier)}</Text> belongs to an account, we sent a code to that
-      account&apos;s e-mail address, not by text. New here? Sign in with your e-mail address first.
+      account&apos;s e-mail address, not by text.
     </>
   );
 }

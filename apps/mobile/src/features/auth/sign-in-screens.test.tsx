@@ -128,6 +128,15 @@ describe('code', () => {
     expect(screen.getByText(/we sent a code to that account's e-mail address/)).toBeOnTheScreen();
   });
 
+  test('a new user who typed a phone number is led back to the first screen', async () => {
+    await renderSignIn();
+    await requestCode('0901234567');
+
+    await pressButton(/Use your e-mail address$/);
+
+    expect(screen).toHavePathname('/sign-in');
+  });
+
   test('the sixth digit submits the code', async () => {
     const { server, user } = await renderCodeScreen({ responses: { [SESSIONS_ROUTE]: withholdResponse } });
 

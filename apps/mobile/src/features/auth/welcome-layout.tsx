@@ -6,6 +6,7 @@ import { Screen } from '../../design/screen';
 import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import { spacing } from '../../design/tokens';
+import { useTextSpace } from '../../design/use-text-space';
 import { NoNetworkBanner } from './no-network-banner';
 import { WelcomeIllustration } from './welcome-illustration';
 
@@ -15,6 +16,7 @@ const FOCUSED_FIELD_MARGIN = 140;
 /** The illustration and headline of the first screen, above `children`. The illustration takes the spare height. */
 export function WelcomeLayout({ message, children }: { message: string; children: ReactNode }): ReactNode {
   const { colors } = useTheme();
+  const { isShort } = useTextSpace();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   return (
@@ -25,10 +27,10 @@ export function WelcomeLayout({ message, children }: { message: string; children
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.medium }]}
       >
-        <WelcomeIllustration />
+        {isShort ? <View style={{ height: insets.top + spacing.large }} /> : <WelcomeIllustration />}
         <View style={styles.form}>
           <View style={styles.texts}>
-            <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
+            <Text role="heading" variant="display">
               Close to your child, wherever they are
             </Text>
             <Text color="textMuted">{message}</Text>
@@ -37,8 +39,8 @@ export function WelcomeLayout({ message, children }: { message: string; children
           {children}
         </View>
       </KeyboardAwareScrollView>
-      {/* On a small phone, the keyboard scrolls the headline under the status bar. */}
-      {isKeyboardVisible && (
+      {/* The keyboard or large text lets the headline scroll under the status bar. */}
+      {(isKeyboardVisible || isShort) && (
         <View style={[styles.statusBarBackground, { height: insets.top, backgroundColor: colors.background }]} />
       )}
     </Screen>

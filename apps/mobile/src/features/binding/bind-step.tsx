@@ -6,6 +6,7 @@ import { ScrollScreen } from '../../design/screen';
 import { StepProgress } from '../../design/step-progress';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
+import { useTextSpace } from '../../design/use-text-space';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { useBindFlow } from './bind-flow';
 import { getFlowTitle, isReplacementDevice } from './describe-bind-request';
@@ -37,6 +38,7 @@ export function BindStep({
   children,
 }: BindStepProps): ReactNode {
   const { isReplacement } = useBindFlow();
+  const { isShort } = useTextSpace();
   const header = (
     <>
       <StackHeader title={getFlowTitle(device ? isReplacementDevice(device) : isReplacement)} />
@@ -46,9 +48,9 @@ export function BindStep({
   return (
     <ScrollScreen header={header} footer={footer}>
       <StaleDataBanner />
-      {illustration && <ScaledIllustration>{illustration}</ScaledIllustration>}
+      {illustration && !isShort && <ScaledIllustration>{illustration}</ScaledIllustration>}
       <View aria-live="polite" style={styles.texts}>
-        <Text role="heading" variant="headline" isCentered maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="headline" isCentered>
           {title}
         </Text>
         <Text color="textMuted" isCentered>

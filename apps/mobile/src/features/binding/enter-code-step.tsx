@@ -43,7 +43,7 @@ export function EnterCodeStep({ device }: DeviceProps): ReactNode {
       stepNumber={3}
       device={device}
       title="Type the watch's code"
-      message={`See its newest message. You have ${MAX_BIND_CODE_ATTEMPTS} tries.`}
+      message={`See its newest message. You get ${MAX_BIND_CODE_ATTEMPTS} tries in all.`}
       footer={
         <>
           <ErrorBanner error={form.submitError} />

@@ -63,7 +63,7 @@ export function ActiveInvite({ familyName, inviteCode, expiresAt }: ActiveInvite
       title="Your invite code"
       message={`Anyone with this code can join ${familyName} and see where your children are.`}
     >
-      <InviteCode inviteCode={inviteCode} expiryText={expiryText} />
+      <InviteCode inviteCode={inviteCode} expiryText={expiryText} serverUrl={serverUrl} />
       <Button label="Share" icon={Share} onPress={shareInvite} />
       <Button
         variant="secondary"
@@ -85,7 +85,13 @@ export function ActiveInvite({ familyName, inviteCode, expiresAt }: ActiveInvite
   );
 }
 
-function InviteCode({ inviteCode, expiryText }: { inviteCode: string; expiryText: string }): ReactNode {
+interface InviteCodeProps {
+  inviteCode: string;
+  expiryText: string;
+  serverUrl: string;
+}
+
+function InviteCode({ inviteCode, expiryText, serverUrl }: InviteCodeProps): ReactNode {
   // The spaces make a screen reader spell the code instead of pronouncing it.
   const spelledCode = Array.from(inviteCode).join(' ');
   return (
@@ -101,6 +107,9 @@ function InviteCode({ inviteCode, expiryText }: { inviteCode: string; expiryText
       </Text>
       <Text variant="label" color="textMuted" isCentered>
         Expires {expiryText}
+      </Text>
+      <Text variant="label" color="textMuted" isCentered selectable>
+        Server: {formatServerUrl(serverUrl)}
       </Text>
     </Card>
   );

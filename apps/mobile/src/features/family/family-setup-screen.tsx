@@ -11,6 +11,7 @@ import { ScrollScreen } from '../../design/screen';
 import { SegmentedControl } from '../../design/segmented-control';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
+import { useTextSpace } from '../../design/use-text-space';
 import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { AccountButton } from '../account/account-button';
@@ -32,6 +33,7 @@ export function FamilySetupScreen(): ReactNode {
 function FamilySetupContent({ user }: { user: User }): ReactNode {
   const form = useFamilySetupForm(user);
   const mode = useWatch({ control: form.control, name: 'mode' });
+  const { isShort } = useTextSpace();
   const isJoining = mode === 'join';
   const footer = (
     <>
@@ -48,7 +50,7 @@ function FamilySetupContent({ user }: { user: User }): ReactNode {
     <ScrollScreen header={header} footer={footer}>
       <StaleDataBanner />
       <View style={styles.illustration}>
-        <IconIllustration icon={isJoining ? Users : HouseHeart} tone="primary" />
+        {!isShort && <IconIllustration icon={isJoining ? Users : HouseHeart} tone="primary" />}
         <Text color="textMuted" isCentered>
           Create your family, or join with a code.
         </Text>

@@ -81,6 +81,7 @@ function ChangeRoleButton({ member }: { member: Member }): ReactNode {
           title={`Make ${member.displayName} ${ROLE_CHANGE_TEXTS[requestedRole].roleName}?`}
           message={ROLE_CHANGE_TEXTS[requestedRole].consequence}
           confirmLabel="Change role"
+          isDestructive={false}
           sendRequest={() => changeMemberRole({ userId: member.userId, role: requestedRole }).unwrap()}
           onClose={() => setRequestedRole(null)}
         />

@@ -39,7 +39,7 @@ function MemberContent({ family, member }: MemberProps): ReactNode {
       <StaleDataBanner query={query} />
       <View style={styles.identity}>
         <MemberAvatar userId={member.userId} displayName={member.displayName} size={88} />
-        <Text role="heading" variant="headline" isCentered maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="headline" isCentered>
           {member.displayName}
         </Text>
         <ChipRow isCentered>

@@ -38,7 +38,7 @@ export const buildIdentifierPage = compilePage<{ identifier?: string }>(
 export const buildCodePage = compilePage<{ identifier: string; challengeId: string; isEmailAddress: boolean }>(
   'Enter your code',
   `
-<h1>Check your e-mail</h1>
+<h1>Check your inbox</h1>
 <p class="introduction">
   {{#if isEmailAddress}}We sent a sign-in code to <strong>{{identifier}}</strong>.
   {{else}}If <strong>{{identifier}}</strong> belongs to an account, we sent a sign-in code to its e-mail address.{{/if}}
