@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@family-safety/contract/time';
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
 import { buildFamily, buildId, buildUser } from '../../../test/factories';
@@ -48,15 +49,14 @@ describe('profile', () => {
   });
 
   test('a save that completes after the user has left does not navigate', async () => {
-    const response = Promise.withResolvers<object>();
-    await renderSettings({ 'PATCH /v1/me': () => response.promise });
+    const respondSlowly = () => new Promise((resolve) => setTimeout(() => resolve(buildUser()), 5 * SECOND_MS));
+await renderSettings({ 'PATCH /v1/me': respondSlowly });
     await pressButton('Linh, linh@example.org');
     await pressButton('Save');
     await pressButton('Back');
     await pressButton('Credits');
 
-    response.resolve(buildUser());
-    await advanceTime();
+    await advanceTime(5 * SECOND_MS);
 
     expect(screen).toHavePathname('/settings/credits');
   });
