@@ -50,7 +50,7 @@ describe('profile', () => {
 
   test('a save that completes after the user has left does not navigate', async () => {
     const respondSlowly = () => new Promise((resolve) => setTimeout(() => resolve(buildUser()), 5 * SECOND_MS));
-await renderSettings({ 'PATCH /v1/me': respondSlowly });
+    await renderSettings({ 'PATCH /v1/me': respondSlowly });
     await pressButton('Linh, linh@example.org');
     await pressButton('Save');
     await pressButton('Back');

@@ -29,7 +29,7 @@ const renderContent = Handlebars.compile<{ retentionDays: number; hasSetrackerGa
     <dt>Your account</dt>
     <dd>Your e-mail address, name, phone number if you add one, and your signed-in phones. Kept until you delete your account. The app never reads your own phone's location.</dd>
     <dt>A watch that isn't in a family</dt>
-    <dd>Its IMEI, so that it can be bound, with no name, location or link to an earlier family. Kept only while the watch is connected, or for about an hour more after a server fault.</dd>
+    <dd>Its IMEI, so that it can be bound, with no name, location or link to an earlier family. Kept only while the watch is connected, or for about an hour more after a server fault.{{#if hasSetrackerGateway}} For a removed SeTracker watch, ten digits of the IMEI and the date are kept until it has erased your contacts, for 30 days at most.{{/if}}</dd>
     <dt>Sign-in and invite attempts</dt>
     <dd>To stop anyone guessing a code. A wrong invite code is stored with its network address. Kept for about a day at most.</dd>
   </dl>
