@@ -2,6 +2,7 @@ import { CALL_TIMEOUT_MS } from '@family-safety/contract/calls';
 import { callFamily } from '@family-safety/server/test/call-scenarios';
 import { addFamilyMember, createFamilyWithWatch, disconnectWatch } from '@family-safety/server/test/scenarios';
 import { expect, type Page } from '@playwright/test';
+import { failRequests } from '../fixtures/api-faults';
 import { pressButtons, test } from '../fixtures/call-test';
 import { captureScreen } from '../fixtures/capture-screen';
 import { expectIncomingMedia, reportConnectionState } from '../fixtures/media-probe';
@@ -82,6 +83,18 @@ test('an incoming call', async ({ server, openApp }) => {
 
   await pressButtons(page, 'Close', 'Call');
   await captureCall(page, 'Watch busy', 'busy');
+});
+
+test('the notification of a call that does not load', async ({ server, openApp }) => {
+  const family = await createFamilyWithWatch(server);
+  const page = await openApp({
+    user: family.admin,
+    path: `/calls/${await callFamily(family)}`,
+    preparePage: (newPage) => failRequests(newPage, '**/v1/{calls/*,me/incoming-calls}'),
+  });
+
+  await expect(page.getByText("We couldn't load this call")).toBeVisible();
+  await captureScreen(page, 'call-link-error');
 });
 
 test('a refused microphone', async ({ server, openApp }) => {

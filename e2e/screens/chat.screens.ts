@@ -19,6 +19,7 @@ import { captureScreen } from '../fixtures/capture-screen';
 import { holdRecordButton, openWatchChat, sendMessage } from '../fixtures/chat-steps';
 
 const MESSAGES_GLOB = '**/v1/devices/*/messages';
+const THREADS_GLOB = '**/v1/threads';
 
 function appendLine(
   { database, clock }: TestServer,
@@ -41,7 +42,7 @@ async function createConversation(server: TestServer) {
   const grandma = await addFamilyMember(server, family.admin);
   await sendConfirmedText(family, 'Good luck with the spelling test!', 'read');
   await uploadDemoMedia(family.watch.client, 'voice');
-  await family.watch.client.send({ type: 'chat', body: 'I got them all right 🎉' });
+  await family.watch.client.send({ type: 'chat', body: 'I got them all right!' });
   await appendLine(server, family, family.admin.user.id, { type: 'points', points: 5, note: null });
   await sendText(family, "Well done! I'm waiting at the gate with a snack.", grandma);
   await sendConfirmedText(family, 'So proud of you ❤️', 'delivered');
@@ -135,6 +136,33 @@ test('thread list', async ({ server, openApp }) => {
   const page = await openApp({ user: mai.admin, path: '/chat' });
   await expect(page.getByText('Say hello to Bảo')).toBeVisible();
   await captureScreen(page, 'chat-list');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await captureScreen(page, 'chat-list-offline');
+});
+
+test('thread list while loading and after an error', async ({ server, openApp }) => {
+  const { admin: user } = await createFamilyWithWatch(server);
+  await bindWatch(server, user, { childName: 'Bảo' });
+  const page = await openApp({ user, path: '/chat', preparePage: (newPage) => stallRequests(newPage, THREADS_GLOB) });
+  await expect(page.getByLabel('Loading chats')).toBeVisible();
+  await captureScreen(page, 'chat-list-loading');
+
+  await failRequests(page, THREADS_GLOB);
+  await page.reload();
+  await expect(page.getByText("We couldn't load your chats")).toBeVisible();
+  await captureScreen(page, 'chat-list-error');
+});
+
+test('a photo that does not load', async ({ server, openApp }) => {
+  const { admin: user, watch } = await createFamilyWithWatch(server);
+  await uploadDemoMedia(watch.client, 'photo');
+  const page = await openApp({ user, path: '/chat', preparePage: (newPage) => failRequests(newPage, '**/v1/media/*') });
+
+  await page.getByRole('button', { name: 'Photo from Mai' }).click();
+  await expect(page.getByText("We couldn't load this photo")).toBeVisible();
+  await captureScreen(page, 'chat-photo-error');
 });
 
 test('no watch, empty thread and refused microphone', async ({ server, openApp }) => {

@@ -1,3 +1,4 @@
+import type { Device } from '@family-safety/contract/devices';
 import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import {
   addFamilyMember,
@@ -5,12 +6,18 @@ import {
   createFamilyWithWatch,
   disconnectWatch,
 } from '@family-safety/server/test/scenarios';
+import { startSecretlessGateway } from '@family-safety/server/test/secretless-watch';
 import { pressSos } from '@family-safety/server/test/sos';
+import { addSettingsItem } from '@family-safety/server/test/watch-settings';
 import { expect } from '@playwright/test';
+import { failRequests, stallRequests } from '../fixtures/api-faults';
 import { test } from '../fixtures/app-test';
 import { captureScreen } from '../fixtures/capture-screen';
+import { test as setrackerTest, SIM_NUMBER } from '../fixtures/setracker-app-test';
 
 const POSITION = { lat: 10.77297, lng: 106.70038, acc: 20, src: 'gps' } as const;
+const SETRACKER_IMEI = '861247000000175';
+const SOS_GLOB = '**/v1/{sos,alerts}/**';
 
 test('an SOS from the press to its resolution', async ({ server, openApp }) => {
   const family = await createFamilyWithWatch(server);
@@ -77,6 +84,56 @@ test('an SOS over the map, and on an offline phone', async ({ server, openApp })
   await page.context().setOffline(true);
   await expect(page.getByText("You're offline, so this can't update")).toBeVisible();
   await captureScreen(page, 'sos-offline');
+});
+
+test('an SOS on a phone without a map', async ({ server, openApp }) => {
+  const family = await createFamilyWithWatch(server);
+  await pressSos(family, POSITION);
+
+  const page = await openApp({ user: family.admin, path: '/alerts?withoutMap' });
+  await expect(page.getByText('10.77297, 106.70038')).toBeVisible();
+  await captureScreen(page, 'sos-without-map');
+});
+
+test('the notification of an SOS that does not load', async ({ server, openApp }) => {
+  const family = await createFamilyWithWatch(server);
+  const alert = await pressSos(family, POSITION);
+
+  const page = await openApp({
+    user: family.admin,
+    path: `/sos/${alert.id}?deviceId=${family.deviceId}`,
+    preparePage: (newPage) => stallRequests(newPage, SOS_GLOB),
+  });
+  await expect(page.getByRole('heading', { name: 'SOS from Mai' })).toBeVisible();
+  await captureScreen(page, 'sos-loading');
+
+  await failRequests(page, SOS_GLOB);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'sos-error');
+});
+
+setrackerTest('an SOS from a watch that may reject the call', async ({ server, openApp }) => {
+  const family = await createFamilyWithWatch(server, { simNumber: SIM_NUMBER });
+  const grandma = await addFamilyMember(server, family.admin);
+  await addSettingsItem(family, 'contacts', { name: 'Mum', phone: '+84901234561' });
+  await addSettingsItem(family, 'contacts', { name: 'Dad', phone: '+84901234562' });
+  await pressSos(family, POSITION);
+  const replacement = { imei: SETRACKER_IMEI, protocol: 'setracker' };
+  const request = await family.admin.post<Device>(`${family.devicePath}/replacements`, replacement);
+  const gateway = await startSecretlessGateway(server);
+  const { code } = await (await gateway.connectWatch(SETRACKER_IMEI)).takeBindCommand();
+  await family.admin.post(`/v1/devices/${request.id}/bind-code`, { code });
+
+  const page = await openApp({ user: grandma, path: '/alerts' });
+  await expect(page.getByText('The watch may only take calls from Mum or Dad.')).toBeVisible();
+  await captureScreen(page, 'sos-dial-warning');
+
+  await page.getByRole('button', { name: 'Send a message' }).click();
+  await page.getByRole('button', { name: 'On my way' }).click();
+  await expect(page.getByText('read receipts')).toBeVisible();
+  await captureScreen(page, 'sos-dial-warning-chat');
+  await gateway.stop();
 });
 
 test('an SOS on the simulated watch', async ({ server, openWatch, advanceTime }) => {

@@ -1,4 +1,5 @@
-import { CAMERA_CONSTRAINTS, type MediaTrack, type RtcPlatform } from '@family-safety/call-client/rtc-platform';
+import { CAMERA_CONSTRAINTS, type RtcPlatform } from '@family-safety/call-client/rtc-platform';
+import type { VideoViewProps } from '@family-safety/mobile/src/platform/call-transport';
 import { useEffect, useRef, type ReactNode } from 'react';
 
 async function openTrack(constraints: MediaStreamConstraints): Promise<MediaStreamTrack> {
@@ -25,7 +26,7 @@ export const browserRtc: RtcPlatform = {
 };
 
 /** Fills its positioned parent with a track of `browserRtc`. */
-export function BrowserVideo({ track, isMirrored }: { track: MediaTrack; isMirrored?: boolean }): ReactNode {
+export function BrowserVideo({ track, objectFit = 'cover', isMirrored }: VideoViewProps): ReactNode {
   const videoRef = useRef<HTMLVideoElement>(null);
   useEffect(() => {
     if (videoRef.current) videoRef.current.srcObject = new MediaStream([track as MediaStreamTrack]);
@@ -38,7 +39,7 @@ export function BrowserVideo({ track, isMirrored }: { track: MediaTrack; isMirro
       autoPlay
       muted
       playsInline
-      style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover', scale }}
+      style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit, scale }}
     />
   );
 }

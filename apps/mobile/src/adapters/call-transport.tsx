@@ -12,11 +12,11 @@ import { createNativeRtc } from './native-rtc';
 
 const rtc = createNativeRtc(WebRtc);
 
-function VideoView({ track, isMirrored = false, isOverlay = false }: VideoViewProps): ReactNode {
+function VideoView({ track, objectFit = 'cover', isMirrored = false, isOverlay = false }: VideoViewProps): ReactNode {
   return (
     <WebRtc.RTCView
       streamURL={rtc.getStreamUrl(track)}
-      objectFit="cover"
+      objectFit={objectFit}
       mirror={isMirrored}
       zOrder={isOverlay ? 1 : 0}
       style={StyleSheet.absoluteFill}

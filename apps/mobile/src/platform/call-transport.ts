@@ -6,6 +6,8 @@ import type { SystemPermission } from './permission';
 /** The view fills its parent. */
 export interface VideoViewProps {
   track: MediaTrack;
+  /** Defaults to `cover`. */
+  objectFit?: 'cover' | 'contain';
   isMirrored?: boolean;
   /** Whether the view lies over another video. */
   isOverlay?: boolean;

@@ -5,10 +5,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../design/theme';
 import { radius, spacing } from '../../design/tokens';
-import { selectIsOffline } from '../../store/connectivity.slice';
-import { useAppSelector } from '../../store/hooks';
 import type { DeviceProps } from '../devices/device-route';
 import { CallIconButton } from './call-icon-button';
+import { useIsCallDisabled } from './use-is-call-disabled';
 import { useStartCall } from './use-start-call';
 
 export function CallButtons({ device }: DeviceProps): ReactNode {
@@ -16,7 +15,7 @@ export function CallButtons({ device }: DeviceProps): ReactNode {
   const { hasInAppCalls } = getCapabilities(device);
   const sharedProps = {
     colors: useTheme().tones.primary,
-    isDisabled: useAppSelector(selectIsOffline) && hasInAppCalls,
+    isDisabled: useIsCallDisabled(device),
     style: styles.button,
   };
   return (

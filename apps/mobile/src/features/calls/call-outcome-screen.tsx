@@ -73,12 +73,12 @@ export function CallOutcomeScreen({ device, kind, outcome }: CallOutcomeScreenPr
             {title}
           </Text>
           {subtitle && (
-            <Text variant="labelStrong" isCentered style={styles.subtitle}>
+            <Text variant="labelStrong" isCentered maxFontSizeMultiplier={1.5} style={styles.subtitle}>
               {subtitle}
             </Text>
           )}
           {message && (
-            <Text isCentered style={styles.mutedText}>
+            <Text isCentered maxFontSizeMultiplier={1.5} style={styles.mutedText}>
               {message}
             </Text>
           )}
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   },
   mutedText: { color: callColors.textMuted },
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.medium },
-  action: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' },
+  action: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 });

@@ -37,7 +37,7 @@ export function describeOutcome(outcome: CallOutcome, { childName, formatMember 
     case 'declined':
       return { title: 'Call declined', message: `${childName} can't talk right now.`, action: 'call_again' };
     case 'missed':
-      return { title: 'Missed call', message: `${childName} tried to call you.`, action: 'call_back' };
+      return { title: 'Missed call', action: 'call_back' };
     case 'answered_elsewhere':
       return {
         title: `Answered by ${formatMember(outcome.answeredBy)}`,

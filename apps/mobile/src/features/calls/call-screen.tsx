@@ -62,13 +62,13 @@ function OngoingCall({ device, phoneCall }: CallScreenProps): ReactNode {
             <Text role="heading" variant="title" color="onAccent" maxFontSizeMultiplier={1.25}>
               {device.childName}
             </Text>
-            <CallStatus phoneCall={phoneCall} />
+            <CallStatus device={device} phoneCall={phoneCall} />
           </View>
         )}
       </View>
       {!watchTrack && (
         <CallPortrait device={device} isRinging={phase !== 'connected'}>
-          <CallStatus phoneCall={phoneCall} />
+          <CallStatus device={device} phoneCall={phoneCall} />
         </CallPortrait>
       )}
       <View style={styles.notices}>

@@ -5,23 +5,23 @@ import { MAX_FONT_SCALE, Text } from '../../design/text';
 import { formatTimer } from '../../formatting/durations';
 import { useNow } from '../../formatting/use-now';
 import { useAppSelector } from '../../store/hooks';
+import type { DeviceProps } from '../devices/device-route';
 import { selectIsAwaitingAnswer } from './call.slice';
 import { useCallState, type PhoneCallProps } from './use-call-state';
 
 const PHASE_TEXTS = {
   starting: 'Calling…',
-  ringing: 'Ringing the watch…',
   connecting: 'Connecting…',
   reconnecting: 'Reconnecting…',
   closed: 'Call ended',
 };
 
-interface CallStatusProps extends PhoneCallProps {
+interface CallStatusProps extends DeviceProps, PhoneCallProps {
   maxFontScale?: number;
 }
 
 /** The progress of a call, and its duration once it has connected. */
-export function CallStatus({ phoneCall, maxFontScale = MAX_FONT_SCALE }: CallStatusProps): ReactNode {
+export function CallStatus({ device, phoneCall, maxFontScale = MAX_FONT_SCALE }: CallStatusProps): ReactNode {
   const { phase, connectedAtMs, isAnswered } = useCallState(phoneCall);
   const isAwaitingAnswer = useAppSelector(selectIsAwaitingAnswer);
   const nowMs = useNow(SECOND_MS).getTime();
@@ -33,10 +33,16 @@ export function CallStatus({ phoneCall, maxFontScale = MAX_FONT_SCALE }: CallSta
       </Text>
     );
   }
-  const phaseText = PHASE_TEXTS[phase === 'ringing' && isAnswered ? 'connecting' : phase];
+
+  function describeRinging(): string {
+    if (isAwaitingAnswer) return 'Incoming call';
+    if (isAnswered) return PHASE_TEXTS.connecting;
+    return device.online ? 'Ringing the watch…' : PHASE_TEXTS.starting;
+  }
+
   return (
     <Text aria-live="polite" color="onAccent" isCentered maxFontSizeMultiplier={maxFontScale} style={styles.text}>
-      {isAwaitingAnswer ? 'Incoming call' : phaseText}
+      {phase === 'ringing' ? describeRinging() : PHASE_TEXTS[phase]}
     </Text>
   );
 }

@@ -8,11 +8,12 @@ import { callColors } from './call-colors';
 import { CallIconButton } from './call-icon-button';
 import { useCallState, type PhoneCallProps } from './use-call-state';
 
+/** Filling a phone's screen would crop more than half of the width of a watch's picture. */
 export function WatchVideo({ childName, track }: { childName: string; track: MediaTrack }): ReactNode {
   const { VideoView } = usePlatformServices().callTransport;
   return (
     <View accessible role="img" aria-label={`Video of ${childName}`} style={StyleSheet.absoluteFill}>
-      <VideoView track={track} />
+      <VideoView track={track} objectFit="contain" />
     </View>
   );
 }
@@ -40,7 +41,7 @@ export function SelfView({ phoneCall }: PhoneCallProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  selfView: { position: 'absolute', top: spacing.small, right: spacing.large, width: '27%' },
+  selfView: { position: 'absolute', top: spacing.small, right: spacing.large, width: '27%', gap: spacing.small },
   picture: {
     aspectRatio: 0.7,
     borderRadius: radius.control,
@@ -48,5 +49,5 @@ const styles = StyleSheet.create({
     backgroundColor: callColors.backgroundBottom,
     boxShadow: shadows.floating,
   },
-  flipButton: { position: 'absolute', right: spacing.tiny, bottom: spacing.tiny },
+  flipButton: { alignSelf: 'flex-end' },
 });

@@ -69,6 +69,8 @@ export const callSlice = createSlice({
     selectCallRequest: (state) => state.request,
     selectCallScreen: (state) => state.screen,
     selectIsCallInProgress: isInProgress,
+    /** Undefined unless a call is in progress. */
+    selectCallDeviceId: (state) => (isInProgress(state) ? state.request?.deviceId : undefined),
     /** Whether an incoming call is ringing on this phone. */
     selectIsAwaitingAnswer: ({ request, screen }) => request?.incomingCall !== undefined && !screen.isAnswered,
     /** Whether the call covers the app. A minimized call does not. */
@@ -79,6 +81,7 @@ export const callSlice = createSlice({
 
 export const { callOpened, callScreenChanged, callScreenHidden, callClosed } = callSlice.actions;
 export const {
+  selectCallDeviceId,
   selectCallRequest,
   selectCallScreen,
   selectIsAwaitingAnswer,

@@ -8,6 +8,9 @@ import { spacing, type ColorName } from '../../design/tokens';
 const BUBBLE_RADIUS = 20;
 const TAIL_RADIUS = 6;
 
+/** A caption grows less than its bubble, so that large text leaves room for the messages. */
+export const MAX_CAPTION_FONT_SCALE = 1.5;
+
 /** `isOwn`: the user sent the message. */
 export function Bubble({ isOwn, children }: { isOwn: boolean; children: ReactNode }): ReactNode {
   const { colors } = useTheme();
@@ -48,7 +51,7 @@ export function BubbleStatus({
   const { colors } = useTheme();
   return (
     <View style={styles.status}>
-      <Text variant="caption" color={color} style={styles.statusText}>
+      <Text variant="caption" color={color} maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE} style={styles.statusText}>
         {text}
       </Text>
       <Icon size={14} color={colors[iconColor]} />

@@ -182,7 +182,7 @@ describe('voice', () => {
 
     await services.foregroundMonitor.setValue(false);
 
-    expect(screen.getByText("Recording stopped. It's ready to send.")).toBeOnTheScreen();
+    expect(screen.getByText('Recording stopped')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Play voice message, 0:04' })).toBeOnTheScreen();
   });
 

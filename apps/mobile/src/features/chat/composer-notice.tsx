@@ -36,12 +36,12 @@ export function RecordingHint({
   const remainingS = Math.ceil(MAX_VOICE_DURATION_S - recording.durationMs / SECOND_MS);
   if (isCanceling) return <Hint icon={Trash} tone="danger" text="Let go to cancel" />;
   if (remainingS <= COUNTDOWN_THRESHOLD_S) return <Hint icon={Timer} tone="warning" text={`${remainingS} s left`} />;
-  if (recording.mode === 'tap') return <Hint icon={Mic} tone="neutral" text="Recording. Tap the arrow to send." />;
-  return <Hint icon={ChevronsLeft} tone="neutral" text="Slide to cancel, or let go to send" />;
+  if (recording.mode === 'tap') return <Hint icon={Mic} tone="neutral" text="Tap the arrow to send" />;
+  return <Hint icon={ChevronsLeft} tone="neutral" text="Slide left to cancel" />;
 }
 
 export function ClipDraftHint(): ReactNode {
-  return <Hint icon={Mic} tone="neutral" text="Recording stopped. It's ready to send." />;
+  return <Hint icon={Mic} tone="neutral" text="Recording stopped" />;
 }
 
 export function RecorderProblemBanner({ problem }: { problem: RecorderProblem }): ReactNode {
@@ -71,7 +71,7 @@ export function LengthCounter({ length }: { length: number }): ReactNode {
   const counterText = `${length}/${MAX_MESSAGE_LENGTH}`;
   return (
     <View style={[styles.notice, styles.counter]}>
-      <Text variant="captionStrong" color={excessLength > 0 ? 'danger' : 'textMuted'} aria-live="polite">
+      <Text variant="captionStrong" color={excessLength > 0 ? 'danger' : 'textMuted'} maxFontSizeMultiplier={1.4} aria-live="polite">
         {excessLength > 0 ? `Too long by ${excessLength} · ${counterText}` : counterText}
       </Text>
     </View>

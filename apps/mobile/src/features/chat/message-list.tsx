@@ -78,12 +78,12 @@ interface ItemRowProps {
 
 const ItemRow = memo(function ItemRow({ item, device, formatter }: ItemRowProps): ReactNode {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, item.isFirstOfGroup && styles.firstRowOfGroup]}>
       {item.separatorDate !== null && <DaySeparator calendarDate={item.separatorDate} formatter={formatter} />}
       {'entry' in item ? (
         <OutboxRow entry={item.entry} />
       ) : (
-        <MessageRow message={item.message} device={device} formatter={formatter} />
+        <MessageRow {...item} device={device} formatter={formatter} />
       )}
     </View>
   );
@@ -107,8 +107,9 @@ function OlderMessagesStatus({ hasMore, hasFailed, loadPage }: OlderMessages): R
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.large, paddingVertical: spacing.small },
-  notes: { gap: spacing.small, alignItems: 'center' },
-  row: { gap: spacing.medium, paddingVertical: 6 },
+  notes: { gap: spacing.small, alignSelf: 'center', maxWidth: '100%', paddingTop: spacing.small },
+  row: { gap: spacing.medium, paddingTop: 3 },
+  firstRowOfGroup: { paddingTop: spacing.medium },
   spinner: { height: CONTROL_HEIGHT },
   scrollButton: { position: 'absolute', right: spacing.large, bottom: spacing.medium },
 });

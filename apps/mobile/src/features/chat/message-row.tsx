@@ -12,10 +12,11 @@ import { selectUserId } from '../../store/session.slice';
 import { ChildAvatar } from '../devices/child-avatar';
 import { MemberAvatar } from '../family/member-avatar';
 import { useMediaSource } from '../media/use-media-source';
-import { Bubble, BubbleStatus, BubbleText, OwnMessageLayout } from './bubble';
+import { Bubble, BubbleStatus, BubbleText, MAX_CAPTION_FONT_SCALE, OwnMessageLayout } from './bubble';
 import { ChatPhoto } from './chat-photo';
 import { ClipPlayer } from './clip-player';
 import { describeMessage, getSenderName } from './describe-message';
+import type { GroupPosition } from './thread-items';
 import { CallLine, PointsLine } from './thread-lines';
 
 const AVATAR_SIZE = 30;
@@ -27,12 +28,12 @@ interface MessageRowProps {
   formatter: DateFormatter;
 }
 
-export function MessageRow({ message, device, formatter }: MessageRowProps): ReactNode {
+export function MessageRow({ message, device, formatter, isFirstOfGroup, isLastOfGroup }: MessageRowProps & GroupPosition): ReactNode {
   const parties = { childName: device.childName, userId: useAppSelector(selectUserId) };
   const timeText = formatter.formatTime(message.createdAt);
   if (message.kind === 'points') return <PointsLine text={describeMessage(message, parties)} note={message.body} />;
   if (message.kind === 'voice_call' || message.kind === 'video_call') {
-    return <CallLine text={describeMessage(message, parties)} timeText={timeText} message={message} />;
+    return <CallLine device={device} text={describeMessage(message, parties)} timeText={timeText} message={message} />;
   }
 
   const isOwn = message.senderId === parties.userId;
@@ -45,27 +46,28 @@ export function MessageRow({ message, device, formatter }: MessageRowProps): Rea
     return (
       <OwnMessageLayout>
         {bubble}
-        <BubbleStatus
+        {isLastOfGroup && <BubbleStatus
           text={`${timeText} · ${STATUS_TEXTS[message.status]}`}
           icon={message.status === 'sent' ? Check : CheckCheck}
           iconColor={message.status === 'read' ? 'primary' : 'textMuted'}
-        />
+        />}
       </OwnMessageLayout>
     );
   }
 
   const senderName = getSenderName(message, parties);
-  return (
-    <View style={styles.row}>
-      {message.senderType === 'device' ? (
+  const avatar = message.senderType === 'device' ? (
         <ChildAvatar device={device} size={AVATAR_SIZE} />
       ) : (
         <MemberAvatar userId={message.senderId ?? ''} displayName={senderName} size={AVATAR_SIZE} />
-      )}
+      );
+  return (
+    <View style={styles.row}>
+      <View style={styles.avatar}>{isLastOfGroup && avatar}</View>
       <View style={styles.column}>
-        <Text variant="caption" color="textMuted" style={styles.sender}>
+        {isFirstOfGroup && <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE} style={styles.sender}>
           {senderName} · {timeText}
-        </Text>
+        </Text>}
         {bubble}
       </View>
     </View>
@@ -86,6 +88,7 @@ function MessageBody({ message, device, formatter, isOwn }: MessageRowProps & { 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.small, paddingEnd: spacing.xxlarge },
+  avatar: { width: AVATAR_SIZE },
   column: { flex: 1, alignItems: 'flex-start', gap: spacing.tiny },
   sender: { paddingStart: 6 },
 });

@@ -1,6 +1,7 @@
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import Info from 'lucide-react-native/icons/info';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Watch from 'lucide-react-native/icons/watch';
 import { useMemo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -15,6 +16,7 @@ import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
+import { useDialWarning } from '../calls/use-dial-warning';
 import type { DeviceProps } from '../devices/device-route';
 import { MessageList } from './message-list';
 import { selectOutboxEntries } from './outbox.slice';
@@ -54,6 +56,7 @@ export function ThreadContent({ device }: DeviceProps): ReactNode {
         <MessageList device={device} items={items} olderMessages={olderMessages}>
           <TimeZoneNote device={device} />
           <MissingFeaturesLine device={device} />
+          {!getCapabilities(device).hasInAppCalls && <DialWarningLine device={device} />}
           {!device.online && !isOffline && (
             <StatusLine icon={Watch} tone="neutral" text="Messages wait until the watch is online." />
           )}
@@ -69,7 +72,7 @@ function EmptyThread({ device }: DeviceProps): ReactNode {
       <EmptyState
         illustration={<IconIllustration icon={MessageCircleHeart} tone="primary" />}
         title={`Say hello to ${device.childName}`}
-        message="Type a message, or hold the microphone to record one. Everyone in the family sees this chat."
+        message="Type, or hold the microphone to speak. The whole family sees this chat."
       />
       <MissingFeaturesLine device={device} />
     </ScrollView>
@@ -81,6 +84,12 @@ function MissingFeaturesLine({ device }: DeviceProps): ReactNode {
   const missingFeatures = [!hasInAppCalls && 'video calls', !hasReadReceipts && 'read receipts'].filter(Boolean);
   if (missingFeatures.length === 0) return null;
   return <StatusLine icon={Info} tone="neutral" text={`This watch has no ${missingFeatures.join(' or ')}.`} />;
+}
+
+/** Tells a member before an emergency that the watch may reject their call. */
+function DialWarningLine({ device }: DeviceProps): ReactNode {
+  const warning = useDialWarning(device);
+  return warning !== null && <StatusLine icon={PhoneOff} tone="neutral" text={warning} />;
 }
 
 function ThreadSkeleton(): ReactNode {

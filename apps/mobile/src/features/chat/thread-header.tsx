@@ -42,7 +42,7 @@ export function ThreadHeader({ device, hasBackButton }: { device: Device; hasBac
         <Text role="heading" variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {device.childName} and family
         </Text>
-        <Text variant="caption" color={presence.color} maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" color={presence.color} maxFontSizeMultiplier={1.2}>
           {presence.text}
         </Text>
       </View>

@@ -27,6 +27,6 @@ export function openPushScreen(data: PushData): void {
   const path = getPushPath(data);
   if (path === SETTINGS_TAB_PATH) openTab(path);
   // A new `tappedAt` makes the SOS screen record an opening, also when that screen is already open.
-  else if (data.type === 'sos') router.navigate(`${path}?tappedAt=${Date.now()}`);
+  else if (data.type === 'sos') router.navigate(`${path}?deviceId=${data.deviceId}&tappedAt=${Date.now()}`);
   else router.navigate(path);
 }

@@ -1,12 +1,11 @@
-import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { usePlatformServices } from '../../platform/platform-services';
-import { useAppSocket } from '../../realtime/app-socket-context';
 import { selectIsForeground } from '../../store/connectivity.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { callScreenHidden } from '../calls/call.slice';
 import { refreshPhoneStatus } from './notifications.thunks';
 import { openPushScreen } from './open-push-screen';
-import { shouldShowPush } from './should-show-push';
+import { useForegroundFilter } from './use-foreground-filter';
 import { usePermissionExplanation } from './use-permission-explanation';
 import { usePushRegistration } from './use-push-registration';
 
@@ -14,11 +13,10 @@ import { usePushRegistration } from './use-push-registration';
 export function useNotifications(): void {
   const { pushNotifications } = usePlatformServices();
   const dispatch = useAppDispatch();
-  const appSocket = useAppSocket();
-  const pathname = usePathname();
   const isForeground = useAppSelector(selectIsForeground);
   usePushRegistration();
   usePermissionExplanation();
+  useForegroundFilter();
 
   // The user can change the status in the phone's settings while the app is in the background.
   useEffect(() => {
@@ -26,9 +24,12 @@ export function useNotifications(): void {
   }, [isForeground, dispatch]);
 
   useEffect(
-    () => pushNotifications.setForegroundFilter((data) => shouldShowPush(data, pathname, appSocket)),
-    [pushNotifications, pathname, appSocket],
+    () =>
+      pushNotifications.subscribeToTaps((data) => {
+        // The call screen would hide the push's screen.
+        if (data.type !== 'call') dispatch(callScreenHidden());
+        openPushScreen(data);
+      }),
+    [pushNotifications, dispatch],
   );
-
-  useEffect(() => pushNotifications.subscribeToTaps(openPushScreen), [pushNotifications]);
 }

@@ -38,7 +38,7 @@ export function SosActions({ sos, onOpen, onResolve }: SosActionsProps): ReactNo
 
   return (
     <ScrollView bounces={false} style={styles.footer} contentContainerStyle={styles.actions}>
-      <SosCallButton sos={sos} onPress={onOpen} />
+      <SosCallButton device={sos.device} colors={SOS_BUTTON_COLORS.primary} onPress={onOpen} />
       <View style={styles.secondaryButtons}>
         {!hasResponded && (
           <Button

@@ -1,36 +1,36 @@
+import type { Device } from '@family-safety/contract/devices';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Button } from '../../design/button';
-import { selectIsOffline } from '../../store/connectivity.slice';
-import { useAppSelector } from '../../store/hooks';
+import type { ColorPair } from '../../design/theme';
 import { useDialNumber } from '../calls/use-dial-number';
 import { useStartCall } from '../calls/use-start-call';
-import type { Sos } from './describe-sos';
-import { SOS_BUTTON_COLORS } from './sos-colors';
+import { useShouldDialSim } from './use-should-dial-sim';
 
-/** Starts a voice call. If the watch or the phone is offline, it dials the watch's SIM number, where there is one. */
-export function SosCallButton({
-  sos: { alert, device, childName },
-  onPress,
-}: {
-  sos: Sos;
-  onPress: () => void;
-}): ReactNode {
-  const isPhoneOffline = useAppSelector(selectIsOffline);
+interface SosCallButtonProps {
+  /** The button is busy while it is undefined. */
+  device: Device | undefined;
+  colors: ColorPair;
+  onPress?: () => void;
+}
+
+/** Calls the child without a confirmation. */
+export function SosCallButton({ device, colors, onPress }: SosCallButtonProps): ReactNode {
+  const shouldDialSim = useShouldDialSim(device);
   const startCall = useStartCall();
   const dialNumber = useDialNumber();
 
   function callChild(): void {
-    onPress();
-    if (device?.simNumber && (isPhoneOffline || !device.online)) dialNumber(device.simNumber);
-    else startCall({ id: alert.deviceId }, 'voice');
+    onPress?.();
+    if (shouldDialSim && device?.simNumber) dialNumber(device.simNumber);
+    else if (device) startCall(device, 'voice');
   }
 
   return (
     <Button
-      label={`Call ${childName}`}
+      label={`Call ${device?.childName ?? 'your child'}`}
       icon={Phone}
-      variant={SOS_BUTTON_COLORS.primary}
+      variant={colors}
       isBusy={device === undefined}
       onPress={callChild}
     />

@@ -16,8 +16,10 @@ import type { Sos } from './describe-sos';
 import { SosActions } from './sos-actions';
 import { SOS_BUTTON_COLORS } from './sos-colors';
 import { SosDetails } from './sos-details';
+import { SosDialWarning } from './sos-dial-warning';
 import { SosHeading } from './sos-heading';
 import { SosOutcomeChoice } from './sos-outcome-choice';
+import { useShouldDialSim } from './use-should-dial-sim';
 
 /** A window below this height gets a smaller heading, which leaves room for the map. */
 const COMPACT_WINDOW_HEIGHT = 740;
@@ -44,6 +46,7 @@ function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCa
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const isCallInProgress = useAppSelector(selectIsCallInProgress);
+  const shouldDialSim = useShouldDialSim(sos.device);
   const [isChoosingOutcome, setIsChoosingOutcome] = useState(false);
   const otherSos = unresolvedSos.filter(({ alert }) => alert.id !== sos.alert.id);
   const label = `SOS from ${sos.childName}`;
@@ -84,7 +87,10 @@ function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCa
         {isChoosingOutcome ? (
           <SosOutcomeChoice sos={sos} onCancel={() => setIsChoosingOutcome(false)} />
         ) : (
-          <SosDetails sos={sos} />
+          <>
+            {shouldDialSim && sos.device && <SosDialWarning device={sos.device} onCloseCard={onClose} />}
+            <SosDetails sos={sos} />
+          </>
         )}
       </ScrollView>
       {!isChoosingOutcome && <SosActions sos={sos} onOpen={onOpen} onResolve={() => setIsChoosingOutcome(true)} />}

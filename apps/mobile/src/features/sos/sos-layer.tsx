@@ -17,30 +17,30 @@ export function SosLayer({ children }: { children: ReactNode }): ReactNode {
   const unresolvedSos = useFamilySos();
   const openings = useSosOpenings();
   // The card that the user has touched stays until it is closed, also when another child's SOS arrives.
-  const [selectedAlertId, setSelectedAlertId] = useState<string | null>(null);
+  const [selection, setSelection] = useState<{ alertId: string; pathname: string } | null>(null);
   const pathname = usePathname();
   const insets = useSafeAreaInsets();
 
   const hasBanner = unresolvedSos.length > 0;
   const screenInsets = useMemo(() => (hasBanner ? { ...insets, top: 0 } : insets), [hasBanner, insets]);
   const unopenedSos = unresolvedSos.find(({ alert }) => !openings.isOpened(alert));
-  const selectedSos = unresolvedSos.find(({ alert }) => alert.id === selectedAlertId);
+  const selectedSos = unresolvedSos.find(({ alert }) => alert.id === selection?.alertId);
   const hasRouteCard = unresolvedSos.some(({ alert }) => pathname === `/sos/${alert.id}`);
   const shownSos = hasRouteCard ? undefined : (selectedSos ?? unopenedSos);
-  // The SOS screen replaces this layer's card, which must not return when that screen is closed.
-  if (hasRouteCard && selectedAlertId !== null) setSelectedAlertId(null);
+  // A tap on a notification or toast opens another screen, which the card must not hide.
+  if (selection && selection.pathname !== pathname) setSelection(null);
   useSiren(unopenedSos !== undefined);
   useCloseCallOutcome(unopenedSos?.alert);
   useResolutionToast();
 
   function selectSos({ alert }: Sos): void {
     openings.openShownPress(alert);
-    setSelectedAlertId(alert.id);
+    setSelection({ alertId: alert.id, pathname });
   }
 
   function closeSos({ alert }: Sos): void {
     openings.openShownPress(alert);
-    setSelectedAlertId(null);
+    setSelection(null);
   }
 
   return (

@@ -1,22 +1,27 @@
 import { Redirect, router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
-import { StackHeader } from '../../design/headers';
-import { ScrollScreen } from '../../design/screen';
 import { useAppDispatch } from '../../store/hooks';
 import { useGetAlertQuery } from '../alerts/alerts.api';
-import { MissingAlert } from '../alerts/missing-alert';
 import { callScreenHidden } from '../calls/call.slice';
 import { useBoundDevices } from '../devices/use-bound-devices';
 import { buildSos } from './describe-sos';
 import { ResolvedSos } from './resolved-sos';
 import { SosCard } from './sos-card';
+import { UnloadedSos } from './unloaded-sos';
 import { useFamilySos } from './use-family-sos';
 import { SosOpeningsContext } from './use-sos-openings';
 
+type SosParams = {
+  alertId: string;
+  /** Differs for each tap, so that a tap also counts while this screen is already showing. */
+  tappedAt?: string;
+  /** Set by a notification. */
+  deviceId?: string;
+};
+
 /** The user gets here only by a tap, on a notification, the banner or the Alerts list, so arriving opens the SOS. */
 export function SosScreen(): ReactNode {
-  // `tappedAt` differs for each tap, so that a tap also counts while this screen is already showing.
-  const { alertId, tappedAt } = useLocalSearchParams<{ alertId: string; tappedAt?: string }>();
+  const { alertId, tappedAt, deviceId } = useLocalSearchParams<SosParams>();
   const alertQuery = useGetAlertQuery(alertId);
   const unresolvedSos = useFamilySos();
   const { devices } = useBoundDevices();
@@ -31,13 +36,7 @@ export function SosScreen(): ReactNode {
   useEffect(() => handleTap(), [alertId, tappedAt]);
 
   const alert = unresolvedSos.find((sos) => sos.alert.id === alertId)?.alert ?? alertQuery.currentData;
-  if (!alert) {
-    return (
-      <ScrollScreen header={<StackHeader title="SOS" />}>
-        <MissingAlert query={alertQuery} />
-      </ScrollScreen>
-    );
-  }
+  if (!alert) return <UnloadedSos alertQuery={alertQuery} device={devices?.find(({ id }) => id === deviceId)} />;
   if (alert.type !== 'sos') return <Redirect href={`/alerts/${alert.id}`} />;
 
   const sos = buildSos(alert, devices);
@@ -49,7 +48,7 @@ export function SosScreen(): ReactNode {
       sos={sos}
       unresolvedSos={unresolvedSos}
       onOpen={() => openings?.openShownPress(alert)}
-      onSelect={(otherSos) => router.setParams({ alertId: otherSos.alert.id })}
+      onSelect={(otherSos) => router.setParams({ alertId: otherSos.alert.id, deviceId: otherSos.alert.deviceId })}
       onClose={() => router.back()}
     />
   );

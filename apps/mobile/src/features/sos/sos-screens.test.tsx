@@ -1,39 +1,21 @@
 import { SECOND_MS } from '@family-safety/contract/time';
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
-import { buildDevice, buildId, buildInstant, buildLocation, OTHER_USER_ID, USER_ID } from '../../../test/factories';
+import { buildDevice, buildId, buildInstant, buildLocation, OTHER_USER_ID } from '../../../test/factories';
 import { getMarkerCoordinates } from '../../../test/fake-map';
 import { respondWithError, withholdResponse } from '../../../test/fake-server';
-import { renderApp, type RenderAppOptions } from '../../../test/render-app';
 import { buildSosAlert } from '../../../test/sos-factory';
+import { LIST_ROUTE, OPENED_SOS, OPENING_ROUTE, queryCard, renderWithSos, SOS } from '../../../test/sos-scenarios';
 import { pressButton } from '../../../test/user-actions';
 import { SOS_LIST_RETRY_DELAY_MS } from './use-family-sos';
 import { OPENING_RETRY_INTERVAL_MS } from './use-sos-openings';
 
-const SOS = buildSosAlert();
-const OPENED_SOS = buildSosAlert({ openedBy: [USER_ID] });
 const RESOLVED_SOS = buildSosAlert({
   resolution: { outcome: 'safe', userId: OTHER_USER_ID, resolvedAt: buildInstant() },
 });
-const SIM_NUMBER = '+84901234567';
 
-const LIST_ROUTE = 'GET /v1/sos/unresolved';
-const CALL_ROUTE = 'POST /v1/devices/*/calls';
-const OPENING_ROUTE = `POST /v1/alerts/${SOS.id}/openings`;
 const RESPONSE_ROUTE = `POST /v1/alerts/${SOS.id}/responses`;
 const RESOLUTION_ROUTE = `POST /v1/alerts/${SOS.id}/resolution`;
-
-function renderWithSos(items = [SOS], { responses, ...options }: RenderAppOptions = {}) {
-  return renderApp({
-    url: '/alerts',
-    responses: { [LIST_ROUTE]: { items }, [OPENING_ROUTE]: OPENED_SOS, ...responses },
-    ...options,
-  });
-}
-
-function queryCard(childName = 'Mai') {
-  return screen.queryByRole('heading', { name: `${childName} needs help` });
-}
 
 test('a new SOS shows the card and plays the siren, which does not count as opening it', async () => {
   const { server, services } = await renderWithSos([]);
@@ -108,6 +90,15 @@ test('following a link to an SOS opens it', async () => {
   expect(services.siren.isPlaying).toBe(false);
 });
 
+test("a card that the user has touched yields to a tapped notification's screen", async () => {
+  const { services } = await renderWithSos([SOS], { responses: { [RESPONSE_ROUTE]: withholdResponse } });
+  await pressButton("I'm on it");
+
+  await services.pushNotifications.tapPush({ type: 'chat', deviceId: SOS.deviceId });
+
+  expect(screen.getByRole('heading', { name: 'Mai and family' })).toBeOnTheScreen();
+});
+
 test('a link to a resolved SOS shows its outcome', async () => {
   await renderWithSos([], { url: `/sos/${SOS.id}`, responses: { [`GET /v1/alerts/${SOS.id}`]: RESOLVED_SOS } });
 
@@ -131,63 +122,6 @@ test('without a map, the card gives the coordinates and directions to them', asy
 
   expect(screen.getByText('10.77000, 106.70000')).toBeOnTheScreen();
   expect(services.externalApps.openDirections).toHaveBeenCalledWith({ lat: 10.77, lng: 106.7 });
-});
-
-test('Call dials the SIM number of an offline watch', async () => {
-  const devices = [buildDevice({ online: false, simNumber: SIM_NUMBER })];
-  const { services } = await renderWithSos([SOS], { responses: { 'GET /v1/devices': { items: devices } } });
-
-  await pressButton('Call Mai');
-
-  expect(services.externalApps.dialNumber).toHaveBeenCalledWith(SIM_NUMBER);
-});
-
-test('Call dials the SIM number from an offline phone', async () => {
-  const devices = [buildDevice({ simNumber: SIM_NUMBER })];
-  const { services } = await renderWithSos([SOS], { responses: { 'GET /v1/devices': { items: devices } } });
-  await services.networkMonitor.setValue(false);
-
-  await pressButton('Call Mai');
-
-  expect(services.externalApps.dialNumber).toHaveBeenCalledWith(SIM_NUMBER);
-});
-
-test('during a call, a new press neither covers the call nor plays the siren', async () => {
-  const { server, services } = await renderWithSos([SOS], { responses: { [CALL_ROUTE]: withholdResponse } });
-  await pressButton('Call Mai');
-
-  await server.emitEvent({ type: 'alert_updated', alert: buildSosAlert({ pressCount: 2 }) });
-
-  expect(queryCard()).toBeNull();
-  expect(services.siren.isPlaying).toBe(false);
-});
-
-test('the banner on the call screen minimizes the call and shows the card', async () => {
-  await renderWithSos([SOS], { url: `/sos/${SOS.id}`, responses: { [CALL_ROUTE]: withholdResponse } });
-  await pressButton('Call Mai');
-
-  await pressButton('Open the SOS from Mai. Not resolved yet');
-
-  expect(queryCard()).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Return to the call with Mai' })).toBeOnTheScreen();
-});
-
-test('the banner replaces the screen of a failed call with the card', async () => {
-  await renderWithSos([SOS], { responses: { [CALL_ROUTE]: respondWithError('internal_error') } });
-  await pressButton('Call Mai');
-
-  await pressButton('Open the SOS from Mai. Not resolved yet');
-
-  expect(queryCard()).toBeOnTheScreen();
-});
-
-test('a new press replaces the screen of a failed call', async () => {
-  const { server } = await renderWithSos([SOS], { responses: { [CALL_ROUTE]: respondWithError('internal_error') } });
-  await pressButton('Call Mai');
-
-  await server.emitEvent({ type: 'alert_updated', alert: buildSosAlert({ pressCount: 2 }) });
-
-  expect(queryCard()).toBeOnTheScreen();
 });
 
 test('a failed "I\'m on it" is shown, so that nobody relies on it', async () => {

@@ -1,0 +1,33 @@
+import type { Contact } from '@family-safety/contract/contacts';
+import type { Device } from '@family-safety/contract/devices';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
+
+interface DialConditions {
+  /** Undefined if the watch's settings have failed to load. */
+  contacts: Contact[] | undefined;
+  isQuietNow: boolean;
+  /** The user's phone alias. The app cannot read the number of the phone's own SIM card. */
+  userPhone: string | null;
+}
+
+/** "Mum, Dad or Hoa". Hermes has no `Intl.ListFormat`. */
+function joinContactNames(contacts: Contact[]): string {
+  const names = contacts.map(({ name }) => name);
+  return names.length > 1 ? `${names.slice(0, -1).join(', ')} or ${names.at(-1)}` : names.join();
+}
+
+/** Says why the user's phone call to `device.simNumber` may not ring the watch. Null if no reason is known. */
+export function describeDialWarning(
+  device: Device,
+  { contacts, isQuietNow, userPhone }: DialConditions,
+): string | null {
+  const { hasCallerAllowList, hasCallsInQuietHours, maxContacts } = getCapabilities(device);
+  if (device.simNumber === null) return "We don't have the watch's SIM number, so the app can't call it.";
+  if (isQuietNow && !hasCallsInQuietHours) return 'Quiet hours are on, so the watch may block every call.';
+  if (!contacts) return hasCallerAllowList ? 'The watch may only take calls from its contacts.' : null;
+
+  const watchContacts = contacts.slice(0, maxContacts);
+  const isLimitedToContacts = watchContacts.length > 0 && (hasCallerAllowList || isQuietNow);
+  if (!isLimitedToContacts || watchContacts.some(({ phone }) => phone === userPhone)) return null;
+  return `The watch may only take calls from ${joinContactNames(watchContacts)}.`;
+}
