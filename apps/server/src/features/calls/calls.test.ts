@@ -246,7 +246,7 @@ describe('a connected call', () => {
     expect(await getCall(family, callId)).toMatchObject(LOST_CALL);
   });
 
-  test('ends with endUserCalls', async ({ server, family }) => {
+  test("ends when its member's calls are ended", async ({ server, family }) => {
     const callId = await startConnectedCall(family);
 
     await runTransaction(server.database, (transaction) =>

@@ -40,7 +40,7 @@ export function claimDueDeliveries(
 }
 
 /** Returns false if the delivery no longer exists. */
-export async function updateNextAttemptAt(
+export async function scheduleNextAttempt(
   database: Queryable,
   deliveryId: string,
   nextAttemptAt: Date | null,
@@ -61,7 +61,7 @@ export async function deleteDeliveriesExpiredBefore(database: Queryable, cutoff:
 }
 
 export async function markDeliveryAccepted(transaction: Transaction, ticket: PushTicketRow): Promise<void> {
-  const hasDelivery = await updateNextAttemptAt(transaction, ticket.deliveryId, null);
+  const hasDelivery = await scheduleNextAttempt(transaction, ticket.deliveryId, null);
   if (hasDelivery) await transaction.insert(pushTickets).values(ticket);
 }
 

@@ -1,3 +1,4 @@
+import { CALL_TIMEOUT_MS } from '@family-safety/contract/calls';
 import type { NotificationChannel, NotificationSettings, PushData } from '@family-safety/contract/notifications';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 
@@ -22,7 +23,7 @@ export const PUSH_POLICIES: Record<PushKind, PushPolicy> = {
   call: {
     channel: 'calls',
     interruptionLevel: 'time-sensitive',
-    lifetimeMs: 45 * SECOND_MS,
+    lifetimeMs: CALL_TIMEOUT_MS,
     setting: 'calls',
     isUrgent: true,
   },

@@ -7,7 +7,7 @@ import {
   deleteDeliveriesExpiredBefore,
   deleteTicket,
   markDeliveryAccepted,
-  updateNextAttemptAt,
+  scheduleNextAttempt,
 } from './push-deliveries.queries';
 import type { PushAttempt } from './push-deliveries.service';
 import { calculateRetryDelayMs } from './push-policy';
@@ -37,7 +37,7 @@ async function recordFailure(
   // The retry of an unregistered token's delivery is sent only if the session has a newer token.
   if (status === 'unregistered') await deleteUnregisteredToken(database, token, sentAt);
   const retryDelayMs = calculateRetryDelayMs(kind, attemptCount, Math.random());
-  await updateNextAttemptAt(database, delivery.id, addMilliseconds(now, retryDelayMs));
+  await scheduleNextAttempt(database, delivery.id, addMilliseconds(now, retryDelayMs));
 }
 
 export function recordTicket(
