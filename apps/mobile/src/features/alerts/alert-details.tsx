@@ -21,7 +21,6 @@ import { useNow } from '../../formatting/use-now';
 import { CallTile } from '../calls/call-tile';
 import { ChatTile } from '../chat/chat-tile';
 import { openDeviceMap } from '../devices/open-device-map';
-import { AccuracyChip } from '../locations/accuracy-chip';
 import { DirectionsButton } from '../locations/directions-button';
 import { AlertLocationCard } from './alert-location-card';
 import { describeAlert } from './describe-alert';
@@ -53,10 +52,9 @@ export function AlertDetails({ alert, device }: { alert: Alert; device: Device }
             </Text>
           </View>
         </View>
-        <ChipRow>
-          {summary !== undefined && <Chip tone={tone} text={summary} />}
-          {location && <AccuracyChip location={location} />}
-        </ChipRow>
+        {summary !== undefined && <ChipRow>
+          <Chip tone={tone} text={summary} />
+        </ChipRow>}
         <TimeZoneNote device={device} />
         <ActionTileRow>
           <ActionTile icon={MapPin} label="Live map" onPress={() => openDeviceMap(device.id)} />

@@ -104,7 +104,7 @@ function DayHeader({ calendarDate, timeZone }: { calendarDate: string; timeZone:
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingHorizontal: spacing.large, paddingTop: spacing.tiny },
-  notes: { gap: spacing.small },
+  notes: { gap: spacing.small, paddingHorizontal: spacing.tiny, paddingVertical: 3 },
   banner: { paddingHorizontal: spacing.large, paddingVertical: spacing.tiny },
   list: { paddingHorizontal: spacing.large },
   footer: { paddingTop: spacing.tiny, paddingBottom: spacing.xxlarge },

@@ -1,19 +1,24 @@
+import { calculateHaversineDistanceM } from '@family-safety/contract/geometry';
 import type { LocationPoint } from '@family-safety/contract/locations';
+import type { SafeZone } from '@family-safety/contract/zones';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../design/card';
 import { IconTile } from '../../design/icon-tile';
 import { ListRow } from '../../design/list-row';
+import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
 import { usePlatformServices } from '../../platform/platform-services';
 import { formatCoordinates } from '../devices/describe-location';
 import type { DeviceProps } from '../devices/device-route';
+import { describeAccuracy } from '../locations/describe-accuracy';
 import { calculateLocationBounds } from '../locations/location-bounds';
 import { AccuracyCircle, ZoneCircle } from '../locations/map-circles';
-import { ChildPin } from '../locations/map-pin';
+import { ChildPin, ZonePin } from '../locations/map-pin';
+import { ZONE_ICONS } from '../zones/zone-icons';
 import { useListZonesQuery } from '../zones/zones.api';
 
 const MIN_VISIBLE_RADIUS_M = 100;
@@ -25,6 +30,11 @@ interface AlertLocationCardProps extends DeviceProps {
   location: LocationPoint;
   /** The zone to outline on the map. */
   zoneId?: string;
+}
+
+/** Within twice `radiusM` of the center, the child's pin can overlap the zone's. */
+function isFarFromZone(location: LocationPoint, zone: SafeZone): boolean {
+  return calculateHaversineDistanceM(location, zone) > 2 * zone.radiusM;
 }
 
 export function AlertLocationCard({ device, location, zoneId }: AlertLocationCardProps): ReactNode {
@@ -46,6 +56,7 @@ export function AlertLocationCard({ device, location, zoneId }: AlertLocationCar
           >
             {zone && <ZoneCircle zone={zone} />}
             <AccuracyCircle location={location} />
+            {zone && isFarFromZone(location, zone) && <ZonePin icon={ZONE_ICONS[zone.icon]} label={zone.name} coordinates={zone} />}
             <ChildPin device={device} label={title} coordinates={location} size="large" />
           </map.View>
         </View>
@@ -54,7 +65,8 @@ export function AlertLocationCard({ device, location, zoneId }: AlertLocationCar
         <ListRow
           leading={<IconTile icon={MapPin} tone="neutral" />}
           title={title}
-          subtitle={formatCoordinates(location)}
+          subtitle={describeAccuracy(location)}
+ annotation={!map && <Text variant="label" selectable>{formatCoordinates(location)}</Text>}
         />
       </View>
     </Card>

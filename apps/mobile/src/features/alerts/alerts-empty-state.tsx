@@ -12,7 +12,7 @@ export function AlertsEmptyState({ devices }: { devices: Device[] }): ReactNode 
     <EmptyState
       illustration={<IconIllustration icon={Bell} tone="primary" />}
       title="No alerts yet"
-      message="When your child enters or leaves a safe zone, or the watch needs attention, you'll see it here."
+      message="You'll hear when your child enters or leaves a safe zone, or the watch needs you."
     >
       {devices.map(({ id, childName }) => (
         <Button

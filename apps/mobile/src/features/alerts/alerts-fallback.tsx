@@ -16,4 +16,4 @@ export function AlertsFallback({ query }: { query: QueryStatus }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ skeleton: { gap: spacing.medium, paddingTop: spacing.medium } });
+const styles = StyleSheet.create({ skeleton: { gap: spacing.medium, paddingTop: spacing.large } });

@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { Button } from '../../design/button';
 import { EmptyState } from '../../design/empty-state';
 import { IconIllustration } from '../../design/illustrations/icon-illustration';
-import { Skeleton, SkeletonBlock } from '../../design/skeleton';
-import { radius } from '../../design/tokens';
 import { getErrorCode, type ApiErrorCode } from '../../errors/api-error';
 import { ErrorState } from '../../errors/error-state';
 import type { QueryStatus } from '../../errors/query-status';
 import { openTab } from '../../navigation/open-tab';
+import { AlertSkeleton } from './alert-skeleton';
 import { RETENTION_NOTE } from './retention-note';
 
 /** `invalid_input` is the answer to a link whose `alertId` is not a UUID. */
@@ -19,14 +18,7 @@ export function MissingAlert({ query }: { query: QueryStatus }): ReactNode {
   if (query.error && !MISSING_ALERT_CODES.includes(getErrorCode(query.error))) {
     return <ErrorState title="We couldn't load this alert" query={query} />;
   }
-  if (!query.error && query.isFetching) {
-    return (
-      <Skeleton label="Loading the alert">
-        <SkeletonBlock height={184} borderRadius={radius.card} />
-        <SkeletonBlock height={390} borderRadius={radius.card} />
-      </Skeleton>
-    );
-  }
+  if (!query.error && query.isFetching) return <AlertSkeleton />;
   return (
     <EmptyState
       illustration={<IconIllustration icon={BellOff} tone="primary" />}

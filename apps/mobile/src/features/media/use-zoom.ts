@@ -3,7 +3,7 @@ import type { ViewStyle } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clampOffset, scaleAround, type Size } from './zoom-geometry';
+import { clampOffset, scaleZoom, type Size } from './zoom-geometry';
 
 const TOGGLED_SCALE = 2.5;
 const MIN_SWIPE_DISTANCE = 70;
@@ -30,17 +30,17 @@ export function useZoom({ viewport, aspectRatio, onSwipe }: ZoomOptions): ZoomCo
   const canSwipe = useSharedValue(true);
   const [isZoomed, setIsZoomed] = useState(false);
 
-  const toggleZoomAt = (focus: { x: number; y: number }): void => {
+  const toggleZoomAroundFocus = (focus: { x: number; y: number }): void => {
     'worklet';
     const factor = zoom.get().scale > 1 ? 0 : TOGGLED_SCALE;
-    const target = clampOffset(scaleAround(zoom.get(), factor, focus, viewport), aspectRatio, viewport);
+    const target = clampOffset(scaleZoom(zoom.get(), factor, focus, viewport), aspectRatio, viewport);
     zoom.set(withTiming({ ...target }));
     scheduleOnRN(setIsZoomed, target.scale > 1);
   };
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
-      const scaledZoom = scaleAround(zoom.get(), scaleChange, { x: focalX, y: focalY }, viewport);
+      const scaledZoom = scaleZoom(zoom.get(), scaleChange, { x: focalX, y: focalY }, viewport);
       zoom.set(clampOffset(scaledZoom, aspectRatio, viewport));
       canSwipe.set(false);
     })
@@ -58,7 +58,7 @@ export function useZoom({ viewport, aspectRatio, onSwipe }: ZoomOptions): ZoomCo
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .onStart(({ x, y }) => toggleZoomAt({ x, y }));
+    .onStart(({ x, y }) => toggleZoomAroundFocus({ x, y }));
 
   const photoStyle = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();
@@ -69,6 +69,6 @@ export function useZoom({ viewport, aspectRatio, onSwipe }: ZoomOptions): ZoomCo
     gesture: Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan)),
     photoStyle,
     isZoomed,
-    toggleZoom: () => toggleZoomAt({ x: viewport.width / 2, y: viewport.height / 2 }),
+    toggleZoom: () => toggleZoomAroundFocus({ x: viewport.width / 2, y: viewport.height / 2 }),
   };
 }

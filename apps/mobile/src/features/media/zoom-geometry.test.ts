@@ -1,16 +1,16 @@
 import fc from 'fast-check';
-import { clampOffset, MAX_ZOOM_SCALE, scaleAround } from './zoom-geometry';
+import { clampOffset, MAX_ZOOM_SCALE, scaleZoom } from './zoom-geometry';
 
 const VIEWPORT = { width: 400, height: 800 };
 const UNZOOMED = { scale: 1, x: 0, y: 0 };
 
 test('zooming at the left edge keeps that edge in place', () => {
-  expect(scaleAround(UNZOOMED, 2, { x: 0, y: 400 }, VIEWPORT)).toEqual({ scale: 2, x: 200, y: 0 });
+  expect(scaleZoom(UNZOOMED, 2, { x: 0, y: 400 }, VIEWPORT)).toEqual({ scale: 2, x: 200, y: 0 });
 });
 
 test('no pinch takes the scale out of its limits', () => {
   const property = fc.property(fc.double({ min: 0.001, max: 1000, noNaN: true }), (factor) => {
-    const { scale } = scaleAround(UNZOOMED, factor, { x: 0, y: 0 }, VIEWPORT);
+    const { scale } = scaleZoom(UNZOOMED, factor, { x: 0, y: 0 }, VIEWPORT);
     return scale >= 1 && scale <= MAX_ZOOM_SCALE;
   });
 

@@ -13,7 +13,7 @@ export interface Zoom {
 export const MAX_ZOOM_SCALE = 5;
 
 /** Scales by `factor` within the limits, keeping the point under `focus`, in viewport coordinates, where it is. */
-export function scaleAround(zoom: Zoom, factor: number, focus: { x: number; y: number }, viewport: Size): Zoom {
+export function scaleZoom(zoom: Zoom, factor: number, focus: { x: number; y: number }, viewport: Size): Zoom {
   'worklet';
   const scale = Math.min(Math.max(zoom.scale * factor, 1), MAX_ZOOM_SCALE);
   const focusX = focus.x - viewport.width / 2;
