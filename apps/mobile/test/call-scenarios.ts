@@ -48,4 +48,3 @@ export async function placeCall(options = {}) {
   await pressButton('Call');
   return app;
 }
-

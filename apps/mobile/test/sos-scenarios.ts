@@ -20,4 +20,3 @@ export function renderWithSos(items = [SOS], { responses, ...options }: RenderAp
 export function queryCard(childName = 'Mai') {
   return screen.queryByRole('heading', { name: `${childName} needs help` });
 }
-

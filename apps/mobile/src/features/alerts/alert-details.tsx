@@ -14,6 +14,7 @@ import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { ScrollScreen } from '../../design/screen';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
+import { useTextSpace } from '../../design/use-text-space';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
@@ -29,6 +30,7 @@ import { useMarkReadWhenShown } from './use-mark-read-when-shown';
 
 export function AlertDetails({ alert, device }: { alert: Alert; device: Device }): ReactNode {
   const { getCalendarDate, formatRelativeDay, formatTime } = useDateFormatter(device.timeZone);
+  const { isNarrow } = useTextSpace();
   const now = useNow();
   const summary = useAlertSummary(alert, device);
   const { icon, tone, title, location, zoneId } = describeAlert(alert, device.childName);
@@ -42,9 +44,9 @@ export function AlertDetails({ alert, device }: { alert: Alert; device: Device }
       <StaleDataBanner />
       <Card>
         <View style={styles.heading}>
-          <IconTile icon={icon} tone={tone} />
+          {!isNarrow && <IconTile icon={icon} tone={tone} />}
           <View style={styles.headingTexts}>
-            <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+            <Text role="heading" variant="title">
               {title}
             </Text>
             <Text variant="label" color="textMuted">
@@ -52,12 +54,14 @@ export function AlertDetails({ alert, device }: { alert: Alert; device: Device }
             </Text>
           </View>
         </View>
-        {summary !== undefined && <ChipRow>
-          <Chip tone={tone} text={summary} />
-        </ChipRow>}
+        {summary !== undefined && (
+          <ChipRow>
+            <Chip tone={tone} text={summary} />
+          </ChipRow>
+        )}
         <TimeZoneNote device={device} />
         <ActionTileRow>
-          <ActionTile icon={MapPin} label="Live map" onPress={() => openDeviceMap(device.id)} />
+          <ActionTile icon={MapPin} label={isNarrow ? 'Map' : 'Live map'} onPress={() => openDeviceMap(device.id)} />
           <ChatTile device={device} />
           <CallTile device={device} />
         </ActionTileRow>

@@ -56,7 +56,9 @@ export function AlertLocationCard({ device, location, zoneId }: AlertLocationCar
           >
             {zone && <ZoneCircle zone={zone} />}
             <AccuracyCircle location={location} />
-            {zone && isFarFromZone(location, zone) && <ZonePin icon={ZONE_ICONS[zone.icon]} label={zone.name} coordinates={zone} />}
+            {zone && isFarFromZone(location, zone) && (
+              <ZonePin icon={ZONE_ICONS[zone.icon]} label={zone.name} coordinates={zone} />
+            )}
             <ChildPin device={device} label={title} coordinates={location} size="large" />
           </map.View>
         </View>
@@ -66,7 +68,13 @@ export function AlertLocationCard({ device, location, zoneId }: AlertLocationCar
           leading={<IconTile icon={MapPin} tone="neutral" />}
           title={title}
           subtitle={describeAccuracy(location)}
- annotation={!map && <Text variant="label" selectable>{formatCoordinates(location)}</Text>}
+          annotation={
+            !map && (
+              <Text variant="label" selectable>
+                {formatCoordinates(location)}
+              </Text>
+            )
+          }
         />
       </View>
     </Card>

@@ -5,6 +5,7 @@ import { ListRow } from '../../design/list-row';
 import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import { radius } from '../../design/tokens';
+import { useTextSpace } from '../../design/use-text-space';
 import type { LocalizedAlert } from './alert-list-items';
 import { describeAlert } from './describe-alert';
 import { useAlertSummary } from './use-alert-summary';
@@ -16,6 +17,8 @@ const MIN_TIME_COLUMN_WINDOW_WIDTH = 340;
 
 export function AlertRow({ alert, device, timeText }: LocalizedAlert): ReactNode {
   const { width: windowWidth, fontScale } = useWindowDimensions();
+  // With `isNarrow`, the row omits `leading` and so the unread dot.
+  const { isNarrow } = useTextSpace();
   const openAlert = useOpenAlert();
   const isUnread = useIsUnread(alert);
   const summary = useAlertSummary(alert, device);
@@ -23,7 +26,7 @@ export function AlertRow({ alert, device, timeText }: LocalizedAlert): ReactNode
   const hasTimeColumn = windowWidth >= MIN_TIME_COLUMN_WINDOW_WIDTH * fontScale;
   const time = (
     <Text variant={isUnread ? 'labelStrong' : 'label'} color={isUnread ? 'primary' : 'textMuted'}>
-      {timeText}
+      {isUnread && isNarrow ? `New · ${timeText}` : timeText}
     </Text>
   );
   return (

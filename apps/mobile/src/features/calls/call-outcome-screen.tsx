@@ -69,7 +69,7 @@ export function CallOutcomeScreen({ device, kind, outcome }: CallOutcomeScreenPr
     <CallFrame childName={device.childName} footer={footer} onBack={close}>
       <CallPortrait device={device}>
         <View accessible role="alert" aria-live="polite" style={styles.description}>
-          <Text variant="title" color="onAccent" isCentered maxFontSizeMultiplier={1.6}>
+          <Text variant="title" color="onAccent" isCentered>
             {title}
           </Text>
           {subtitle && (

@@ -17,14 +17,16 @@ const PHASE_TEXTS = {
 };
 
 interface CallStatusProps extends DeviceProps, PhoneCallProps {
-  maxFontScale?: number;
+  /** Selects a shorter text that grows less, because a minimized call covers other content. */
+  isMinimized?: boolean;
 }
 
 /** The progress of a call, and its duration once it has connected. */
-export function CallStatus({ device, phoneCall, maxFontScale = MAX_FONT_SCALE }: CallStatusProps): ReactNode {
+export function CallStatus({ device, phoneCall, isMinimized = false }: CallStatusProps): ReactNode {
   const { phase, connectedAtMs, isAnswered } = useCallState(phoneCall);
   const isAwaitingAnswer = useAppSelector(selectIsAwaitingAnswer);
   const nowMs = useNow(SECOND_MS).getTime();
+  const maxFontScale = isMinimized ? 1.2 : MAX_FONT_SCALE;
 
   if (phase === 'connected') {
     return (
@@ -37,7 +39,7 @@ export function CallStatus({ device, phoneCall, maxFontScale = MAX_FONT_SCALE }:
   function describeRinging(): string {
     if (isAwaitingAnswer) return 'Incoming call';
     if (isAnswered) return PHASE_TEXTS.connecting;
-    return device.online ? 'Ringing the watch…' : PHASE_TEXTS.starting;
+    return device.online && !isMinimized ? 'Ringing the watch…' : PHASE_TEXTS.starting;
   }
 
   return (

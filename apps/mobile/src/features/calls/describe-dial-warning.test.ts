@@ -54,9 +54,12 @@ test('quiet hours that block every call cause a warning for a contact too', () =
 test.each([
   [false, null],
   [true, 'The watch may only take calls from Hoa.'],
-])('without an allow list, isQuietNow=%s gives a user who is not a contact the warning %j', (isQuietNow, expectedWarning) => {
-  expect(describeDialWarning(JSON_WATCH, { ...CONDITIONS, isQuietNow })).toBe(expectedWarning);
-});
+])(
+  'without an allow list, isQuietNow=%s gives a user who is not a contact the warning %j',
+  (isQuietNow, expectedWarning) => {
+    expect(describeDialWarning(JSON_WATCH, { ...CONDITIONS, isQuietNow })).toBe(expectedWarning);
+  },
+);
 
 test('a missing SIM number causes a warning', () => {
   expect(describeDialWarning({ ...SETRACKER_WATCH, simNumber: null }, CONDITIONS)).toMatch(/SIM number/);

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
-import { ANSWER_ROUTE, ANSWERED_CALL, CALL_ID, GET_ROUTE, INCOMING_CALL, renderWithCalls } from '../../../test/call-scenarios';
+import {
+  ANSWER_ROUTE,
+  ANSWERED_CALL,
+  CALL_ID,
+  GET_ROUTE,
+  INCOMING_CALL,
+  renderWithCalls,
+} from '../../../test/call-scenarios';
 import { respondWithError } from '../../../test/fake-server';
 import { pressButton } from '../../../test/user-actions';
 

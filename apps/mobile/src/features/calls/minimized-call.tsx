@@ -40,7 +40,7 @@ export function MinimizedCall({ device, phoneCall }: DeviceProps & PhoneCallProp
           style={styles.pill}
         >
           <ChildAvatar device={device} size={32} />
-          <CallStatus device={device} phoneCall={phoneCall} maxFontScale={1.2} />
+          <CallStatus device={device} phoneCall={phoneCall} isMinimized />
           <Icon size={18} color={callColors.accept.color} />
         </Touchable>
       </Animated.View>

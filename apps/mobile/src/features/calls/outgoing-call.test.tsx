@@ -2,7 +2,14 @@ import { CALL_TIMEOUT_MS } from '@family-safety/contract/calls';
 import { SECOND_MS } from '@family-safety/contract/time';
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
-import { END_ROUTE, OUTGOING_CALL, PLACE_ROUTE, placeCall, renderWithCalls, SIM_NUMBER } from '../../../test/call-scenarios';
+import {
+  END_ROUTE,
+  OUTGOING_CALL,
+  PLACE_ROUTE,
+  placeCall,
+  renderWithCalls,
+  SIM_NUMBER,
+} from '../../../test/call-scenarios';
 import { buildDevice } from '../../../test/factories';
 import { createFakePermission } from '../../../test/fake-permission';
 import { respondWithError } from '../../../test/fake-server';

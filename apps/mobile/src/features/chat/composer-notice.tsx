@@ -71,7 +71,12 @@ export function LengthCounter({ length }: { length: number }): ReactNode {
   const counterText = `${length}/${MAX_MESSAGE_LENGTH}`;
   return (
     <View style={[styles.notice, styles.counter]}>
-      <Text variant="captionStrong" color={excessLength > 0 ? 'danger' : 'textMuted'} maxFontSizeMultiplier={1.4} aria-live="polite">
+      <Text
+        variant="captionStrong"
+        color={excessLength > 0 ? 'danger' : 'textMuted'}
+        maxFontSizeMultiplier={1.4}
+        aria-live="polite"
+      >
         {excessLength > 0 ? `Too long by ${excessLength} · ${counterText}` : counterText}
       </Text>
     </View>

@@ -28,7 +28,13 @@ interface MessageRowProps {
   formatter: DateFormatter;
 }
 
-export function MessageRow({ message, device, formatter, isFirstOfGroup, isLastOfGroup }: MessageRowProps & GroupPosition): ReactNode {
+export function MessageRow({
+  message,
+  device,
+  formatter,
+  isFirstOfGroup,
+  isLastOfGroup,
+}: MessageRowProps & GroupPosition): ReactNode {
   const parties = { childName: device.childName, userId: useAppSelector(selectUserId) };
   const timeText = formatter.formatTime(message.createdAt);
   if (message.kind === 'points') return <PointsLine text={describeMessage(message, parties)} note={message.body} />;
@@ -46,28 +52,38 @@ export function MessageRow({ message, device, formatter, isFirstOfGroup, isLastO
     return (
       <OwnMessageLayout>
         {bubble}
-        {isLastOfGroup && <BubbleStatus
-          text={`${timeText} · ${STATUS_TEXTS[message.status]}`}
-          icon={message.status === 'sent' ? Check : CheckCheck}
-          iconColor={message.status === 'read' ? 'primary' : 'textMuted'}
-        />}
+        {isLastOfGroup && (
+          <BubbleStatus
+            text={`${timeText} · ${STATUS_TEXTS[message.status]}`}
+            icon={message.status === 'sent' ? Check : CheckCheck}
+            iconColor={message.status === 'read' ? 'primary' : 'textMuted'}
+          />
+        )}
       </OwnMessageLayout>
     );
   }
 
   const senderName = getSenderName(message, parties);
-  const avatar = message.senderType === 'device' ? (
-        <ChildAvatar device={device} size={AVATAR_SIZE} />
-      ) : (
-        <MemberAvatar userId={message.senderId ?? ''} displayName={senderName} size={AVATAR_SIZE} />
-      );
+  const avatar =
+    message.senderType === 'device' ? (
+      <ChildAvatar device={device} size={AVATAR_SIZE} />
+    ) : (
+      <MemberAvatar userId={message.senderId ?? ''} displayName={senderName} size={AVATAR_SIZE} />
+    );
   return (
     <View style={styles.row}>
       <View style={styles.avatar}>{isLastOfGroup && avatar}</View>
       <View style={styles.column}>
-        {isFirstOfGroup && <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE} style={styles.sender}>
-          {senderName} · {timeText}
-        </Text>}
+        {isFirstOfGroup && (
+          <Text
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}
+            style={styles.sender}
+          >
+            {senderName} · {timeText}
+          </Text>
+        )}
         {bubble}
       </View>
     </View>

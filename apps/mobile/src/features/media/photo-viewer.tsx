@@ -54,7 +54,14 @@ export function PhotoViewer({
         <View style={styles.header}>
           <ViewerButton label="Close photo" icon={X} onPress={onClose} />
           <View style={styles.titles}>
-            <Text role="heading" variant="bodyStrong" color="onAccent" isCentered numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <Text
+              role="heading"
+              variant="bodyStrong"
+              color="onAccent"
+              isCentered
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </Text>
             <Text variant="label" isCentered maxFontSizeMultiplier={1.4} style={styles.subtitle}>

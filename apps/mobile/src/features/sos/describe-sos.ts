@@ -22,6 +22,8 @@ export interface SosLocationDescription {
   title: string;
   /** "GPS · within 20 m · just now" */
   detail: string;
+  /** "18 min ago" */
+  ageText: string;
   /** True if the location predates the press, or is no longer current. */
   isOutdated: boolean;
 }
@@ -42,7 +44,7 @@ function isSamePoint(first: LocationPoint, second: LocationPoint | null): boolea
   return first.recordedAt === second?.recordedAt && first.lat === second.lat && first.lng === second.lng;
 }
 
-function getPressLocation({ location, isAccuracyAssumed }: SosAlert['payload']): LocationPoint | null {
+export function getPressLocation({ location, isAccuracyAssumed }: SosAlert['payload']): LocationPoint | null {
   return location && isAccuracyAssumed ? { ...location, isAccuracyAssumed } : location;
 }
 
@@ -55,12 +57,13 @@ export function describeSosLocation({ alert: { payload }, device }: Sos, now: Da
   if (!location) return null;
 
   const address = isSamePoint(location, lastLocation) ? lastLocation?.address : null;
-  const age = formatAge(location.recordedAt, now);
+  const ageText = formatAge(location.recordedAt, now);
   const isCurrent = isLocationCurrent(new Date(location.recordedAt), SOS_REPORT_INTERVAL_MIN, now);
   return {
     location,
     title: address ?? formatCoordinates(location),
-    detail: `${describeAccuracy(location)} · ${age}`,
+    detail: `${describeAccuracy(location)} · ${ageText}`,
+    ageText,
     isOutdated: location.recordedAt < payload.pressedAt || !isCurrent,
   };
 }

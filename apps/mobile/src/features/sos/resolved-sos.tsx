@@ -15,7 +15,7 @@ import { useNow } from '../../formatting/use-now';
 import { AlertLocationCard } from '../alerts/alert-location-card';
 import { useMarkReadWhenShown } from '../alerts/use-mark-read-when-shown';
 import { useFormatMember } from '../family/use-format-member';
-import type { Sos } from './describe-sos';
+import { getPressLocation, type Sos } from './describe-sos';
 
 interface ResolvedSosProps {
   sos: Sos;
@@ -27,7 +27,8 @@ export function ResolvedSos({ sos: { alert, device, childName }, resolution }: R
   const { getCalendarDate, formatRelativeDay, formatTime } = useDateFormatter(device?.timeZone);
   const formatMember = useFormatMember();
   const now = useNow();
-  const { pressCount, location } = alert.payload;
+  const { pressCount } = alert.payload;
+  const location = getPressLocation(alert.payload);
   useMarkReadWhenShown(alert);
 
   function formatDayAndTime(instant: string): string {
@@ -37,7 +38,7 @@ export function ResolvedSos({ sos: { alert, device, childName }, resolution }: R
   return (
     <ScrollScreen header={<StackHeader title="SOS" />}>
       <StaleDataBanner />
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
+      <Text role="heading" variant="display">
         {formatSosOutcome(resolution.outcome, childName)}
       </Text>
       <ListCard>

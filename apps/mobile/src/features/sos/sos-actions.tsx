@@ -1,7 +1,7 @@
 import Hand from 'lucide-react-native/icons/hand';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../design/button';
 import { spacing } from '../../design/tokens';
 import { useShowErrorToast } from '../../errors/use-show-error-toast';
@@ -10,7 +10,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/session.slice';
 import { DirectionsButton } from '../locations/directions-button';
 import { describeSosLocation, type Sos } from './describe-sos';
-import { SosCallButton } from './sos-call-button';
 import { SOS_BUTTON_COLORS } from './sos-colors';
 import { useRespondToSosMutation } from './sos.api';
 
@@ -20,6 +19,7 @@ interface SosActionsProps {
   onResolve: () => void;
 }
 
+/** Every action but the call. */
 export function SosActions({ sos, onOpen, onResolve }: SosActionsProps): ReactNode {
   const userId = useAppSelector(selectUserId);
   const [respondToSos, { isLoading }] = useRespondToSosMutation();
@@ -37,31 +37,23 @@ export function SosActions({ sos, onOpen, onResolve }: SosActionsProps): ReactNo
   }
 
   return (
-    <ScrollView bounces={false} style={styles.footer} contentContainerStyle={styles.actions}>
-      <SosCallButton device={sos.device} colors={SOS_BUTTON_COLORS.primary} onPress={onOpen} />
-      <View style={styles.secondaryButtons}>
-        {!hasResponded && (
-          <Button
-            label="I'm on it"
-            icon={Hand}
-            isBusy={isLoading}
-            onPress={() => void sendResponse()}
-            {...secondaryProps}
-          />
-        )}
-        {location && <DirectionsButton destination={location} {...secondaryProps} />}
-        {respondedBy.length > 0 && (
-          <Button label="Resolve" icon={ShieldCheck} onPress={onResolve} {...secondaryProps} />
-        )}
-      </View>
-    </ScrollView>
+    <View style={styles.secondaryButtons}>
+      {!hasResponded && (
+        <Button
+          label="I'm on it"
+          icon={Hand}
+          isBusy={isLoading}
+          onPress={() => void sendResponse()}
+          {...secondaryProps}
+        />
+      )}
+      {location && <DirectionsButton destination={location} {...secondaryProps} />}
+      {respondedBy.length > 0 && <Button label="Resolve" icon={ShieldCheck} onPress={onResolve} {...secondaryProps} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // With large text, the buttons scroll instead of displacing the location.
-  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
-  actions: { gap: spacing.small, paddingHorizontal: spacing.large, paddingVertical: spacing.medium },
   secondaryButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   secondaryButton: { flexGrow: 1, minWidth: '45%' },
 });

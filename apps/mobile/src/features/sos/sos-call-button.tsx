@@ -3,6 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { Button } from '../../design/button';
 import type { ColorPair } from '../../design/theme';
+import { useTextSpace } from '../../design/use-text-space';
 import { useDialNumber } from '../calls/use-dial-number';
 import { useStartCall } from '../calls/use-start-call';
 import { useShouldDialSim } from './use-should-dial-sim';
@@ -16,6 +17,7 @@ interface SosCallButtonProps {
 
 /** Calls the child without a confirmation. */
 export function SosCallButton({ device, colors, onPress }: SosCallButtonProps): ReactNode {
+  const { isNarrow } = useTextSpace();
   const shouldDialSim = useShouldDialSim(device);
   const startCall = useStartCall();
   const dialNumber = useDialNumber();
@@ -28,7 +30,7 @@ export function SosCallButton({ device, colors, onPress }: SosCallButtonProps): 
 
   return (
     <Button
-      label={`Call ${device?.childName ?? 'your child'}`}
+      label={device && !isNarrow ? `Call ${device.childName}` : 'Call'}
       icon={Phone}
       variant={colors}
       isBusy={device === undefined}

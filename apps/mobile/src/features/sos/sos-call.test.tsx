@@ -4,7 +4,7 @@ import { buildDevice, buildId, DEVICE_ID } from '../../../test/factories';
 import { createFakePushNotifications } from '../../../test/fake-push-notifications';
 import { respondWithError, withholdResponse } from '../../../test/fake-server';
 import { buildSosAlert } from '../../../test/sos-factory';
-import { queryCard, renderWithSos, SOS } from '../../../test/sos-scenarios';
+import { OPENED_SOS, queryCard, renderWithSos, SOS } from '../../../test/sos-scenarios';
 import { pressButton } from '../../../test/user-actions';
 import { buildContact, buildWatchSettings, SETTINGS_ROUTE } from '../../../test/watch-settings-factory';
 import { SAVE_DELAY_MS } from '../../store/offline-cache.listeners';
@@ -61,8 +61,11 @@ describe('a watch that may reject the call', () => {
     expect(screen.getByText('The watch may only take calls from Hoa.')).toBeOnTheScreen();
   });
 
-  test.each(['/alerts', `/sos/${SOS.id}`])('can be sent a message from its card at %s', async (url) => {
-    await renderWithSos([SOS], { url, responses });
+  test.each([
+    { card: 'the card that appears by itself', url: '/alerts', alert: SOS },
+    { card: 'the SOS screen', url: `/sos/${SOS.id}`, alert: OPENED_SOS },
+  ])('can be sent a message from $card', async ({ url, alert }) => {
+    await renderWithSos([alert], { url, responses });
 
     await pressButton('Send a message');
 
@@ -142,4 +145,3 @@ test('a new press replaces the screen of a failed call', async () => {
 
   expect(queryCard()).toBeOnTheScreen();
 });
-

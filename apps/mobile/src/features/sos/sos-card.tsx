@@ -9,11 +9,13 @@ import { Button } from '../../design/button';
 import { lightColors, MIN_TOUCH_TARGET, radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
 import { useBackButton } from '../../design/use-back-button';
+import { useTextSpace } from '../../design/use-text-space';
 import { PORTAL_HOSTS } from '../../navigation/portal-hosts';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsCallInProgress, selectIsCallScreenOpen } from '../calls/call.slice';
 import type { Sos } from './describe-sos';
 import { SosActions } from './sos-actions';
+import { SosCallButton } from './sos-call-button';
 import { SOS_BUTTON_COLORS } from './sos-colors';
 import { SosDetails } from './sos-details';
 import { SosDialWarning } from './sos-dial-warning';
@@ -45,6 +47,8 @@ function CloseButton({ onPress }: { onPress: () => void }): ReactNode {
 function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCardProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  // With `isShort`, only the call button stays in view, so that the others do not displace the location.
+  const { isShort } = useTextSpace();
   const isCallInProgress = useAppSelector(selectIsCallInProgress);
   const shouldDialSim = useShouldDialSim(sos.device);
   const [isChoosingOutcome, setIsChoosingOutcome] = useState(false);
@@ -62,6 +66,7 @@ function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCa
     return false;
   }
 
+  const actions = <SosActions sos={sos} onOpen={onOpen} onResolve={() => setIsChoosingOutcome(true)} />;
   return (
     <View
       role="alertdialog"
@@ -90,10 +95,16 @@ function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCa
           <>
             {shouldDialSim && sos.device && <SosDialWarning device={sos.device} onCloseCard={onClose} />}
             <SosDetails sos={sos} />
+            {isShort && actions}
           </>
         )}
       </ScrollView>
-      {!isChoosingOutcome && <SosActions sos={sos} onOpen={onOpen} onResolve={() => setIsChoosingOutcome(true)} />}
+      {!isChoosingOutcome && (
+        <View style={styles.footer}>
+          <SosCallButton device={sos.device} colors={SOS_BUTTON_COLORS.primary} onPress={onOpen} />
+          {!isShort && actions}
+        </View>
+      )}
     </View>
   );
 }
@@ -120,6 +131,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.medium,
     paddingBottom: spacing.tiny,
   },
+  footer: { gap: spacing.small, paddingHorizontal: spacing.large, paddingVertical: spacing.medium },
   closeButton: {
     position: 'absolute',
     top: spacing.small,

@@ -9,6 +9,7 @@ import { StatusLine } from '../../design/status-line';
 import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import { spacing } from '../../design/tokens';
+import { useTextSpace } from '../../design/use-text-space';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { useNow } from '../../formatting/use-now';
 import { usePlatformServices } from '../../platform/platform-services';
@@ -46,14 +47,15 @@ function LocationTexts({ description }: { description: SosLocationDescription | 
 export function SosDetails({ sos }: { sos: Sos }): ReactNode {
   const { map } = usePlatformServices();
   const { colors } = useTheme();
+  const { isShort } = useTextSpace();
   const description = describeSosLocation(sos, useNow());
   const { alert, device } = sos;
   const hasMap = map && device && description;
 
   return (
     <Card style={[styles.card, (hasMap || !description) && styles.cardWithPicture]}>
-      {hasMap && <SosMap device={device} location={description.location} />}
-      {!description && (
+      {hasMap && <SosMap device={device} description={description} />}
+      {!description && !isShort && (
         <View style={styles.illustration}>
           <Halo size={128} tone="danger" isPulsing>
             <Radar size={48} color={colors.danger} />

@@ -1,4 +1,3 @@
-import type { LocationPoint } from '@family-safety/contract/locations';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../design/theme';
@@ -7,11 +6,16 @@ import { calculateLocationBounds } from '../locations/location-bounds';
 import { AccuracyCircle } from '../locations/map-circles';
 import { ChildPin } from '../locations/map-pin';
 import { useMap } from '../locations/use-map';
+import type { SosLocationDescription } from './describe-sos';
 
 const MIN_VISIBLE_RADIUS_M = 90;
 
-/** Follows `location`. It is not interactive, so that a drag on it scrolls the card. */
-export function SosMap({ device, location }: DeviceProps & { location: LocationPoint }): ReactNode {
+/** The pin and its tag extend above the location. */
+const MAP_PADDING = { top: 48, bottom: 0 };
+
+/** Follows the location. It is not interactive, so that a drag on it scrolls the card. */
+export function SosMap({ device, description }: DeviceProps & { description: SosLocationDescription }): ReactNode {
+  const { location, isOutdated, ageText } = description;
   const map = useMap();
   const { colors } = useTheme();
   return (
@@ -19,10 +23,17 @@ export function SosMap({ device, location }: DeviceProps & { location: LocationP
       <map.View
         label="Map of the SOS"
         bounds={calculateLocationBounds(location, null, MIN_VISIBLE_RADIUS_M)}
+        padding={MAP_PADDING}
         isInteractive={false}
       >
         <AccuracyCircle location={location} color="danger" />
-        <ChildPin device={device} label={`${device.childName} on the SOS map`} coordinates={location} size="large" />
+        <ChildPin
+          device={device}
+          label={`${device.childName} on the SOS map`}
+          coordinates={location}
+          size="large"
+          tag={isOutdated ? ageText : undefined}
+        />
       </map.View>
     </View>
   );

@@ -9,6 +9,7 @@ import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import { spacing } from '../../design/tokens';
 import { useBackButton } from '../../design/use-back-button';
+import { useTextSpace } from '../../design/use-text-space';
 import { ErrorBanner } from '../../errors/error-banner';
 import type { Sos } from './describe-sos';
 import { useResolveSosMutation } from './sos.api';
@@ -17,6 +18,7 @@ import { useResolveSosMutation } from './sos.api';
 export function SosOutcomeChoice({ sos, onCancel }: { sos: Sos; onCancel: () => void }): ReactNode {
   const [resolveSos, { isLoading, error, originalArgs }] = useResolveSosMutation();
   const { colors } = useTheme();
+  const { isShort } = useTextSpace();
   useBackButton(onCancel);
 
   function buildOutcomeProps(outcome: SosOutcome): Omit<ComponentProps<typeof Button>, 'label'> {
@@ -31,14 +33,16 @@ export function SosOutcomeChoice({ sos, onCancel }: { sos: Sos; onCancel: () => 
   return (
     <Card style={styles.card}>
       <View style={styles.question}>
-        <Halo size={112} tone="success">
-          <ShieldCheck size={44} color={colors.success} />
-        </Halo>
-        <Text role="heading" variant="headline" isCentered maxFontSizeMultiplier={1.3}>
+        {!isShort && (
+          <Halo size={112} tone="success">
+            <ShieldCheck size={44} color={colors.success} />
+          </Halo>
+        )}
+        <Text role="heading" variant="headline" isCentered>
           Is everything all right?
         </Text>
         <Text color="textMuted" isCentered>
-          This ends the SOS and tells the whole family.
+          This ends the SOS for everyone.
         </Text>
       </View>
       <ErrorBanner error={error} />

@@ -49,14 +49,21 @@ test('the card shows although the list of watches has failed to load', async () 
   expect(queryCard('Your child')).toBeOnTheScreen();
 });
 
-test('Close stops the siren, and leaves a banner that brings the card back', async () => {
+test('Close stops the siren', async () => {
   const { services } = await renderWithSos();
+
+  await pressButton('Close');
+
+  expect(services.siren.isPlaying).toBe(false);
+});
+
+test('Close leaves a banner that brings the card back', async () => {
+  await renderWithSos();
 
   await pressButton('Close');
   await pressButton('Open the SOS from Mai. Not resolved yet');
 
   expect(queryCard()).toBeOnTheScreen();
-  expect(services.siren.isPlaying).toBe(false);
 });
 
 test('a failed opening is sent again until the server has recorded it', async () => {
