@@ -37,6 +37,12 @@ describe('an outgoing call', () => {
     expect(audio.state.tone).toBe('ringback');
   });
 
+  test('hides the screens beneath it from screen readers', async () => {
+    await placeCall();
+
+    expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
+  });
+
   test('to an offline watch does not claim that the watch is ringing', async () => {
     await placeCall({ responses: { 'GET /v1/devices': { items: [buildDevice({ online: false })] } } });
 
