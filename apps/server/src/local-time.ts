@@ -13,6 +13,13 @@ export function getWeekTime(instant: Date, timeZone: string): WeekTime {
   return { weekday: localTime.weekday % 7, timeOfDay: localTime.toFormat('HH:mm', { locale: 'en-US' }) };
 }
 
+/** "at 08:12" or, if `now` is on another day in `timeZone`, "on Mon 11 Jan at 08:12". */
+export function describeInstant(instant: Date, now: Date, timeZone: string): string {
+  const localTime = DateTime.fromJSDate(instant, { zone: timeZone }).setLocale('en-GB');
+  const isSameDay = localTime.hasSame(DateTime.fromJSDate(now, { zone: timeZone }), 'day');
+  return localTime.toFormat(isSameDay ? "'at' HH:mm" : "'on' ccc d LLL 'at' HH:mm");
+}
+
 /** The calendar day `date` (YYYY-MM-DD) in `timeZone`. It has 23 or 25 hours at a daylight-saving change. */
 export function getDayRange(date: string, timeZone: string): TimeRange {
   const start = DateTime.fromISO(date, { zone: timeZone });

@@ -18,7 +18,7 @@ export const SosAlertSchema = v.object({
   ...BaseAlertSchema.entries,
   type: v.literal('sos'),
   payload: v.object({
-    /** The time of the newest press. `occurredAt` is the time of the first. */
+    /** The time of the newest press. */
     pressedAt: InstantSchema,
     pressCount: v.number(),
     /** The position sent with the newest press, or else the last known location at that time. */

@@ -1,7 +1,7 @@
 import { formatAlertTitle } from '@family-safety/contract/alert-titles';
 import type { Alert } from '@family-safety/contract/alerts';
 import { HOUR_MS, MINUTE_MS } from '@family-safety/contract/time';
-import { DateTime } from 'luxon';
+import { describeInstant } from '../../local-time';
 import type { AlertRow } from '../alerts/alerts.tables';
 import { serializeAlert } from '../alerts/serialize-alert';
 import type { ChildAlert } from './alert-pushes.queries';
@@ -37,11 +37,10 @@ function getPushKind(alert: AlertRow): PushKind {
   return calculateDelayMs(alert) >= STALE_ALERT_DELAY_MS ? 'stale_alert' : alert.type;
 }
 
-/** "At 08:12." or, for an earlier day, "On Mon 11 Jan at 08:12.", in the watch's time zone. */
+/** "At 08:12." */
 function formatOccurrence({ alert, timeZone }: ChildAlert): string {
-  const occurredAt = DateTime.fromJSDate(alert.occurredAt, { zone: timeZone }).setLocale('en-GB');
-  const isSameDay = occurredAt.hasSame(DateTime.fromJSDate(alert.createdAt, { zone: timeZone }), 'day');
-  return occurredAt.toFormat(isSameDay ? "'At' HH:mm." : "'On' ccc d LLL 'at' HH:mm.");
+  const time = describeInstant(alert.occurredAt, alert.createdAt, timeZone);
+  return `${time.charAt(0).toUpperCase()}${time.slice(1)}.`;
 }
 
 function buildAlertPush(childAlert: ChildAlert): AddressedPush {

@@ -26,8 +26,8 @@ async function runNextStep(transaction: Transaction, jobs: JobQueue, escalation:
     await enqueuePushes(transaction, jobs, [buildReminderPush(alert, escalation)]);
     return updateEscalation(transaction, deviceId, { nextStep, dueAt: null });
   }
-  if (nextStep === 'first_repeat') await enqueueSosMails(transaction, jobs, alert, escalation);
-  await enqueuePushes(transaction, jobs, [buildRepeatPush(alert, escalation)]);
+  if (nextStep === 'first_repeat') await enqueueSosMails(transaction, jobs, alert, escalation, now);
+  await enqueuePushes(transaction, jobs, [buildRepeatPush(alert, escalation, now)]);
   const dueAt = addMilliseconds(now, SOS_REPEAT_INTERVAL_MS);
   return updateEscalation(transaction, deviceId, { nextStep: 'repeat', dueAt });
 }

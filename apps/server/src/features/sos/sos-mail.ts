@@ -9,7 +9,7 @@ import type { JobQueue, JobType } from '../../scheduler/job-queue';
 import { getUser } from '../account/account.queries';
 import { listMembers } from '../family/family.queries';
 import { describePress } from './sos-pushes';
-import type { SosDevice } from './sos.queries';
+import { findUnresolvedSos, type SosDevice } from './sos.queries';
 
 const SosMailSchema = v.object({
   familyId: IdSchema,
@@ -29,11 +29,12 @@ export async function enqueueSosMails(
   jobs: JobQueue,
   alert: SosAlert,
   device: SosDevice,
+  now: Date,
 ): Promise<void> {
   const { familyId, childName } = device;
   const subject = formatAlertTitle(alert, childName);
   const text =
-    `${describePress(alert, device)} Nobody in your family has opened the alert yet.\n\n` +
+    `${describePress(alert, device, now)} Nobody in your family has opened the alert yet.\n\n` +
     `Open Family Safety Tracker now to find and call ${childName}.`;
   const members = await listMembers(transaction, familyId);
   await jobs.enqueue(
@@ -43,14 +44,15 @@ export async function enqueueSosMails(
   );
 }
 
-/** Sends nothing if the user has left the family since the job was enqueued. */
+/** Sends nothing if, since the job was enqueued, the user has left the family or a member has opened the SOS. */
 export async function sendSosMail(
   database: Database,
   mailer: Mailer,
-  { familyId, userId, subject, text }: SosMail,
+  { familyId, deviceId, userId, subject, text }: SosMail,
 ): Promise<void> {
   const membership = await findMembership(database, userId);
-  if (membership?.familyId !== familyId) return;
+  const alert = await findUnresolvedSos(database, deviceId);
+  if (membership?.familyId !== familyId || !alert || alert.payload.openedBy.length > 0) return;
   const recipient = await getUser(database, userId);
   await mailer.send({ to: recipient.authId, subject, text });
 }

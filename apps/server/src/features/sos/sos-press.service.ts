@@ -11,6 +11,7 @@ import type { WatchBinding } from '../devices/watch-identity';
 import { findNewestPoint } from '../locations/locations.queries';
 import { serializeLocationPoint } from '../locations/serialize-location-point';
 import { enqueuePushes } from '../notifications/enqueue-push';
+import { mergePress } from './merge-press';
 import type { SosPress } from './parse-sos-press';
 import { buildPressPush } from './sos-pushes';
 import { findUnresolvedSos, insertPress, serializeSosAlert, updateSosAlert } from './sos.queries';
@@ -47,10 +48,12 @@ async function renewSos(
   transaction: Transaction,
   familyId: string,
   unresolvedAlert: SosAlert,
-  payload: SosAlert['payload'],
+  pressPayload: SosAlert['payload'],
 ): Promise<SosAlert> {
+  const payload = mergePress(unresolvedAlert.payload, pressPayload);
   const alert = await updateSosAlert(transaction, unresolvedAlert.id, {
-    payload: { ...payload, respondedBy: unresolvedAlert.payload.respondedBy },
+    payload,
+    occurredAt: new Date(payload.pressedAt),
     readBy: [],
   });
   await publishFamilyEvent(transaction, familyId, { type: 'alert_updated', alert });
@@ -70,7 +73,7 @@ export async function storePress(transaction: Transaction, jobs: JobQueue, press
 
   const payload = {
     pressedAt: press.pressedAt.toISOString(),
-    pressCount: escalation.pressCount,
+    pressCount: 1,
     location: await findPressLocation(transaction, press),
     isAccuracyAssumed: press.isAccuracyAssumed,
     openedBy: [],
@@ -81,6 +84,6 @@ export async function storePress(transaction: Transaction, jobs: JobQueue, press
   const alert = unresolvedAlert
     ? await renewSos(transaction, watch.familyId, unresolvedAlert, payload)
     : await raiseSos(transaction, jobs, press, payload);
-  await enqueuePushes(transaction, jobs, [buildPressPush(alert, escalation)]);
+  await enqueuePushes(transaction, jobs, [buildPressPush(alert, escalation, receivedAt)]);
   return true;
 }

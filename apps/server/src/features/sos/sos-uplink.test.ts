@@ -113,6 +113,32 @@ test('a new press updates the unresolved SOS, and makes it unopened and unread',
   });
 });
 
+test("a new press moves the SOS to that press's time in the alert list", async ({ server, family }) => {
+  await pressSos(family, { t: '2027-01-11T02:42:00Z' });
+
+  const alert = await pressSos(family);
+
+  expect(alert.occurredAt).toBe(server.clock.now().toISOString());
+});
+
+test('an older press that arrives late keeps the newer time and position', async ({ family }) => {
+  const { pressedAt, location } = (await pressSos(family, POSITION)).payload;
+
+  const alert = await pressSos(family, { ...buildPosition(0), t: '2027-01-11T02:42:00Z' });
+
+  expect(alert.payload).toMatchObject({ pressCount: 2, pressedAt, location });
+});
+
+test('a press without a position keeps a position that is still in the location queue', async ({ server, family }) => {
+  const alert = await runTransaction(server.database, async (transaction) => {
+    await lockDeviceRow(transaction, family.deviceId);
+    await pressSos(family, POSITION);
+    return pressSos(family);
+  });
+
+  expect(alert.payload.location).toMatchObject(POSITION);
+});
+
 test('a press after a resolution makes a new alert', async ({ family }) => {
   const firstAlert = await pressSos(family);
   await family.admin.post(`/v1/alerts/${firstAlert.id}/resolution`, { outcome: 'safe' });

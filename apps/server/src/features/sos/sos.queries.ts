@@ -121,7 +121,7 @@ export async function listFamilyUnresolvedSos(database: Queryable, familyId: str
 export async function updateSosAlert(
   transaction: Transaction,
   alertId: string,
-  update: Pick<SosAlert, 'payload'> & Partial<Pick<SosAlert, 'readBy'>>,
+  update: Pick<SosAlert, 'payload'> & Partial<Pick<AlertRow, 'readBy' | 'occurredAt'>>,
 ): Promise<SosAlert> {
   const rows = await transaction.update(alerts).set(update).where(eq(alerts.id, alertId)).returning();
   return serializeSosAlert(getSingleRow(rows));
