@@ -9,7 +9,7 @@ import { startTestServer } from '../test/test-server';
 
 const MESSAGE_TEXT = 'Meet me at the library';
 
-const sentry = createSentryCapture();
+const sentry = await createSentryCapture();
 const server = await startTestServer({ errorReporter: sentry.errorReporter });
 afterAll(() => server.stop());
 

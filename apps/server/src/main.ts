@@ -25,7 +25,7 @@ function createFileStorage(config: ProductionConfig): Promise<FileStorage> {
 
 async function main(): Promise<void> {
   const config = parseProductionConfig(process.env);
-  const errorReporter = createSentryErrorReporter(config.SENTRY_DSN);
+  const errorReporter = await createSentryErrorReporter(config.SENTRY_DSN);
   const logger = createLogger(config.LOG_LEVEL, process.stdout, errorReporter);
   const server = await startServer({
     config,

@@ -10,9 +10,9 @@ export interface SentryCapture {
 }
 
 /** The real adapter and SDK, with a transport that records instead of sending. */
-export function createSentryCapture({ hasDsn = true } = {}): SentryCapture {
+export async function createSentryCapture({ hasDsn = true } = {}): Promise<SentryCapture> {
   const lines: string[] = [];
-  const errorReporter = createSentryErrorReporter(hasDsn ? 'https://key@localhost/1' : undefined, (options) =>
+  const errorReporter = await createSentryErrorReporter(hasDsn ? 'https://key@localhost/1' : undefined, (options) =>
     createTransport(options, ({ body }) => {
       lines.push(...Buffer.from(body).toString().split('\n'));
       return Promise.resolve({ statusCode: 200 });

@@ -6,7 +6,7 @@ import { createLogger, type Logger } from '../logger';
 const error = new AppError('mail_unavailable', 'to=linh@example.org', { cause: new TypeError('linh@example.org') });
 
 async function captureEvents(writeLog: (logger: Logger) => void, options?: { hasDsn: boolean }) {
-  const sentry = createSentryCapture(options);
+  const sentry = await createSentryCapture(options);
   writeLog(createLogger('info', { write: () => undefined }, sentry.errorReporter));
   await sentry.errorReporter.close();
   return sentry.listEvents();
