@@ -15,7 +15,7 @@ import type { Mailer } from './mail/mailer';
 import type { QueueMetrics } from './metrics/queue-metrics';
 import type { AppConnections } from './realtime/app-connections';
 import type { EventListener } from './realtime/event-listener';
-import type { AdmitSocket } from './realtime/socket-admission';
+import type { AddSocketRoute } from './realtime/socket-routes';
 import type { JobQueue } from './scheduler/job-queue';
 import type { Retention } from './scheduler/retention';
 import type { Scheduler } from './scheduler/scheduler';
@@ -38,7 +38,7 @@ export interface ServerContext extends ServerDependencies {
   httpServer: HttpServer;
   events: EventListener;
   appConnections: AppConnections;
-  admitSocket: AdmitSocket;
+  addSocketRoute: AddSocketRoute;
   uplinks: UplinkRouter;
   downlinks: DownlinkSources;
   scheduler: Scheduler;

@@ -14,7 +14,7 @@ import { migrateDatabase } from './migrate-database';
 import { AppConnections } from './realtime/app-connections';
 import { registerAppSocketRoute } from './realtime/app-socket.routes';
 import { createEventListener } from './realtime/event-listener';
-import { createSocketAdmission } from './realtime/socket-admission';
+import { createSocketRoutes } from './realtime/socket-routes';
 import { startJobQueue } from './scheduler/job-queue';
 import { startRetention } from './scheduler/retention';
 import { createScheduler } from './scheduler/scheduler';
@@ -49,6 +49,7 @@ async function createContext(
   scheduler.addTask('reconnectEventListener', () => events.connect());
 
   const metricsRegistry = new Registry();
+  const httpServer = await createHttpServer({ config, database, events, clock, logger, extension });
 
   return {
     ...dependencies,
@@ -61,9 +62,9 @@ async function createContext(
     scheduler,
     addShutdownStep,
     retention: await startRetention(jobs, clock, logger),
-    httpServer: await createHttpServer({ config, database, events, clock, logger, extension }),
+    httpServer,
     appConnections: new AppConnections(events),
-    admitSocket: createSocketAdmission(clock, scheduler, events),
+    addSocketRoute: createSocketRoutes(httpServer, clock, scheduler, events),
     uplinks: new UplinkRouter(),
     downlinks: new DownlinkSources(),
     findAddress: createAddressFinder(database, townIndex),

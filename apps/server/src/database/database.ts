@@ -24,11 +24,17 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 /** The parameter type of a query that runs inside or outside a transaction. */
 export type Queryable = Database | Transaction;
 
-export function openDatabase(databaseUrl: string, maxConnectionCount: number, logger: Logger): Database {
+/** The pool connects on demand, and never closes the last `minConnectionCount` connections for being idle. */
+export function openDatabase(
+  databaseUrl: string,
+  maxConnectionCount: number,
+  logger: Logger,
+  minConnectionCount = 1,
+): Database {
   const pool = new pg.Pool({
     ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
-    min: 1,
+    min: minConnectionCount,
     max: maxConnectionCount,
     // With the default of 10 s, most bursts would wait for new connections.
     idleTimeoutMillis: 300 * SECOND_MS,

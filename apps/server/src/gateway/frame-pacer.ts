@@ -1,16 +1,19 @@
 import { setImmediate } from 'node:timers/promises';
 import { createBatchQueue } from '../batch-queue';
 
-const MAX_FRAMES_PER_ITERATION = 40;
+const MAX_TASKS_PER_ITERATION = 8;
 
-/** Resolves in the order of the calls, for at most `MAX_FRAMES_PER_ITERATION` of them per event loop iteration. */
-export type PaceFrame = () => Promise<void>;
+/** Runs `task`, which must not throw, after the earlier ones. An event loop iteration runs only a few. */
+export type PaceFrame = (task: () => void) => void;
 
 /**
  * Storing an SOS takes several database round trips, and each waits for the current event loop iteration. Under
  * overload, decoding or answering every frame at once would stretch an iteration to hundreds of milliseconds.
  */
 export function createFramePacer(): PaceFrame {
-  const queue = createBatchQueue<null>(MAX_FRAMES_PER_ITERATION, () => setImmediate());
-  return () => queue.enqueue(null);
+  const queue = createBatchQueue(MAX_TASKS_PER_ITERATION, async (tasks: (() => void)[]) => {
+    await setImmediate();
+    for (const runTask of tasks) runTask();
+  });
+  return (task) => void queue.enqueue(task);
 }

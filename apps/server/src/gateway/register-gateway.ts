@@ -6,12 +6,11 @@ import { registerJsonGateway } from './json/json-gateway';
 import { WatchConnections } from './watch-connections';
 
 export function registerGateway(context: ServerContext): WatchConnections {
-  const { database, clock, logger, uplinks, downlinks, events, scheduler, httpServer, admitSocket } = context;
+  const { database, clock, logger, uplinks, downlinks, events, scheduler, addSocketRoute } = context;
   const starter = createConnectionStarter({ database, clock, downlinks });
   const connections = new WatchConnections({ database, clock, logger, uplinks, downlinks, starter }, events);
-  registerJsonGateway(httpServer, {
+  registerJsonGateway(addSocketRoute, {
     connections,
-    admitSocket,
     logger,
     paceUplink: createFramePacer(),
     paceResult: createFramePacer(),

@@ -61,7 +61,7 @@ export class WatchConnection {
       await this.identityUpdated;
     } else {
       await this.identityUpdated;
-      await this.routeUplink(uplink);
+      return this.routeUplink(uplink);
     }
   }
 

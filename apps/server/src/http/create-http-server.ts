@@ -70,8 +70,6 @@ export async function createHttpServer({
   registerErrorHandling(server);
   await server.register(websocket, {
     options: SOCKET_OPTIONS,
-    // ws has already closed the socket with the matching code, such as 1009 for an oversized frame.
-    errorHandler: (error) => logger.warn({ err: error }, 'Socket failed'),
     preClose(done) {
       closeSockets();
       server.websocketServer.close(() => done());

@@ -10,8 +10,7 @@ import { closeAfterError } from './close-after-error';
 import { sendJsonFrame } from './json-socket';
 
 export function registerAppSocketRoute({
-  httpServer,
-  admitSocket,
+  addSocketRoute,
   appConnections,
   database,
   clock,
@@ -39,9 +38,7 @@ export function registerAppSocketRoute({
     sendJsonFrame(socket, { type: 'authenticated' });
   }
 
-  httpServer.get(APP_SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
-    admitSocket(socket, AppAuthenticateSchema, ({ token }) => {
-      authenticateSocket(socket, token).catch((error: unknown) => closeAfterError(socket, error, logger));
-    });
+  addSocketRoute(APP_SOCKET_PATH, AppAuthenticateSchema, (socket, { token }) => {
+    authenticateSocket(socket, token).catch((error: unknown) => closeAfterError(socket, error, logger));
   });
 }

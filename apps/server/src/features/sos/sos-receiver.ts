@@ -6,7 +6,7 @@ import type { BoundWatch } from '../devices/watch-identity';
 import { parseSosPress } from './parse-sos-press';
 import { storePress } from './sos-press.service';
 
-const MAX_SOS_CONNECTIONS = 3;
+const SOS_CONNECTION_COUNT = 6;
 
 type SosReceiverDependencies = Pick<ServerContext, 'config' | 'jobs' | 'uplinks' | 'logger'>;
 
@@ -23,9 +23,9 @@ export async function startSosReceiver({
   uplinks,
   logger,
 }: SosReceiverDependencies): Promise<SosReceiver> {
-  const database = openDatabase(config.DATABASE_URL, MAX_SOS_CONNECTIONS, logger);
-  // The pool keeps this first connection open, so no SOS waits for a handshake.
-  await database.$client.query('SELECT 1');
+  const database = openDatabase(config.DATABASE_URL, SOS_CONNECTION_COUNT, logger, SOS_CONNECTION_COUNT);
+  // Opens every connection now, so that no SOS waits for a handshake.
+  await Promise.all(Array.from({ length: SOS_CONNECTION_COUNT }, () => database.$client.query('SELECT 1')));
   const lastResultsByDeviceId = new Map<string, Promise<void>>();
 
   async function requestLocation({ deviceId, familyId, imei }: BoundWatch, now: Date): Promise<void> {

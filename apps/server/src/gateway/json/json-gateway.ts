@@ -7,10 +7,9 @@ import {
 import type { WebSocket } from '@fastify/websocket';
 import { AppError } from '../../app-error';
 import { createWatchIdentity } from '../../features/devices/watch-identity';
-import type { HttpServer } from '../../http/http-server';
 import type { Logger } from '../../logger';
 import { decodeFrameText, sendJsonFrame } from '../../realtime/json-socket';
-import type { AdmitSocket } from '../../realtime/socket-admission';
+import type { AddSocketRoute } from '../../realtime/socket-routes';
 import type { PaceFrame } from '../frame-pacer';
 import type { WatchConnection } from '../watch-connection';
 import type { WatchConnections } from '../watch-connections';
@@ -21,24 +20,37 @@ const MAX_PENDING_FRAMES = 1000;
 
 interface JsonGatewayDependencies {
   connections: WatchConnections;
-  admitSocket: AdmitSocket;
   logger: Logger;
   paceUplink: PaceFrame;
   paceResult: PaceFrame;
 }
 
-/** Returns the answer to the frame, or null for a valid frame without an `id`. */
-async function handleFrame(connection: WatchConnection, text: string, logger: Logger): Promise<UplinkResult | null> {
+function buildFailureResult(uplinkId: string | undefined, error: unknown, logger: Logger): UplinkResult {
+  if (error instanceof AppError) return { ack: uplinkId, ok: false, error: error.code, message: error.message };
+  logger.error({ err: error }, 'Uplink failed');
+  return { ack: uplinkId, ok: false, error: 'internal_error', message: 'Internal error: send the frame again' };
+}
+
+/**
+ * Calls `onResult` with the answer to the frame, or with null for a valid frame without an `id`.
+ * An async function would retain the frame in all its forms until its batch has been committed.
+ */
+function handleFrame(
+  connection: WatchConnection,
+  text: string,
+  logger: Logger,
+  onResult: (result: UplinkResult | null) => void,
+): void {
   let uplinkId: string | undefined;
+  const handleSuccess = (): void => onResult(uplinkId === undefined ? null : { ack: uplinkId, ok: true });
+  const handleFailure = (error: unknown): void => onResult(buildFailureResult(uplinkId, error, logger));
+  connection.recordActivity();
   try {
     const frame = parseFrameText(text);
     uplinkId = readUplinkId(frame);
-    await connection.receive(decodeUplink(frame, connection.identity.imei));
-    return uplinkId === undefined ? null : { ack: uplinkId, ok: true };
+    connection.receive(decodeUplink(frame, connection.identity.imei)).then(handleSuccess, handleFailure);
   } catch (error) {
-    if (error instanceof AppError) return { ack: uplinkId, ok: false, error: error.code, message: error.message };
-    logger.error({ err: error }, 'Uplink failed');
-    return { ack: uplinkId, ok: false, error: 'internal_error', message: 'Internal error: send the frame again' };
+    handleFailure(error);
   }
 }
 
@@ -54,28 +66,29 @@ function serveSocket(
   });
   let pendingFrameCount = 0;
 
-  async function answerFrame(text: string): Promise<void> {
-    connection.recordActivity();
-    pendingFrameCount += 1;
-    if (pendingFrameCount > MAX_PENDING_FRAMES) socket.pause();
-    const isUrgent = text.includes('"sos"');
-    if (!isUrgent) await paceUplink();
-    const result = await handleFrame(connection, text, logger);
-    if (!isUrgent) await paceResult();
+  function sendResult(result: UplinkResult | null): void {
     if (result) sendJsonFrame(socket, result);
     pendingFrameCount -= 1;
     if (socket.isPaused && pendingFrameCount <= MAX_PENDING_FRAMES) socket.resume();
   }
 
-  socket.on('message', (data) => void answerFrame(decodeFrameText(data)));
+  function sendPacedResult(result: UplinkResult | null): void {
+    paceResult(() => sendResult(result));
+  }
+
+  socket.on('message', (data) => {
+    const text = decodeFrameText(data);
+    pendingFrameCount += 1;
+    if (pendingFrameCount > MAX_PENDING_FRAMES) socket.pause();
+    if (text.includes('"sos"')) handleFrame(connection, text, logger, sendResult);
+    else paceUplink(() => handleFrame(connection, text, logger, sendPacedResult));
+  });
   socket.on('pong', () => connection.recordActivity());
   socket.on('close', () => connections.remove(connection));
 }
 
-export function registerJsonGateway(server: HttpServer, dependencies: JsonGatewayDependencies): void {
-  server.get(WATCH_SOCKET_PATH, { websocket: true, schema: { hide: true } }, (socket) => {
-    dependencies.admitSocket(socket, WatchAuthenticateSchema, (credentials) =>
-      serveSocket(socket, credentials, dependencies),
-    );
-  });
+export function registerJsonGateway(addSocketRoute: AddSocketRoute, dependencies: JsonGatewayDependencies): void {
+  addSocketRoute(WATCH_SOCKET_PATH, WatchAuthenticateSchema, (socket, credentials) =>
+    serveSocket(socket, credentials, dependencies),
+  );
 }
