@@ -7,13 +7,19 @@ const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
 type ParseStack = (stack: string) => StackFrame[];
 
 /** Sentry expects a cause before the error that it caused. */
-function buildExceptions({ type, code, stackFrames = [], cause }: SerializedError, parseStack: ParseStack): Exception[] {
+function buildExceptions(
+  { type, code, stackFrames = [], cause }: SerializedError,
+  parseStack: ParseStack,
+): Exception[] {
   const frames = parseStack(stackFrames.map((frame) => `    at ${frame}`).join('\n'));
   return [...(cause ? buildExceptions(cause, parseStack) : []), { type, value: code, stacktrace: { frames } }];
 }
 
 /** The allowlist: an event holds only these fields of a log entry. */
-function buildEvent({ msg, err, reqId, req, userId, taskName, jobName, errorCode }: ErrorLogEntry, parseStack: ParseStack): Event {
+function buildEvent(
+  { msg, err, reqId, req, userId, taskName, jobName, errorCode }: ErrorLogEntry,
+  parseStack: ParseStack,
+): Event {
   return {
     level: 'error',
     message: msg,

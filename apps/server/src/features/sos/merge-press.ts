@@ -12,6 +12,7 @@ function getLocationTimeMs({ location }: SosPayload): number {
  */
 export function mergePress(unresolved: SosPayload, press: SosPayload): SosPayload {
   const { pressedAt } = Date.parse(press.pressedAt) >= Date.parse(unresolved.pressedAt) ? press : unresolved;
-  const { location, isAccuracyAssumed } = getLocationTimeMs(press) >= getLocationTimeMs(unresolved) ? press : unresolved;
+  const { location, isAccuracyAssumed } =
+    getLocationTimeMs(press) >= getLocationTimeMs(unresolved) ? press : unresolved;
   return { ...unresolved, pressedAt, pressCount: unresolved.pressCount + 1, location, isAccuracyAssumed, openedBy: [] };
 }
