@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { createIntegerSchema } from './primitives';
+import { findSupportedTimeZone } from './time-zone-names';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -16,13 +17,8 @@ export function isExistingDate(isoDate: string): boolean {
 }
 
 function isIanaTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    // Newer runtimes also accept a UTC offset such as "+07:00", which has no daylight-saving rules.
-    return /^[a-z]/i.test(timeZone);
-  } catch {
-    return false;
-  }
+  // Newer runtimes also accept a UTC offset such as "+07:00", which has no daylight-saving rules.
+  return /^[a-z]/i.test(timeZone) && findSupportedTimeZone(timeZone) !== undefined;
 }
 
 export const CalendarDateSchema = v.pipe(

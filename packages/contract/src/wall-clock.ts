@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS, MINUTE_MS } from './time';
+import { findSupportedTimeZone } from './time-zone-names';
 import type { WeekTime } from './weekly-window';
 
 /** What a clock in some time zone shows, as `YYYY-MM-DDTHH:mm`. These strings sort chronologically. */
@@ -10,7 +11,7 @@ function getFormat(timeZone: string): Intl.DateTimeFormat {
   const format =
     formatsByTimeZone.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: findSupportedTimeZone(timeZone),
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

@@ -1,6 +1,7 @@
 import { getCalendarDate as getCalendarDateInZone } from '@family-safety/contract/calendar-date';
 import { addMilliseconds, DAY_MS } from '@family-safety/contract/time';
 import type { LocaleSettings } from '../platform/locale-settings';
+import { getDateTimeFormat } from './date-time-formats';
 
 /** A `Date`, an ISO 8601 timestamp or Unix milliseconds. */
 export type Instant = Date | string | number;
@@ -38,19 +39,23 @@ export function createDateFormatter({
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   };
-  const timeFormat = new Intl.DateTimeFormat(languageTag, { ...timeOptions, timeZone });
-  const utcTimeFormat = new Intl.DateTimeFormat(languageTag, { ...timeOptions, timeZone: 'UTC' });
+
+  function formatTimeInZone(instant: Instant, formatTimeZone: string): string {
+    const text = getDateTimeFormat(languageTag, { ...timeOptions, timeZone: formatTimeZone }).format(new Date(instant));
+    // On Android, Hermes implements `h23` with ICU's symbol `k`, which can format the hour after midnight as 24.
+    return text.replace(/^24/, '00');
+  }
 
   function getCalendarDate(instant: Instant): string {
     return getCalendarDateInZone(new Date(instant), timeZone);
   }
 
   function formatTime(instant: Instant): string {
-    return timeFormat.format(new Date(instant));
+    return formatTimeInZone(instant, timeZone);
   }
 
   function formatCalendarDate(calendarDate: string, options = DEFAULT_DATE_OPTIONS): string {
-    return new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' }).format(new Date(calendarDate));
+    return getDateTimeFormat(languageTag, { ...options, timeZone: 'UTC' }).format(new Date(calendarDate));
   }
 
   function countDaysSince(calendarDate: string, now: Date): number {
@@ -61,7 +66,7 @@ export function createDateFormatter({
     getCalendarDate,
     formatTime,
     formatCalendarDate,
-    formatTimeOfDay: (timeOfDay) => utcTimeFormat.format(new Date(`2000-01-01T${timeOfDay}:00Z`)),
+    formatTimeOfDay: (timeOfDay) => formatTimeInZone(`2000-01-01T${timeOfDay}:00Z`, 'UTC'),
 
     formatRelativeDay(calendarDate, now) {
       const dayCount = countDaysSince(calendarDate, now);

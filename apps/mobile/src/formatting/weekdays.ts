@@ -1,6 +1,7 @@
 import { ALL_WEEKDAYS } from '@family-safety/contract/time';
 import type { LocaleSettings } from '../platform/locale-settings';
 import { addCalendarDays } from './date-formatter';
+import { getDateTimeFormat } from './date-time-formats';
 
 /** Any date whose weekday is 0. */
 const SUNDAY_DATE = '2023-01-01';
@@ -20,7 +21,7 @@ export function listWeekdays(firstWeekday: number): number[] {
 
 export function formatWeekday(weekday: number, languageTag: string, width: 'long' | 'short' | 'narrow'): string {
   const date = new Date(addCalendarDays(SUNDAY_DATE, weekday));
-  return new Intl.DateTimeFormat(languageTag, { weekday: width, timeZone: 'UTC' }).format(date);
+  return getDateTimeFormat(languageTag, { weekday: width, timeZone: 'UTC' }).format(date);
 }
 
 /** "Every day", "Weekdays", "Weekends", or a list in the locale's order such as "Tue, Thu". */
