@@ -59,3 +59,35 @@ test('a service that is still starting is stopped after it has started', async (
   const calledNames = (await listNativeCalls(...names)).map(({ name }) => name);
   expect(calledNames).toEqual(Platform.select({ android: names, ios: [] }));
 });
+
+test('turning the speaker on forces it', async () => {
+  const { audio, listNativeCalls } = createAudio();
+  audio.startSession('voice', 'Mai');
+
+  audio.setSpeakerOn(true);
+
+  expect(await listNativeCalls('setForceSpeakerphoneOn')).toMatchObject([{ argument: true }]);
+});
+
+test.each([
+  ['voice', [null]],
+  ['video', ['EARPIECE', 'WIRED_HEADSET', 'BLUETOOTH']],
+] as const)('turning the speaker off in a %s call prefers a headset', async (kind, expectedAndroidArguments) => {
+  const { audio, listNativeCalls } = createAudio();
+  audio.startSession(kind, 'Mai');
+
+  audio.setSpeakerOn(false);
+
+  const routeCalls = await listNativeCalls('setForceSpeakerphoneOn', 'chooseAudioRoute');
+  expect(routeCalls.map(({ argument }) => argument)).toEqual(
+    Platform.select({ android: expectedAndroidArguments, ios: [false] }),
+  );
+});
+
+test('only Android calls notify-kit, which the iOS app does not link', () => {
+  const notifee = { registerForegroundService: jest.fn(), onBackgroundEvent: jest.fn() };
+
+  createCallForegroundService({ default: notifee });
+
+  expect(notifee.registerForegroundService).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
+});

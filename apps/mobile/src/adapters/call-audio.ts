@@ -1,4 +1,4 @@
-import { CALL_TIMEOUT_MS } from '@family-safety/contract/calls';
+import { CALL_TIMEOUT_MS, type CallKind } from '@family-safety/contract/calls';
 import { SECOND_MS } from '@family-safety/contract/time';
 import { Platform } from 'react-native';
 import type InCallManager from 'react-native-incall-manager';
@@ -16,13 +16,30 @@ const RING_DURATION_S = CALL_TIMEOUT_MS / SECOND_MS;
 /** Alternating pauses and vibrations. The library plays a pattern once, so it spans the whole ringing time. */
 const VIBRATION_PATTERN_MS = Array.from({ length: RING_DURATION_S }, () => SECOND_MS);
 
-export function createCallAudio(
-  inCallManager: typeof InCallManager,
-  foregroundService: CallForegroundService,
-): CallAudio {
+/** In ascending order of preference. The library ignores the choice of a route that is not available. */
+const ANDROID_NON_SPEAKER_ROUTES = ['EARPIECE', 'WIRED_HEADSET', 'BLUETOOTH'];
+
+/** The library documents `flag=null`, which its types omit. It restores the default route of the session's `media`. */
+interface InCallModule extends Omit<typeof InCallManager, 'setForceSpeakerphoneOn'> {
+  setForceSpeakerphoneOn(flag: boolean | null): void;
+}
+
+/**
+ * On Android, `flag=false` selects the earpiece even with a headset. The default route prefers a headset, but without
+ * one it is the speaker in a video call.
+ */
+function disableSpeaker(inCallManager: InCallModule, kind: CallKind): void {
+  if (Platform.OS === 'ios') inCallManager.setForceSpeakerphoneOn(false);
+  else if (kind === 'voice') inCallManager.setForceSpeakerphoneOn(null);
+  else for (const route of ANDROID_NON_SPEAKER_ROUTES) void inCallManager.chooseAudioRoute(route);
+}
+
+export function createCallAudio(inCallManager: InCallModule, foregroundService: CallForegroundService): CallAudio {
+  let sessionKind: CallKind = 'voice';
   return {
     startRingtone: () => inCallManager.startRingtone(RINGTONE, VIBRATION_PATTERN_MS, 'default', RING_DURATION_S),
     startSession(kind, childName) {
+      sessionKind = kind;
       // On iOS, `stopRingtone` deactivates the audio session, so it has to precede `start`.
       inCallManager.stopRingtone();
       inCallManager.start({ media: kind === 'video' ? 'video' : 'audio' });
@@ -31,9 +48,13 @@ export function createCallAudio(
     startRingback: () => inCallManager.startRingback(BUNDLED_SOUND),
     stopRingback: () => inCallManager.stopRingback(),
     setSpeakerOn(isOn) {
-      inCallManager.setForceSpeakerphoneOn(isOn);
-      if (isOn) inCallManager.stopProximitySensor();
-      else inCallManager.startProximitySensor();
+      if (isOn) {
+        inCallManager.setForceSpeakerphoneOn(true);
+        inCallManager.stopProximitySensor();
+      } else {
+        disableSpeaker(inCallManager, sessionKind);
+        inCallManager.startProximitySensor();
+      }
     },
     stop() {
       inCallManager.stopRingtone();

@@ -60,7 +60,6 @@ function createAndroidService({
 /** Android closes a background app's microphone without this service. iOS uses its `audio` background mode instead. */
 export function createCallForegroundService(notifyKit: typeof NotifyKit): CallForegroundService {
   if (Platform.OS === 'android') return createAndroidService(notifyKit);
-  // By default the library would consume the taps on push notifications, which belong to expo-notifications.
-  void notifyKit.default.setNotificationConfig({ ios: { handleRemoteNotifications: false } });
+  // react-native.config.js leaves the library's native module out of the iOS app, where any call to it would throw.
   return { start: () => undefined, stop: () => undefined };
 }
