@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { NavigationContext } from 'expo-router/react-navigation';
 import { use, useImperativeHandle } from 'react';
 import { Image, PixelRatio, Platform, View } from 'react-native';
 import { RedrawMarkerContext } from '../platform/map-view';
@@ -36,10 +37,34 @@ function emitMapEvent(eventName, ...eventArguments) {
   fireEvent(screen.getByTestId('map'), eventName, ...eventArguments);
 }
 
-function renderMap(props, { isReady = true } = {}) {
-  render(<map.View label="Map" bounds={BOUNDS} {...props} />);
+function createFakeNavigation() {
+  const listeners = new Set<() => void>();
+  let isFocused = true;
+  return {
+    isFocused: () => isFocused,
+    addListener(_eventName: string, listener: () => void) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setFocused(newValue: boolean) {
+      isFocused = newValue;
+      act(() => listeners.forEach((listener) => listener()));
+    },
+  };
+}
+
+function loadMap({ isReady = true } = {}) {
   emitMapEvent('layout', { nativeEvent: { layout: { width: 390, height: 800 } } });
   if (isReady) emitMapEvent('mapReady');
+}
+
+function renderMap(props, loadOptions) {
+  const navigation = createFakeNavigation();
+  render(<map.View label="Map" bounds={BOUNDS} {...props} />, {
+    wrapper: ({ children }) => <NavigationContext value={navigation}>{children}</NavigationContext>,
+  });
+  loadMap(loadOptions);
+  return navigation;
 }
 
 function getMarkerLatitude() {
@@ -98,6 +123,40 @@ describe('the camera', () => {
     screen.rerender(<map.View label="Map" bounds={BOUNDS} isFramed />);
 
     expect(animateToRegion).toHaveBeenLastCalledWith(REGION, 600);
+  });
+});
+
+describe('a covered screen', () => {
+  test('has no native map on Android', () => {
+    const navigation = renderMap();
+
+    navigation.setFocused(false);
+
+    expect(screen.queryAllByTestId('map')).toHaveLength(Platform.select({ android: 0, ios: 1 }));
+  });
+
+  test('returns with the bounds that changed while it was covered', () => {
+    const navigation = renderMap();
+    navigation.setFocused(false);
+    screen.rerender(<map.View label="Map" bounds={{ ...BOUNDS, south: 20, north: 22 }} />);
+
+    navigation.setFocused(true);
+    loadMap();
+
+    expect(animateToRegion.mock.lastCall[0]).toEqual({ ...REGION, latitude: 21 });
+  });
+
+  test('returns with the region to which the user had moved the map', () => {
+    const movedRegion = { ...REGION, latitude: 31 };
+    const navigation = renderMap({ isFramed: false });
+    emitMapEvent('regionChangeComplete', movedRegion, {});
+    navigation.setFocused(false);
+    animateToRegion.mockClear();
+
+    navigation.setFocused(true);
+    loadMap();
+
+    expect(animateToRegion.mock.calls).toEqual(Platform.select({ android: [[movedRegion, 0]], ios: [] }));
   });
 });
 

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@family-safety/contract/geometry';
+import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import type * as ReactNativeMaps from 'react-native-maps';
@@ -100,10 +101,32 @@ function NativeMap({ Maps, ...props }: MapViewProps & ModuleProps): ReactNode {
   );
 }
 
-/** Android reads `userInterfaceStyle` only at mount, so a change of theme remounts the map. */
-function ThemedMap(props: MapViewProps & ModuleProps): ReactNode {
+/**
+ * Android detaches a covered screen from the window. On its return, react-native-maps would leak the previous Google
+ * map, restore an outdated camera, and draw each circle and polyline with the props of its first render. So the map is
+ * mounted only while its screen has the focus.
+ */
+function AndroidMap({ bounds, onBoundsChange, ...props }: MapViewProps & ModuleProps): ReactNode {
   const { isDark } = useTheme();
-  return <NativeMap key={Platform.OS === 'android' && isDark ? 'dark' : 'default'} {...props} />;
+  const isFocused = useIsFocused();
+  const [visibleBounds, setVisibleBounds] = useState(bounds);
+
+  function handleBoundsChange(newBounds: MapBounds): void {
+    setVisibleBounds(newBounds);
+    onBoundsChange?.(newBounds);
+  }
+
+  if (!isFocused) return null;
+  return (
+    <NativeMap
+      // Android reads `userInterfaceStyle` only at mount.
+      key={isDark ? 'dark' : 'light'}
+      // A map that the user has moved is mounted again where it was.
+      bounds={props.isFramed === false ? visibleBounds : bounds}
+      onBoundsChange={handleBoundsChange}
+      {...props}
+    />
+  );
 }
 
 function NativeMarker({ Maps, ...props }: MapMarkerProps & ModuleProps): ReactNode {
@@ -178,8 +201,9 @@ function NativePolyline({ Maps, path, color, width, isDotted = false }: MapPolyl
  */
 export function createMap(Maps: MapsModule, { hasGoogleMapsKey }: { hasGoogleMapsKey: boolean }): MapComponents | null {
   if (Platform.OS === 'android' && !hasGoogleMapsKey) return null;
+  const MapView = Platform.OS === 'android' ? AndroidMap : NativeMap;
   return {
-    View: (props) => <ThemedMap Maps={Maps} {...props} />,
+    View: (props) => <MapView Maps={Maps} {...props} />,
     Marker: (props) => <NativeMarker Maps={Maps} {...props} />,
     Circle: (props) => <NativeCircle Maps={Maps} {...props} />,
     Polyline: (props) => <NativePolyline Maps={Maps} {...props} />,
