@@ -3,7 +3,9 @@ import { registerRootComponent } from 'expo';
 import * as Audio from 'expo-audio';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import * as FileSystem from 'expo-file-system';
+import * as ImageManipulator from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
 import * as KeepAwake from 'expo-keep-awake';
 import * as Localization from 'expo-localization';
 import * as Network from 'expo-network';
@@ -23,7 +25,7 @@ import { localDatabase } from './src/adapters/local-database';
 import { createLocaleSettingsGetter } from './src/adapters/locale-settings';
 import { createMap } from './src/adapters/map-view';
 import { createNetworkMonitor } from './src/adapters/network-monitor';
-import { photoPicker } from './src/adapters/photo-picker';
+import { createPhotoPicker } from './src/adapters/photo-picker';
 import { createPushNotifications } from './src/adapters/push-notifications';
 import { qrScanner } from './src/adapters/qr-scanner';
 import { createSecureStorage } from './src/adapters/secure-storage';
@@ -42,20 +44,20 @@ const services: PlatformServices = {
   fetch,
   openSocket: (url) => new WebSocket(url),
   generateId: randomUUID,
-  secureStorage: createSecureStorage(SecureStore, (key) => new File(Paths.document, `${key}.marker`)),
+  secureStorage: createSecureStorage(SecureStore, (key) => new FileSystem.File(FileSystem.Paths.document, `${key}.marker`)),
   networkMonitor: createNetworkMonitor(Network, foregroundMonitor),
   foregroundMonitor,
   getLocaleSettings: createLocaleSettingsGetter(Localization, foregroundMonitor),
   externalApps,
-  archiveSharing: createArchiveSharing({ Directory, File, Paths }, Sharing, KeepAwake),
+  archiveSharing: createArchiveSharing(FileSystem, Sharing, KeepAwake),
   map: createMap(Maps, { hasGoogleMapsKey: Constants.expoConfig?.extra?.hasGoogleMapsKey === true }),
   DateTimePicker,
   qrScanner,
-  photoPicker,
+  photoPicker: createPhotoPicker(ImagePicker, ImageManipulator, FileSystem),
   callTransport,
   chartRenderer,
   localDatabase,
-  voiceAudio: createVoiceAudio(Audio, { Directory, File, Paths }),
+  voiceAudio: createVoiceAudio(Audio, FileSystem),
   siren,
   pushNotifications: createPushNotifications(Notifications, Linking, {
     androidPackageName: Constants.expoConfig?.android?.package ?? '',
