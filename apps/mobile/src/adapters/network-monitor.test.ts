@@ -1,7 +1,7 @@
 import { NetworkStateType, type NetworkState } from 'expo-network';
 import { advanceTime } from '../../test/advance-time';
 import { createFakeMonitor } from '../../test/fake-monitor';
-import { createNetworkMonitor } from './network-monitor';
+import { createNetworkMonitor, RECHECK_INTERVAL_MS } from './network-monitor';
 
 async function subscribeToNetwork(initialState: NetworkState) {
   jest.useFakeTimers();
@@ -47,6 +47,23 @@ test('a change that was missed in the background is reported on return to the fo
   await foregroundMonitor.setValue(true);
 
   expect(listener).toHaveBeenLastCalledWith(true);
+});
+
+test('a network that returns without an event is reported at the next check', async () => {
+  const { network, listener } = await subscribeToNetwork({ type: NetworkStateType.NONE });
+  network.getNetworkStateAsync.mockResolvedValue({ type: NetworkStateType.WIFI });
+
+  await advanceTime(RECHECK_INTERVAL_MS);
+
+  expect(listener).toHaveBeenLastCalledWith(true);
+});
+
+test('a working network is not polled', async () => {
+  const { network } = await subscribeToNetwork({ type: NetworkStateType.WIFI });
+
+  await advanceTime(RECHECK_INTERVAL_MS);
+
+  expect(network.getNetworkStateAsync).toHaveBeenCalledTimes(1);
 });
 
 test('nothing is reported after unsubscribing', async () => {

@@ -26,7 +26,7 @@ function createAdapter({ hasCriticalAlerts = false } = {}) {
     setNotificationChannelAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
   };
-  const linking = { openSettings: jest.fn(), sendIntent: jest.fn() };
+  const linking = { openSettings: jest.fn(), sendIntent: jest.fn().mockResolvedValue(undefined) };
   const adapter = createPushNotifications(notifications, linking, {
     androidPackageName: 'org.example',
     hasCriticalAlerts,
@@ -163,4 +163,13 @@ describe('foreground', () => {
 
     expect(behavior).toMatchObject({ shouldShowBanner: false, shouldPlaySound: false });
   });
+});
+
+test("a phone without a notification settings page opens the app's settings", async () => {
+  const { adapter, linking } = createAdapter();
+  linking.sendIntent.mockRejectedValue(new Error('Could not launch Intent'));
+
+  await adapter.openSettings('app');
+
+  expect(linking.openSettings).toHaveBeenCalledTimes(1);
 });

@@ -49,9 +49,12 @@ function convertPermission({
 function openAndroidSettings(linking: LinkingModule, packageName: string, page: 'app' | 'sos_channel'): Promise<void> {
   const packageExtra = { key: 'android.provider.extra.APP_PACKAGE', value: packageName };
   const channelExtra = { key: 'android.provider.extra.CHANNEL_ID', value: NOTIFICATION_CHANNEL_IDS.sos };
-  return page === 'app'
-    ? linking.sendIntent('android.settings.APP_NOTIFICATION_SETTINGS', [packageExtra])
-    : linking.sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [packageExtra, channelExtra]);
+  const intentResult =
+    page === 'app'
+      ? linking.sendIntent('android.settings.APP_NOTIFICATION_SETTINGS', [packageExtra])
+      : linking.sendIntent('android.settings.CHANNEL_NOTIFICATION_SETTINGS', [packageExtra, channelExtra]);
+  // Both intents were added in Android 8.
+  return intentResult.catch(() => linking.openSettings());
 }
 
 /** Without a handler, expo-notifications discards every push that arrives while the app is open. */

@@ -17,8 +17,14 @@ const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 /** What a reverse proxy answers while the server behind it is down. */
 const GATEWAY_ERROR_STATUSES: unknown[] = [502, 503, 504];
 
+/** RTK Query reports `PARSING_ERROR` both for invalid JSON and for a connection that fails during the body. */
+function isConnectionError(error: FetchBaseQueryError): boolean {
+  if (error.status === 'PARSING_ERROR') return !error.error.startsWith('SyntaxError');
+  return error.status === 'FETCH_ERROR' || error.status === 'TIMEOUT_ERROR';
+}
+
 function classifyError(error: FetchBaseQueryError): ApiErrorCode {
-  if (error.status === 'FETCH_ERROR' || error.status === 'TIMEOUT_ERROR') return 'unreachable';
+  if (isConnectionError(error)) return 'unreachable';
   if (v.is(ErrorResponseSchema, error.data) && isErrorCode(error.data.error.code)) return error.data.error.code;
   const httpStatus = error.status === 'PARSING_ERROR' ? error.originalStatus : error.status;
   return GATEWAY_ERROR_STATUSES.includes(httpStatus) ? 'unreachable' : 'unexpected_response';

@@ -203,3 +203,15 @@ test('a start after 31 days drops the last location and keeps the watch', async 
   expect(JSON.stringify(listRows(app))).not.toContain('Lotus Town');
   expect(screen.getByText('62%')).toBeOnTheScreen();
 });
+
+test('a failed write is reported', async () => {
+  const { services } = await renderApp();
+  const error = new Error('database or disk is full');
+  services.localDatabase.file.onWrite.mockImplementationOnce(() => {
+    throw error;
+  });
+
+  await advanceTime(SAVE_DELAY_MS);
+
+  expect(services.errorReporter.reportError).toHaveBeenCalledTimes(1);
+});

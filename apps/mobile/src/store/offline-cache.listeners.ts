@@ -131,9 +131,11 @@ function startErasing(startListening: StartListening, services: PlatformServices
   startListening({ predicate: isAccessEnding, effect: () => pushNotifications.dismissNotifications() });
 }
 
-/** Keeps the offline cache in step with the store. A listener's error, such as a full disk, is logged and not thrown. */
+/** Keeps the offline cache in step with the store. A listener's error, such as a full disk, is reported, not thrown. */
 export function createOfflineCacheMiddleware(services: PlatformServices): Middleware {
-  const { middleware, startListening } = createListenerMiddleware();
+  const { middleware, startListening } = createListenerMiddleware({
+    onError: (error) => services.errorReporter.reportError(error),
+  });
   const startAppListening = startListening.withTypes<RootState, AppDispatch>();
   const cache = new OfflineCache(services.localDatabase);
   startErasing(startAppListening, services);

@@ -58,6 +58,12 @@ test('unreadable storage shows an error and is not overwritten', async () => {
   expect(services.secureStorage.setItem).not.toHaveBeenCalled();
 });
 
+test('unreadable storage is reported', async () => {
+  const { services } = await renderWithFailedFirstRead();
+
+  expect(services.errorReporter.reportError).toHaveBeenCalledWith(new Error('User interaction is not allowed'));
+});
+
 test('Retry restores the session once the storage is readable', async () => {
   await renderWithFailedFirstRead();
 

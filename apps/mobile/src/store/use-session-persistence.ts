@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { usePlatformServices } from '../platform/platform-services';
 import { api } from './api';
 import { selectIsForeground } from './connectivity.slice';
 import { useAppDispatch, useAppSelector } from './hooks';
@@ -28,6 +29,7 @@ function restoreSession(): AppThunk<Promise<void>> {
 
 /** Restores the session at start, and erases the cached server data when it ends. */
 export function useSessionPersistence(): SessionPersistence {
+  const { errorReporter } = usePlatformServices();
   const dispatch = useAppDispatch();
   const isRestored = useAppSelector(selectIsSessionRestored);
   const token = useAppSelector(selectToken);
@@ -35,8 +37,11 @@ export function useSessionPersistence(): SessionPersistence {
   const [restoreError, setRestoreError] = useState<unknown>();
 
   const startRestore = useCallback(() => {
-    dispatch(restoreSession()).catch(setRestoreError);
-  }, [dispatch]);
+    dispatch(restoreSession()).catch((error: unknown) => {
+      errorReporter.reportError(error);
+      setRestoreError(error);
+    });
+  }, [dispatch, errorReporter]);
 
   useEffect(() => {
     if (isForeground && !isRestored) startRestore();
