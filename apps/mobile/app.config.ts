@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'org.familysafety.tracker';
 const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
 const HAS_CRITICAL_ALERTS = process.env.IOS_CRITICAL_ALERTS === 'true';
 
 // The `primary` and `background` colors of src/design/tokens.ts.
@@ -44,8 +45,22 @@ function listSentryPlugins(): [string, object][] {
   return [['@sentry/react-native/expo', { organization, project, url: process.env.SENTRY_URL }]];
 }
 
+/** Without these settings, the Android app receives no SOS while it is closed, and shows no map. */
+const ANDROID_STORE_SETTINGS = { GOOGLE_SERVICES_JSON, GOOGLE_MAPS_ANDROID_KEY };
+
+/** EAS sets `EAS_BUILD_PROFILE` and `EAS_BUILD_PLATFORM` on its build machine, which also has the secret settings. */
+function assertStoreSettings(): void {
+  if (process.env.EAS_BUILD_PROFILE !== 'production' || process.env.EAS_BUILD_PLATFORM !== 'android') return;
+  for (const [name, value] of Object.entries(ANDROID_STORE_SETTINGS)) {
+    if (!value) throw new Error(`Missing environment variable for an Android store build: ${name}`);
+  }
+}
+
+assertStoreSettings();
+
 const config: ExpoConfig = {
-  name: 'Family Safety Tracker',
+  // The label under the icon. Both home screens would truncate "Family Safety Tracker".
+  name: 'Family Safety',
   slug: 'family-safety-tracker',
   scheme: 'familysafety',
   version: '0.1.0',
@@ -58,8 +73,6 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      // The home screen truncates the full name.
-      CFBundleDisplayName: 'Family Safety',
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       NSLocalNetworkUsageDescription: "This lets the app reach your family's server when it is on your home network.",
       // Keeps a call's audio running while the app is in the background.
@@ -74,12 +87,14 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       backgroundImage: './assets/adaptive-icon-background.png',
       foregroundImage: './assets/adaptive-icon-foreground.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
     },
+    // Routes a call to a Bluetooth headset on Android 12 and later.
+    permissions: ['android.permission.BLUETOOTH_CONNECT'],
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
@@ -110,7 +125,8 @@ const config: ExpoConfig = {
     ],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: false }],
-    'expo-localization',
+    // The text is English. By default, Android mirrors the layout on a phone that is set to a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY }],
     ...listSentryPlugins(),
   ],

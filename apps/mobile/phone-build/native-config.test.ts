@@ -1,75 +1,19 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { SOS_SOUND_FILE_NAME } from '@family-safety/contract/notifications';
 import { darkColors, lightColors } from '../src/design/tokens';
-import { runExpoTool } from './test/run-expo-tool';
+import { findMetaData, introspectConfig, listMergedPermissions, runAutolinking, type NativeConfig, type XmlElement } from './test/native-config';
 
 const MAPS_KEY_NAME = 'com.google.android.geo.API_KEY';
 const CRITICAL_ALERTS_ENTITLEMENT = 'com.apple.developer.usernotifications.critical-alerts';
-
-/** An XML element as Expo's config plugins represent it: attributes in `$`, text in `_`. */
-interface XmlElement {
-  $: Record<string, string>;
-  _?: string;
-}
-
-async function introspectConfig(environment: Record<string, string>) {
-  const config = JSON.parse(await runExpoTool(['expo', 'config', '--type', 'introspect', '--json'], environment));
-  const { ios, android } = config._internal.modResults;
-  return {
-    extra: config.extra,
-    plugins: config.plugins,
-    googleServicesFile: config.android.googleServicesFile,
-    infoPlist: ios.infoPlist,
-    entitlements: ios.entitlements,
-    podfileProperties: ios.podfileProperties,
-    android,
-    manifest: android.manifest.manifest,
-  };
-}
-
-type NativeConfig = Awaited<ReturnType<typeof introspectConfig>>;
-
-async function runAutolinking(command: string) {
-  return JSON.parse(await runExpoTool(['expo-modules-autolinking', command, '--platform', 'android', '--json']));
-}
-
-/** Introspection omits the manifests of the linked libraries, which Gradle merges into the app's. */
-async function listLibraryPermissions() {
-  const { modules } = await runAutolinking('resolve');
-  const { dependencies } = await runAutolinking('react-native-config');
-  const projects = [
-    ...modules.flatMap((expoModule) => expoModule.projects),
-    ...Object.values(dependencies).map((dependency) => dependency.platforms.android),
-  ];
-  return projects
-    .map((project) => path.join(project.sourceDir, 'src/main/AndroidManifest.xml'))
-    .filter(existsSync)
-    .flatMap((manifestPath) => [
-      ...readFileSync(manifestPath, 'utf8').matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g),
-    ])
-    .map(([, permissionName]) => permissionName);
-}
-
-async function listMergedPermissions({ manifest }: NativeConfig) {
-  const permissionNames = new Set(await listLibraryPermissions());
-  for (const { $: attributes } of manifest['uses-permission']) {
-    if (attributes['tools:node'] === 'remove') permissionNames.delete(attributes['android:name']);
-    else permissionNames.add(attributes['android:name']);
-  }
-  return [...permissionNames].sort();
-}
-
-function findMetaData({ manifest }: NativeConfig, name: string) {
-  const elements: XmlElement[] = manifest.application[0]['meta-data'];
-  return elements.find((element) => element.$['android:name'] === name)?.$;
-}
+const ANDROID_STORE_BUILD = { EAS_BUILD_PROFILE: 'production', EAS_BUILD_PLATFORM: 'android' };
 
 let config: NativeConfig;
 let minimalConfig: NativeConfig;
 
 beforeAll(async () => {
   config = await introspectConfig({
+    ...ANDROID_STORE_BUILD,
     GOOGLE_MAPS_ANDROID_KEY: 'maps-key',
     APPLICATION_ID: 'org.example.family',
     EAS_PROJECT_ID: 'project-id',
@@ -86,10 +30,11 @@ beforeAll(async () => {
   });
 });
 
-test('Android requests only the permissions that the app uses', async () => {
+test('Android requests only the permissions that the app uses, and none for location', async () => {
   expect(await listMergedPermissions(config)).toEqual([
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.BLUETOOTH',
+    'android.permission.BLUETOOTH_CONNECT',
     'android.permission.CAMERA',
     'android.permission.FOREGROUND_SERVICE',
     'android.permission.FOREGROUND_SERVICE_MICROPHONE',
@@ -128,8 +73,37 @@ test("Android excludes the app's data from cloud backups", () => {
   expect(config.manifest.application[0].$['android:allowBackup']).toBe('false');
 });
 
-test('APPLICATION_ID sets the package name', () => {
+test('APPLICATION_ID sets the package name and the bundle identifier', () => {
   expect(config.manifest.$.package).toBe('org.example.family');
+  expect(config.bundleIdentifier).toBe('org.example.family');
+});
+
+test('both platforms open familysafety: links', () => {
+  const intentFilters = config.manifest.application[0].activity[0]['intent-filter'];
+
+  expect(config.infoPlist.CFBundleURLTypes.flatMap((urlType) => urlType.CFBundleURLSchemes)).toContain('familysafety');
+  expect(intentFilters.flatMap((filter) => filter.data)).toContainEqual({ $: { 'android:scheme': 'familysafety' } });
+});
+
+test('a right-to-left system language does not mirror the layout', () => {
+  expect(config.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  expect(config.android.strings.resources.string).toContainEqual({
+    $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+    _: 'false',
+  });
+});
+
+test('an Android store build without GOOGLE_SERVICES_JSON fails', async () => {
+  const environment = { ...ANDROID_STORE_BUILD, GOOGLE_MAPS_ANDROID_KEY: 'maps-key', GOOGLE_SERVICES_JSON: '' };
+
+  await expect(introspectConfig(environment)).rejects.toThrow('store build: GOOGLE_SERVICES_JSON');
+});
+
+test("iOS does not link notify-kit, which would replace the notification center's delegate", async () => {
+  const { dependencies } = await runAutolinking('react-native-config', 'ios');
+
+  expect(dependencies).toHaveProperty(['react-native-webrtc']);
+  expect(dependencies).not.toHaveProperty(['react-native-notify-kit']);
 });
 
 test.each([
