@@ -44,7 +44,10 @@ const services: PlatformServices = {
   fetch,
   openSocket: (url) => new WebSocket(url),
   generateId: randomUUID,
-  secureStorage: createSecureStorage(SecureStore, (key) => new FileSystem.File(FileSystem.Paths.document, `${key}.marker`)),
+  secureStorage: createSecureStorage(
+    SecureStore,
+    (key) => new FileSystem.File(FileSystem.Paths.document, `${key}.marker`),
+  ),
   networkMonitor: createNetworkMonitor(Network, foregroundMonitor),
   foregroundMonitor,
   getLocaleSettings: createLocaleSettingsGetter(Localization, foregroundMonitor),

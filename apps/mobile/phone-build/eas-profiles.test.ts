@@ -11,5 +11,8 @@ test.each(profiles)('the %s profile reads the EAS environment of the same name',
 });
 
 test('EAS increments the build number of each store build', () => {
-  expect(easConfig).toMatchObject({ cli: { appVersionSource: 'remote' }, build: { production: { autoIncrement: true } } });
+  expect(easConfig).toMatchObject({
+    cli: { appVersionSource: 'remote' },
+    build: { production: { autoIncrement: true } },
+  });
 });

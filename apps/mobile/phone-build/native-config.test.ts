@@ -2,7 +2,14 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { SOS_SOUND_FILE_NAME } from '@family-safety/contract/notifications';
 import { darkColors, lightColors } from '../src/design/tokens';
-import { findMetaData, introspectConfig, listMergedPermissions, runAutolinking, type NativeConfig, type XmlElement } from './test/native-config';
+import {
+  findMetaData,
+  introspectConfig,
+  listMergedPermissions,
+  runAutolinking,
+  type NativeConfig,
+  type XmlElement,
+} from './test/native-config';
 
 const MAPS_KEY_NAME = 'com.google.android.geo.API_KEY';
 const CRITICAL_ALERTS_ENTITLEMENT = 'com.apple.developer.usernotifications.critical-alerts';

@@ -60,4 +60,3 @@ export function findMetaData({ manifest }: NativeConfig, name: string) {
   const elements: XmlElement[] = manifest.application[0]['meta-data'];
   return elements.find((element) => element.$['android:name'] === name)?.$;
 }
-

@@ -17,7 +17,9 @@ const rtc = createNativeRtc(WebRtc);
 
 async function openMicrophone(): Promise<MediaTrack> {
   // After a failure, the call uses the phone's own microphone.
-  await Promise.allSettled([requestHeadsetAccess({ audio: Audio, permissions: PermissionsAndroid, platform: Platform })]);
+  await Promise.allSettled([
+    requestHeadsetAccess({ audio: Audio, permissions: PermissionsAndroid, platform: Platform }),
+  ]);
   return rtc.openMicrophone();
 }
 

@@ -11,7 +11,11 @@ const NodeDateTimeFormat = Intl.DateTimeFormat;
 function createAndroidFormat(languageTag: string, options: Intl.DateTimeFormatOptions) {
   const { timeZone = PHONE_TIME_ZONE, hourCycle } = options;
   if (UNKNOWN_TIME_ZONES.includes(timeZone)) throw new RangeError('Invalid timezone name!');
-  return new NodeDateTimeFormat(languageTag, { ...options, timeZone, hourCycle: hourCycle === 'h23' ? 'h24' : hourCycle });
+  return new NodeDateTimeFormat(languageTag, {
+    ...options,
+    timeZone,
+    hourCycle: hourCycle === 'h23' ? 'h24' : hourCycle,
+  });
 }
 
 function createFormatter(timeZone: string) {

@@ -15,7 +15,9 @@ function createQueryApi(fetch: () => Promise<Response>) {
 }
 
 async function respondWithInterruptedBody() {
-  return Object.assign(new Response('{'), { text: () => Promise.reject(new Error('The network connection was lost.')) });
+  return Object.assign(new Response('{'), {
+    text: () => Promise.reject(new Error('The network connection was lost.')),
+  });
 }
 
 async function respondWithUnauthenticated() {
@@ -33,7 +35,9 @@ test.each([
 });
 
 test('a failed request marks the server as unreachable', async () => {
-  const { sendRequest, listActionTypes } = createQueryApi(() => Promise.reject(new TypeError('Network request failed')));
+  const { sendRequest, listActionTypes } = createQueryApi(() =>
+    Promise.reject(new TypeError('Network request failed')),
+  );
 
   await sendRequest();
 
