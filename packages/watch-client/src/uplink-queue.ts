@@ -2,7 +2,7 @@ import { MAX_UNACKNOWLEDGED_REPORTS, type Uplink, type UplinkResult } from '@fam
 
 interface QueuedUplink {
   uplink: Uplink & { id: string };
-  resolve: (result: UplinkResult) => void;
+  resultListeners: ((result: UplinkResult) => void)[];
 }
 
 /** Keeps each uplink until the server has answered it, and limits the number of unacknowledged location reports. */
@@ -13,10 +13,13 @@ export class UplinkQueue {
   private readonly otherUplinks = new Map<string, QueuedUplink>();
   private readonly sentIds = new Set<string>();
 
+  /** An uplink whose `id` is already queued shares the result of the queued one. */
   add(uplink: Uplink): Promise<UplinkResult> {
     const id = uplink.id ?? crypto.randomUUID();
     const queue = this.selectQueue(uplink.type);
-    return new Promise((resolve) => queue.set(id, { uplink: { ...uplink, id }, resolve }));
+    const queuedUplink = queue.get(id) ?? { uplink: { ...uplink, id }, resultListeners: [] };
+    queue.set(id, queuedUplink);
+    return new Promise((resolve) => queuedUplink.resultListeners.push(resolve));
   }
 
   /** Returns the uplinks to transmit now, and marks them as sent. An SOS is first, and location reports are last. */
@@ -30,7 +33,7 @@ export class UplinkQueue {
 
   settle(id: string, result: UplinkResult): void {
     for (const queue of [this.reports, this.sosUplinks, this.otherUplinks]) {
-      queue.get(id)?.resolve(result);
+      for (const listener of queue.get(id)?.resultListeners ?? []) listener(result);
       queue.delete(id);
     }
     this.sentIds.delete(id);

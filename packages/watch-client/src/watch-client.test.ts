@@ -9,6 +9,7 @@ import { SERVER_ERROR_RETRY_DELAY_MS, SOS_RESEND_INTERVAL_MS, WatchClient } from
 
 beforeEach(() => {
   vi.useFakeTimers();
+  vi.clearAllTimers();
 });
 
 function buildReport(id: string): Uplink {
@@ -87,6 +88,25 @@ test('a rejected report resolves with its error', async () => {
   sockets[0].emitFrame({ ack: 'report', ok: false, error: 'location_too_old' });
 
   expect(await result).toMatchObject({ ok: false, error: 'location_too_old' });
+});
+
+test('two submissions of one id both resolve with its result', async () => {
+  const { client, sockets } = connectClient();
+  const results = [client.send(buildReport('report')), client.send(buildReport('report'))];
+
+  sockets[0].emitFrame({ ack: 'report', ok: true });
+
+  expect(await Promise.all(results)).toMatchObject([{ ok: true }, { ok: true }]);
+});
+
+test('a disconnected client has no pending timer', () => {
+  const { client, sockets } = connectClient();
+  void client.send({ type: 'sos', id: 'sos' });
+  sockets[0].emitFrame({ ack: 'sos', ok: false, error: 'internal_error' });
+
+  client.disconnect();
+
+  expect(vi.getTimerCount()).toBe(0);
 });
 
 test('a superseded client does not reconnect', () => {

@@ -65,6 +65,7 @@ export class WatchClient extends EventEmitter<WatchClientEvents> {
   /** Unanswered uplinks stay queued for the next `connect`. */
   disconnect(): void {
     this.isConnected = false;
+    this.cancelRetry();
     this.cancelSosResend();
     this.socket.stop();
   }
@@ -119,9 +120,13 @@ export class WatchClient extends EventEmitter<WatchClientEvents> {
     this.emit('close', closeCode);
   }
 
-  private resendUplinks(): void {
+  private cancelRetry(): void {
     clearTimeout(this.retryTimer);
     this.retryTimer = undefined;
+  }
+
+  private resendUplinks(): void {
+    this.cancelRetry();
     this.uplinkQueue.markAllUnsent();
     this.flushUplinks();
   }
