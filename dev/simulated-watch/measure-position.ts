@@ -1,7 +1,7 @@
 import { calculateDestination, type Coordinates } from '@family-safety/contract/geometry';
 import type { LocationSource } from '@family-safety/contract/locations';
 import type { WatchPosition } from '@family-safety/contract/watch-frame';
-import { findPlaceAt, type Town } from './town';
+import { findContainingPlace, type Town } from './town';
 
 const ACCURACY_RANGES: Record<LocationSource, { minM: number; maxM: number }> = {
   gps: { minM: 6, maxM: 16 },
@@ -19,7 +19,7 @@ interface Measurement {
 }
 
 export function selectLocationSource(town: Town, position: Coordinates): LocationSource {
-  const placeId = findPlaceAt(town, position);
+  const placeId = findContainingPlace(town, position);
   return placeId === 'home' || placeId === 'grandparent' ? 'wifi' : 'gps';
 }
 

@@ -59,7 +59,7 @@ export function getPlacePosition(town: Town, placeId: PlaceId): Coordinates {
   return place.position;
 }
 
-export function findPlaceAt(town: Town, position: Coordinates): PlaceId | undefined {
+export function findContainingPlace(town: Town, position: Coordinates): PlaceId | undefined {
   return town.places.find((place) => calculateHaversineDistanceM(place.position, position) <= PLACE_RADIUS_M)?.id;
 }
 

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@family-safety/contract/time';
 import { listDeviceDetailsByIds } from '@family-safety/server/features/devices/device-details.queries';
 import type { RunningServer } from '@family-safety/server/start-server';
 import { SimulatedWatch } from '@family-safety/simulated-watch/simulated-watch';
-import { findPlaceAt } from '@family-safety/simulated-watch/town';
+import { findContainingPlace } from '@family-safety/simulated-watch/town';
 import { DateTime } from 'luxon';
 import { WebSocket } from 'ws';
 import { getScheduledPlace, isChargingScheduled } from './daily-schedule';
@@ -16,7 +16,7 @@ const MIN_DEPARTURE_INTERVAL_MS = 30 * MINUTE_MS;
 
 function applySchedule({ battery, movement }: SimulatedWatch, { profile, timeZone }: SeededChild): void {
   const now = DateTime.now().setZone(timeZone);
-  const currentPlaceId = findPlaceAt(DEMO_TOWN, movement.getPosition());
+  const currentPlaceId = findContainingPlace(DEMO_TOWN, movement.getPosition());
   const isCharging = currentPlaceId === 'home' && isChargingScheduled(profile, now.hour + now.minute / 60);
   battery.store.setState({ isCharging });
 
@@ -40,6 +40,6 @@ export async function createDemoWatch(server: RunningServer, child: SeededChild)
   }
   await restoreActivity(server.database, watch, child);
   watch.core.onTick(() => applySchedule(watch, child));
-  watch.remoteControl.setCamera(() => renderScene(findPlaceAt(DEMO_TOWN, watch.movement.getPosition())));
+  watch.remoteControl.setCamera(() => renderScene(findContainingPlace(DEMO_TOWN, watch.movement.getPosition())));
   return watch;
 }

@@ -4,7 +4,7 @@ import type { Command } from '@family-safety/contract/commands';
 import type { Device } from '@family-safety/contract/devices';
 import { startTestServer, type TestServer } from '@family-safety/server/test/test-server';
 import { signIn, type TestUser } from '@family-safety/server/test/test-user';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { Demo } from './demo';
 import { DEMO_ADMIN, MAI } from './demo-profiles';
@@ -19,7 +19,8 @@ function startDemo() {
 }
 
 beforeAll(async () => {
-  // A simulated watch reads the system clock, so the server's clock has to start near it.
+  // A simulated watch reads `Date`. On a Tuesday at 10:24 in the machine's time zone, both children stay at school.
+  vi.setSystemTime(new Date('2027-01-12T10:24'));
   server = await startTestServer({
     startTime: new Date(),
     extension: { publicRoutes: DEMO_ROUTES, register: (httpServer) => registerDemoRoutes(httpServer, demo) },

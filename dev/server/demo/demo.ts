@@ -1,6 +1,6 @@
 import type { RunningServer } from '@family-safety/server/start-server';
 import type { SimulatedWatch } from '@family-safety/simulated-watch/simulated-watch';
-import { findPlaceAt } from '@family-safety/simulated-watch/town';
+import { findContainingPlace } from '@family-safety/simulated-watch/town';
 import { createDemoWatch } from './demo-watch';
 import type { DemoDependencies } from './seed-context';
 import { seedDemo } from './seed-demo';
@@ -30,7 +30,7 @@ export class Demo {
   startUnscheduledTrip(): void {
     const watch = this.watches.find(isIdle);
     if (!watch) return;
-    const isAtHome = findPlaceAt(watch.town, watch.movement.getPosition()) === 'home';
+    const isAtHome = findContainingPlace(watch.town, watch.movement.getPosition()) === 'home';
     watch.movement.travelTo(isAtHome ? 'park' : 'home');
   }
 

@@ -1,5 +1,5 @@
 import { calculateHaversineDistanceM } from '@family-safety/contract/geometry';
-import { findPlaceAt } from '@family-safety/simulated-watch/town';
+import { findContainingPlace } from '@family-safety/simulated-watch/town';
 import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
 import { CHILD_PROFILES, MAI } from './demo-profiles';
@@ -10,7 +10,7 @@ import { generateHistory } from './generate-history';
 const MONDAY = DateTime.fromISO('2027-03-22', { zone: 'Europe/Berlin' });
 const NEXT_MONDAY = MONDAY.plus({ weeks: 1 });
 
-function generateReportAt(time: DateTime) {
+function generateSingleReport(time: DateTime) {
   return generateHistory(MAI, time, time.plus({ minutes: 1 }))[0];
 }
 
@@ -22,25 +22,25 @@ function listSteps(reports: ReturnType<typeof generateHistory>) {
 }
 
 test('a child is at school on a weekday morning', () => {
-  const report = generateReportAt(MONDAY.set({ hour: 8 }));
+  const report = generateSingleReport(MONDAY.set({ hour: 8 }));
 
-  expect(findPlaceAt(DEMO_TOWN, report)).toBe('school');
+  expect(findContainingPlace(DEMO_TOWN, report)).toBe('school');
 });
 
 test('a child is never at school at the weekend', () => {
   const reports = generateHistory(MAI, MONDAY.plus({ days: 5 }), NEXT_MONDAY);
 
-  expect(reports.map((report) => findPlaceAt(DEMO_TOWN, report))).not.toContain('school');
+  expect(reports.map((report) => findContainingPlace(DEMO_TOWN, report))).not.toContain('school');
 });
 
 test('a child spends the night at home on Wi-Fi', () => {
-  const report = generateReportAt(MONDAY.set({ hour: 3 }));
+  const report = generateSingleReport(MONDAY.set({ hour: 3 }));
 
-  expect([findPlaceAt(DEMO_TOWN, report), report.src]).toEqual(['home', 'wifi']);
+  expect([findContainingPlace(DEMO_TOWN, report), report.src]).toEqual(['home', 'wifi']);
 });
 
 test('the battery drains by day and charges in the evening', () => {
-  const batteryPcts = [6, 13, 19, 23].map((hour) => generateReportAt(MONDAY.set({ hour })).bat);
+  const batteryPcts = [6, 13, 19, 23].map((hour) => generateSingleReport(MONDAY.set({ hour })).bat);
 
   expect(batteryPcts).toEqual([100, 73, 46, 100]);
 });

@@ -1,12 +1,14 @@
+import { alarmsFeature } from '../features/alarms';
 import { batteryFeature } from '../features/battery';
 import { bindingFeature } from '../features/binding';
 import { callsFeature } from '../features/calls';
 import { chatFeature } from '../features/chat';
+import { contactsFeature } from '../features/contacts';
 import { healthFeature } from '../features/health';
 import { movementFeature } from '../features/movement';
 import { pointsFeature } from '../features/points';
+import { quietHoursFeature } from '../features/quiet-hours';
 import { remoteControlFeature } from '../features/remote-control';
-import { settingsFeatures } from '../features/settings';
 import { signalFeature } from '../features/signal';
 import { sosFeature } from '../features/sos';
 import { statusFeature } from '../features/status';
@@ -21,7 +23,9 @@ export const FACE_FEATURES: FaceFeature[] = [
   chatFeature,
   healthFeature,
   pointsFeature,
-  ...settingsFeatures,
+  contactsFeature,
+  alarmsFeature,
+  quietHoursFeature,
   sosFeature,
   callsFeature,
   remoteControlFeature,

@@ -1,5 +1,5 @@
 import { calculatePathLengthM } from '@family-safety/contract/geometry';
-import { findPlaceAt, PLACE_IDS, PLACE_NAMES, type PlaceId } from '@family-safety/simulated-watch/town';
+import { findContainingPlace, PLACE_IDS, PLACE_NAMES, type PlaceId } from '@family-safety/simulated-watch/town';
 import { Car, GraduationCap, Heart, House, Trees, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -14,7 +14,7 @@ const PLACE_ICONS: Record<PlaceId, LucideIcon> = {
 
 function MovementControls({ watch: { movement, town } }: WatchProps): ReactNode {
   const { path, destinationId, travelMode } = useStore(movement.store);
-  const selectedPlaceId = destinationId ?? findPlaceAt(town, path[0]);
+  const selectedPlaceId = destinationId ?? findContainingPlace(town, path[0]);
   const isDriving = travelMode === 'driving';
 
   return (

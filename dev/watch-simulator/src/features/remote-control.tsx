@@ -1,7 +1,7 @@
 import './remote-control.css';
 import { drawScene, SCENE_SIDE_PX } from '@family-safety/simulated-watch/draw-scene';
 import type { SimulatedWatch } from '@family-safety/simulated-watch/simulated-watch';
-import { findPlaceAt } from '@family-safety/simulated-watch/town';
+import { findContainingPlace } from '@family-safety/simulated-watch/town';
 import { BellRing, Power } from 'lucide-react';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -12,7 +12,7 @@ const RING_FREQUENCY_HZ = 1320;
 const SHUTTER_FREQUENCY_HZ = 2100;
 
 function buildSceneUrl({ town, movement }: SimulatedWatch): string {
-  return `data:image/svg+xml,${encodeURIComponent(drawScene(findPlaceAt(town, movement.getPosition())))}`;
+  return `data:image/svg+xml,${encodeURIComponent(drawScene(findContainingPlace(town, movement.getPosition())))}`;
 }
 
 async function capturePhoto(watch: SimulatedWatch): Promise<Blob> {
