@@ -11,7 +11,10 @@ test.beforeEach(async ({ server, openApp, openWatch }) => {
   appPage = await openApp({ user: admin, path: `/devices/${deviceId}/remote-control` });
 });
 
-test('a requested photo is shown on the watch and opens in the app', async () => {
+test('a requested photo is shown on the watch and opens in the app', async ({ server }) => {
+  // The notice on the watch expires after 4 s.
+  await watchPage.clock.setFixedTime(server.clock.now());
+
   await appPage.getByRole('button', { name: 'Take photo' }).click();
   await expect(watchPage.getByText('Your family took a photo')).toBeVisible();
 

@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@family-safety/contract/time';
 import { TURN_CREDENTIAL_LIFETIME_MS } from '@family-safety/server/features/calls/ice-servers';
-import { startTestServer } from '@family-safety/server/test/test-server';
 import { expect } from '@playwright/test';
 import { test as callTest, pressButtons, startVideoCall } from '../fixtures/call-test';
 import { startCoturn } from '../fixtures/coturn';
@@ -17,19 +16,10 @@ const STUN_UNAUTHORIZED = 401;
 const test = callTest.extend<{ clockLagMs: number }>({
   clockLagMs: [0, { option: true }],
 
-  server: async ({ previewUrl, simulatorUrl, clockLagMs }, provide, testInfo) => {
+  serverOptions: async ({ clockLagMs }, provide, testInfo) => {
     const coturn = await startCoturn(testInfo);
-    try {
-      const server = await startTestServer({
-        startTime: new Date(Date.now() - clockLagMs),
-        environment: coturn.environment,
-        extension: { browserOrigins: [previewUrl, simulatorUrl] },
-      });
-      await provide(server);
-      await server.stop();
-    } finally {
-      await coturn.stop();
-    }
+    await provide({ startTime: new Date(Date.now() - clockLagMs), environment: coturn.environment });
+    await coturn.stop();
   },
 });
 
