@@ -7,8 +7,8 @@ function selectEntryPoint(manifest) {
 }
 
 /** Chains the resolvers that React Native and react-native-worklets publish. */
-module.exports = (request, options) =>
-  resolveWorklets(request, {
+function resolveModule(request, options) {
+  return resolveWorklets(request, {
     ...options,
     defaultResolver: (workletsRequest, workletsOptions) =>
       resolveReactNative(workletsRequest, {
@@ -17,3 +17,13 @@ module.exports = (request, options) =>
         packageFilter: selectEntryPoint,
       }),
   });
+}
+
+const resolvedPaths = new Map();
+
+// Jest does not cache the result for a name in `moduleNameMapper`, and the preset maps `react-native`.
+module.exports = (request, options) => {
+  const cacheKey = [request, options.basedir, options.extensions, options.conditions].join('\n');
+  if (!resolvedPaths.has(cacheKey)) resolvedPaths.set(cacheKey, resolveModule(request, options));
+  return resolvedPaths.get(cacheKey);
+};
