@@ -11,7 +11,7 @@ function renderGestureTarget(target: ReactElement) {
   render(<GestureDetector gesture={Gesture.Pan()}>{target}</GestureDetector>, { wrapper: GestureHandlerRootView });
 }
 
-// The hook in setup.ts would reject the inaccessible elements that these tests render. A hook in a block runs before it.
+// accessibility-hook.ts would reject the elements that these tests render. A hook inside `describe` runs before it.
 describe('the accessibility check', () => {
   afterEach(() => void render(<View />));
 

@@ -61,17 +61,19 @@ export function assertAccessibleControls() {
   }
 }
 
+function hasRoleAndLabel({ type, props }: { type: unknown; props: HostProps }) {
+  return (
+    typeof type === 'string' && getRole(props) !== undefined && (type === 'Text' || getExplicitLabel(props) !== '')
+  );
+}
+
 /**
  * Throws if a `GestureDetector` contains no element with a role and a label. A gesture leaves no trace on its host
  * element, so this searches the component tree, which is slower.
  */
 export function assertAccessibleGestureTargets() {
   for (const detector of screen.UNSAFE_root.findAll(({ type }) => type?.name === 'GestureDetector')) {
-    const accessibleElements = detector.findAll(
-      ({ type, props }) => typeof type === 'string' && Boolean(getRole(props) && getExplicitLabel(props)),
-      { deep: false },
-    );
-    if (accessibleElements.length === 0) {
+    if (detector.findAll(hasRoleAndLabel, { deep: false }).length === 0) {
       throw new Error(`Gesture target has no role and label: component=${detector.parent?.type.name}`);
     }
   }

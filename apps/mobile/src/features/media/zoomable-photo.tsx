@@ -49,7 +49,12 @@ export function ZoomablePhoto({ mediaPath, paging, onClose }: ZoomablePhotoProps
               {"We couldn't load this photo. Check your connection and try again."}
             </Text>
           ) : (
-            <Animated.View style={[StyleSheet.absoluteFill, photoStyle]}>
+            <Animated.View
+              accessible
+              role="img"
+              aria-label="Full-size photo"
+              style={[StyleSheet.absoluteFill, photoStyle]}
+            >
               <MediaImage
                 mediaPath={mediaPath}
                 contentFit="contain"
