@@ -9,9 +9,10 @@ export type OsmTags = Partial<Record<string, string>>;
 
 export type OsmEntity =
   | { type: 'node'; id: number; lat: number; lon: number; tags?: OsmTags }
-  | { type: 'way'; refs: number[]; tags?: OsmTags }
-  /** A relation, or the file's header. */
-  | { type?: 'relation' };
+  | { type: 'way'; id: number; refs: number[]; tags?: OsmTags }
+  | { type: 'relation'; members: { type: string; ref: number; role: string }[]; tags?: OsmTags }
+  /** The file's header. */
+  | { type?: undefined };
 
 /** A PBF file names the type of its first block within these bytes. */
 const SIGNATURE_RANGE = { start: 0, end: 15 };

@@ -35,6 +35,13 @@ test('only selected kinds of named place are read', async () => {
   ]);
 });
 
+test('a place that is mapped as a multipolygon is read with its outer ring', async () => {
+  const ring = [...LINE, { lat: 10.78, lng: 106.71 }, LINE[0]];
+  const park = { tags: { leisure: 'park', name: 'Lotus Park' }, positions: ring, isMultipolygon: true };
+
+  expect(await readBytes(encodeOsmFile([park]))).toEqual([{ name: 'Lotus Park', kind: 'park', vertices: ring }]);
+});
+
 test('the progress ends at 1', async () => {
   const onProgress = vi.fn();
 

@@ -1,6 +1,7 @@
 import type { Coordinates } from '@family-safety/contract/geometry';
 import type { PlaceKind } from '@family-safety/contract/places';
 import { AppError } from '../../app-error';
+import { assembleRings } from './assemble-rings';
 import type { MapFeature } from './map-feature';
 import { scanOsmFile, type OsmEntity, type OsmTags } from './osm-entities';
 
@@ -32,16 +33,30 @@ function findLabel(tags: OsmTags | undefined): FeatureLabel | undefined {
   return kind && { name: tags.name, kind };
 }
 
-/** Reads the file twice: for the named ways, and then for the positions of their nodes and for the named nodes. */
+/** Reads the file once each for relations, ways and nodes, because a pass selects the members that the next one keeps. */
 export async function readOsmExtract(filePath: string, onProgress: (fraction: number) => void): Promise<MapFeature[]> {
   const namedObjects: (FeatureLabel & { nodeIds: number[] })[] = [];
   const positionsByNodeId = new Map<number, Coordinates | null>();
+  const multipolygons: (FeatureLabel & { outerWayIds: number[] })[] = [];
+  const nodeIdsByOuterWayId = new Map<number, number[]>();
+
+  function collectMultipolygons(entities: OsmEntity[]): void {
+    for (const { tags, members } of entities.filter((entity) => entity.type === 'relation')) {
+      const label = findLabel(tags);
+      if (!label || tags?.type !== 'multipolygon') continue;
+      const outerWayIds = members.filter(({ type, role }) => type === 'way' && role !== 'inner').map(({ ref }) => ref);
+      multipolygons.push({ ...label, outerWayIds });
+      for (const wayId of outerWayIds) nodeIdsByOuterWayId.set(wayId, []);
+    }
+  }
 
   function collectWays(entities: OsmEntity[]): void {
     for (const way of entities.filter((entity) => entity.type === 'way')) {
       const label = findLabel(way.tags);
-      if (!label) continue;
-      namedObjects.push({ ...label, nodeIds: way.refs });
+      const isOuterWay = nodeIdsByOuterWayId.has(way.id);
+      if (!label && !isOuterWay) continue;
+      if (label) namedObjects.push({ ...label, nodeIds: way.refs });
+      if (isOuterWay) nodeIdsByOuterWayId.set(way.id, way.refs);
       for (const nodeId of way.refs) positionsByNodeId.set(nodeId, null);
     }
     if (positionsByNodeId.size > MAX_VERTEX_COUNT) {
@@ -60,8 +75,14 @@ export async function readOsmExtract(filePath: string, onProgress: (fraction: nu
     }
   }
 
-  await scanOsmFile(filePath, collectWays, (fraction) => onProgress(fraction / 2));
-  await scanOsmFile(filePath, collectNodes, (fraction) => onProgress((1 + fraction) / 2));
+  const passes = [collectMultipolygons, collectWays, collectNodes];
+  for (const [passIndex, collectEntities] of passes.entries()) {
+    await scanOsmFile(filePath, collectEntities, (fraction) => onProgress((passIndex + fraction) / passes.length));
+  }
+  for (const { outerWayIds, ...label } of multipolygons) {
+    const outerWays = outerWayIds.map((wayId) => nodeIdsByOuterWayId.get(wayId) ?? []);
+    for (const nodeIds of assembleRings(outerWays)) namedObjects.push({ ...label, nodeIds });
+  }
 
   // An extract omits the nodes of a way that lie beyond its border.
   const features = namedObjects
