@@ -40,6 +40,8 @@ const ZoneFieldsSchema = v.strictObject({
 export const ZoneInputSchema = v.pipe(
   v.strictObject({
     ...ZoneFieldsSchema.entries,
+    /** A client can generate `id`. Creating a zone with that `id` again replaces it, so a retry adds no duplicate. */
+    id: v.optional(IdSchema),
     icon: v.optional(ZoneIconSchema, 'place'),
     days: v.optional(WeekdaysSchema, [...ALL_WEEKDAYS]),
     startTime: v.nullish(TimeOfDaySchema, null),

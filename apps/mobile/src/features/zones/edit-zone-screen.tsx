@@ -2,9 +2,8 @@ import type { SafeZone } from '@family-safety/contract/zones';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { ConfirmSheet } from '../../design/confirm-sheet';
 import { IconButton } from '../../design/icon-button';
-import { describeError } from '../../errors/describe-error';
+import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
 import { useCloseScreen } from '../../forms/use-close-screen';
 import type { DeviceProps } from '../devices/device-route';
 import { ZoneEditor } from './zone-editor';
@@ -33,16 +32,9 @@ function ExistingZoneEditor({ device, initialZone }: DeviceProps & { initialZone
   if (!zone) return <Redirect href={`/devices/${device.id}/zones`} />;
   const zoneKey = { deviceId: device.id, zoneId: zone.id };
 
-  async function confirmDeletion(): Promise<void> {
-    const { error } = await deleteZone(zoneKey);
-    if (error) return;
+  function closeAfterDeletion(): void {
     setIsConfirmingDeletion(false);
     closeScreen();
-  }
-
-  function requestDeletion(): void {
-    deletion.reset();
-    setIsConfirmingDeletion(true);
   }
 
   return (
@@ -51,19 +43,18 @@ function ExistingZoneEditor({ device, initialZone }: DeviceProps & { initialZone
         device={device}
         title="Edit safe zone"
         defaultValues={convertZoneToValues(zone)}
-        headerAction={<IconButton label="Delete zone" icon={Trash} onPress={requestDeletion} />}
+        headerAction={<IconButton label="Delete zone" icon={Trash} onPress={() => setIsConfirmingDeletion(true)} />}
         isDiscardGuarded={!deletion.isLoading && !deletion.isSuccess}
         onSave={(input) => updateZone({ ...zoneKey, input }).unwrap()}
       />
       {isConfirmingDeletion && (
-        <ConfirmSheet
+        <ConfirmRequestSheet
           title={`Delete ${zone.name}?`}
           message={`Your family will no longer hear when ${device.childName} arrives there or leaves.`}
           confirmLabel="Delete"
-          isBusy={deletion.isLoading}
-          errorMessage={deletion.error && describeError(deletion.error)}
-          onConfirm={() => void confirmDeletion()}
-          onCancel={() => setIsConfirmingDeletion(false)}
+          sendRequest={() => deleteZone(zoneKey).unwrap()}
+          onSuccess={closeAfterDeletion}
+          onClose={() => setIsConfirmingDeletion(false)}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { usePlatformServices } from '../../platform/platform-services';
 import type { DeviceProps } from '../devices/device-route';
 import { parseCoordinates } from './parse-coordinates';
 import { ZoneEditor } from './zone-editor';
@@ -11,6 +12,8 @@ import { useCreateZoneMutation } from './zones.api';
 export function NewZoneScreen({ device }: DeviceProps): ReactNode {
   const { center = '', name = '' } = useLocalSearchParams<{ center?: string; name?: string }>();
   const [createZone] = useCreateZoneMutation();
+  // Every attempt sends the same id, so a retry after a lost response adds no second zone.
+  const [zoneId] = useState(usePlatformServices().generateId);
   return (
     <ZoneEditorGuard device={device}>
       {() => (
@@ -18,7 +21,7 @@ export function NewZoneScreen({ device }: DeviceProps): ReactNode {
           device={device}
           title="New safe zone"
           defaultValues={{ ...buildNewZoneValues(parseCoordinates(center) ?? device.lastLocation), name }}
-          onSave={(input) => createZone({ deviceId: device.id, input }).unwrap()}
+          onSave={(input) => createZone({ deviceId: device.id, input: { ...input, id: zoneId } }).unwrap()}
         />
       )}
     </ZoneEditorGuard>

@@ -1,7 +1,8 @@
 import { MAX_ZONE_RADIUS_M, MIN_ZONE_RADIUS_M } from '@family-safety/contract/zones';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { Field } from '../../design/field';
 import { Slider } from '../../design/slider';
 import { Text } from '../../design/text';
@@ -9,7 +10,8 @@ import { useTheme } from '../../design/theme';
 import { MIN_TOUCH_TARGET, radius, spacing, typography } from '../../design/tokens';
 import { calculatePreviewRadiusM, type ZoneControlProps } from './zone-form';
 
-/** Four digits fit the input up to this text size. */
+/** The width of the input at the default text size. */
+const INPUT_WIDTH = 92;
 const MAX_INPUT_FONT_SCALE = 1.5;
 
 /** `end` is exclusive. */
@@ -30,12 +32,13 @@ export function ZoneRadiusField({ control }: ZoneControlProps): ReactNode {
   const { ref, value: radiusText, onChange } = field;
   const { backgroundColor, color } = useTheme().tones[fieldState.error ? 'danger' : 'primary'];
   const radiusM = calculatePreviewRadiusM(radiusText);
+  const inputWidth = INPUT_WIDTH * clamp(useWindowDimensions().fontScale, 1, MAX_INPUT_FONT_SCALE);
 
   return (
     <Field hint="Go wider than the grounds to avoid false alerts." error={fieldState.error?.message}>
       <View style={styles.row}>
         <Text variant="bodyStrong">Radius</Text>
-        <View style={styles.inputBox}>
+        <View style={{ width: inputWidth }}>
           <View style={[styles.pill, { backgroundColor }]}>
             <Text aria-hidden variant="labelStrong" maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE} style={{ color }}>
               m
@@ -69,7 +72,6 @@ export function ZoneRadiusField({ control }: ZoneControlProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  inputBox: { width: 92 },
   // The pill is drawn behind the input, so that a press anywhere on it, the unit included, focuses the input.
   pill: {
     position: 'absolute',

@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_ZONES_PER_DEVICE } from '@family-safety/contract/zones';
 import { expect } from 'vitest';
 import { buildPosition, buildZoneInput } from '../../../test/factories';
-import { createZone, getDevice } from '../../../test/scenarios';
+import { createFamilyWithWatch, createZone, getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 
 test('a zone without a schedule is active all day on every day', async ({ family }) => {
@@ -37,6 +38,23 @@ test('concurrent requests create no more than 10 zones', async ({ family }) => {
   const responses = await Promise.all(requests);
 
   expect(responses.filter((response) => response.errorCode === 'zone_limit_reached')).toHaveLength(3);
+});
+
+test('a second creation with the same id replaces the zone', async ({ family }) => {
+  const id = randomUUID();
+  await createZone(family, { id, name: 'School' });
+
+  await createZone(family, { id, name: 'Academy' });
+
+  expect(await family.admin.list(`${family.devicePath}/zones`)).toMatchObject([{ id, name: 'Academy' }]);
+});
+
+test("the id of another watch's zone is refused", async ({ server, family }) => {
+  const { id } = await createZone(await createFamilyWithWatch(server));
+
+  const response = await family.admin.request('POST', `${family.devicePath}/zones`, buildZoneInput({ id }));
+
+  expect(response.errorCode).toBe('id_conflict');
 });
 
 test('an update keeps the fields that it does not name', async ({ family }) => {
