@@ -5,6 +5,7 @@ import { Text } from './text';
 import { useTheme, type Tone } from './theme';
 import { MIN_TOUCH_TARGET, radius, spacing } from './tokens';
 import { Touchable } from './touchable';
+import { useTextSpace } from './use-text-space';
 
 interface BannerProps {
   tone: Tone;
@@ -15,10 +16,11 @@ interface BannerProps {
 
 export function Banner({ tone, icon: Icon, message, action }: BannerProps): ReactNode {
   const { backgroundColor, color } = useTheme().tones[tone];
+  const { isNarrow } = useTextSpace();
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <View accessible role="alert" aria-live="polite" style={styles.content}>
-        <Icon size={18} color={color} />
+        {!isNarrow && <Icon size={18} color={color} />}
         <Text variant="labelStrong" style={[styles.message, { color }]}>
           {message}
         </Text>

@@ -5,6 +5,7 @@ import { Text } from './text';
 import { useTheme, type ColorPair, type Theme } from './theme';
 import { CONTROL_HEIGHT, radius, spacing } from './tokens';
 import { Touchable } from './touchable';
+import { useTextSpace } from './use-text-space';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain';
 
@@ -37,11 +38,12 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactNode {
   const theme = useTheme();
+  const { isNarrow } = useTextSpace();
   const { backgroundColor, color } = typeof variant === 'string' ? getVariantColors(theme)[variant] : variant;
   return (
     <Touchable label={label} isBusy={isBusy} style={[styles.button, { backgroundColor }, style]} {...touchableProps}>
       {isBusy && <ActivityIndicator color={color} />}
-      {!isBusy && Icon && <Icon size={20} color={color} />}
+      {!isBusy && !isNarrow && Icon && <Icon size={20} color={color} />}
       <Text variant="bodyStrong" isCentered style={[styles.label, { color }]}>
         {label}
       </Text>

@@ -12,10 +12,11 @@ const SIZE = 176;
 export function IconIllustration({ icon: Icon, tone }: { icon: LucideIcon; tone: Tone }): ReactNode {
   const { colors, tones } = useTheme();
   const { color } = tones[tone];
+  const hasSparkle = tone !== 'warning' && tone !== 'danger';
   return (
     <Halo size={SIZE} tone={tone}>
       <Svg width={SIZE} height={SIZE} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
-        <Path d="M84 14q1 6 7 7q-6 1-7 7q-1-6-7-7q6-1 7-7z" fill={colors.reward} />
+        {hasSparkle && <Path d="M84 14q1 6 7 7q-6 1-7 7q-1-6-7-7q6-1 7-7z" fill={colors.reward} />}
         <Circle cx={11} cy={69} r={3.5} fill={color} opacity={0.55} />
         <Circle cx={20} cy={81} r={2} fill={color} opacity={0.35} />
       </Svg>

@@ -1,6 +1,7 @@
 import { MAX_PLACE_QUERY_LENGTH, type Place } from '@family-safety/contract/places';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../design/banner';
@@ -74,9 +75,13 @@ function PlaceResults({
   if (!data) return <ListSkeleton label="Searching" />;
   if (data.items.length === 0) {
     return (
-      <Text aria-live="polite" color="textMuted" isCentered style={styles.noResults}>
-        No place found with that name. Check the spelling, or try a street nearby.
-      </Text>
+      <View accessible aria-live="polite">
+        <ListRow
+          leading={<IconTile icon={SearchX} tone="neutral" />}
+          title="No place found"
+          subtitle="Check the spelling, or try a street nearby."
+        />
+      </View>
     );
   }
   return (
@@ -99,7 +104,4 @@ function PlaceResults({
   );
 }
 
-const styles = StyleSheet.create({
-  search: { gap: spacing.medium },
-  noResults: { padding: spacing.large },
-});
+const styles = StyleSheet.create({ search: { gap: spacing.medium } });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
+import { useTextSpace } from '../../design/use-text-space';
 import type { LocationDescription } from './describe-location';
 
 interface LocationHeadlineProps extends LocationDescription {
@@ -10,9 +11,10 @@ interface LocationHeadlineProps extends LocationDescription {
 }
 
 export function LocationHeadline({ headline, detail, leading, trailing }: LocationHeadlineProps): ReactNode {
+  const { isNarrow } = useTextSpace();
   return (
     <View style={styles.row}>
-      {leading}
+      {!isNarrow && leading}
       <View style={styles.texts}>
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
           {headline}
