@@ -16,7 +16,9 @@ import { captureScreen } from '../fixtures/capture-screen';
 import { createFamilyInTown } from '../fixtures/family-in-town';
 
 test('two children, online and offline', async ({ server, openApp, advanceTime }) => {
-  const { admin } = await createFamilyInTown(server);
+  const { admin, mai, bao } = await createFamilyInTown(server);
+  await mai.watch.client.send({ type: 'health', date: '2027-01-12', steps: 4210 });
+  await bao.watch.client.send({ type: 'health', date: '2027-01-12', steps: 2875 });
   const page = await openApp({ user: admin });
   await expect(page.getByText('Mai is at School')).toBeVisible();
   await captureScreen(page, 'home');

@@ -7,10 +7,12 @@ import { DeviceMarker } from './device-marker';
 import { calculateLocationBounds } from './location-bounds';
 import { AccuracyCircle, ZoneCircle } from './map-circles';
 
+export const MAP_PREVIEW_HEIGHT = 124;
+
 const MIN_VISIBLE_RADIUS_M = 140;
 
 /** Moves the location below the center, because the pin and its tag extend upwards. */
-const PADDING = { top: 28, bottom: 0 };
+const PADDING = { top: 36, bottom: 0 };
 
 /** The map header of a Home card. It renders nothing without a map or a location. */
 export function DeviceMapPreview({ device }: { device: Device }): ReactNode {
@@ -36,5 +38,5 @@ export function DeviceMapPreview({ device }: { device: Device }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { height: 132, overflow: 'hidden' },
+  preview: { height: MAP_PREVIEW_HEIGHT, overflow: 'hidden' },
 });
