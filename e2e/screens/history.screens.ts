@@ -32,8 +32,12 @@ test('saving a stay, and searching for a place', async ({ server, openApp }) => 
   const { admin } = await createFamilyWithHistory(server);
   const page = await openApp({ user: admin, path: MONDAY_PATH });
   await expect(page.getByLabel('Place: School')).toBeVisible();
+  await page.getByRole('button', { name: 'Show more details' }).click();
+  await expect(page.getByRole('button', { name: /^Grandma's/ })).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'history-raised');
+
   await page.getByRole('button', { name: /^Lotus Park/ }).click();
-  await page.getByText('Save as safe zone').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Save as safe zone')).toBeInViewport();
   await captureScreen(page, 'history-stay');
 
   await page.getByText('Save as safe zone').click();

@@ -1,6 +1,7 @@
 import { LOCATE_TIMEOUT_MS } from '@family-safety/contract/commands';
-import { MINUTE_MS } from '@family-safety/contract/time';
+import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import { bindWatch, createFamilyAdmin, createFamilyWithWatch } from '@family-safety/server/test/scenarios';
+import { pressSos } from '@family-safety/server/test/sos';
 import { expect } from '@playwright/test';
 import { failRequests, stallRequests } from '../fixtures/api-faults';
 import { test } from '../fixtures/app-test';
@@ -75,6 +76,17 @@ test('an offline phone', async ({ server, openApp }) => {
   await page.context().setOffline(true);
   await expect(page.getByText('Offline · last updated')).toBeVisible();
   await captureScreen(page, 'map-offline');
+});
+
+test('a location of unknown accuracy, among four children', async ({ server, openApp }) => {
+  const { admin, mai } = await createFamilyInTown(server);
+  for (const childName of ['Lan', 'Tuấn']) await bindWatch(server, admin, { childName });
+  await server.clock.advance(SECOND_MS);
+  const sos = await pressSos(mai, STREET_NEAR_SCHOOL);
+  await admin.post(`/v1/alerts/${sos.id}/resolution`, { outcome: 'safe' });
+  const page = await openApp({ user: admin, path: '/map' });
+  await expect(page.getByText('Accuracy unknown')).toBeVisible();
+  await captureScreen(page, 'map-unknown-accuracy');
 });
 
 test('no location yet', async ({ server, openApp }) => {

@@ -7,12 +7,12 @@ export const PARK_POSITION = { lat: 10.775, lng: 106.705 };
 export const SCHOOL_ZONE = { id: ZONE_ID, name: 'School', icon: 'school' } as const;
 
 /** The instant of `timeOfDay` (`HH:mm`) on the date of `NOW` in Asia/Ho_Chi_Minh. */
-export function buildInstantAt(timeOfDay: string) {
+export function buildLocalInstant(timeOfDay: string) {
   return new Date(`2027-01-12T${timeOfDay}:00+07:00`).toISOString();
 }
 
 function buildPeriod(startTime: string, endTime: string) {
-  return { startedAt: buildInstantAt(startTime), endedAt: buildInstantAt(endTime) };
+  return { startedAt: buildLocalInstant(startTime), endedAt: buildLocalInstant(endTime) };
 }
 
 export function buildStay(

@@ -95,7 +95,7 @@ function TimelineSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'center', gap: spacing.small, paddingHorizontal: spacing.large, paddingTop: spacing.large },
+  notice: { alignItems: 'center', gap: spacing.small, paddingTop: spacing.small },
   skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium, paddingBottom: spacing.tiny },
   skeletonTitle: { flex: 1 },
 });

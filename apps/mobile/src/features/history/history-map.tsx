@@ -15,7 +15,7 @@ import { DayShapes } from './day-shapes';
 import { HistoryMarkers } from './history-markers';
 import { ReplayPin, SelectedPointPin } from './history-pins';
 import { PointDetails, PointHeading } from './point-details';
-import { findSegmentAt } from './replay';
+import { findReplayedSegment } from './replay';
 import { ReplayBar } from './replay-bar';
 import { useHistorySelection, WHOLE_DAY, type HistorySelection } from './use-history-selection';
 import { useReplay } from './use-replay';
@@ -32,15 +32,15 @@ interface HistoryMapProps extends DayHeaderProps {
 export function HistoryMap({ device, day, today, onDateChange, header, lastLocation }: HistoryMapProps): ReactNode {
   const { segments, points } = day;
   const map = useMap();
-  const maxSheetHeight = useWindowDimensions().height * SHEET_HEIGHT_FRACTION;
+  const defaultSheetHeight = useWindowDimensions().height * SHEET_HEIGHT_FRACTION;
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [sheetHeight, setSheetHeight] = useState(maxSheetHeight);
+  const [sheetHeight, setSheetHeight] = useState(defaultSheetHeight);
   const [visibleBounds, setVisibleBounds] = useState<MapBounds | null>(null);
   const { selection, selectedSegment, selectedPoint, bounds, isFramed, setSelection, stopFraming } =
     useHistorySelection(segments);
   const replay = useReplay(segments);
   const { timeMs: replayTimeMs, stopReplay } = replay;
-  const replayedSegment = replayTimeMs === null ? undefined : findSegmentAt(segments, replayTimeMs);
+  const replayedSegment = replayTimeMs === null ? undefined : findReplayedSegment(segments, replayTimeMs);
 
   const changeSelection = useCallback(
     (newSelection: HistorySelection) => {
@@ -66,7 +66,8 @@ export function HistoryMap({ device, day, today, onDateChange, header, lastLocat
   const framedBounds = bounds ?? calculateLocationBounds(lastLocation, null, EMPTY_DAY_RADIUS_M);
   const isWholeDayFramed = isFramed && selection.kind === 'day';
   const sheetProps = {
-    maxHeight: maxSheetHeight,
+    headerHeight,
+    maxDefaultHeight: defaultSheetHeight,
     onHeightChange: setSheetHeight,
     floatingButtons: segments.length > 0 && !isWholeDayFramed && (
       <IconButton label="Show the whole day" icon={Maximize} onPress={() => setSelection(WHOLE_DAY)} />

@@ -7,7 +7,7 @@ import { respondWithError } from '../../../test/fake-server';
 import { renderApp } from '../../../test/render-app';
 import {
   buildGap,
-  buildInstantAt,
+  buildLocalInstant,
   buildStay,
   buildTrip,
   HOME_POSITION,
@@ -31,7 +31,7 @@ const SEGMENTS = [
 ];
 
 function buildPoint(timeOfDay, overrides = {}) {
-  return buildLocation({ ...HOME_POSITION, recordedAt: buildInstantAt(timeOfDay), ...overrides });
+  return buildLocation({ ...HOME_POSITION, recordedAt: buildLocalInstant(timeOfDay), ...overrides });
 }
 
 function renderHistory({ segments = SEGMENTS, points = [], responses = {}, ...options } = {}) {

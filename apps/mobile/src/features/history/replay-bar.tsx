@@ -71,7 +71,13 @@ export function ReplayBar({ replay, timeZone, onStart }: ReplayBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.small, marginVertical: -spacing.small },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    marginTop: -spacing.tiny,
+    marginBottom: -spacing.small,
+  },
   target: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, padding: spacing.tiny, marginLeft: -spacing.tiny },
   button: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   scrubber: { flex: 1 },

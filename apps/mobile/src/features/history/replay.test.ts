@@ -1,8 +1,8 @@
-import { buildGap, buildInstantAt, buildStay, buildTrip } from '../../../test/timeline-factory';
+import { buildGap, buildLocalInstant, buildStay, buildTrip } from '../../../test/timeline-factory';
 import { findReplayPosition, listReplayTimesMs } from './replay';
 
 function getTimeMs(timeOfDay) {
-  return Date.parse(buildInstantAt(timeOfDay));
+  return Date.parse(buildLocalInstant(timeOfDay));
 }
 
 test('a short trip gets more steps than a long stay', () => {

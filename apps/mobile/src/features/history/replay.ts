@@ -30,7 +30,7 @@ function interpolatePath(path: Coordinates[], fraction: number): Coordinates | u
   return path.at(-1);
 }
 
-export function findSegmentAt(segments: TimelineSegment[], timeMs: number): TimelineSegment | undefined {
+export function findReplayedSegment(segments: TimelineSegment[], timeMs: number): TimelineSegment | undefined {
   return segments.findLast(({ startedAt }) => Date.parse(startedAt) <= timeMs);
 }
 

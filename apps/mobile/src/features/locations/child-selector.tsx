@@ -54,8 +54,8 @@ export function ChildSelector({ devices, selectedDevice, onSelect }: ChildSelect
 }
 
 const styles = StyleSheet.create({
-  selector: { flexGrow: 0, alignSelf: 'flex-start', maxWidth: '100%' },
-  avatars: { gap: spacing.small, padding: spacing.large, paddingTop: spacing.small },
+  selector: { flexGrow: 0 },
+  avatars: { gap: spacing.small, padding: spacing.large, paddingTop: spacing.small, paddingLeft: spacing.tiny },
   target: {
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,

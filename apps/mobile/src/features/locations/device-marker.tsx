@@ -29,7 +29,7 @@ export const DeviceMarker = memo(function DeviceMarker({
       coordinates={location}
       size={isSelected ? 'large' : 'small'}
       tag={hasCurrentLocation(device, now) ? undefined : age}
-      zIndex={isSelected ? 1 : 0}
+      zIndex={isSelected ? 2 : 1}
       onPress={onSelect && (() => onSelect(device.id))}
     />
   );

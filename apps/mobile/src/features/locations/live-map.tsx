@@ -17,6 +17,7 @@ import { AccuracyCircle, ZoneCircle } from './map-circles';
 import { MapOverlay } from './map-overlay';
 import { MapSheet } from './map-sheet';
 import { useMap } from './use-map';
+import { ZoneLabel } from './zone-label';
 
 const MIN_VISIBLE_RADIUS_M = 300;
 const MAX_SHEET_HEIGHT_FRACTION = 0.48;
@@ -75,6 +76,8 @@ export function LiveMap({
           <ZoneCircle key={zone.id} zone={zone} />
         ))}
         <AccuracyCircle location={location} />
+        {/* The child's pin would overlap the label of `currentZone`, which the headline names. */}
+        {zones?.map((zone) => zone.id !== selectedDevice.currentZone?.id && <ZoneLabel key={zone.id} zone={zone} />)}
         {devices.map((device) => (
           <DeviceMarker
             key={device.id}
@@ -86,7 +89,8 @@ export function LiveMap({
       </map.View>
       <MapOverlay onHeightChange={setHeaderHeight}>{header}</MapOverlay>
       <MapSheet
-        maxHeight={windowHeight * MAX_SHEET_HEIGHT_FRACTION}
+        headerHeight={headerHeight}
+        maxDefaultHeight={windowHeight * MAX_SHEET_HEIGHT_FRACTION}
         onHeightChange={setSheetHeight}
         floatingButtons={<MapButtons device={selectedDevice} isFollowing={isFollowing} onRecenter={resumeFollowing} />}
         summary={

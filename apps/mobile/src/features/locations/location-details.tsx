@@ -15,10 +15,10 @@ export const LocationDetails = memo(function LocationDetails({ device }: DeviceP
   return (
     <>
       <ChipRow>
+        {!isPhoneOffline && !device.online && <Chip tone="warning" icon={WifiOff} text="Watch offline" />}
         <LocationAgeChip device={device} />
         {device.lastLocation && <AccuracyChip location={device.lastLocation} />}
         <BatteryChip device={device} />
-        {!isPhoneOffline && !device.online && <Chip tone="warning" icon={WifiOff} text="Watch offline" />}
       </ChipRow>
       <ArrivalLine device={device} />
       <WatchCondition device={device} />

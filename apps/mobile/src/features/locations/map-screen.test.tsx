@@ -22,8 +22,9 @@ const MAI_MOVED_EVENT = {
   device: { ...MAI, lastLocation: buildLocation({ lat: 10.8, lng: 106.7 }) },
 } as const;
 
-function renderMap(devices, options = {}) {
-  return renderApp({ url: '/map', responses: { 'GET /v1/devices': { items: devices } }, ...options });
+function renderMap(devices, { zones = [], ...options } = {}) {
+  const responses = { 'GET /v1/devices': { items: devices }, 'GET /v1/devices/*/zones': { items: zones } };
+  return renderApp({ url: '/map', responses, ...options });
 }
 
 describe('the location', () => {
@@ -109,9 +110,9 @@ describe('a report', () => {
     expect(getCameraCenter('Live map').lat).toBeCloseTo(10.8);
   });
 
-  test("renders no other child's marker", async () => {
+  test("renders neither another child's marker nor a zone's label", async () => {
     const Marker = jest.fn(fakeMap.Marker);
-    const { server } = await renderMap([MAI, BAO], { services: { map: { ...fakeMap, Marker } } });
+    const { server } = await renderMap([MAI, BAO], { zones: [buildZone()], services: { map: { ...fakeMap, Marker } } });
     Marker.mockClear();
 
     await server.emitEvent(MAI_MOVED_EVENT);
@@ -179,6 +180,14 @@ describe('the selected child', () => {
 
     expect(getCircles()).toMatchObject([{ radiusM: 400 }, { lat: 10.9, radiusM: 25 }]);
   });
+});
+
+test('every zone but the current one has a label', async () => {
+  const zones = [buildZone(), buildZone({ id: buildId(7), name: 'Pool' })];
+
+  await renderMap([buildDevice({ currentZone: buildCurrentZone() })], { zones });
+
+  expect(screen.getByLabelText(/^Safe zone:/)).toHaveTextContent('Pool');
 });
 
 test("the Safe zones button opens the child's zones", async () => {

@@ -6,81 +6,106 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
 import { useSheetStyles } from '../../design/use-sheet-styles';
+import { calculateSheetHeights, SHEET_HANDLE_HEIGHT } from './sheet-heights';
 
-const HANDLE_HEIGHT = 24;
 const COLLAPSED_INDEX = 0;
-const EXPANDED_INDEX = 1;
-const MAX_COLLAPSED_FRACTION = 0.75;
+const DEFAULT_INDEX = 1;
 const ESTIMATED_SUMMARY_HEIGHT = 60;
 const ESTIMATED_CONTENT_HEIGHT = 171;
 
 interface MapSheetProps {
   /** The part that stays visible when the sheet is collapsed. */
   summary: ReactNode;
-  /** Buttons that float over the map and move with the sheet's top edge. */
+  /** Buttons that float over the map and follow the sheet's top edge up to its default height. */
   floatingButtons: ReactNode;
-  /** Content that exceeds this height scrolls. */
-  maxHeight: number;
-  /** True makes the expanded sheet `maxHeight` high, so that it stays still when its content changes. */
+  /** The height of the map's header, which the sheet never covers. */
+  headerHeight: number;
+  /** Content that exceeds this height scrolls, and lets the user raise the sheet. */
+  maxDefaultHeight: number;
   isHeightFixed?: boolean;
-  /** Reports the height at which the sheet rests. */
+  /** Reports the height that the map has to keep clear. A raised sheet covers the map without changing it. */
   onHeightChange: (height: number) => void;
   children: ReactNode;
 }
 
-/** A sheet over a map. A drag, or a press on its handle, collapses it to `summary`. */
+/** A sheet over a map. A drag, or a press on its handle, moves it between its heights. */
 export function MapSheet({
   summary,
   floatingButtons,
-  maxHeight,
+  headerHeight,
+  maxDefaultHeight,
   isHeightFixed = false,
   onHeightChange,
   children,
 }: MapSheetProps): ReactNode {
   const { backgroundStyle, handleIndicatorStyle } = useSheetStyles();
-  const [isExpanded, setIsExpanded] = useState(true);
+  const [mapHeight, setMapHeight] = useState(0);
   const [summaryHeight, setSummaryHeight] = useState(ESTIMATED_SUMMARY_HEIGHT);
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
+  const { collapsedHeight, defaultHeight, fullHeight } = calculateSheetHeights({
+    summaryHeight,
+    contentHeight,
+    maxDefaultHeight,
+    isHeightFixed,
+    availableHeight: mapHeight - headerHeight,
+  });
+  const snapPoints = useMemo(
+    () => [collapsedHeight, defaultHeight, fullHeight].filter((snapPoint) => snapPoint !== null),
+    [collapsedHeight, defaultHeight, fullHeight],
+  );
+
+  const [snapIndex, setSnapIndex] = useState(DEFAULT_INDEX);
+  if (snapIndex >= snapPoints.length) setSnapIndex(DEFAULT_INDEX);
+  const isCollapsed = snapIndex === COLLAPSED_INDEX;
+  const nextSnapIndex = (snapIndex + 1) % snapPoints.length;
+  const height = snapPoints[snapIndex] ?? defaultHeight;
+  const reservedHeight = Math.min(height, defaultHeight);
+  useEffect(() => onHeightChange(reservedHeight), [reservedHeight, onHeightChange]);
+
   const sheetTop = useSharedValue(0);
-  const topEdgeStyle = useAnimatedStyle(() => ({ height: sheetTop.get() }));
+  const topEdgeStyle = useAnimatedStyle(() => ({ height: Math.max(sheetTop.get(), mapHeight - defaultHeight) }));
 
-  const collapsedHeight = Math.min(HANDLE_HEIGHT + summaryHeight, maxHeight * MAX_COLLAPSED_FRACTION);
-  const expandedHeight = isHeightFixed ? maxHeight : Math.min(HANDLE_HEIGHT + contentHeight, maxHeight);
-  const snapPoints = useMemo(() => [collapsedHeight, expandedHeight], [collapsedHeight, expandedHeight]);
-  const height = isExpanded ? expandedHeight : collapsedHeight;
-  useEffect(() => onHeightChange(height), [height, onHeightChange]);
-
-  const isScrollable = isExpanded && HANDLE_HEIGHT + contentHeight > maxHeight;
+  const isScrollable = !isCollapsed && SHEET_HANDLE_HEIGHT + contentHeight > height;
+  // The sheet is always laid out at its greatest height, so the end of its scroll view can lie below the screen.
+  const offscreenHeight = (fullHeight ?? defaultHeight) - height;
   const scrollViewRef = useRef<ScrollView>(null);
   useEffect(() => {
-    if (!isExpanded) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [isExpanded]);
+    if (isCollapsed) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isCollapsed]);
 
   return (
-    <>
+    <View
+      style={[StyleSheet.absoluteFill, styles.layer]}
+      onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
+    >
       <Animated.View style={[styles.floatingButtons, topEdgeStyle]}>{floatingButtons}</Animated.View>
       <BottomSheet
         accessible={false}
-        index={isExpanded ? EXPANDED_INDEX : COLLAPSED_INDEX}
+        index={snapIndex}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         animateOnMount={false}
         animatedPosition={sheetTop}
         handleComponent={null}
         backgroundStyle={backgroundStyle}
-        onChange={(index) => setIsExpanded(index === EXPANDED_INDEX)}
+        onChange={setSnapIndex}
       >
         <Touchable
-          label="Location details"
-          aria-expanded={isExpanded}
-          hitSlop={{ bottom: HANDLE_HEIGHT }}
-          onPress={() => setIsExpanded(!isExpanded)}
+          label={nextSnapIndex === COLLAPSED_INDEX ? 'Show more of the map' : 'Show more details'}
+          hitSlop={{ bottom: SHEET_HANDLE_HEIGHT }}
+          onPress={() => setSnapIndex(nextSnapIndex)}
           style={styles.handle}
         >
           <View style={[styles.handleIndicator, handleIndicatorStyle]} />
         </Touchable>
         {/* While the content fits, its gesture handler is not `enabled`, so a drag on it moves the sheet. */}
-        <ScrollView ref={scrollViewRef} bounces={false} enabled={isScrollable} scrollEnabled={isScrollable}>
+        <ScrollView
+          ref={scrollViewRef}
+          bounces={false}
+          enabled={isScrollable}
+          scrollEnabled={isScrollable}
+          contentContainerStyle={{ paddingBottom: offscreenHeight }}
+        >
           <View style={styles.content} onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}>
             <View style={styles.section} onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}>
               {summary}
@@ -89,11 +114,12 @@ export function MapSheet({
           </View>
         </ScrollView>
       </BottomSheet>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
   floatingButtons: {
     position: 'absolute',
     top: 0,
@@ -104,7 +130,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   // `zIndex` puts the handle's `hitSlop` above the scroll view.
-  handle: { zIndex: 1, height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handle: { zIndex: 1, height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handleIndicator: { borderRadius: radius.pill },
   content: { paddingHorizontal: spacing.large, paddingBottom: spacing.tiny },
   section: { gap: spacing.medium, paddingBottom: spacing.medium },

@@ -30,11 +30,11 @@ export function MapTabHeader({ mode, onModeChange, ...childSelection }: MapTabHe
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', pointerEvents: 'box-none' },
+  header: { flexDirection: 'row', alignItems: 'flex-start', pointerEvents: 'box-none' },
   modeSwitch: {
     margin: spacing.large,
     marginTop: spacing.small,
-    marginRight: 0,
+    marginRight: spacing.tiny,
     borderRadius: radius.pill,
     boxShadow: shadows.floating,
   },
