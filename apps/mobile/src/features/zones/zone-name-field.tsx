@@ -9,6 +9,7 @@ import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
+import { useTextSpace } from '../../design/use-text-space';
 import { FormTextField } from '../../forms/form-text-field';
 import { useZoneIcon } from './use-zone-icon';
 import type { ZoneControlProps } from './zone-form';
@@ -68,6 +69,7 @@ interface IconOptionsProps {
 
 function IconOptions({ selectedIcon, onSelect }: IconOptionsProps): ReactNode {
   const { colors } = useTheme();
+  const flexBasis = useTextSpace().isNarrow ? '45%' : '30%';
   return (
     <View role="radiogroup" style={styles.options}>
       {ZoneIconSchema.options.map((icon) => (
@@ -77,7 +79,7 @@ function IconOptions({ selectedIcon, onSelect }: IconOptionsProps): ReactNode {
           label={ICON_LABELS[icon]}
           aria-checked={icon === selectedIcon}
           onPress={() => onSelect(icon)}
-          style={[styles.option, { borderColor: icon === selectedIcon ? colors.primary : colors.surface }]}
+          style={[styles.option, { flexBasis, borderColor: icon === selectedIcon ? colors.primary : colors.surface }]}
         >
           <IconTile icon={ZONE_ICONS[icon]} tone="success" />
           <Text variant="labelStrong">{ICON_LABELS[icon]}</Text>
@@ -98,10 +100,9 @@ const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   option: {
     flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     gap: spacing.small,
-    padding: spacing.medium,
+    paddingVertical: spacing.medium,
     borderWidth: 2,
     borderRadius: radius.control,
   },
