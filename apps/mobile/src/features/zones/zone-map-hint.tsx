@@ -23,6 +23,12 @@ export function ZoneMapHint({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.medium, rowGap: spacing.small },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.medium,
+    rowGap: spacing.small,
+  },
   hint: { flexGrow: 1, flexBasis: 160 },
 });
