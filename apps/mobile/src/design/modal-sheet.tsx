@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHideModalBackground } from './modal-background';
 import { Text } from './text';
 import { spacing } from './tokens';
 import { useBackButton } from './use-back-button';
@@ -31,6 +32,7 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
   const { height: windowHeight } = useWindowDimensions();
   const sheetStyles = useSheetStyles();
   useBackButton(onClose);
+  useHideModalBackground();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (

@@ -2,6 +2,7 @@ import { PortalHost, PortalProvider } from '@gorhom/portal';
 import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider, type Theme as NavigationTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { ModalBackground } from '../design/modal-background';
 import { ScrollScreen } from '../design/screen';
 import { useTheme, type Theme } from '../design/theme';
 import { ToastProvider } from '../design/toast';
@@ -37,7 +38,11 @@ export function RootLayout(): ReactNode {
       <StatusBar style="auto" />
       <ToastProvider>
         <PortalProvider shouldAddRootHost={false}>
-          {isSessionRestored && <RootStack />}
+          {isSessionRestored && (
+            <ModalBackground>
+              <RootStack />
+            </ModalBackground>
+          )}
           {hasRestoreFailed && (
             <ScrollScreen>
               <ErrorState
