@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { DISABLED_FEATURES_ARGUMENT } from './fixtures/disabled-features';
 import { FAKE_MEDIA_ARGUMENTS } from './fixtures/fake-media-arguments';
 import { findChromium } from './fixtures/find-chromium';
 
@@ -29,6 +30,7 @@ export default defineConfig({
         '--use-angle=swiftshader-webgl',
         '--enable-unsafe-swiftshader',
         '--font-render-hinting=none',
+        DISABLED_FEATURES_ARGUMENT,
         ...FAKE_MEDIA_ARGUMENTS,
       ],
     },
