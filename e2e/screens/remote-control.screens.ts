@@ -1,5 +1,5 @@
 import { COMMAND_TIMEOUT_MS } from '@family-safety/contract/commands';
-import { ALL_WEEKDAYS } from '@family-safety/contract/time';
+import { ALL_WEEKDAYS, SECOND_MS } from '@family-safety/contract/time';
 import { renderScene } from '@family-safety/dev-server/demo/render-scene';
 import { powerOffWatch, sendCommand, takePhoto } from '@family-safety/server/test/remote-control';
 import { addFamilyMember, createFamilyWithWatch, disconnectWatch } from '@family-safety/server/test/scenarios';
@@ -56,6 +56,8 @@ test('commands', async ({ server, openApp, advanceTime }) => {
 
   await family.watch.connect();
   await disconnectWatch(family);
+  // Commands are ordered by `createdAt`.
+  await advanceTime(SECOND_MS);
   await pressButton(page, 'Ring watch');
   await captureWhenVisible(page, 'Queued.', 'remote-queued');
   await advanceTime(COMMAND_TIMEOUT_MS);
@@ -74,7 +76,7 @@ test('Find and the sound warning', async ({ server, openApp }) => {
 
   await admin.post(`${devicePath}/quiet-blocks`, { start: '00:00', end: '23:59', days: ALL_WEEKDAYS, enabled: true });
   await captureWhenVisible(page, 'Quiet hours are on', 'remote-find-quiet');
-  await pressButton(page, /^Close$/);
+  await pressButton(page, /^Done$/);
   await pressButton(page, /Mai/);
   await pressButton(page, 'Remote control');
   await pressButton(page, 'Take photo');

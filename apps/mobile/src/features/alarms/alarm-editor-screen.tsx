@@ -80,6 +80,7 @@ function NextRingLine({ alarm, timeZone }: { alarm: AlarmSchedule; timeZone: str
   const now = useNow();
   const occurrence = findNextAlarm({ alarms: [alarm], timeZone }, now);
   if (!occurrence) return <StatusLine icon={AlarmClockOff} tone="neutral" text="This alarm won't ring" />;
-  const text = `Next rings at ${formatUpcomingTime(occurrence.ringsAt, now, formatter)}`;
+  const isToday = formatter.getCalendarDate(occurrence.ringsAt) === formatter.getCalendarDate(now);
+  const text = `${isToday ? 'Rings today' : 'Next rings'} at ${formatUpcomingTime(occurrence.ringsAt, now, formatter)}`;
   return <StatusLine icon={AlarmClock} tone="primary" text={text} />;
 }

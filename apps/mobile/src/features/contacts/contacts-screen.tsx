@@ -71,13 +71,12 @@ function ContactList({
 
   function renderContact(contact: Contact): ReactNode {
     const isOverLimit = contacts.indexOf(contact) >= maxContacts;
-    const unbreakablePhone = formatPhoneNumber(contact.phone).replaceAll(' ', '\u00A0');
     return (
       <ListRow
         key={contact.id}
         leading={<Avatar name={contact.name} colorIndex={contacts.indexOf(contact)} size={40} />}
         title={contact.name}
-        subtitle={[isOverLimit && 'Not in the phone book', contact.relation, unbreakablePhone]
+        subtitle={[isOverLimit && 'Not in the phone book', contact.relation, formatPhoneNumber(contact.phone)]
           .filter(Boolean)
           .join(' · ')}
         onPress={canEdit ? () => router.push(`/devices/${device.id}/contacts/${contact.id}`) : undefined}

@@ -44,7 +44,7 @@ const MESSAGES: Record<RemoteCommandType, Record<VisibleStatus, string | null>> 
   },
   photo: {
     ...COMMON_MESSAGES,
-    sent: 'Sent. The watch is taking a photo…',
+    sent: 'Sent. Waiting for the photo…',
     done: 'Done. The photo has arrived.',
     failed: "The watch couldn't send a photo. Try again.",
   },

@@ -42,7 +42,7 @@ function FindSheet({ device, onClose }: DeviceProps & { onClose: () => void }): 
         isDisabled={!command.canSend}
         onPress={command.sendCommand}
       />
-      <Button variant="secondary" label="Close" onPress={onClose} />
+      <Button variant="secondary" label="Done" onPress={onClose} />
     </ModalSheet>
   );
 }

@@ -86,6 +86,14 @@ describe('alarms', () => {
     expect(screen.getByText("Times are Mai's local time, now 10:24")).toBeOnTheScreen();
   });
 
+  test('the editor says when the edited alarm rings next', async () => {
+    await openScreen(`${ALARMS_URL}/${buildAlarm().id}`, { alarms: [buildAlarm()] });
+
+    await pickTime('Alarm time', '10:00');
+
+    expect(screen.getByText('Next rings at 10:00 on Thursday')).toBeOnTheScreen();
+  });
+
   test('an alarm without a day is refused', async () => {
     const { user } = await openScreen(`${ALARMS_URL}/${buildAlarm().id}`, { alarms: [buildAlarm({ days: [2] })] });
 
