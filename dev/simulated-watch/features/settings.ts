@@ -1,4 +1,4 @@
-import { isQuietAt } from '@family-safety/contract/quiet-hours';
+import { isQuietInstant } from '@family-safety/contract/quiet-hours';
 import { MINUTE_MS } from '@family-safety/contract/time';
 import type { SettingsDocument } from '@family-safety/contract/watch-settings';
 import type { StoreApi } from 'zustand/vanilla';
@@ -30,7 +30,7 @@ export function attachSettings(core: WatchCore, { locations }: { locations: Loca
   });
 
   function updateQuietState(): void {
-    const isQuiet = isQuietAt(store.getState(), new Date());
+    const isQuiet = isQuietInstant(store.getState(), new Date());
     if (isQuiet !== store.getState().isQuiet) store.setState({ isQuiet });
   }
 

@@ -7,7 +7,7 @@ import {
   weekdaysArbitrary,
   wholeHourArbitrary,
 } from '../test/schedule-arbitraries';
-import { findQuietEnd, isQuietAt, type QuietBlockInput } from './quiet-hours';
+import { findQuietEnd, isQuietInstant, type QuietBlockInput } from './quiet-hours';
 import { ALL_WEEKDAYS } from './time';
 
 function buildSchedule(blockFields: Partial<QuietBlockInput>[], timeZone = 'Europe/London') {
@@ -16,7 +16,7 @@ function buildSchedule(blockFields: Partial<QuietBlockInput>[], timeZone = 'Euro
 }
 
 test('a disabled block is not quiet', () => {
-  expect(isQuietAt(buildSchedule([{ enabled: false }]), new Date('2027-01-12T10:00Z'))).toBe(false);
+  expect(isQuietInstant(buildSchedule([{ enabled: false }]), new Date('2027-01-12T10:00Z'))).toBe(false);
 });
 
 test.for([
@@ -25,7 +25,7 @@ test.for([
 ] as const)("a block applies in the watch's time zone: %s is %s", ([timeZone, isExpectedQuiet]) => {
   const schedule = buildSchedule([{ start: '07:45', end: '11:30' }], timeZone);
 
-  expect(isQuietAt(schedule, new Date('2027-01-12T10:24+07:00'))).toBe(isExpectedQuiet);
+  expect(isQuietInstant(schedule, new Date('2027-01-12T10:24+07:00'))).toBe(isExpectedQuiet);
 });
 
 test('adjoining blocks form one quiet period', () => {
@@ -66,8 +66,8 @@ test('a quiet period ends at the first later hour that is not quiet', () => {
       timeZoneArbitrary,
       (blocks, now, timeZone) => {
         const schedule = buildSchedule(blocks, timeZone);
-        fc.pre(isQuietAt(schedule, now));
-        const expectedEnd = listHoursOfWeekAfter(now).find((instant) => !isQuietAt(schedule, instant));
+        fc.pre(isQuietInstant(schedule, now));
+        const expectedEnd = listHoursOfWeekAfter(now).find((instant) => !isQuietInstant(schedule, instant));
 
         expect(findQuietEnd(schedule, now)).toEqual(expectedEnd ?? null);
       },

@@ -45,7 +45,7 @@ export function isQuietWeekTime(quietBlocks: QuietBlockInput[], weekTime: WeekTi
   );
 }
 
-export function isQuietAt({ quietBlocks, timeZone }: QuietSchedule, instant: Date): boolean {
+export function isQuietInstant({ quietBlocks, timeZone }: QuietSchedule, instant: Date): boolean {
   return isQuietWeekTime(quietBlocks, convertToWeekTime(getWallClockTime(instant, timeZone)));
 }
 

@@ -1,4 +1,4 @@
-import { findQuietEnd, isQuietAt } from '@family-safety/contract/quiet-hours';
+import { findQuietEnd, isQuietInstant } from '@family-safety/contract/quiet-hours';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
 import { Chip } from '../../design/chip';
@@ -13,7 +13,7 @@ export function QuietChip({ device }: DeviceProps): ReactNode {
   const { currentData: settings } = useGetWatchSettingsQuery(device.id);
   const formatter = useDateFormatter(device.timeZone);
   const now = useNow();
-  if (!settings || !isQuietAt(settings, now)) return null;
+  if (!settings || !isQuietInstant(settings, now)) return null;
 
   const endsAt = findQuietEnd(settings, now);
   const text = endsAt ? `Quiet until ${formatUpcomingTime(endsAt, now, formatter)}` : 'Always quiet';

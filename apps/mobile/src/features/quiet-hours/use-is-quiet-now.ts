@@ -1,5 +1,5 @@
 import type { Device } from '@family-safety/contract/devices';
-import { isQuietAt } from '@family-safety/contract/quiet-hours';
+import { isQuietInstant } from '@family-safety/contract/quiet-hours';
 import { useNow } from '../../formatting/use-now';
 import { useGetWatchSettingsQuery } from '../watch-settings/watch-settings.api';
 
@@ -7,5 +7,5 @@ import { useGetWatchSettingsQuery } from '../watch-settings/watch-settings.api';
 export function useIsQuietNow(device: Device): boolean {
   const { currentData: settings } = useGetWatchSettingsQuery(device.id);
   const now = useNow();
-  return settings !== undefined && isQuietAt(settings, now);
+  return settings !== undefined && isQuietInstant(settings, now);
 }
