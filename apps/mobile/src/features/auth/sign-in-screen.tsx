@@ -28,7 +28,7 @@ export function SignInScreen(): ReactNode {
     );
   }
   return (
-    <WelcomeLayout message={isInvited ? `Sign in to join your family. ${CODE_MESSAGE}` : CODE_MESSAGE}>
+    <WelcomeLayout message={isInvited ? `Sign in to join your family.\n${CODE_MESSAGE}` : CODE_MESSAGE}>
       <PendingSignOutBanner />
       <IdentifierForm />
       <FootnoteLink text={`Server: ${formatServerUrl(serverUrl)}`} actionLabel="Change" onPress={openServerAddress} />

@@ -98,6 +98,7 @@ function InviteCode({ inviteCode, expiryText, serverUrl }: InviteCodeProps): Rea
     <Card style={styles.codeCard}>
       <Text
         variant="display"
+        isCentered
         aria-label={`Invite code ${spelledCode}`}
         selectable
         maxFontSizeMultiplier={1.1}
@@ -116,6 +117,6 @@ function InviteCode({ inviteCode, expiryText, serverUrl }: InviteCodeProps): Rea
 }
 
 const styles = StyleSheet.create({
-  codeCard: { alignItems: 'center', gap: spacing.tiny, marginBottom: spacing.small },
+  codeCard: { gap: spacing.tiny, marginBottom: spacing.small },
   code: { letterSpacing: 4 },
 });

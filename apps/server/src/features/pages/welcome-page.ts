@@ -23,7 +23,7 @@ const renderContent = Handlebars.compile<{
 </section>
 
 <section class="card">
-  <h2>Or type {{#if inviteCode}}these{{else}}this{{/if}} into the app</h2>
+  <h2>Or type it in the app</h2>
   <dl>
     <dt>Server address</dt>
     <dd class="value">{{serverAddress}}</dd>
