@@ -9,8 +9,7 @@ import { buildPage, formatSequenceCursor } from '../../database/build-page';
 import { runTransaction, type Database } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
 import { listFamilyDeviceRows } from '../devices/devices.queries';
-import type { MembershipRow } from '../family/family.tables';
-import { listNewestMessages } from './messages.queries';
+import { listLastMessages, listNewestMessages } from './messages.queries';
 import { postMessage, postVoiceMessage, type ChatDependencies, type VoiceUpload } from './post-message.service';
 import { advanceReadMarker, countUnreadMessages } from './read-markers.queries';
 import { serializeMessage } from './serialize-message';
@@ -45,17 +44,20 @@ export async function listMessages(
   return buildPage(rows, MESSAGE_PAGE_SIZE, serializeMessage, formatSequenceCursor);
 }
 
-async function loadThread(database: Database, membership: MembershipRow, deviceId: string): Promise<Thread> {
-  const [lastMessage] = await listNewestMessages(database, { deviceId }, 1);
-  const unreadCount = await countUnreadMessages(database, membership, deviceId);
-  return { deviceId, lastMessage: lastMessage ? serializeMessage(lastMessage) : null, unreadCount };
-}
-
 export async function listThreads(database: Database, userId: string): Promise<Thread[]> {
   const membership = await requireFamilyPermission(database, userId, 'chat');
   const devices = await listFamilyDeviceRows(database, membership.familyId);
-  const boundDevices = devices.filter(({ bindState }) => bindState === 'bound');
-  return Promise.all(boundDevices.map(({ id }) => loadThread(database, membership, id)));
+  const deviceIds = devices.filter(({ bindState }) => bindState === 'bound').map(({ id }) => id);
+  const lastMessages = await listLastMessages(database, deviceIds);
+  const unreadCounts = await countUnreadMessages(database, membership, deviceIds);
+  return deviceIds.map((deviceId) => {
+    const lastMessage = lastMessages.find((message) => message.deviceId === deviceId);
+    return {
+      deviceId,
+      lastMessage: lastMessage ? serializeMessage(lastMessage) : null,
+      unreadCount: unreadCounts.get(deviceId) ?? 0,
+    };
+  });
 }
 
 export function markThreadRead(database: Database, request: DeviceRequest, sequence: number): Promise<void> {

@@ -43,6 +43,14 @@ export function listNewestMessages(
     .limit(rowCount);
 }
 
+/** Returns the newest message of each device that has one. */
+export function listLastMessages(database: Queryable, deviceIds: string[]): Promise<StoredMessage[]> {
+  return database.select(STORED_MESSAGE_COLUMNS).from(messages).where(sql`
+    (device_id, sequence) IN (
+      SELECT device_id, (SELECT max(sequence) FROM messages WHERE device_id = threads.device_id)
+      FROM unnest(${sql.param(deviceIds)}::uuid[]) AS threads (device_id))`);
+}
+
 /** Returns the undelivered messages that `connectionId` has not been sent, oldest first, and records that it now has. */
 export async function markMessagesSent(
   database: Queryable,
