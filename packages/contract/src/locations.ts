@@ -5,7 +5,7 @@ import { CalendarDateSchema, DAY_MS, MINUTE_MS } from './time';
 /** The retention period of locations and alerts. */
 export const HISTORY_RETENTION_MS = 30 * DAY_MS;
 
-/** A day's history and timeline end after this many points, so that a flooding watch cannot make a read unbounded. */
+/** A day's history ends after this many points, so that a flooding watch cannot make a read unbounded. */
 export const MAX_POINTS_PER_DAY = 30_000;
 
 export const LocationSourceSchema = v.picklist(['gps', 'wifi', 'cell']);

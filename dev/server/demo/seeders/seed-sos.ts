@@ -1,6 +1,6 @@
 import { addMilliseconds, MINUTE_MS } from '@family-safety/contract/time';
 import { insertAlerts } from '@family-safety/server/features/alerts/alerts.queries';
-import { listPoints } from '@family-safety/server/features/locations/history.queries';
+import { listSampledPoints } from '@family-safety/server/features/locations/history.queries';
 import { serializeLocationPoint } from '@family-safety/server/features/locations/serialize-location-point';
 import { DateTime } from 'luxon';
 import type { SeedContext } from '../seed-context';
@@ -20,7 +20,7 @@ export async function seedSos({
 }: SeedContext): Promise<void> {
   if (child?.lastRecordedAt !== null) return;
   const start = DateTime.fromJSDate(now, { zone: child.timeZone }).minus(SOS_AGE).set(SOS_TIME_OF_DAY).toJSDate();
-  const [point] = await listPoints(database, child.deviceId, { start, end: now });
+  const [point] = await listSampledPoints(database, child.deviceId, { start, end: now });
   if (!point) throw new Error(`No demo location: deviceId=${child.deviceId}, start=${start.toISOString()}`);
 
   const { deviceId, recordedAt: pressedAt } = point;

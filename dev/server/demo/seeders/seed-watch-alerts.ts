@@ -6,7 +6,7 @@ import { serializeAlertLocation } from '@family-safety/server/features/alerts/al
 import { listAlerts } from '@family-safety/server/features/alerts/alerts.service';
 import { raiseAlerts, type NewAlert } from '@family-safety/server/features/alerts/raise-alerts';
 import { OFFLINE_ALERT_DELAY_MS } from '@family-safety/server/features/device-status/offline-alerts.service';
-import { listPoints } from '@family-safety/server/features/locations/history.queries';
+import { listSampledPoints } from '@family-safety/server/features/locations/history.queries';
 import type { LocationPointRow } from '@family-safety/server/features/locations/locations.tables';
 import { PLACE_NAMES } from '@family-safety/simulated-watch/town';
 import { DateTime } from 'luxon';
@@ -72,7 +72,7 @@ async function reportRemoval({ client }: SeededChild, removedAt: Date): Promise<
 async function seedChildAlerts({ server, familyId, adminUserId, now }: SeedContext, child: SeededChild): Promise<void> {
   const { database, jobs } = server;
   const { deviceId, timeZone, profile } = child;
-  const points = await listPoints(database, deviceId, { start: addMilliseconds(now, -7 * DAY_MS), end: now });
+  const points = await listSampledPoints(database, deviceId, { start: addMilliseconds(now, -7 * DAY_MS), end: now });
   const history = { familyId, deviceId, points };
   const { items: zoneAlerts } = await listAlerts(database, { userId: adminUserId, deviceId }, now);
   const alerts = [...buildOfflineAlerts(history), ...buildMissedAlerts(history, zoneAlerts)];

@@ -10,17 +10,20 @@ const MAX_STREET_DISTANCE_M = 150;
 
 type NearbyNames = Record<'placeName' | 'streetName', string | null>;
 
-/** Finds the smallest place that contains `position`, and the nearest street. */
+/** Finds the smallest place that contains `position`, and the nearest street. Prepared, because it runs for each stay. */
 export async function findNearbyNames(database: Queryable, position: Coordinates): Promise<NearbyNames> {
-  const point = sql`${formatMercatorPoint(position)}::point`;
-  const { rows } = await database.execute<NearbyNames>(sql`
-    SELECT
-      (SELECT name FROM places
-       -- The index serves the overlap operator, but not containment of a point.
-       WHERE outline && polygon(box(${point})) AND outline @> ${point}
-       ORDER BY area(box(outline)) LIMIT 1) AS "placeName",
-      (SELECT name FROM (SELECT name, position <-> ${point} AS distance FROM street_points ORDER BY distance LIMIT 1) AS nearest
-       WHERE distance <= ${convertToMercatorDistance(MAX_STREET_DISTANCE_M, position.lat)}) AS "streetName"`);
+  const { rows } = await database.$client.query<NearbyNames>({
+    name: 'find_nearby_names',
+    text: `
+      SELECT
+        (SELECT name FROM places
+         -- The index serves the overlap operator, but not containment of a point.
+         WHERE outline && polygon(box($1::point)) AND outline @> $1::point
+         ORDER BY area(box(outline)) LIMIT 1) AS "placeName",
+        (SELECT name FROM (SELECT name, position <-> $1::point AS distance FROM street_points ORDER BY distance LIMIT 1) AS nearest
+         WHERE distance <= $2) AS "streetName"`,
+    values: [formatMercatorPoint(position), convertToMercatorDistance(MAX_STREET_DISTANCE_M, position.lat)],
+  });
   return getSingleRow(rows);
 }
 

@@ -5,6 +5,8 @@ import { expect } from 'vitest';
 import { buildPosition } from '../../../test/factories';
 import type { FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
+import { getDayRange } from '../../local-time';
+import { listSampledPoints } from './history.queries';
 import { getHistoryRange } from './locations.service';
 import { locationPoints, type LocationPointRow } from './locations.tables';
 import { serializeLocationPoint } from './serialize-location-point';
@@ -52,6 +54,16 @@ test("a day's history has at most 30,000 points", async ({ server, family }) => 
     FROM generate_series(0, ${MAX_POINTS_PER_DAY}::int) AS n`);
 
   expect(await listDayPoints(family)).toHaveLength(MAX_POINTS_PER_DAY);
+});
+
+test('sampling keeps the most accurate point of each 20 seconds', async ({ server, family }) => {
+  await family.watch.reportLocation({ t: '2027-01-11T03:00:00Z', acc: 900 });
+  await family.watch.reportLocation({ t: '2027-01-11T03:00:19Z', acc: 10 });
+  await family.watch.reportLocation({ t: '2027-01-11T03:00:20Z', acc: 30 });
+
+  const points = await listSampledPoints(server.database, family.deviceId, getDayRange('2027-01-11', 'UTC'));
+
+  expect(points.map((point) => point.accuracyM)).toEqual([10, 30]);
 });
 
 test("the oldest day's history starts at the retention cutoff", () => {

@@ -1,5 +1,5 @@
 import { interpolateCoordinates } from '@family-safety/contract/geometry';
-import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
+import { MINUTE_MS } from '@family-safety/contract/time';
 import {
   calculateCertainDistanceM,
   calculateElapsedMs,
@@ -15,9 +15,6 @@ const MIN_ABSENCE_MS = 3 * MINUTE_MS;
 
 /** Noise does not reach this far, so a point beyond it ends a stay at once. */
 const MAX_NOISE_DISTANCE_M = 500;
-
-/** Each search for a stay reads minutes of points, so one from every point would be quadratic in the report rate. */
-const MIN_SEARCH_INTERVAL_MS = 15 * SECOND_MS;
 
 /** A stay, or one point of a trip. */
 export interface Waypoint extends PositionEstimate {
@@ -56,31 +53,19 @@ function growCluster(track: TrackPoint[], firstPoint: TrackPoint, firstIndex: nu
   return cluster;
 }
 
-/** Returns the stay that starts with `firstPoint`, which is at `firstIndex`, or null if the child moved on. */
-function findStay(track: TrackPoint[], firstPoint: TrackPoint, firstIndex: number): Cluster | null {
-  const cluster = growCluster(track, firstPoint, firstIndex);
-  const isWholeTrack = firstIndex === 0 && cluster.lastIndex === track.length - 1;
-  return isWholeTrack || calculateElapsedMs(firstPoint, cluster.lastPoint) >= MIN_STAY_DURATION_MS ? cluster : null;
-}
-
-function buildWaypoint(firstPoint: TrackPoint, stay: Cluster | null): Waypoint {
-  const { lat, lng, accuracyM } = stay?.center ?? firstPoint;
-  const { recordedAt: departedAt } = stay?.lastPoint ?? firstPoint;
-  return { lat, lng, accuracyM, isStay: stay !== null, arrivedAt: firstPoint.recordedAt, departedAt };
-}
-
 /** Replaces the points of each stay in `track` with one waypoint at their center. */
 export function findWaypoints(track: TrackPoint[]): Waypoint[] {
   const waypoints: Waypoint[] = [];
-  let lastStayIndex = -1;
-  let lastSearchPoint: TrackPoint | undefined;
+  let lastUsedIndex = -1;
   for (const [index, point] of track.entries()) {
-    if (index <= lastStayIndex) continue;
-    const isSearchDue = !lastSearchPoint || calculateElapsedMs(lastSearchPoint, point) >= MIN_SEARCH_INTERVAL_MS;
-    const stay = isSearchDue ? findStay(track, point, index) : null;
-    if (isSearchDue) lastSearchPoint = point;
-    if (stay) lastStayIndex = stay.lastIndex;
-    waypoints.push(buildWaypoint(point, stay));
+    if (index <= lastUsedIndex) continue;
+    const cluster = growCluster(track, point, index);
+    const isWholeTrack = index === 0 && cluster.lastIndex === track.length - 1;
+    const isStay = isWholeTrack || calculateElapsedMs(point, cluster.lastPoint) >= MIN_STAY_DURATION_MS;
+    const { lat, lng, accuracyM } = isStay ? cluster.center : point;
+    const lastPoint = isStay ? cluster.lastPoint : point;
+    waypoints.push({ lat, lng, accuracyM, isStay, arrivedAt: point.recordedAt, departedAt: lastPoint.recordedAt });
+    lastUsedIndex = isStay ? cluster.lastIndex : index;
   }
   return waypoints;
 }

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@family-safety/contract/time';
 import type { TimelineSegment } from '@family-safety/contract/timeline';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
 import type { DeviceReadDependencies } from '../devices/devices.service';
-import { listTrackPoints } from '../locations/history.queries';
+import { listSampledPoints } from '../locations/history.queries';
 import { getHistoryRange } from '../locations/locations.service';
 import { listZoneRows } from '../zones/zones.queries';
 import type { SafeZoneRow } from '../zones/zones.tables';
@@ -25,7 +25,7 @@ export async function getTimeline(
 ): Promise<TimelineSegment[]> {
   const device = await requireDevicePermission(database, request, 'view');
   const [points, zones] = await Promise.all([
-    listTrackPoints(database, device.id, getHistoryRange(date, device.timeZone, now)),
+    listSampledPoints(database, device.id, getHistoryRange(date, device.timeZone, now)),
     listZoneRows(database, [device.id]),
   ]);
   return Promise.all(
