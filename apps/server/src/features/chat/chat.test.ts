@@ -4,7 +4,7 @@ import { SECOND_MS } from '@family-safety/contract/time';
 import { describe, expect } from 'vitest';
 import { buildTextInput, listMessages, sendText } from '../../../test/chat';
 import { listPushes, registerPushToken, waitForPush, waitForPushJobs } from '../../../test/push';
-import { addFamilyMember, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
+import { addFamilyMember, bindWatch, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import type { TestServer } from '../../../test/test-server';
 import type { TestUser } from '../../../test/test-user';
@@ -122,6 +122,18 @@ describe('unread counts', () => {
     await sendText(family);
 
     expect(await getUnreadCount(family.admin)).toBe(0);
+  });
+
+  test("each watch's thread has its own count and last message", async ({ server, family }) => {
+    const sibling = await bindWatch(server, family.admin);
+    await family.watch.client.send({ type: 'chat', body: 'Hi' });
+    await sibling.watch.client.send({ type: 'chat', body: 'At school' });
+    await family.watch.client.send({ type: 'chat', body: 'On my way' });
+
+    expect(await family.admin.list('/v1/threads')).toMatchObject([
+      { deviceId: family.deviceId, unreadCount: 2, lastMessage: { body: 'On my way' } },
+      { deviceId: sibling.deviceId, unreadCount: 1, lastMessage: { body: 'At school' } },
+    ]);
   });
 
   test("reading clears only the reader's count", async ({ server, family }) => {
