@@ -2,6 +2,7 @@ import type { ChatEvent } from '@family-safety/contract/chat';
 import type { CommandType } from '@family-safety/contract/commands';
 import type { Downlink, WatchCommand, WatchEvent } from '@family-safety/contract/watch-protocol';
 import pLimit from 'p-limit';
+import { deriveShortId } from '../../features/devices/watch-identity';
 import type { WatchConnection } from '../watch-connection';
 import type { CommandOutcome, CommandQueue } from './command-queue';
 import { encodeErasureCommands, encodePoints } from './encode-settings';
@@ -53,7 +54,7 @@ export class DownlinkSender {
       case 'bind':
         // Nothing depends on this echo. If it were awaited and missing, it would consume that of the first chat message.
         if (command.code) encodeTextCommands(command.code).forEach(writeCommand);
-        return;
+        return this.erasePreviousFamilyData();
       case 'sync_settings':
         return this.acknowledgeCommand(command.id, await settingsSender.sendSettings(command.settings));
       case 'photo':
@@ -99,6 +100,13 @@ export class DownlinkSender {
     if (contents && (await commands.send(contents)) === 'accepted') {
       await connection.receive({ type: 'chat_receipt', messageId: message.messageId, status: 'delivered' });
     }
+  }
+
+  /** A new bind request can precede the connection at which the watch would have been erased. */
+  private async erasePreviousFamilyData(): Promise<void> {
+    const { connection, writeCommand } = this.channel;
+    const needsErasure = await this.dependencies.hasPendingErasure(deriveShortId(connection.identity.imei));
+    if (needsErasure && !connection.watch) encodeErasureCommands().forEach(writeCommand);
   }
 
   /** The connection closes next, so no command can wait for an echo. */

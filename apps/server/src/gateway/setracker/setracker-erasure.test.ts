@@ -96,6 +96,14 @@ test('a new bind request takes precedence over a pending erasure', async ({ serv
   expect(await family.watch.takeBindCode()).toMatch(/^\d{6}$/);
 });
 
+test('a watch that next connects for another family is erased before it is bound', async ({ server, family }) => {
+  await unbindOfflineWatch(family);
+
+  await requestBinding(server, {}, family.watch);
+
+  expect(await family.watch.takeFrame('FLOWER')).toBe('FLOWER,0');
+});
+
 test('a pending erasure is deleted after 30 days', async ({ server, family }) => {
   await unbindOfflineWatch(family);
 
