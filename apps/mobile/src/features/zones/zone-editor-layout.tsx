@@ -59,6 +59,7 @@ interface MapHeaderProps {
 
 /** Collapses to the height of its buttons as the keyboard opens. The map keeps its size, and the panel covers it. */
 function MapHeader({ renderMap, action }: MapHeaderProps): ReactNode {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const { progress: keyboardProgress } = useReanimatedKeyboardAnimation();
@@ -74,7 +75,7 @@ function MapHeader({ renderMap, action }: MapHeaderProps): ReactNode {
         <BackButton />
         {action}
       </View>
-      <View style={{ height: expandedHeight + radius.sheet }}>
+      <View style={{ height: expandedHeight + radius.sheet, backgroundColor: colors.surfaceMuted }}>
         {renderMap({ top: insets.top, bottom: radius.sheet })}
       </View>
     </Animated.View>

@@ -1,6 +1,7 @@
 import type { SafeZone } from '@family-safety/contract/zones';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../design/theme';
 import { radius } from '../../design/tokens';
 import { calculateBounds } from '../../platform/map-geometry';
 import { usePlatformServices } from '../../platform/platform-services';
@@ -18,11 +19,12 @@ const PADDING = { top: 40, bottom: 0 };
 /** Every zone and the child. It renders nothing without a map or a zone. */
 export function ZonesOverviewMap({ device, zones }: DeviceProps & { zones: SafeZone[] }): ReactNode {
   const { map } = usePlatformServices();
+  const { colors } = useTheme();
   const [firstZone, ...otherZones] = zones;
   if (!map || !firstZone) return null;
 
   return (
-    <View style={styles.map}>
+    <View style={[styles.map, { backgroundColor: colors.surfaceMuted }]}>
       <map.View
         label={`Map of ${device.childName}'s safe zones`}
         bounds={calculateBounds([firstZone, ...otherZones])}
