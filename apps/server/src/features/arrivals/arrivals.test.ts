@@ -22,13 +22,13 @@ function buildTimestamp({ clock }: TestServer, timeOfDay: string, dayOffset = 0)
   return new Date(`${date}T${timeOfDay}+07:00`).toISOString();
 }
 
-function advanceTo(server: TestServer, timeOfDay: string, dayOffset = 0) {
+function advanceToLocalTime(server: TestServer, timeOfDay: string, dayOffset = 0) {
   return server.clock.advance(Date.parse(buildTimestamp(server, timeOfDay, dayOffset)) - server.clock.now().getTime());
 }
 
 /** Advances to 07:44 on the next day, and creates School with a deadline of 07:45. */
 async function createSchool(server: TestServer, family: FamilyWithWatch, input: Partial<ZoneRequestBody> = {}) {
-  await advanceTo(server, '07:44', 1);
+  await advanceToLocalTime(server, '07:44', 1);
   return createZone(family, { arrivalDeadline: '07:45', ...input });
 }
 
@@ -38,7 +38,7 @@ describe('at the deadline', () => {
     await createZone(family, { name: 'Home', ...HOME });
     await family.watch.reportLocation(HOME);
 
-    await advanceTo(server, '07:45');
+    await advanceToLocalTime(server, '07:45');
 
     expect(await listAlerts(family)).toMatchObject([
       {
@@ -68,7 +68,7 @@ describe('at the deadline', () => {
     await createSchool(server, family);
     await family.watch.reportLocation(SCHOOL);
 
-    await advanceTo(server, '07:45');
+    await advanceToLocalTime(server, '07:45');
 
     expect(await listAlerts(family)).toEqual([]);
   });
@@ -77,7 +77,7 @@ describe('at the deadline', () => {
     await createSchool(server, family);
     await family.watch.reportLocation({ ...SCHOOL, t: buildTimestamp(server, '07:20') });
 
-    await advanceTo(server, '07:45');
+    await advanceToLocalTime(server, '07:45');
 
     expect(await listAlerts(family)).toEqual([]);
   });
@@ -86,7 +86,7 @@ describe('at the deadline', () => {
     await createSchool(server, family);
     await family.watch.reportLocation({ ...SCHOOL, t: buildTimestamp(server, '14:00', -1) });
 
-    await advanceTo(server, '07:45');
+    await advanceToLocalTime(server, '07:45');
 
     expect(await listAlerts(family)).toMatchObject([{ type: 'arrival_missed', payload: { isReporting: false } }]);
   });
@@ -94,7 +94,7 @@ describe('at the deadline', () => {
   test('a missed deadline requests a new location', async ({ server, family }) => {
     await createSchool(server, family);
 
-    await advanceTo(server, '07:45');
+    await advanceToLocalTime(server, '07:45');
 
     expect(await family.watch.takeCommand('locate')).toMatchObject({ cmd: 'locate' });
   });
@@ -103,7 +103,7 @@ describe('at the deadline', () => {
     await createSchool(server, family);
 
     await advanceUptime(server, 5 * MINUTE_MS);
-    await advanceTo(server, '07:45', 1);
+    await advanceToLocalTime(server, '07:45', 1);
 
     expect(await listAlertTypes(family)).toEqual(['arrival_missed', 'arrival_missed']);
   });
@@ -172,8 +172,8 @@ describe('a change', () => {
     await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, {
       arrivalPausedUntil: expectedDeadline.slice(0, 10),
     });
-    await advanceTo(server, '07:45');
-    await advanceTo(server, '07:45', 1);
+    await advanceToLocalTime(server, '07:45');
+    await advanceToLocalTime(server, '07:45', 1);
 
     expect(await listAlerts(family)).toMatchObject([{ occurredAt: expectedDeadline }]);
   });
@@ -186,7 +186,7 @@ describe('a change', () => {
     const zone = await createSchool(server, family);
 
     await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, { arrivalDeadline: null });
-    await advanceTo(server, '07:45');
+    await advanceToLocalTime(server, '07:45');
 
     expect(await listAlerts(family)).toEqual([]);
   });
@@ -195,7 +195,7 @@ describe('a change', () => {
     await createSchool(server, family);
 
     await family.admin.patch(family.devicePath, { timeZone: 'Asia/Dhaka' });
-    await advanceTo(server, '07:45');
+    await advanceToLocalTime(server, '07:45');
     await server.clock.advance(HOUR_MS);
 
     expect(await listAlerts(family)).toMatchObject([{ occurredAt: buildTimestamp(server, '08:45') }]);
@@ -205,7 +205,7 @@ describe('a change', () => {
 describe('after server downtime', () => {
   test('a deadline that passed is checked', async ({ server, family }) => {
     await createSchool(server, family);
-    await advanceTo(server, '08:30');
+    await advanceToLocalTime(server, '08:30');
 
     await advanceUptime(server, RECONNECT_GRACE_PERIOD_MS);
 
@@ -214,7 +214,7 @@ describe('after server downtime', () => {
 
   test('a backlog that shows the child inside at the deadline prevents the alert', async ({ server, family }) => {
     await createSchool(server, family, ALERTS_OFF);
-    await advanceTo(server, '08:30');
+    await advanceToLocalTime(server, '08:30');
 
     await family.watch.reportLocation({ ...SCHOOL, t: buildTimestamp(server, '07:44') });
     await family.watch.reportLocation({ ...HOME, t: buildTimestamp(server, '08:20') });
@@ -225,7 +225,7 @@ describe('after server downtime', () => {
 
   test('the deadlines of earlier days raise no alert', async ({ server, family }) => {
     await createSchool(server, family);
-    await advanceTo(server, '08:30', 2);
+    await advanceToLocalTime(server, '08:30', 2);
 
     await advanceUptime(server, RECONNECT_GRACE_PERIOD_MS + MINUTE_MS);
 
