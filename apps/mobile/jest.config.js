@@ -59,9 +59,9 @@ function buildProject({ watchPlugins: _watchPlugins, ...preset }) {
 
 module.exports = {
   projects: [iosPreset, androidPreset].map(buildProject),
-  // With an empty cache, the first test of a run includes the Babel transform of the whole app.
-  testTimeout: 300_000,
+  // With an empty cache, the first test of a run includes the Babel transform of the whole app, at low priority.
+  testTimeout: 600_000,
   // The default leaves one core idle.
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '1500MB',
+  workerIdleMemoryLimit: '1GB',
 };

@@ -14,5 +14,6 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 // React captures a stack trace for every element. Jest raises the limit from Node's 10 frames to 100.
 Error.stackTraceLimit = 10;
 
-// The preset's `performance.now` is a mock function, which would record each of React's millions of calls.
-performance.now = Date.now;
+// React keeps the preset's `performance`, whose `now` records every call and ignores the fake clock. In real time,
+// React would also renew its allowance of 10,000 stack traces every second.
+performance.now = () => Date.now();
