@@ -49,7 +49,7 @@ export async function startSeaweedFs(): Promise<{ settings: S3Settings; stop: ()
   await once(weedProcess, 'spawn');
   const exited = once(weedProcess, 'exit');
 
-  async function stop(): Promise<void> {
+  async function stopProcess(): Promise<void> {
     weedProcess.kill('SIGKILL');
     await exited;
     await rm(directory, { recursive: true });
@@ -60,8 +60,8 @@ export async function startSeaweedFs(): Promise<{ settings: S3Settings; stop: ()
   try {
     await vi.waitFor(() => client.createBucket({ Bucket: 'media' }), { timeout: STARTUP_TIMEOUT_MS, interval: 250 });
   } catch (error) {
-    await stop();
+    await stopProcess();
     throw error;
   }
-  return { settings: { ...connection, bucket: 'media' }, stop };
+  return { settings: { ...connection, bucket: 'media' }, stop: stopProcess };
 }

@@ -49,16 +49,16 @@ export async function startServerProcess(
   });
   const closed = once(childProcess, 'close');
 
-  async function stop(signal: NodeJS.Signals): Promise<number | null> {
+  async function stopProcess(signal: NodeJS.Signals): Promise<number | null> {
     childProcess.kill(signal);
     await closed;
     return childProcess.exitCode;
   }
   onTestFinished(async () => {
-    await stop('SIGKILL');
+    await stopProcess('SIGKILL');
   });
 
   const url = `http://127.0.0.1:${environment.PORT}`;
   await waitUntilReady(url);
-  return { url, stop };
+  return { url, stop: stopProcess };
 }

@@ -20,7 +20,7 @@ interface ChildHistory {
   points: LocationPointRow[];
 }
 
-function findLocationAt({ points }: ChildHistory, instant: Date): LocationPoint | null {
+function findLatestLocation({ points }: ChildHistory, instant: Date): LocationPoint | null {
   return serializeAlertLocation(points.findLast(({ recordedAt }) => recordedAt <= instant) ?? null, instant);
 }
 
@@ -50,7 +50,7 @@ function buildMissedAlerts(history: ChildHistory, zoneAlerts: Alert[]): NewAlert
     const payload = {
       zoneId: entry.zoneId,
       zoneName: entry.zoneName,
-      location: findLocationAt(history, addMilliseconds(occurredAt, -MINUTE_MS)),
+      location: findLatestLocation(history, addMilliseconds(occurredAt, -MINUTE_MS)),
       isReporting: true,
       currentZoneName: PLACE_NAMES.home,
       placeName: null,
@@ -60,7 +60,7 @@ function buildMissedAlerts(history: ChildHistory, zoneAlerts: Alert[]): NewAlert
 }
 
 function buildLowBatteryAlert(history: ChildHistory, occurredAt: Date): NewAlert {
-  const payload = { batteryPct: 14, location: findLocationAt(history, occurredAt) };
+  const payload = { batteryPct: 14, location: findLatestLocation(history, occurredAt) };
   return { familyId: history.familyId, deviceId: history.deviceId, occurredAt, type: 'low_battery', payload };
 }
 
