@@ -43,7 +43,7 @@ function SosOverlay({ watch }: WatchProps): ReactNode {
 function SosControls({ watch }: WatchProps): ReactNode {
   const { isBound, isRunning } = useStore(watch.core.store);
   return (
-    <section className="card">
+    <section className="card sos-controls">
       <div>
         <h2>SOS button</h2>
         <p className="muted">If the SOS isn’t through after 30 seconds, the watch calls its SOS contacts.</p>
