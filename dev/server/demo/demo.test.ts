@@ -10,6 +10,9 @@ import { Demo } from './demo';
 import { DEMO_ADMIN, MAI } from './demo-profiles';
 import { DEMO_ROUTES, registerDemoRoutes } from './demo-routes';
 
+/** A Tuesday in the machine's time zone, when both children stay at school. */
+const START_TIME = new Date('2027-01-12T10:24');
+
 const demo = new Demo();
 let server: TestServer;
 let admin: TestUser;
@@ -19,12 +22,12 @@ function startDemo() {
 }
 
 beforeAll(async () => {
-  // A simulated watch reads `Date`. On a Tuesday at 10:24 in the machine's time zone, both children stay at school.
-  vi.setSystemTime(new Date('2027-01-12T10:24'));
   server = await startTestServer({
-    startTime: new Date(),
+    startTime: START_TIME,
     extension: { publicRoutes: DEMO_ROUTES, register: (httpServer) => registerDemoRoutes(httpServer, demo) },
   });
+  // A simulated watch reads `Date`.
+  vi.setSystemTime(START_TIME);
   server.onStop(() => demo.stop());
   await startDemo();
   admin = await signIn(server, DEMO_ADMIN.authId);
