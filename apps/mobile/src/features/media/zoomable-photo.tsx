@@ -84,6 +84,6 @@ export function ZoomablePhoto({ mediaPath, paging, onClose }: ZoomablePhotoProps
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  failure: { padding: spacing.huge },
+  failure: { padding: spacing.large },
   buttons: { flexDirection: 'row', justifyContent: 'center', gap: spacing.huge, padding: spacing.large },
 });

@@ -1,4 +1,5 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Radar from 'lucide-react-native/icons/radar';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -51,14 +52,15 @@ export function SosDetails({ sos }: { sos: Sos }): ReactNode {
   const description = describeSosLocation(sos, useNow());
   const { alert, device } = sos;
   const hasMap = map && device && description;
+  const PlaceholderIcon = description ? MapPin : Radar;
 
   return (
-    <Card style={[styles.card, (hasMap || !description) && styles.cardWithPicture]}>
+    <Card style={styles.card}>
       {hasMap && <SosMap device={device} description={description} />}
-      {!description && !isShort && (
+      {!hasMap && !isShort && (
         <View style={styles.illustration}>
-          <Halo size={128} tone="danger" isPulsing>
-            <Radar size={48} color={colors.danger} />
+          <Halo size={128} tone="danger" isPulsing={!description}>
+            <PlaceholderIcon size={48} color={colors.danger} />
           </Halo>
         </View>
       )}
@@ -79,8 +81,7 @@ export function SosDetails({ sos }: { sos: Sos }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0, overflow: 'hidden' },
-  cardWithPicture: { flexGrow: 1 },
+  card: { flexGrow: 1, padding: 0, gap: 0, overflow: 'hidden' },
   illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: spacing.large },
   facts: { gap: 10, paddingHorizontal: spacing.large, paddingVertical: 14 },
   locationRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
