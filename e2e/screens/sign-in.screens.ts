@@ -93,3 +93,12 @@ test('invitation link', async ({ server, openApp }) => {
   await expect(page.getByText('Sign in to join your family')).toBeVisible();
   await captureScreen(page, 'sign-in-invited');
 });
+
+test('invitation link to another server', async ({ openApp }) => {
+  const serverUrl = 'https://family.example.org.tracker.tran-family.example';
+  const page = await openApp({ path: `/join?${new URLSearchParams({ server: serverUrl })}` });
+  await page.route(`${serverUrl}/**`, (route) => route.abort());
+  await page.getByRole('button', { name: 'Connect' }).click();
+  await expect(page.getByText("We can't reach this server")).toBeVisible();
+  await captureScreen(page, 'sign-in-invited-unreachable');
+});

@@ -35,7 +35,10 @@ export const sessionSlice = createSlice({
       serverUrl: payload,
       credentials: null,
     }),
-    signedIn: (state, { payload }: PayloadAction<Credentials>) => ({ ...state, credentials: payload }),
+    /** Has no effect if the user selected another server while `serverUrl` was issuing the credentials. */
+    signedIn(state, { payload }: PayloadAction<{ serverUrl: string | null; credentials: Credentials }>) {
+      if (payload.serverUrl === state.serverUrl) state.credentials = payload.credentials;
+    },
     signedOut: (state) => ({ ...state, credentials: null }),
     /** Precedes `signedOut` when the user, not the server, ends the session. */
     revocationRequested({ serverUrl, credentials, pendingRevocations }) {

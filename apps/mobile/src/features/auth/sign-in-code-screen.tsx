@@ -22,8 +22,8 @@ import { getErrorCode } from '../../errors/api-error';
 import { ErrorBanner } from '../../errors/error-banner';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { usePlatformServices } from '../../platform/platform-services';
-import { useAppDispatch } from '../../store/hooks';
-import { signedIn } from '../../store/session.slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectServerUrl, signedIn } from '../../store/session.slice';
 import { useCreateSessionMutation } from './auth.api';
 import { CodeField } from './code-field';
 import { NoNetworkBanner } from './no-network-banner';
@@ -42,6 +42,7 @@ export function SignInCodeScreen(): ReactNode {
 function CodeForm({ challenge }: { challenge: PendingChallenge }): ReactNode {
   const { phoneName } = usePlatformServices();
   const dispatch = useAppDispatch();
+  const serverUrl = useAppSelector(selectServerUrl);
   const [createSession] = useCreateSessionMutation();
   const { control, formState, setValue, clearErrors, submit, submitError } = useValidatedForm({
     schema: CodeFormSchema,
@@ -55,7 +56,7 @@ function CodeForm({ challenge }: { challenge: PendingChallenge }): ReactNode {
     try {
       const { token, user } = await createSession({ challengeId: challenge.challengeId, code, phoneName }).unwrap();
       playSuccessHaptic();
-      dispatch(signedIn({ token, userId: user.id }));
+      dispatch(signedIn({ serverUrl, credentials: { token, userId: user.id } }));
     } catch (error) {
       if (getErrorCode(error) === 'sign_in_code_incorrect') setValue('code', '');
       throw error;

@@ -258,6 +258,19 @@ describe('server address', () => {
     expect(server.getRequests(CODES_ROUTE)).toHaveLength(2);
   });
 
+  test("the previous server's late session is dropped", async () => {
+    const session = { token: 'late-token', user: buildUser() };
+    const respondSlowly = () => new Promise((resolve) => setTimeout(() => resolve(session), 10 * SECOND_MS));
+    const { services } = await renderCodeScreen({ responses: { [SESSIONS_ROUTE]: respondSlowly } });
+    await fillField('6-digit code', '123456');
+    await pressButton('Back');
+
+    await changeServer('tran.example.org');
+    await advanceTime(10 * SECOND_MS);
+
+    expect(await readStoredSession(services.secureStorage)).toMatchObject({ credentials: null });
+  });
+
   test('a release build rejects http:// without a request', async () => {
     const { server } = await renderSignIn({ services: { isCleartextAllowed: false } });
 

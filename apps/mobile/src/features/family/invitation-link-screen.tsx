@@ -28,7 +28,7 @@ export function InvitationLinkScreen(): ReactNode {
     const { path, invitation, refusal } = resolveInvitation(parseInvitation(linkParams, isCleartextAllowed), account);
     if (invitation) dispatch(invitationOpened(invitation));
     if (refusal) showToast({ icon: Link2Off, tone: 'warning', ...refusal });
-    router.dismissTo(path, { withAnchor: path === '/sign-in/server' });
+    router.dismissTo(path, { withAnchor: path === '/sign-in/confirm-server' });
   });
 
   useEffect(() => {

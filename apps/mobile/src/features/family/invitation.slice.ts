@@ -6,7 +6,7 @@ export interface Invitation {
   inviteCode?: string;
 }
 
-/** The newest invitation link, from its opening until the user has a family. It only prefills forms. */
+/** The newest invitation link, from its opening until the user has a family. The user confirms each part of it. */
 const initialState: { invitation: Invitation | null } = { invitation: null };
 
 export const invitationSlice = createSlice({

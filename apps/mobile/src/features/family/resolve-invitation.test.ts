@@ -21,9 +21,13 @@ test.each([
   expect(parseInvitation(linkParams, false)).toBeNull();
 });
 
+test('a host with a look-alike letter is invalid', () => {
+  expect(parseInvitation({ server: 'https://f\u0430mily.example.org' }, false)).toBeNull();
+});
+
 test.each([
   ['a signed-out user', '/sign-in', SIGNED_OUT],
-  ['a user without a server', '/sign-in/server', { ...SIGNED_OUT, serverUrl: null }],
+  ['a user without a server', '/sign-in/confirm-server', { ...SIGNED_OUT, serverUrl: null }],
   ['a user without a family', '/family-setup', WITHOUT_FAMILY],
 ])('%s takes the invitation to %s', (_description, expectedPath, account) => {
   expect(resolveInvitation(INVITATION, account)).toEqual({ path: expectedPath, invitation: INVITATION });

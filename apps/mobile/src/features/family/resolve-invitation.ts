@@ -3,6 +3,9 @@ import * as v from 'valibot';
 import { createServerUrlSchema } from '../auth/server-address';
 import type { Invitation } from './invitation.slice';
 
+/** Expo's `URL` has no Punycode, so a host with look-alike letters of another script would read as a familiar one. */
+const PRINTABLE_ASCII_PATTERN = /^[!-~]+$/;
+
 interface AccountState {
   serverUrl: string | null;
   isSignedIn: boolean;
@@ -11,7 +14,7 @@ interface AccountState {
 }
 
 interface InvitationOutcome {
-  path: '/' | '/family-setup' | '/sign-in' | '/sign-in/server';
+  path: '/' | '/family-setup' | '/sign-in' | '/sign-in/confirm-server';
   /** Present if the user can accept the invitation. */
   invitation?: Invitation;
   /** Present if the user cannot. */
@@ -20,7 +23,10 @@ interface InvitationOutcome {
 
 /** Returns null unless `linkParams` has a valid `server` and, if present, a valid `code`. */
 export function parseInvitation(linkParams: unknown, isCleartextAllowed: boolean): Invitation | null {
-  const schema = v.object({ server: createServerUrlSchema(isCleartextAllowed), code: v.optional(InviteCodeSchema) });
+  const schema = v.object({
+    server: v.pipe(createServerUrlSchema(isCleartextAllowed), v.regex(PRINTABLE_ASCII_PATTERN)),
+    code: v.optional(InviteCodeSchema),
+  });
   const { success, output } = v.safeParse(schema, linkParams);
   return success ? { serverUrl: output.server, inviteCode: output.code } : null;
 }
@@ -37,7 +43,7 @@ export function resolveInvitation(invitation: Invitation | null, account: Accoun
     return { path, refusal: { title: "That link doesn't work", message: 'Ask your family for a new one.' } };
 
   const isCurrentServer = invitation.serverUrl === account.serverUrl;
-  if (!account.isSignedIn) return { path: isCurrentServer ? path : '/sign-in/server', invitation };
+  if (!account.isSignedIn) return { path: isCurrentServer ? path : '/sign-in/confirm-server', invitation };
   if (!isCurrentServer)
     return { path, refusal: { title: 'That link is for another server', message: 'To use it, sign out first.' } };
   if (invitation.inviteCode === undefined) return { path };

@@ -1,0 +1,1 @@
+export { ConfirmServerScreen as default } from '../../features/auth/confirm-server-screen';
