@@ -9,8 +9,8 @@ import { respondWithError, withholdResponse } from '../../../test/fake-server';
 import { renderApp } from '../../../test/render-app';
 import { trackRenders } from '../../../test/render-tracker';
 import { pressButton } from '../../../test/user-actions';
-import { LocationCard } from '../devices/location-card';
 import { REFETCH_DEBOUNCE_MS } from '../history/use-refetch-on-new-location';
+import { LocationCard } from './location-card';
 
 const MAI = buildDevice();
 const BAO = buildDevice({ id: buildId(2), childName: 'Bảo' });

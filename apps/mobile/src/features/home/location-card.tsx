@@ -7,21 +7,20 @@ import { useTheme } from '../../design/theme';
 import { radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
 import { usePlatformServices } from '../../platform/platform-services';
+import { ChildAvatar } from '../devices/child-avatar';
+import { LocationHeadline } from '../devices/location-headline';
+import { useLocationDescription } from '../devices/use-location-description';
 import { DeviceMapPreview } from '../locations/device-map-preview';
-import { LocationHeadline } from './location-headline';
-import { useLocationDescription } from './use-location-description';
 
 interface LocationCardProps {
   device: Device;
-  /** Shown beside the headline when there is no map or no location for the map header. */
-  mapFallback: ReactNode;
   /** Called for a press on the map header or the headline. */
   onPress: () => void;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 /** A card that says where the child is, below a map header. */
-export function LocationCard({ device, mapFallback, onPress, children }: LocationCardProps): ReactNode {
+export function LocationCard({ device, onPress, children }: LocationCardProps): ReactNode {
   const { colors } = useTheme();
   const { map } = usePlatformServices();
   const { headline, detail } = useLocationDescription(device);
@@ -37,12 +36,12 @@ export function LocationCard({ device, mapFallback, onPress, children }: Locatio
           <LocationHeadline
             headline={headline}
             detail={detail}
-            leading={!hasMapHeader && mapFallback}
+            leading={!hasMapHeader && <ChildAvatar device={device} />}
             trailing={<ChevronRight size={20} color={colors.textMuted} />}
           />
         </View>
       </Touchable>
-      {children && <View style={styles.content}>{children}</View>}
+      <View style={styles.content}>{children}</View>
     </Card>
   );
 }
