@@ -40,11 +40,11 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   });
 
   test('contains the routes', () => {
-    expect(sourcePaths).toContainEqual(expect.stringContaining('/src/app/sign-in/index.tsx'));
+    expect(sourcePaths).toContain('/apps/mobile/src/app/sign-in/index.tsx');
   });
 
   test('contains the phone adapters', () => {
-    expect(sourcePaths).toContainEqual(expect.stringContaining('/src/adapters/secure-storage.ts'));
+    expect(sourcePaths).toContain('/apps/mobile/src/adapters/secure-storage.ts');
   });
 
   test('contains no stand-in, test, web or server file of the project', () => {
@@ -53,6 +53,10 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(
       projectPaths.filter((sourcePath) => /^\/(dev|e2e|apps\/server)\/|\/test\/|\.(test|web)\./.test(sourcePath)),
     ).toEqual([]);
+  });
+
+  test.each(['valibot', 'react-hook-form'])('contains one build of %s', (packageName) => {
+    expect(sourcePaths.filter((sourcePath) => sourcePath.includes(`/node_modules/${packageName}/`))).toHaveLength(1);
   });
 
   test('contains no browser module', () => {

@@ -1,4 +1,5 @@
-// Writes sos.wav: three rising sweeps and a pause, repeated. iOS plays a notification sound only if it is under 30 s.
+// Writes siren.wav, three rising sweeps and a pause that the app loops, and sos.wav, which repeats them for a
+// notification. iOS plays a notification sound only if it is under 30 s.
 import { Buffer } from 'node:buffer';
 import { writeFileSync } from 'node:fs';
 
@@ -50,4 +51,5 @@ function encodeWav(samples) {
 
 const sweep = synthesizeSamples(SWEEP_DURATION_S, calculateSweepSample);
 const burst = [...sweep, ...sweep, ...sweep, ...synthesizeSamples(PAUSE_DURATION_S, () => 0)];
+writeFileSync(new URL('siren.wav', import.meta.url), encodeWav(burst));
 writeFileSync(new URL('sos.wav', import.meta.url), encodeWav(Array(BURST_COUNT).fill(burst).flat()));

@@ -1,10 +1,10 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
 import { playErrorHaptic } from '../design/haptics';
 import { getErrorCode, type ApiErrorCode } from '../errors/api-error';
 import { describeError } from '../errors/describe-error';
+import { createSchemaResolver } from './schema-resolver';
 
 interface ValidatedFormOptions<Values extends FieldValues, Output> {
   schema: GenericSchema<Values, Output>;
@@ -28,7 +28,7 @@ export function useValidatedForm<Values extends FieldValues, Output>({
   onSubmit,
   errorFields = {},
 }: ValidatedFormOptions<Values, Output>): ValidatedForm<Values, Output> {
-  const form = useForm<Values, unknown, Output>({ resolver: valibotResolver(schema), defaultValues });
+  const form = useForm<Values, unknown, Output>({ resolver: createSchemaResolver(schema), defaultValues });
   const [submitError, setSubmitError] = useState<unknown>();
   // `formState.isSubmitting` changes only at the next render, which is too late for a double tap.
   const isSubmittingRef = useRef(false);
