@@ -1,10 +1,9 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useHideModalBackground } from './modal-background';
+import { ModalPortal } from './modal-host';
 import { Text } from './text';
 import { spacing } from './tokens';
 import { useBackButton } from './use-back-button';
@@ -32,11 +31,10 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
   const { height: windowHeight } = useWindowDimensions();
   const sheetStyles = useSheetStyles();
   useBackButton(onClose);
-  useHideModalBackground();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
+    <ModalPortal hostName="sheets">
       <Animated.View
         role="dialog"
         aria-modal
@@ -68,7 +66,7 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
           </BottomSheetView>
         </BottomSheet>
       </Animated.View>
-    </Portal>
+    </ModalPortal>
   );
 }
 

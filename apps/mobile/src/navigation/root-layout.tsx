@@ -1,8 +1,8 @@
-import { PortalHost, PortalProvider } from '@gorhom/portal';
+import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider, type Theme as NavigationTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { ModalBackground } from '../design/modal-background';
+import { ModalHost } from '../design/modal-host';
 import { ScrollScreen } from '../design/screen';
 import { useTheme, type Theme } from '../design/theme';
 import { ToastProvider } from '../design/toast';
@@ -12,7 +12,6 @@ import { useAppSelector } from '../store/hooks';
 import { selectIsSessionRestored } from '../store/session.slice';
 import { useConnectivityMonitors } from '../store/use-connectivity-monitors';
 import { useSessionPersistence } from '../store/use-session-persistence';
-import { PORTAL_HOSTS } from './portal-hosts';
 import { RootStack } from './root-stack';
 
 function buildNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
@@ -39,9 +38,13 @@ export function RootLayout(): ReactNode {
       <ToastProvider>
         <PortalProvider shouldAddRootHost={false}>
           {isSessionRestored && (
-            <ModalBackground>
-              <RootStack />
-            </ModalBackground>
+            <ModalHost name="call">
+              <ModalHost name="sos">
+                <ModalHost name="sheets">
+                  <RootStack />
+                </ModalHost>
+              </ModalHost>
+            </ModalHost>
           )}
           {hasRestoreFailed && (
             <ScrollScreen>
@@ -51,9 +54,6 @@ export function RootLayout(): ReactNode {
               />
             </ScrollScreen>
           )}
-          <PortalHost name={PORTAL_HOSTS.sheets} />
-          <PortalHost name={PORTAL_HOSTS.sos} />
-          <PortalHost name={PORTAL_HOSTS.call} />
         </PortalProvider>
       </ToastProvider>
     </ThemeProvider>

@@ -1,7 +1,7 @@
 import type { Device } from '@family-safety/contract/devices';
 import { Portal } from '@gorhom/portal';
 import { useEffect, useState, type ReactNode } from 'react';
-import { PORTAL_HOSTS } from '../../navigation/portal-hosts';
+import { ModalPortal } from '../../design/modal-host';
 import { usePlatformServices } from '../../platform/platform-services';
 import { useAppSocket } from '../../realtime/app-socket-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -45,11 +45,20 @@ function OpenCall({ request, device }: { request: CallRequest; device: Device })
     return () => phoneCall.hangUp();
   }, [phoneCall]);
 
+  if (isMinimized) {
+    return (
+      <Portal hostName="call">
+        <MinimizedCall device={device} phoneCall={phoneCall} />
+      </Portal>
+    );
+  }
   return (
-    <Portal hostName={PORTAL_HOSTS.call}>
-      {outcome && <CallOutcomeScreen device={device} kind={request.kind} outcome={outcome} />}
-      {!outcome && isMinimized && <MinimizedCall device={device} phoneCall={phoneCall} />}
-      {!outcome && !isMinimized && <CallScreen device={device} request={request} phoneCall={phoneCall} />}
-    </Portal>
+    <ModalPortal hostName="call">
+      {outcome ? (
+        <CallOutcomeScreen device={device} kind={request.kind} outcome={outcome} />
+      ) : (
+        <CallScreen device={device} request={request} phoneCall={phoneCall} />
+      )}
+    </ModalPortal>
   );
 }

@@ -1,10 +1,10 @@
-import { Portal } from '@gorhom/portal';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModalPortal } from '../../design/modal-host';
 import { Text } from '../../design/text';
 import { darkColors, MIN_TOUCH_TARGET, spacing } from '../../design/tokens';
 import { useBackButton } from '../../design/use-back-button';
@@ -40,10 +40,11 @@ export function PhotoViewer({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <Portal>
+    <ModalPortal hostName="sheets">
       <Animated.View
         role="dialog"
         aria-modal={!isCovered}
+        aria-hidden={isCovered}
         aria-label="Photo"
         onAccessibilityEscape={onClose}
         entering={FadeIn.duration(FADE_DURATION_MS)}
@@ -72,7 +73,7 @@ export function PhotoViewer({
         </View>
         <ZoomablePhoto key={mediaPath} mediaPath={mediaPath} paging={paging} onClose={onClose} />
       </Animated.View>
-    </Portal>
+    </ModalPortal>
   );
 }
 

@@ -1,4 +1,3 @@
-import { Portal } from '@gorhom/portal';
 import { StatusBar } from 'expo-status-bar';
 import Siren from 'lucide-react-native/icons/siren';
 import X from 'lucide-react-native/icons/x';
@@ -6,11 +5,11 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../design/button';
+import { ModalPortal } from '../../design/modal-host';
 import { lightColors, MIN_TOUCH_TARGET, radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
 import { useBackButton } from '../../design/use-back-button';
 import { useTextSpace } from '../../design/use-text-space';
-import { PORTAL_HOSTS } from '../../navigation/portal-hosts';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsCallInProgress, selectIsCallScreenOpen } from '../calls/call.slice';
 import type { Sos } from './describe-sos';
@@ -116,9 +115,9 @@ export function SosCard(props: SosCardProps): ReactNode {
   // Beneath the call screen, the card would still take Android's back button and the screen reader's focus.
   if (isCallScreenOpen) return null;
   return (
-    <Portal hostName={PORTAL_HOSTS.sos}>
+    <ModalPortal hostName="sos">
       <SosCardContent key={`${id}/${payload.pressCount}`} {...props} />
-    </Portal>
+    </ModalPortal>
   );
 }
 

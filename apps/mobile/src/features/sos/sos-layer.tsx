@@ -2,8 +2,6 @@ import { usePathname } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsCallScreenOpen } from '../calls/call.slice';
 import type { Sos } from './describe-sos';
 import { SosBanner } from './sos-banner';
 import { SosCard } from './sos-card';
@@ -21,7 +19,6 @@ export function SosLayer({ children }: { children: ReactNode }): ReactNode {
   // The card that the user has touched stays until it is closed, also when another child's SOS arrives.
   const [selection, setSelection] = useState<{ alertId: string; pathname: string } | null>(null);
   const pathname = usePathname();
-  const isCallScreenOpen = useAppSelector(selectIsCallScreenOpen);
   const insets = useSafeAreaInsets();
 
   const hasBanner = unresolvedSos.length > 0;
@@ -30,8 +27,6 @@ export function SosLayer({ children }: { children: ReactNode }): ReactNode {
   const selectedSos = unresolvedSos.find(({ alert }) => alert.id === selection?.alertId);
   const hasRouteCard = unresolvedSos.some(({ alert }) => pathname === `/sos/${alert.id}`);
   const shownSos = hasRouteCard ? undefined : (selectedSos ?? unopenedSos);
-  // Android ignores `aria-modal`, so TalkBack would reach the covered screens.
-  const isCovered = hasRouteCard || shownSos !== undefined || isCallScreenOpen;
   // A tap on a notification or toast opens another screen, which the card must not hide.
   if (selection && selection.pathname !== pathname) setSelection(null);
   useSiren(unopenedSos !== undefined);
@@ -49,8 +44,7 @@ export function SosLayer({ children }: { children: ReactNode }): ReactNode {
   }
 
   return (
-    // Without `collapsable`, a change of `aria-hidden` would move the native stack to another parent view.
-    <View collapsable={false} aria-hidden={isCovered} style={styles.layer}>
+    <View style={styles.layer}>
       {hasBanner && <SosBanner unresolvedSos={unresolvedSos} />}
       <SafeAreaInsetsContext value={screenInsets}>
         <SosOpeningsContext value={openings}>
