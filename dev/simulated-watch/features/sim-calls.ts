@@ -1,4 +1,5 @@
 import type { Contact } from '@family-safety/contract/contacts';
+import { SOS_UNMUTE_DURATION_MS } from '@family-safety/contract/sos';
 import type { StoreApi } from 'zustand/vanilla';
 import type { WatchCore } from '../watch-core';
 
@@ -6,6 +7,8 @@ interface SimCallsState {
   /** `contactName` is null for a caller who is not a contact. */
   ringingCall: { phone: string; contactName: string | null } | null;
   mutedCallCount: number;
+  /** Quiet hours mute no call before this time, in Unix milliseconds. */
+  unmutedUntilMs: number;
 }
 
 /** Ordinary phone calls to the watch's SIM card. They do not pass through the server. */
@@ -13,6 +16,7 @@ export interface SimCalls {
   store: StoreApi<SimCallsState>;
   receiveCall(phone: string): void;
   endCall(): void;
+  unmuteAfterSos(): void;
 }
 
 export function attachSimCalls(
@@ -22,6 +26,7 @@ export function attachSimCalls(
   const store = core.featureStores.createFamilyStore<SimCallsState>('simCalls', {
     ringingCall: null,
     mutedCallCount: 0,
+    unmutedUntilMs: 0,
   });
 
   function endCall(): void {
@@ -39,9 +44,11 @@ export function attachSimCalls(
       if (!isRunning || !hasSignal) return;
       const { contacts, isQuiet } = getSettings();
       const caller = contacts.find((contact) => contact.phone === phone);
-      if (isQuiet && !caller) store.setState(({ mutedCallCount }) => ({ mutedCallCount: mutedCallCount + 1 }));
+      const isMuted = isQuiet && !caller && Date.now() >= store.getState().unmutedUntilMs;
+      if (isMuted) store.setState(({ mutedCallCount }) => ({ mutedCallCount: mutedCallCount + 1 }));
       else store.setState({ ringingCall: { phone, contactName: caller?.name ?? null } });
     },
     endCall,
+    unmuteAfterSos: () => store.setState({ unmutedUntilMs: Date.now() + SOS_UNMUTE_DURATION_MS }),
   };
 }

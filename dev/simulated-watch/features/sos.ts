@@ -61,6 +61,7 @@ export function attachSos(core: WatchCore, { locations, settings }: { locations:
         pendingSinceMs: pendingSinceMs ?? Date.now(),
         isDelivered: false,
       }));
+      settings.simCalls.unmuteAfterSos();
       void sendPendingPress();
     },
     dismissConfirmation: () => store.setState({ isDelivered: false }),

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { BaseAlertSchema } from './base-alert';
 import { LocationPointSchema } from './locations';
 import { IdSchema, InstantSchema } from './primitives';
-import { MINUTE_MS } from './time';
+import { HOUR_MS, MINUTE_MS } from './time';
 import { BaseUplinkSchema, UplinkIdSchema, WatchPositionSchema } from './watch-frame';
 
 /** The push of an SOS repeats at this interval until a member opens the SOS. */
@@ -10,6 +10,9 @@ export const SOS_REPEAT_INTERVAL_MS = 2 * MINUTE_MS;
 
 /** An SOS that is still unresolved this long after it was first opened causes one reminder. */
 export const SOS_REMINDER_DELAY_MS = 5 * MINUTE_MS;
+
+/** For this long after a press, quiet hours mute no phone call. A helper's number need not be a contact. */
+export const SOS_UNMUTE_DURATION_MS = 2 * HOUR_MS;
 
 const SosOutcomeSchema = v.picklist(['safe', 'false_alarm']);
 export type SosOutcome = v.InferOutput<typeof SosOutcomeSchema>;

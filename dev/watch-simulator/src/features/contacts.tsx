@@ -58,7 +58,7 @@ function SimCallControls({ watch: { settings } }: WatchProps): ReactNode {
     <section className="card">
       <div>
         <h2>Phone the watch as</h2>
-        <p className="muted">In quiet hours, only a contact makes it ring.</p>
+        <p className="muted">In quiet hours, only a contact makes it ring, except after an SOS.</p>
       </div>
       <div className="button-grid">
         {contact && (

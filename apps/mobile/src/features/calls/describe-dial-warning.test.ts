@@ -7,7 +7,7 @@ const SETRACKER_WATCH = buildDevice({ protocol: 'setracker', simNumber: SIM_NUMB
 const JSON_WATCH = buildDevice({ protocol: 'json', simNumber: SIM_NUMBER });
 const OTHER_CONTACT = buildContact({ name: 'Hoa', phone: '+84900000001' });
 const USER_CONTACT = buildContact({ name: 'Mum', phone: '+84900000002' });
-const CONDITIONS = { contacts: [OTHER_CONTACT], isQuietNow: false, userPhone: USER_CONTACT.phone };
+const CONDITIONS = { contacts: [OTHER_CONTACT], isQuietNow: false, hasRecentSos: false, userPhone: USER_CONTACT.phone };
 
 describe('a watch with an allow list', () => {
   test('causes a warning that names its contacts if the user is not one of them', () => {
@@ -36,6 +36,10 @@ describe('a watch with an allow list', () => {
     expect(warning).toBe('The watch may only take calls from its contacts.');
   });
 
+  test('causes a warning after a recent SOS too', () => {
+    expect(describeDialWarning(SETRACKER_WATCH, { ...CONDITIONS, hasRecentSos: true })).toMatch(/only take calls from/);
+  });
+
   test('causes no warning if the user is a contact', () => {
     expect(describeDialWarning(SETRACKER_WATCH, { ...CONDITIONS, contacts: [OTHER_CONTACT, USER_CONTACT] })).toBeNull();
   });
@@ -60,6 +64,10 @@ test.each([
     expect(describeDialWarning(JSON_WATCH, { ...CONDITIONS, isQuietNow })).toBe(expectedWarning);
   },
 );
+
+test('without an allow list, quiet hours cause no warning after a recent SOS', () => {
+  expect(describeDialWarning(JSON_WATCH, { ...CONDITIONS, isQuietNow: true, hasRecentSos: true })).toBeNull();
+});
 
 test('a missing SIM number causes a warning', () => {
   expect(describeDialWarning({ ...SETRACKER_WATCH, simNumber: null }, CONDITIONS)).toMatch(/SIM number/);

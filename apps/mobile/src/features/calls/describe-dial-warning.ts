@@ -6,6 +6,8 @@ interface DialConditions {
   /** Undefined if the watch's settings have failed to load. */
   contacts: Contact[] | undefined;
   isQuietNow: boolean;
+  /** Whether SOS was pressed within `SOS_UNMUTE_DURATION_MS`. */
+  hasRecentSos: boolean;
   /** The user's phone alias. The app cannot read the number of the phone's own SIM card. */
   userPhone: string | null;
 }
@@ -19,7 +21,7 @@ function joinContactNames(contacts: Contact[]): string {
 /** Says why the user's phone call to `device.simNumber` may not ring the watch. Null if no reason is known. */
 export function describeDialWarning(
   device: Device,
-  { contacts, isQuietNow, userPhone }: DialConditions,
+  { contacts, isQuietNow, hasRecentSos, userPhone }: DialConditions,
 ): string | null {
   const { hasCallerAllowList, hasCallsInQuietHours, maxContacts } = getCapabilities(device);
   if (device.simNumber === null) return "We don't have the watch's SIM number, so the app can't call it.";
@@ -27,7 +29,8 @@ export function describeDialWarning(
   if (!contacts) return hasCallerAllowList ? 'The watch may only take calls from its contacts.' : null;
 
   const watchContacts = contacts.slice(0, maxContacts);
-  const isLimitedToContacts = watchContacts.length > 0 && (hasCallerAllowList || isQuietNow);
+  const mutesOtherCallers = isQuietNow && !hasRecentSos;
+  const isLimitedToContacts = watchContacts.length > 0 && (hasCallerAllowList || mutesOtherCallers);
   if (!isLimitedToContacts || watchContacts.some(({ phone }) => phone === userPhone)) return null;
   return `The watch may only take calls from ${joinContactNames(watchContacts)}.`;
 }

@@ -5,9 +5,14 @@ import { Banner } from '../../design/banner';
 import { useDialWarning } from '../calls/use-dial-warning';
 import type { DeviceProps } from '../devices/device-route';
 
+interface SosDialWarningProps extends DeviceProps {
+  pressedAt: string;
+  onCloseCard: () => void;
+}
+
 /** Warns that the watch may reject a phone call. It offers the chat, which does not depend on the user's number. */
-export function SosDialWarning({ device, onCloseCard }: DeviceProps & { onCloseCard: () => void }): ReactNode {
-  const warning = useDialWarning(device);
+export function SosDialWarning({ device, pressedAt, onCloseCard }: SosDialWarningProps): ReactNode {
+  const warning = useDialWarning(device, pressedAt);
   if (warning === null) return null;
 
   function openChat(): void {
