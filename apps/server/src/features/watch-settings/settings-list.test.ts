@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { bindWatch, type FamilyWithWatch } from '../../../test/scenarios';
+import { bindWatch, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import { addSettingsItem, getSettings, SETTINGS_ITEM_INPUTS } from '../../../test/watch-settings';
 
@@ -29,6 +29,14 @@ describe.for([
     await addSettingsItem(family, listPath, { id: item.id, ...update });
 
     expect(await family.admin.list(getListUrl(family))).toEqual([{ ...item, ...update }]);
+  });
+
+  test("a POST with the id of another family's item leaves that item unchanged", async ({ server, family }) => {
+    const item = await addSettingsItem(family, listPath);
+
+    await addSettingsItem(await createFamilyWithWatch(server), listPath, { id: item.id, ...update });
+
+    expect(await family.admin.list(getListUrl(family))).toEqual([item]);
   });
 
   test('PATCH changes only the given fields of the given item', async ({ family }) => {
