@@ -1,5 +1,14 @@
 import { Portal, PortalHost } from '@gorhom/portal';
-import { createContext, use, useEffect, useMemo, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 type HostName = 'sheets' | 'sos' | 'call';

@@ -92,7 +92,9 @@ function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCa
           <SosOutcomeChoice sos={sos} onCancel={() => setIsChoosingOutcome(false)} />
         ) : (
           <>
-            {shouldDialSim && sos.device && <SosDialWarning device={sos.device} pressedAt={sos.alert.payload.pressedAt} onCloseCard={onClose} />}
+            {shouldDialSim && sos.device && (
+              <SosDialWarning device={sos.device} pressedAt={sos.alert.payload.pressedAt} onCloseCard={onClose} />
+            )}
             <SosDetails sos={sos} />
             {isShort && actions}
           </>
