@@ -78,6 +78,7 @@ function EmptyThread({ device }: DeviceProps): ReactNode {
         message="Type, or hold the microphone to speak. The whole family sees this chat."
       />
       <MissingFeaturesLine device={device} />
+      {!getCapabilities(device).hasInAppCalls && <DialWarningLine device={device} />}
     </ScrollView>
   );
 }
@@ -108,6 +109,6 @@ function ThreadSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.large },
+  state: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.small, padding: spacing.large },
   banner: { paddingHorizontal: spacing.large, paddingVertical: spacing.small },
 });

@@ -5,7 +5,7 @@ import { buildHealthDay } from '../../../test/health-factory';
 import { renderApp } from '../../../test/render-app';
 import { buildSosAlert } from '../../../test/sos-factory';
 import { pressButton } from '../../../test/user-actions';
-import { buildAlarm, buildWatchSettings, SETTINGS_ROUTE } from '../../../test/watch-settings-factory';
+import { buildAlarm, buildContact, buildWatchSettings, SETTINGS_ROUTE } from '../../../test/watch-settings-factory';
 
 const SIM_NUMBER = '+84901234567';
 const DEVICE_URL = `/devices/${DEVICE_ID}`;
@@ -44,6 +44,15 @@ test('the chat has no video call, and says why', async () => {
 
   expect(screen.queryByRole('button', { name: 'Video call' })).toBeNull();
   expect(screen.getByText('This watch has no video calls or read receipts.')).toBeOnTheScreen();
+});
+
+test('an empty chat warns that the watch may reject the call of a user who is not a contact', async () => {
+  await renderWithSetracker('/chat', {
+    'GET /v1/devices/*/messages': { items: [], nextCursor: null },
+    [SETTINGS_ROUTE]: buildWatchSettings({ contacts: [buildContact({ name: 'Hoa' })] }),
+  });
+
+  expect(screen.getByText('The watch may only take calls from Hoa.')).toBeOnTheScreen();
 });
 
 test('Health has no sleep card, and says why', async () => {
