@@ -4,7 +4,8 @@ import { expect } from 'vitest';
 import { createFamilyWithWatch } from '../../../test/scenarios';
 import { requestBinding, test, type SetrackerFamily } from '../../../test/setracker-test';
 import { SetrackerWatch } from '../../../test/setracker-watch';
-import { deleteOldPendingErasures, PENDING_ERASURE_RETENTION_MS } from '../../features/watch-settings/pending-erasures';
+import { runTransaction } from '../../database/database';
+import { deleteOldPendingErasures, PENDING_ERASURE_RETENTION_MS, scheduleErasure } from '../../features/watch-settings/pending-erasures';
 import { ECHO_TIMEOUT_MS } from './command-queue';
 
 const ERASED_NUMBERS = expect.arrayContaining(['PHB,,,,,,,,,,', 'SOS,,,']);
@@ -102,6 +103,18 @@ test('a watch that next connects for another family is erased before it is bound
   await requestBinding(server, {}, family.watch);
 
   expect(await family.watch.takeFrame('FLOWER')).toBe('FLOWER,0');
+});
+
+test("an earlier binding's pending erasure does not erase a bound watch", async ({ server, family }) => {
+  const { admin, watch, devicePath } = family;
+  const identity = { imei: watch.imei, protocol: 'setracker' } as const;
+  await runTransaction(server.database, (transaction) => scheduleErasure(transaction, identity, server.clock.now()));
+
+  await admin.post(`${devicePath}/replacements`, identity);
+  await watch.takeBindCode();
+  await watch.sendHeartbeat();
+
+  expect(listReceivedContents(watch)).not.toContain('SOS,,,');
 });
 
 test('a pending erasure is deleted after 30 days', async ({ server, family }) => {
