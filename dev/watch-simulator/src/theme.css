@@ -94,6 +94,14 @@ button {
   display: grid;
   grid-template-columns: 1fr 1fr;
   gap: 8px;
+
+  > button {
+    padding-inline: 4px;
+  }
+
+  > :only-child {
+    grid-column: span 2;
+  }
 }
 
 .muted {

@@ -1,4 +1,5 @@
 .watch-panel {
+  container-type: inline-size;
   display: flex;
   flex-wrap: wrap;
   align-items: flex-start;
@@ -18,6 +19,12 @@
   position: relative;
   isolation: isolate;
   padding: 56px 0;
+
+  /* From this width, the controls are beside the watch. */
+  @container (width >= 592px) {
+    position: sticky;
+    top: 20px;
+  }
 
   &::before,
   &::after {
@@ -58,10 +65,14 @@
 
 .status-bar {
   display: flex;
-  justify-content: space-between;
+  gap: 8px;
   padding: 18px 34px 0;
   font-size: 12px;
   font-weight: 700;
+
+  > :first-child {
+    margin-right: auto;
+  }
 
   .row {
     gap: 4px;

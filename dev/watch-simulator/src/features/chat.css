@@ -67,6 +67,10 @@
     border-radius: 19px;
     background: var(--surface-muted);
     font: inherit;
+
+    &::placeholder {
+      color: var(--text-muted);
+    }
   }
 
   button {

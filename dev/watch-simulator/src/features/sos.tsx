@@ -1,4 +1,5 @@
 import './sos.css';
+import { formatPhoneNumber } from '@family-safety/contract/phone-number';
 import { Check, PhoneOutgoing, Siren, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -21,7 +22,7 @@ function SosOverlay({ watch }: WatchProps): ReactNode {
   if (dialedContact) {
     return (
       <SosNotice Icon={PhoneOutgoing} title={`Calling ${dialedContact.name}…`}>
-        <p className="muted">{dialedContact.phone}</p>
+        <p className="muted">{formatPhoneNumber(dialedContact.phone)}</p>
       </SosNotice>
     );
   }

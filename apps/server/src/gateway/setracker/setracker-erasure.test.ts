@@ -5,7 +5,11 @@ import { createFamilyWithWatch } from '../../../test/scenarios';
 import { requestBinding, test, type SetrackerFamily } from '../../../test/setracker-test';
 import { SetrackerWatch } from '../../../test/setracker-watch';
 import { runTransaction } from '../../database/database';
-import { deleteOldPendingErasures, PENDING_ERASURE_RETENTION_MS, scheduleErasure } from '../../features/watch-settings/pending-erasures';
+import {
+  deleteOldPendingErasures,
+  PENDING_ERASURE_RETENTION_MS,
+  scheduleErasure,
+} from '../../features/watch-settings/pending-erasures';
 import { ECHO_TIMEOUT_MS } from './command-queue';
 
 const ERASED_NUMBERS = expect.arrayContaining(['PHB,,,,,,,,,,', 'SOS,,,']);
