@@ -38,6 +38,13 @@ export function holdDeviceLock(server: TestServer, deviceId: string): Promise<He
   return holdLock(server, 'SELECT FROM devices WHERE id = $1 FOR NO KEY UPDATE', [deviceId]);
 }
 
+export async function listBlockedStatements({ database }: TestServer): Promise<string[]> {
+  const { rows } = await database.$client.query<{ query: string }>(
+    "SELECT query FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rows.map(({ query }) => query);
+}
+
 export async function listProcessIds({ database }: TestServer, applicationName: string): Promise<number[]> {
   const { rows } = await database.$client.query<{ pid: number }>(
     'SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1',

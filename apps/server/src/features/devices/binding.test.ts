@@ -1,7 +1,9 @@
-import { BIND_TIMEOUT_MS, MAX_DEVICES_PER_FAMILY, type Device } from '@family-safety/contract/devices';
+import { BIND_TIMEOUT_MS, type Device } from '@family-safety/contract/devices';
+import { SECOND_MS } from '@family-safety/contract/time';
 import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
 import { expect } from 'vitest';
 import { buildDeviceInput } from '../../../test/factories';
+import { holdDeviceLock, listBlockedStatements } from '../../../test/faults/database-faults';
 import { createMarkedFamily } from '../../../test/marked-family';
 import { findTablesContaining } from '../../../test/scan-storage';
 import { createFamilyAdmin, createZone, getDevice } from '../../../test/scenarios';
@@ -67,7 +69,7 @@ test('declining on the watch fails the request', async ({ server }) => {
 test('an unanswered request fails after 120 s', async ({ server }) => {
   const request = await requestBinding(server);
 
-  await server.clock.advance(BIND_TIMEOUT_MS);
+  await server.clock.advance(120 * SECOND_MS);
 
   expect(await getDevice(request)).toMatchObject({ bindState: 'failed', bindFailureReason: 'timeout' });
 });
@@ -116,6 +118,19 @@ test('of two concurrent requests for one IMEI, one succeeds', async ({ server })
   const responses = await Promise.all(admins.map((admin) => admin.request('POST', '/v1/devices', input)));
 
   expect(responses.flatMap((response) => response.errorCode ?? [])).toEqual(['bind_in_progress']);
+});
+
+test("a request that waits for its family's deletion gets not_found", async ({ server, family }) => {
+  const deviceLock = await holdDeviceLock(server, family.deviceId);
+  const deletion = family.admin.delete('/v1/family');
+  await expect.poll(() => listBlockedStatements(server)).toContainEqual(expect.stringContaining('from "devices"'));
+  const response = family.admin.request('POST', '/v1/devices', buildDeviceInput());
+  await expect.poll(() => listBlockedStatements(server)).toContainEqual(expect.stringContaining('from "families"'));
+
+  await deviceLock.release();
+  await deletion;
+
+  expect((await response).errorCode).toBe('not_found');
 });
 
 test('an unanswered request does not reserve its IMEI after 120 s', async ({ server }) => {
@@ -179,7 +194,7 @@ test('concurrent requests stop at 10 watches', async ({ server }) => {
   const admin = await createFamilyAdmin(server);
 
   const responses = await Promise.all(
-    Array.from({ length: MAX_DEVICES_PER_FAMILY + 1 }, () => admin.request('POST', '/v1/devices', buildDeviceInput())),
+    Array.from({ length: 11 }, () => admin.request('POST', '/v1/devices', buildDeviceInput())),
   );
 
   expect(responses.flatMap((response) => response.errorCode ?? [])).toEqual(['device_limit_reached']);

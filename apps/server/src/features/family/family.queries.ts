@@ -1,6 +1,7 @@
 import type { Member, MemberDetails } from '@family-safety/contract/family';
 import type { Role } from '@family-safety/contract/permissions';
 import { and, count, eq, max } from 'drizzle-orm';
+import { AppError } from '../../app-error';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { users } from '../account/account.tables';
@@ -35,7 +36,8 @@ export async function updateFamilyRow(
 
 /** Serializes the transactions that check a per-family limit. */
 export async function lockFamilyRow(transaction: Transaction, familyId: string): Promise<void> {
-  await transaction.select({ id: families.id }).from(families).where(eq(families.id, familyId)).for('no key update');
+  const [family] = await transaction.select({ id: families.id }).from(families).where(eq(families.id, familyId)).for('no key update');
+  if (!family) throw new AppError('not_found', `Family not found: familyId=${familyId}`);
 }
 
 /** Locks in `id` order, as the location writers do, to avoid a deadlock with them. */
