@@ -29,6 +29,21 @@ test("data that does not match the endpoint's schema is not restored", async () 
   expect(cache.readResult(CACHE_KEY)).toBeUndefined();
 });
 
+test('a location that version 0.1.0 stored is restored', async () => {
+  const location = {
+    deviceId: DEVICE_ID,
+    lat: 10.77,
+    lng: 106.7,
+    accuracyM: 25,
+    source: 'gps',
+    recordedAt: buildInstant(0),
+  };
+
+  const cache = await createCacheWith('listLocations', [location]);
+
+  expect(cache.readResult(CACHE_KEY)?.data).toEqual([location]);
+});
+
 test('only the first page of alerts is stored', async () => {
   const cache = await createCacheWith(
     'listAlerts',

@@ -1,7 +1,10 @@
+import { APP_SOCKET_PATH } from '@family-safety/contract/app-socket';
 import { MAX_JSON_BYTES } from '@family-safety/contract/transport';
+import { WATCH_SOCKET_PATH } from '@family-safety/contract/watch-protocol';
 import * as v from 'valibot';
 import { expect, onTestFinished } from 'vitest';
 import { ApiClient } from '../../test/api-client';
+import { openRawSocket } from '../../test/raw-socket';
 import { test } from '../../test/server-test';
 import { startTestServer } from '../../test/test-server';
 import { generateEmailAddress, signIn } from '../../test/test-user';
@@ -132,5 +135,14 @@ test.for([
     const response = await fetch(`${server.url}/v1/me`, { headers: { 'X-Forwarded-Proto': forwardedProtocol } });
 
     expect(response.status).toBe(expectedStatus);
+  },
+);
+
+test.for([APP_SOCKET_PATH, WATCH_SOCKET_PATH])(
+  'with an https PUBLIC_URL, the socket %s requires TLS',
+  async (socketPath) => {
+    const server = await startServerWithSettings({ PUBLIC_URL: 'https://family.example.org' });
+
+    await expect(openRawSocket(server.url + socketPath)).rejects.toThrow('403');
   },
 );

@@ -61,6 +61,15 @@ describe('a connected call', () => {
     expect(rtc.listOpenTracks()).toMatchObject([{ kind: 'audio' }]);
   });
 
+  test('links to Settings if the camera is refused', async () => {
+    const { services } = await connectCall({ permissions: { cameraPermission: createFakePermission('blocked') } });
+    await toggleSwitch('Video');
+
+    await pressButton('Open Settings');
+
+    expect(services.externalApps.openSettings).toHaveBeenCalled();
+  });
+
   test('keeps the socket and the microphone, but not the camera, in the background', async () => {
     const { server, services, rtc } = await connectCall();
     await toggleSwitch('Video');

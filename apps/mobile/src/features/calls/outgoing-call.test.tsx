@@ -59,6 +59,18 @@ describe('an outgoing call', () => {
     expect(screen.getByText('Watch offline')).toBeVisible();
   });
 
+  test('shows "Call failed" without "Watch offline" after a media timeout', async () => {
+    const { server } = await placeCall();
+
+    await server.emitEvent({
+      type: 'call_updated',
+      call: { ...OUTGOING_CALL, state: 'missed', endReason: 'connect_failed' },
+    });
+
+    expect(screen.getByText('Call failed')).toBeVisible();
+    expect(screen.queryByText('Watch offline')).toBeNull();
+  });
+
   test('that fails offers to dial the SIM number', async () => {
     const { services } = await placeCall({ responses: { [PLACE_ROUTE]: respondWithError('internal_error') } });
 

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { buildFamily } from '../../../test/factories';
 import { SERVER_URL } from '../../../test/fake-services';
 import { renderApp, SESSION_TOKEN } from '../../../test/render-app';
 import { pressButton } from '../../../test/user-actions';
@@ -16,6 +17,13 @@ async function startEndlessDownload() {
   await pressButton('Download');
   return archiveSharing.downloadArchive.mock.lastCall[0];
 }
+
+test('a member sees no export', async () => {
+  await renderApp({ url: '/settings', responses: { 'GET /v1/family': buildFamily({ role: 'member' }) } });
+
+  expect(screen.getByRole('button', { name: /^Delete account/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Export family data/ })).toBeNull();
+});
 
 test('the credential is in a header and not in the URL', async () => {
   expect(await startEndlessDownload()).toMatchObject({

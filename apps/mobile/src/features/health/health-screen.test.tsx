@@ -58,6 +58,12 @@ test("a bar opens its day, whose ring draws the night's stages", async () => {
   ]);
 });
 
+test("the exercise chart has a bar for a day's minutes", async () => {
+  await renderHealth([buildHealthDay({ date: '2027-01-11', exerciseMin: 45 })]);
+
+  expect(screen.getByRole('button', { name: /11 January, 45 min of exercise/ })).toBeOnTheScreen();
+});
+
 test('a screen reader can tell a day without data from a day of 0 steps', async () => {
   await renderHealth([buildHealthDay({ date: '2027-01-12', steps: 0 })]);
 

@@ -105,6 +105,14 @@ describe('a card', () => {
     expect(screen.getByText('M', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
+  test('opens the chat for its watch', async () => {
+    await renderApp();
+
+    await pressButton('Chat');
+
+    expect(screen).toHavePathname(`/chat/${DEVICE_ID}`);
+  });
+
   test('opens the map for its watch', async () => {
     await renderApp({ services: { map: null } });
 

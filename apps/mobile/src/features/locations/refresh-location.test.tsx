@@ -82,10 +82,10 @@ test.each([
   expect(screen.getByText(SENT_TEXT)).toBeOnTheScreen();
 });
 
-test('"Watch did not answer" is shown after LOCATE_TIMEOUT_MS', async () => {
+test('"Watch did not answer" is shown after 60 s', async () => {
   await requestLocation();
 
-  await advanceTime(LOCATE_TIMEOUT_MS);
+  await advanceTime(60 * SECOND_MS);
 
   expect(screen.getByText('Watch did not answer')).toBeOnTheScreen();
   expect(getRefreshButton()).toBeEnabled();

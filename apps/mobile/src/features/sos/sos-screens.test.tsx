@@ -66,6 +66,14 @@ test('Close leaves a banner that brings the card back', async () => {
   expect(queryCard()).toBeOnTheScreen();
 });
 
+test('the banner of an unresolved SOS is also on a screen outside the tabs', async () => {
+  await renderWithSos([SOS], { url: '/settings/profile' });
+
+  await pressButton('Close');
+
+  expect(screen.getByRole('button', { name: 'Open the SOS from Mai. Not resolved yet' })).toBeOnTheScreen();
+});
+
 test('a failed opening is sent again until the server has recorded it', async () => {
   const { server } = await renderWithSos([SOS], { responses: { [OPENING_ROUTE]: respondWithError('internal_error') } });
   await pressButton('Close');

@@ -143,6 +143,12 @@ describe('the radius', () => {
     expect(getCircles()).toEqual([{ ...SCHOOL_POSITION, radiusM: 1500 }]);
   });
 
+  test('a hint advises a radius wider than the grounds', async () => {
+    await openEditor('School');
+
+    expect(screen.getByText(/wider than the grounds/)).toBeOnTheScreen();
+  });
+
   test('50 m is refused without a request', async () => {
     const { server } = await openEditor('School');
 

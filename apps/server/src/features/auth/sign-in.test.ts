@@ -1,9 +1,9 @@
-import { SIGN_IN_CODE_LIFETIME_MS, type Challenge, type Session } from '@family-safety/contract/auth';
-import { DAY_MS, HOUR_MS } from '@family-safety/contract/time';
-import { expect, vi } from 'vitest';
+import type { Challenge, Session } from '@family-safety/contract/auth';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@family-safety/contract/time';
+import { expect, onTestFinished, vi } from 'vitest';
 import { ApiClient } from '../../../test/api-client';
 import { test } from '../../../test/server-test';
-import type { TestServer } from '../../../test/test-server';
+import { startTestServer, TEST_SECRET_KEY, type TestServer } from '../../../test/test-server';
 import { generateEmailAddress, signIn } from '../../../test/test-user';
 import { findChallenge } from './sign-in.queries';
 
@@ -82,12 +82,28 @@ test('a mail failure is reported for an e-mail address', async ({ server }) => {
   expect(response.errorCode).toBe('mail_unavailable');
 });
 
+test('a code has 6 digits', async ({ server }) => {
+  expect((await startChallenge(server)).code).toMatch(/^\d{6}$/);
+});
+
 test('the code is not stored in plaintext', async ({ server }) => {
   const { challengeId, code } = await startChallenge(server);
 
   const storedChallenge = await findChallenge(server.database, challengeId);
 
   expect(Object.values(storedChallenge!)).not.toContain(code);
+});
+
+test("a code's stored hash is keyed with SECRET_KEY", async () => {
+  const environment = { SECRET_KEY: TEST_SECRET_KEY };
+  const server = await startTestServer({ environment });
+  onTestFinished(() => server.stop());
+  const challenge = await startChallenge(server);
+
+  environment.SECRET_KEY = `another-${TEST_SECRET_KEY}`;
+  await server.restart();
+
+  expect((await challenge.submitCode()).errorCode).toBe('sign_in_code_incorrect');
 });
 
 test('of two concurrent uses of a code, one succeeds', async ({ server }) => {
@@ -98,10 +114,18 @@ test('of two concurrent uses of a code, one succeeds', async ({ server }) => {
   expect(responses.filter((response) => response.status === 201)).toHaveLength(1);
 });
 
+test('a code is valid until its 10 minutes have passed', async ({ server }) => {
+  const challenge = await startChallenge(server);
+
+  await server.clock.advance(10 * MINUTE_MS - 1);
+
+  expect((await challenge.submitCode()).status).toBe(201);
+});
+
 test('a code expires after 10 minutes', async ({ server }) => {
   const challenge = await startChallenge(server);
 
-  await server.clock.advance(SIGN_IN_CODE_LIFETIME_MS);
+  await server.clock.advance(10 * MINUTE_MS);
 
   expect((await challenge.submitCode()).errorCode).toBe('sign_in_code_expired');
 });

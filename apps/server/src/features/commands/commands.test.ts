@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { COMMAND_TIMEOUT_MS, type Command, type CommandInput } from '@family-safety/contract/commands';
 import type { Device } from '@family-safety/contract/devices';
+import { MINUTE_MS } from '@family-safety/contract/time';
 import { expect } from 'vitest';
 import { buildDeviceInput } from '../../../test/factories';
 import { getCommand, sendCommand } from '../../../test/remote-control';
@@ -42,8 +43,8 @@ test('a negative answer fails the command', async ({ family }) => {
 });
 
 test.for([
-  [COMMAND_TIMEOUT_MS - 1, 'queued'],
-  [COMMAND_TIMEOUT_MS, 'expired'],
+  [5 * MINUTE_MS - 1, 'queued'],
+  [5 * MINUTE_MS, 'expired'],
 ] as const)(
   'after %d ms, a command for an offline watch is %s',
   async ([elapsedMs, expectedState], { server, family }) => {

@@ -24,6 +24,15 @@ test('a member downloads the photo as a JPEG without metadata', async ({ server,
   expect({ format, exif }).toEqual({ format: 'jpeg', exif: undefined });
 });
 
+test('a token in the URL does not authorize a download', async ({ server, family }) => {
+  const photoUrl = await uploadPhoto(family);
+  const { token } = family.admin;
+
+  const response = await fetch(`${server.url}${photoUrl}?token=${token}&access_token=${token}`);
+
+  expect(response.status).toBe(401);
+});
+
 test("another family's watch cannot download the photo", async ({ server, family }) => {
   const photoUrl = await uploadPhoto(family);
   const otherFamily = await createFamilyWithWatch(server);

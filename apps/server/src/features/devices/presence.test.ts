@@ -3,7 +3,7 @@ import { generateWatchCredentials } from '@family-safety/watch-client/credential
 import { expect } from 'vitest';
 import { openRawWatch } from '../../../test/raw-watch';
 import { findTablesContaining, runNextRetention } from '../../../test/scan-storage';
-import { getDevice } from '../../../test/scenarios';
+import { disconnectWatch, getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import { TestWatch } from '../../../test/test-watch';
 import { connectWatch, disconnectWatches, HEARTBEAT_INTERVAL_MS, PRESENCE_TIMEOUT_MS } from './presence.service';
@@ -26,6 +26,17 @@ test('a watch that answers heartbeats stays online without reporting', async ({ 
   }
 
   expect(await getDevice(family)).toMatchObject({ online: true });
+});
+
+test('a ping advances lastSeenAt, but not the time of the last location', async ({ server, family }) => {
+  await family.watch.reportLocation();
+  const { lastLocation } = await getDevice(family);
+  await server.clock.advance(HEARTBEAT_INTERVAL_MS / 2);
+
+  await family.watch.client.send({ type: 'ping' });
+  await disconnectWatch(family);
+
+  expect(await getDevice(family)).toMatchObject({ lastSeenAt: server.clock.now().toISOString(), lastLocation });
 });
 
 test('a connection that misses two heartbeats is closed', async ({ server, family }) => {

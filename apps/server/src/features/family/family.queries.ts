@@ -36,7 +36,11 @@ export async function updateFamilyRow(
 
 /** Serializes the transactions that check a per-family limit. */
 export async function lockFamilyRow(transaction: Transaction, familyId: string): Promise<void> {
-  const [family] = await transaction.select({ id: families.id }).from(families).where(eq(families.id, familyId)).for('no key update');
+  const [family] = await transaction
+    .select({ id: families.id })
+    .from(families)
+    .where(eq(families.id, familyId))
+    .for('no key update');
   if (!family) throw new AppError('not_found', `Family not found: familyId=${familyId}`);
 }
 

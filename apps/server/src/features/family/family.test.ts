@@ -1,4 +1,5 @@
-import { INVITE_CODE_LIFETIME_MS, MAX_MEMBERS_PER_FAMILY, type Family } from '@family-safety/contract/family';
+import type { Family } from '@family-safety/contract/family';
+import { HOUR_MS } from '@family-safety/contract/time';
 import { expect } from 'vitest';
 import { addFamilyMember, createFamilyAdmin } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
@@ -71,10 +72,18 @@ test('a member does not receive the invite code', async ({ server }) => {
   expect(await member.get('/v1/family')).not.toHaveProperty('inviteCode');
 });
 
+test('an invite code is valid until its 48 hours have passed', async ({ server }) => {
+  const { inviteCode } = await createInvite(server);
+
+  await server.clock.advance(48 * HOUR_MS - 1);
+
+  expect((await joinFamily(await signIn(server), inviteCode)).errorCode).toBeUndefined();
+});
+
 test('an invite code expires after 48 hours', async ({ server }) => {
   const { inviteCode } = await createInvite(server);
 
-  await server.clock.advance(INVITE_CODE_LIFETIME_MS);
+  await server.clock.advance(48 * HOUR_MS);
 
   expect((await joinFamily(await signIn(server), inviteCode)).errorCode).toBe('invite_code_invalid');
 });
@@ -98,7 +107,7 @@ test('after 10 incorrect invite codes the correct one is refused', async ({ serv
 
 test('concurrent joins stop at 20 members', async ({ server }) => {
   const { inviteCode } = await createInvite(server);
-  const users = await Promise.all(Array.from({ length: MAX_MEMBERS_PER_FAMILY }, () => signIn(server)));
+  const users = await Promise.all(Array.from({ length: 20 }, () => signIn(server)));
 
   const responses = await Promise.all(users.map((user) => joinFamily(user, inviteCode)));
 

@@ -2,6 +2,8 @@ import { DAY_MS } from '@family-safety/contract/time';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { buildPosition } from '../../../test/factories';
+import { createMarkedFamily } from '../../../test/marked-family';
+import { findStoredMediaIds, findTablesContaining } from '../../../test/scan-storage';
 import { createZone, getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import { alerts } from '../alerts/alerts.tables';
@@ -40,4 +42,16 @@ test('retention deletes the alerts of day 31 and keeps those of day 30', async (
   expect(await server.database.select().from(alerts).where(eq(alerts.deviceId, family.deviceId))).toMatchObject([
     { type: 'zone_exit' },
   ]);
+});
+
+test('retention keeps chat, photos, health and points beyond a year', async ({ server }) => {
+  const { deviceId, mediaIds } = await createMarkedFamily(server);
+  await server.clock.advance(400 * DAY_MS);
+
+  await server.retention.runTasks();
+
+  expect(await findTablesContaining(server, [deviceId])).toEqual(
+    expect.arrayContaining(['public.messages', 'public.photos', 'public.health_days', 'public.reward_entries']),
+  );
+  expect(await findStoredMediaIds(server, mediaIds)).toEqual(mediaIds);
 });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { MAX_MEDIA_BYTES_PER_FAMILY } from '@family-safety/contract/media';
 import { expect } from 'vitest';
 import { takePhoto } from '../../../test/remote-control';
 import { listMediaIds } from '../../../test/scan-storage';
@@ -25,7 +24,7 @@ async function fillQuota({ database, clock }: TestServer, { deviceId }: FamilyWi
   const row = {
     deviceId,
     contentType: 'image/jpeg',
-    byteCount: MAX_MEDIA_BYTES_PER_FAMILY / 4,
+    byteCount: (5 * 1024 ** 3) / 4,
     createdAt: clock.now(),
   };
   for (let rowCount = 0; rowCount < 4; rowCount += 1) await insertMediaFile(database, row);
@@ -39,7 +38,7 @@ test.for<[string, (family: FamilyWithWatch) => Promise<unknown>]>([
   ["child's photo", ({ admin, devicePath }) => admin.request('PUT', `${devicePath}/photo`, photo)],
   ['chat photo', ({ watch }) => watch.client.transferFile('/v1/watch/photo-messages/1', photo)],
   ['remote photo', takePhoto],
-])("a %s beyond the family's quota leaves no file", async ([, upload], { server, family }) => {
+])("a %s beyond the family's 5 GiB leaves no file", async ([, upload], { server, family }) => {
   await fillQuota(server, family);
 
   expect(await listFilesAddedBy(server, () => upload(family))).toEqual([]);

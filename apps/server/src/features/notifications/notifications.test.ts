@@ -113,6 +113,18 @@ describe('alert pushes', () => {
     ]);
   });
 
+  test('a push has no coordinates and no address', async ({ server, family }) => {
+    const token = await registerPushToken(family.admin);
+
+    await family.watch.reportLocation({ ...OUTSIDE, bat: 5 });
+    await family.watch.client.send({ type: 'sos' });
+    await enterZone(server, family);
+
+    const pushes = listPushes(server, token);
+    expect(pushes.map(({ data }) => data.type).sort()).toEqual(['low_battery', 'sos', 'zone_enter']);
+    expect(JSON.stringify(pushes)).not.toMatch(/10\.7|106\.7|Lotus Town/);
+  });
+
   test('a backlog of old alerts makes no sound', async ({ server, family }) => {
     const token = await registerPushToken(family.admin);
     await createZone(family);

@@ -1,4 +1,5 @@
 import { SOS_REMINDER_DELAY_MS, SOS_REPEAT_INTERVAL_MS } from '@family-safety/contract/sos';
+import { MINUTE_MS } from '@family-safety/contract/time';
 import { createFakeMailer } from '@family-safety/dev-server/fake-mailer';
 import { describe, expect } from 'vitest';
 import {
@@ -40,7 +41,7 @@ async function countSosMails({ database, mailer }: TestServer, { user }: TestUse
   return mailer.sentMails.filter(({ to, subject }) => to === user.authId && subject === 'SOS from Mai').length;
 }
 
-describe('the first push', () => {
+describe('the first SOS push', () => {
   test('reaches every member although their toggles are off', async ({
     server,
     family,
@@ -101,12 +102,12 @@ describe('the first push', () => {
   );
 });
 
-describe('the repeats', () => {
+describe('the SOS repeats', () => {
   test('come every 2 minutes', async ({ server, family, adminToken }) => {
     await pressSos(family);
 
     const pushCounts = [];
-    for (const durationMs of [SOS_REPEAT_INTERVAL_MS - 1, 1, SOS_REPEAT_INTERVAL_MS - 1, 1]) {
+    for (const durationMs of [2 * MINUTE_MS - 1, 1, 2 * MINUTE_MS - 1, 1]) {
       pushCounts.push((await collectPushesAfter(server, adminToken, durationMs)).length);
     }
 
@@ -158,7 +159,7 @@ describe('the repeats', () => {
   });
 });
 
-describe('the e-mail', () => {
+describe('the SOS e-mail', () => {
   test('goes to every member at the first repeat', async ({ server, family, member }) => {
     await pressSos(family);
 
@@ -202,11 +203,11 @@ describe('the e-mail', () => {
   });
 });
 
-describe('the reminder', () => {
+describe('the SOS reminder', () => {
   test('comes 5 minutes after the first opening', async ({ server, family, member, memberToken }) => {
     const alert = await pressSos(family);
     await family.admin.post(`/v1/alerts/${alert.id}/openings`, {});
-    await server.clock.advance(SOS_REMINDER_DELAY_MS - 1);
+    await server.clock.advance(5 * MINUTE_MS - 1);
     await member.post(`/v1/alerts/${alert.id}/openings`, {});
 
     expect(await collectPushesAfter(server, memberToken, 1)).toEqual(['This SOS is still open. Is Mai safe?']);

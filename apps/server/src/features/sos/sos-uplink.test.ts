@@ -173,6 +173,16 @@ test('an SOS is stored while its device row is locked and its location writer wa
   expect(result.ok).toBe(true);
 });
 
+test("an SOS does not wait behind its watch's 100 unacknowledged reports", async ({ server, family }) => {
+  const result = await runTransaction(server.database, async (transaction) => {
+    await lockDeviceRow(transaction, family.deviceId);
+    for (let reportIndex = 0; reportIndex < 100; reportIndex += 1) void family.watch.reportLocation();
+    return family.watch.client.send({ type: 'sos' });
+  });
+
+  expect(result.ok).toBe(true);
+});
+
 test('an SOS is stored while the shared connection pool is exhausted', async ({ server, family }) => {
   const pool = server.database.$client;
   const clients = await Promise.all(Array.from({ length: pool.options.max }, () => pool.connect()));

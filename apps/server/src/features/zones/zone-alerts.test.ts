@@ -78,6 +78,16 @@ test('moving a zone away from the child raises no exit alert', async ({ family }
   expect(await listAlertTypes(family)).toEqual([]);
 });
 
+test('shrinking a zone past the child raises no exit alert', async ({ family }) => {
+  const zone = await createZone(family, { radiusM: 2000 });
+  await family.watch.reportLocation(OUTSIDE);
+
+  await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, { radiusM: 100 });
+  await family.watch.reportLocation(OUTSIDE);
+
+  expect(await listAlertTypes(family)).toEqual([]);
+});
+
 test('a deleted zone raises no alert although the pipeline had cached it', async ({ family }) => {
   const zone = await createZone(family);
   for (const position of [OUTSIDE, OUTSIDE]) await family.watch.reportLocation(position);

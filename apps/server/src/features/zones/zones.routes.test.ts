@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_ZONES_PER_DEVICE } from '@family-safety/contract/zones';
 import { expect } from 'vitest';
 import { buildPosition, buildZoneInput } from '../../../test/factories';
 import { createFamilyWithWatch, createZone, getDevice } from '../../../test/scenarios';
@@ -31,7 +30,7 @@ test.for([50, 99, 2001, 150.5])('a radius of %d m is refused with the allowed ra
 });
 
 test('concurrent requests create no more than 10 zones', async ({ family }) => {
-  const requests = Array.from({ length: MAX_ZONES_PER_DEVICE + 3 }, () =>
+  const requests = Array.from({ length: 13 }, () =>
     family.admin.request('POST', `${family.devicePath}/zones`, buildZoneInput()),
   );
 

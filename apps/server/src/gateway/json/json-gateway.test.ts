@@ -1,9 +1,11 @@
-import { AUTHENTICATION_TIMEOUT_MS, CLOSE_CODES, MAX_JSON_BYTES } from '@family-safety/contract/transport';
+import { SECOND_MS } from '@family-safety/contract/time';
+import { CLOSE_CODES } from '@family-safety/contract/transport';
 import { WATCH_SOCKET_PATH } from '@family-safety/contract/watch-protocol';
 import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
 import { expect } from 'vitest';
 import { openRawSocket } from '../../../test/raw-socket';
 import { openRawWatch } from '../../../test/raw-watch';
+import { getCommand, sendCommand } from '../../../test/remote-control';
 import { createFamilyWithWatch, getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 
@@ -26,6 +28,16 @@ test('a report without `type` and `id` is stored', async ({ server, family }) =>
   watch.sendFrame({ imei: family.watch.imei, ...REPORT });
 
   await expect.poll(() => getDevice(family)).toMatchObject({ batteryPct: 62, lastLocation: { lat: 10.77 } });
+});
+
+test('an answer with only `ack` and `ok` completes its command', async ({ server, family }) => {
+  const watch = await openRawWatch(server, family.watch.client.credentials);
+  const command = await sendCommand(family, 'ring');
+  await watch.received.take((frame) => frame.cmd === 'ring' && frame.id === command.id);
+
+  watch.sendFrame({ ack: command.id, ok: true });
+
+  await expect.poll(() => getCommand(family, command)).toMatchObject({ state: 'done' });
 });
 
 test('a resent report is acknowledged again', async ({ server, family }) => {
@@ -101,7 +113,7 @@ test('an answer to an unknown command id is ignored', async ({ family }) => {
 test('a frame over 64 KiB closes the connection', async ({ server }) => {
   const watch = await openRawWatch(server, generateWatchCredentials());
 
-  watch.socket.send('x'.repeat(MAX_JSON_BYTES + 1));
+  watch.socket.send('x'.repeat(64 * 1024 + 1));
 
   expect(await watch.closed).toBe(MESSAGE_TOO_BIG_CLOSE_CODE);
 });
@@ -125,7 +137,7 @@ test('a first frame other than authenticate closes the connection', async ({ ser
 test('a connection that does not authenticate within 10 s is closed', async ({ server }) => {
   const rawSocket = await openRawSocket(server.url + WATCH_SOCKET_PATH);
 
-  await server.clock.advance(AUTHENTICATION_TIMEOUT_MS);
+  await server.clock.advance(10 * SECOND_MS);
 
   expect(await rawSocket.closed).toBe(CLOSE_CODES.authenticationTimeout);
 });
