@@ -85,6 +85,15 @@ describe('permission', () => {
     expect(services.pushNotifications.requestPermission).not.toHaveBeenCalled();
   });
 
+  test('a launch after the explanation was declined starts on Home', async () => {
+    const { restartApp } = await renderWithPhone({ permission: 'requestable' });
+    await pressButton('Not now');
+
+    await restartApp();
+
+    expect(screen).toHavePathname('/');
+  });
+
   test("the warning about a silenced SOS channel opens that channel's settings", async () => {
     const { services } = await renderWithPhone({ isSosChannelSilenced: true });
 
