@@ -10,7 +10,7 @@ import { createWatchIdentity } from '../../features/devices/watch-identity';
 import type { Logger } from '../../logger';
 import { decodeFrameText, sendJsonFrame } from '../../realtime/json-socket';
 import type { AddSocketRoute } from '../../realtime/socket-routes';
-import type { PaceFrame } from '../frame-pacer';
+import type { FramePacer } from '../frame-pacer';
 import type { WatchConnection } from '../watch-connection';
 import type { WatchConnections } from '../watch-connections';
 import { decodeUplink, parseFrameText, readUplinkId } from './decode-frame';
@@ -21,8 +21,7 @@ const MAX_PENDING_FRAMES = 1000;
 interface JsonGatewayDependencies {
   connections: WatchConnections;
   logger: Logger;
-  paceUplink: PaceFrame;
-  paceResult: PaceFrame;
+  pacer: FramePacer;
 }
 
 function buildFailureResult(uplinkId: string | undefined, error: unknown, logger: Logger): UplinkResult {
@@ -57,7 +56,7 @@ function handleFrame(
 function serveSocket(
   socket: WebSocket,
   credentials: WatchCredentials,
-  { connections, logger, paceUplink, paceResult }: JsonGatewayDependencies,
+  { connections, logger, pacer }: JsonGatewayDependencies,
 ): void {
   const connection = connections.add(createWatchIdentity(credentials), {
     send: (downlink) => sendJsonFrame(socket, downlink),
@@ -73,15 +72,24 @@ function serveSocket(
   }
 
   function sendPacedResult(result: UplinkResult | null): void {
-    paceResult(() => sendResult(result));
+    pacer.scheduleResult(() => sendResult(result));
+  }
+
+  function handleSosFrame(text: string): void {
+    pacer.pendingSosCount += 1;
+    handleFrame(connection, text, logger, (result) => {
+      pacer.pendingSosCount -= 1;
+      sendResult(result);
+    });
   }
 
   socket.on('message', (data) => {
     const text = decodeFrameText(data);
     pendingFrameCount += 1;
     if (pendingFrameCount > MAX_PENDING_FRAMES) socket.pause();
-    if (text.includes('"sos"')) handleFrame(connection, text, logger, sendResult);
-    else paceUplink(() => handleFrame(connection, text, logger, sendPacedResult));
+    // The text is searched, because parsing every frame here would lengthen the iteration. A false match only skips the queue.
+    if (text.includes('"sos"')) handleSosFrame(text);
+    else pacer.scheduleUplink(() => handleFrame(connection, text, logger, sendPacedResult));
   });
   socket.on('pong', () => connection.recordActivity());
   socket.on('close', () => connections.remove(connection));
