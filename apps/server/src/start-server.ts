@@ -22,6 +22,9 @@ import type { ServerContext, ServerDependencies } from './server-context';
 
 const MAX_POOL_CONNECTIONS = 10;
 
+/** With Node's default of 511, the kernel drops connection attempts when a fleet reconnects at once. */
+const LISTEN_BACKLOG = 4096;
+
 export interface RunningServer extends Pick<ServerContext, 'database' | 'fileStorage' | 'jobs' | 'retention'> {
   url: string;
   /** Closes the sockets, finishes the work in progress, and releases the database connections. */
@@ -86,7 +89,7 @@ export async function startServer(
   await startMetricsServer(context, watchConnections);
 
   const { httpServer, config, database, fileStorage, jobs, retention } = context;
-  const url = await httpServer.listen({ host: config.HOST, port: config.PORT });
+  const url = await httpServer.listen({ host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG });
   context.addShutdownStep(() => httpServer.close());
 
   return {
