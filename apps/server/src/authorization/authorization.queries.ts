@@ -1,6 +1,7 @@
 import { getAccessLevel, type AccessLevel, type Role } from '@family-safety/contract/permissions';
 import type { WatchCredentials } from '@family-safety/contract/watch-protocol';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../database/cache-prepared-query';
 import { lockKey, type Queryable, type Transaction } from '../database/database';
 import { devices, type DeviceRow } from '../features/devices/devices.tables';
 import { hashWatchSecret, type WatchBinding } from '../features/devices/watch-identity';
@@ -15,12 +16,17 @@ export interface FamilyAccess extends MembershipRow {
   accessLevel: AccessLevel;
 }
 
-export async function findFamilyAccess(database: Queryable, userId: string): Promise<FamilyAccess | undefined> {
-  const [row] = await database
+const getFamilyAccessQuery = cachePreparedQuery((database) =>
+  database
     .select({ membership: memberships, adminUserId: families.adminUserId })
     .from(memberships)
     .innerJoin(families, eq(families.id, memberships.familyId))
-    .where(eq(memberships.userId, userId));
+    .where(eq(memberships.userId, sql.placeholder('userId')))
+    .prepare('find_family_access'),
+);
+
+export async function findFamilyAccess(database: Queryable, userId: string): Promise<FamilyAccess | undefined> {
+  const [row] = await getFamilyAccessQuery(database).execute({ userId });
   return row && { ...row.membership, accessLevel: getAccessLevel(row.membership, row.adminUserId) };
 }
 
@@ -35,17 +41,22 @@ export async function lockFamilyAccess(transaction: Transaction, userId: string)
     .for('update', { of: families });
 }
 
+const getDeviceAccessQuery = cachePreparedQuery((database) =>
+  database
+    .select({ device: devices, role: memberships.role })
+    .from(devices)
+    .innerJoin(memberships, eq(memberships.familyId, devices.familyId))
+    .where(and(eq(devices.id, sql.placeholder('deviceId')), eq(memberships.userId, sql.placeholder('userId'))))
+    .prepare('find_device_access'),
+);
+
 /** Returns the device and the user's role in its family, or undefined if the user is not a member of that family. */
 export async function findDeviceAccess(
   database: Queryable,
   userId: string,
   deviceId: string,
 ): Promise<{ device: DeviceRow; role: Role } | undefined> {
-  const [access] = await database
-    .select({ device: devices, role: memberships.role })
-    .from(devices)
-    .innerJoin(memberships, eq(memberships.familyId, devices.familyId))
-    .where(and(eq(devices.id, deviceId), eq(memberships.userId, userId)));
+  const [access] = await getDeviceAccessQuery(database).execute({ userId, deviceId });
   return access;
 }
 

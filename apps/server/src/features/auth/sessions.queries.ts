@@ -1,4 +1,5 @@
-import { and, desc, eq, lte } from 'drizzle-orm';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { sessions, type SessionRow } from './auth.tables';
@@ -17,8 +18,16 @@ export async function insertSession(
   return getSingleRow(rows).id;
 }
 
+const getSessionQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('find_session'),
+);
+
 export async function findSession(database: Queryable, sessionId: string): Promise<SessionRow | undefined> {
-  const [session] = await database.select().from(sessions).where(eq(sessions.id, sessionId));
+  const [session] = await getSessionQuery(database).execute({ sessionId });
   return session;
 }
 
