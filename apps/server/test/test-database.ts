@@ -35,9 +35,10 @@ export function createTemplateDatabaseIfMissing(): Promise<void> {
   });
 }
 
-export async function createTestDatabase(): Promise<TestDatabase> {
+/** The default template has the current schema. PostgreSQL's `template0` has no table. */
+export async function createTestDatabase(templateName = getTemplateName()): Promise<TestDatabase> {
   const databaseName = generateDatabaseName();
-  await runAdministration((client) => client.query(`CREATE DATABASE ${databaseName} TEMPLATE ${getTemplateName()}`));
+  await runAdministration((client) => client.query(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`));
   return {
     url: buildDatabaseUrl(databaseName),
     async drop() {

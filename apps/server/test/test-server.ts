@@ -12,7 +12,7 @@ import { createLogger } from '../src/logger';
 import { startServer, type RunningServer } from '../src/start-server';
 import { createFakeClock, type FakeClock } from './fake-clock';
 import { fakeTranscoder } from './fake-transcoder';
-import { createTestDatabase } from './test-database';
+import { createTestDatabase, type TestDatabase } from './test-database';
 
 export const TEST_SECRET_KEY = 'the-secret-key-of-every-test-server';
 
@@ -30,6 +30,8 @@ export interface TestServerOptions {
   environment?: Record<string, string>;
   extension?: HttpExtension;
   errorReporter?: ErrorReporter;
+  /** Replaces the new database. `stop` drops it. */
+  database?: TestDatabase;
 }
 
 export interface TestServer extends RunningServer {
@@ -51,8 +53,9 @@ export async function startTestServer({
   environment,
   extension,
   errorReporter,
+  database,
 }: TestServerOptions = {}): Promise<TestServer> {
-  const testDatabase = await createTestDatabase();
+  const testDatabase = database ?? (await createTestDatabase());
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'family-safety-media-'));
   const logLines: string[] = [];
   const standIns = {
