@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
+import { DAY_MS, MINUTE_MS } from '@family-safety/contract/time';
 import { advanceUptime } from '@family-safety/server/test/advance-uptime';
 import { listAlerts } from '@family-safety/server/test/list-alerts';
 import {
@@ -15,13 +15,11 @@ import type { TestServer } from '@family-safety/server/test/test-server';
 import { expect } from '@playwright/test';
 import { failRequests, stallRequests } from '../fixtures/api-faults';
 import { test } from '../fixtures/app-test';
-import { captureScreen, renderPausedPage } from '../fixtures/capture-screen';
+import { captureScreen, pauseClock, renderPausedPage } from '../fixtures/capture-screen';
 import { createDemoZones, DEMO_POSITIONS } from '../fixtures/demo-zones';
 import { createFamilyInTown } from '../fixtures/family-in-town';
 
 const ALERTS_GLOB = '**/v1/alerts{*,/*}';
-/** `pauseAt` refuses a time that the page's running clock has already passed. */
-const PAUSE_MARGIN_MS = 3 * SECOND_MS;
 
 /** `localTime` is in the watch's time zone. The server's clock starts at 2027-01-12T10:24 there. */
 async function reportPosition(
@@ -126,8 +124,7 @@ test('alert toast', async ({ server, openApp }) => {
   const { admin, watch, deviceId } = await createFamilyWithAlerts(server);
   const page = await openApp({ user: admin, path: `/devices/${deviceId}/zones` });
   await expect(page.getByText('3 of 10')).toBeVisible();
-  // On a running clock, the toast would expire between the screenshots.
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_MARGIN_MS);
+  await pauseClock(page);
   await watch.reportLocation(DEMO_POSITIONS.wayToSchool);
   const toast = page.getByText('Mai left School');
   while (!(await toast.isVisible())) await renderPausedPage(page);

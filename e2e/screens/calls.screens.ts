@@ -4,7 +4,7 @@ import { addFamilyMember, createFamilyWithWatch, disconnectWatch } from '@family
 import { expect, type Page } from '@playwright/test';
 import { failRequests } from '../fixtures/api-faults';
 import { pressButtons, test } from '../fixtures/call-test';
-import { captureScreen } from '../fixtures/capture-screen';
+import { captureScreen, pauseClock, renderPausedPage } from '../fixtures/capture-screen';
 import { expectIncomingMedia, reportConnectionState } from '../fixtures/media-probe';
 
 const SIM_NUMBER = '+84912345678';
@@ -33,10 +33,19 @@ test('a connected call', async ({ peers: { phone, face, probes } }) => {
   await captureScreen(phone, 'call-video');
   await captureScreen(face, 'watch-call-video');
 
-  await reportConnectionState(probes[0], 'disconnected');
-  await captureCall(phone, 'Reconnecting…', 'reconnecting');
   await pressButtons(face, 'End');
   await captureCall(phone, 'Call ended', 'ended');
+});
+
+test('a call that is reconnecting', async ({ peers: { phone, face, probes } }) => {
+  await pressButtons(phone, 'Call');
+  await pressButtons(face, 'Answer');
+  await expect(phone.getByRole('timer')).toBeVisible();
+  await Promise.all([phone, face].map(pauseClock));
+
+  await reportConnectionState(probes[0], 'disconnected');
+  await captureScreen(phone, 'call-reconnecting', renderPausedPage);
+  await expect(phone.getByText('Reconnecting…')).toBeVisible();
 });
 
 test('a call that does not connect', async ({ server, openApp }) => {
