@@ -3,16 +3,23 @@ import type { ReactNode } from 'react';
 import { LargeHeader } from '../../design/headers';
 import { ListCard } from '../../design/list-card';
 import { ScrollScreen } from '../../design/screen';
-import { ListSkeleton } from '../../design/skeleton';
+import { Skeleton } from '../../design/skeleton';
 import { ErrorState } from '../../errors/error-state';
 import type { QueryStatus } from '../../errors/query-status';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { useListThreadsQuery } from './chat.api';
-import { ThreadRow } from './thread-row';
+import { ThreadRow, ThreadRowSkeleton } from './thread-row';
 
 export function ThreadListFallback({ query }: { query: QueryStatus }): ReactNode {
   if (query.error) return <ErrorState title="We couldn't load your chats" query={query} />;
-  return <ListSkeleton label="Loading chats" rowCount={2} />;
+  return (
+    <Skeleton label="Loading chats">
+      <ListCard>
+        <ThreadRowSkeleton />
+        <ThreadRowSkeleton />
+      </ListCard>
+    </Skeleton>
+  );
 }
 
 /** The rows keep the order of Home, so that a new message never moves the row under the user's finger. */

@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountBadge } from '../../design/count-badge';
+import { SkeletonBlock } from '../../design/skeleton';
 import { Text } from '../../design/text';
-import { spacing } from '../../design/tokens';
+import { radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
@@ -15,6 +16,7 @@ import { ChildAvatar } from '../devices/child-avatar';
 import { describeMessage } from './describe-message';
 import { selectDraft, selectOutboxEntries } from './outbox.slice';
 
+const AVATAR_SIZE = 52;
 const FAILURE_PREVIEW = "A message wasn't sent";
 
 function usePreview({ id, childName }: Device, lastMessage: Message | null): string {
@@ -49,7 +51,7 @@ export function ThreadRow({ device, thread }: { device: Device; thread?: Thread 
       onPress={() => router.push(`/chat/${device.id}`)}
       style={styles.row}
     >
-      <ChildAvatar device={device} size={52} />
+      <ChildAvatar device={device} size={AVATAR_SIZE} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="bodyStrong">{device.childName}</Text>
@@ -71,9 +73,22 @@ export function ThreadRow({ device, thread }: { device: Device; thread?: Thread 
   );
 }
 
+export function ThreadRowSkeleton(): ReactNode {
+  return (
+    <View style={styles.row}>
+      <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} borderRadius={radius.pill} />
+      <View style={styles.skeletonTexts}>
+        <SkeletonBlock width="35%" height={15} />
+        <SkeletonBlock width="70%" height={12} />
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium, paddingVertical: spacing.large },
   texts: { flex: 1, gap: 2 },
+  skeletonTexts: { flex: 1, gap: spacing.small },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
