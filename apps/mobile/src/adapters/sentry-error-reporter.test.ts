@@ -45,7 +45,7 @@ test('an error is sent with its type and stack frames', async () => {
   expect(event.exception.values).toMatchObject([{ type: 'TypeError', stacktrace: { frames } }]);
 });
 
-test('no message, cause, breadcrumb, tag, context or user field reaches Sentry', async () => {
+test("Sentry gets only the user's id, and no message, cause, breadcrumb, tag or context", async () => {
   const { reporter, listSentEvents } = createReporter(DSN);
   const email = 'linh@example.org';
   Sentry.addBreadcrumb({ message: email });
