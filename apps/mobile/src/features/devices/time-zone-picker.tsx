@@ -1,14 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../../design/divider';
 import { StackHeader } from '../../design/headers';
+import { IconTile } from '../../design/icon-tile';
 import { ListRow } from '../../design/list-row';
 import { Screen } from '../../design/screen';
-import { Text } from '../../design/text';
 import { TextField } from '../../design/text-field';
 import { useTheme } from '../../design/theme';
 import { spacing } from '../../design/tokens';
@@ -57,9 +58,13 @@ function TimeZoneList({
   const options = searchTimeZones(searchText);
   if (options.length === 0) {
     return (
-      <Text color="textMuted" isCentered style={styles.noResults}>
-        No time zone found. Try the country, or the nearest big city.
-      </Text>
+      <View accessible aria-live="polite" style={styles.noResults}>
+        <ListRow
+          leading={<IconTile icon={SearchX} tone="neutral" />}
+          title="No time zone found"
+          subtitle="Try the country, or the nearest big city."
+        />
+      </View>
     );
   }
   return (
@@ -85,5 +90,5 @@ function TimeZoneList({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.large, paddingVertical: spacing.tiny },
-  noResults: { padding: spacing.huge },
+  noResults: { paddingHorizontal: spacing.xlarge },
 });

@@ -49,12 +49,14 @@ function FamilySetupContent({ user }: { user: User }): ReactNode {
   return (
     <ScrollScreen header={header} footer={footer}>
       <StaleDataBanner />
-      <View style={styles.illustration}>
-        {!isShort && <IconIllustration icon={isJoining ? Users : HouseHeart} tone="primary" />}
-        <Text color="textMuted" isCentered>
-          Create your family, or join with a code.
-        </Text>
-      </View>
+      {!isShort && (
+        <View style={styles.introduction}>
+          <IconIllustration icon={isJoining ? Users : HouseHeart} tone="primary" />
+          <Text color="textMuted" isCentered>
+            Create your family, or join with a code.
+          </Text>
+        </View>
+      )}
       <SegmentedControl
         options={MODE_OPTIONS}
         selectedValue={mode}
@@ -66,5 +68,5 @@ function FamilySetupContent({ user }: { user: User }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignItems: 'center', gap: spacing.large, paddingVertical: spacing.medium },
+  introduction: { alignItems: 'center', gap: spacing.large, paddingVertical: spacing.medium },
 });
