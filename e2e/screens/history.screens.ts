@@ -75,6 +75,19 @@ test('today, an empty day and a coarse day', async ({ server, openApp }) => {
   await captureScreen(page, 'history-coarse');
 });
 
+test('a replay lowers the raised sheet', async ({ server, openApp }) => {
+  const { admin } = await createFamilyWithHistory(server);
+  const page = await openApp({ user: admin, path: MONDAY_PATH });
+  const lastRow = page.getByRole('button', { name: /^Grandma's/ });
+  await expect(page.getByLabel('Place: School')).toBeVisible();
+  await page.getByRole('button', { name: 'Show more details' }).click();
+  await expect(lastRow).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('button', { name: 'Replay the day' }).click();
+
+  await expect(lastRow).not.toBeInViewport();
+});
+
 test('loading, error and offline', async ({ server, openApp }) => {
   const { admin } = await createFamilyWithHistory(server);
   const page = await openApp({ user: admin, path: MONDAY_PATH });
@@ -83,15 +96,16 @@ test('loading, error and offline', async ({ server, openApp }) => {
   await expect(page.getByRole('tab', { name: 'Tuesday 12 January' })).toBeInViewport({ ratio: 0.95 });
   await expect(page.getByLabel('History map')).toHaveAttribute('data-map-state', 'idle');
 
-  await stallRequests(page, '**/timeline*-10');
-  await page.getByRole('tab', { name: 'Sunday 10 January' }).click();
-  await expect(page.getByLabel('Loading the day')).toBeVisible();
-  await captureScreen(page, 'history-loading');
-
   await failRequests(page, '**/timeline*-09');
   await page.getByRole('tab', { name: 'Saturday 9 January' }).click();
   await expect(page.getByText("We couldn't load this day")).toBeVisible();
   await captureScreen(page, 'history-error');
+
+  // A stalled request times out and marks the phone as offline, so this follows the error state.
+  await stallRequests(page, '**/timeline*-10');
+  await page.getByRole('tab', { name: 'Sunday 10 January' }).click();
+  await expect(page.getByLabel('Loading the day')).toBeVisible();
+  await captureScreen(page, 'history-loading');
 
   await page.context().setOffline(true);
   await page.getByRole('tab', { name: 'Monday 11 January' }).click();

@@ -23,6 +23,8 @@ interface MapSheetProps {
   /** Content that exceeds this height scrolls, and lets the user raise the sheet. */
   maxDefaultHeight: number;
   isHeightFixed?: boolean;
+  /** False lowers a raised sheet to its default height. */
+  canRise?: boolean;
   /** Reports the height that the map has to keep clear. A raised sheet covers the map without changing it. */
   onHeightChange: (height: number) => void;
   children: ReactNode;
@@ -35,6 +37,7 @@ export function MapSheet({
   headerHeight,
   maxDefaultHeight,
   isHeightFixed = false,
+  canRise = true,
   onHeightChange,
   children,
 }: MapSheetProps): ReactNode {
@@ -47,7 +50,7 @@ export function MapSheet({
     contentHeight,
     maxDefaultHeight,
     isHeightFixed,
-    availableHeight: mapHeight - headerHeight,
+    availableHeight: canRise ? mapHeight - headerHeight : maxDefaultHeight,
   });
   const snapPoints = useMemo(
     () => [collapsedHeight, defaultHeight, fullHeight].filter((snapPoint) => snapPoint !== null),
