@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.large,
+    paddingHorizontal: spacing.medium,
     borderRadius: radius.pill,
   },
 });

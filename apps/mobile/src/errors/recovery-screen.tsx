@@ -27,7 +27,7 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactNode 
     <ScrollScreen header={null}>
       <StatusBar style="auto" />
       <EmptyState
-        illustration={<IconIllustration icon={LifeBuoy} tone="primary" />}
+        illustration={<IconIllustration icon={LifeBuoy} tone="warning" />}
         title="Something went wrong"
         message="Sorry, the app ran into a problem. Your child's watch isn't affected, and everything you've saved is still there."
       >

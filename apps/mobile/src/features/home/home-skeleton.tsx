@@ -5,6 +5,7 @@ import { Card } from '../../design/card';
 import { ChipRow } from '../../design/chip';
 import { Skeleton, SkeletonBlock } from '../../design/skeleton';
 import { radius, spacing } from '../../design/tokens';
+import { useTextSpace } from '../../design/use-text-space';
 import { MAP_PREVIEW_HEIGHT } from '../locations/device-map-preview';
 
 const ACTION_TILE_COUNT = 4;
@@ -19,9 +20,10 @@ export function HomeSkeleton(): ReactNode {
 }
 
 function DeviceCardSkeleton(): ReactNode {
+  const { isShort } = useTextSpace();
   return (
     <Card style={styles.card}>
-      <SkeletonBlock height={MAP_PREVIEW_HEIGHT} borderRadius={0} />
+      {!isShort && <SkeletonBlock height={MAP_PREVIEW_HEIGHT} borderRadius={0} />}
       <View style={styles.content}>
         <SkeletonBlock width="55%" height={20} />
         <SkeletonBlock width="70%" height={13} />

@@ -6,6 +6,7 @@ import { Card } from '../../design/card';
 import { useTheme } from '../../design/theme';
 import { radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
+import { useTextSpace } from '../../design/use-text-space';
 import { usePlatformServices } from '../../platform/platform-services';
 import { ChildAvatar } from '../devices/child-avatar';
 import { LocationHeadline } from '../devices/location-headline';
@@ -24,14 +25,18 @@ export function LocationCard({ device, onPress, children }: LocationCardProps): 
   const { colors } = useTheme();
   const { map } = usePlatformServices();
   const { headline, detail } = useLocationDescription(device);
-  const hasMapHeader = map !== null && device.lastLocation !== null;
+  // With enlarged text, the map header would push the card's actions out of view.
+  const { isShort } = useTextSpace();
+  const hasMapHeader = map !== null && device.lastLocation !== null && !isShort;
 
   return (
     <Card style={styles.card}>
       <Touchable label={`${headline}, ${detail}`} onPress={onPress}>
-        <View aria-hidden style={styles.mapHeader}>
-          <DeviceMapPreview device={device} />
-        </View>
+        {hasMapHeader && (
+          <View aria-hidden style={styles.mapHeader}>
+            <DeviceMapPreview device={device} />
+          </View>
+        )}
         <View style={styles.summary}>
           <LocationHeadline
             headline={headline}
