@@ -88,6 +88,7 @@ test('an SOS over the map, and on an offline phone', async ({ server, openApp })
 
 test('an SOS on a phone without a map', async ({ server, openApp }) => {
   const family = await createFamilyWithWatch(server);
+  await family.watch.reportLocation({ ...POSITION, bat: 41 });
   await pressSos(family, POSITION);
 
   const page = await openApp({ user: family.admin, path: '/alerts?withoutMap' });

@@ -28,16 +28,22 @@ function ConnectionWarning({ device }: Pick<Sos, 'device'>): ReactNode {
   return device?.online === false && <StatusLine icon={WifiOff} tone="warning" text="The watch is offline" />;
 }
 
-function LocationTexts({ description }: { description: SosLocationDescription | null }): ReactNode {
+interface LocationTextsProps {
+  description: SosLocationDescription | null;
+  /** Large and centered, in place of the map. */
+  isProminent: boolean;
+}
+
+function LocationTexts({ description, isProminent }: LocationTextsProps): ReactNode {
   const { map } = usePlatformServices();
   const coordinates = description && formatCoordinates(description.location);
   return (
-    <View style={styles.texts}>
-      <Text variant="bodyStrong" selectable>
+    <View style={isProminent ? styles.prominentTexts : styles.texts}>
+      <Text variant={isProminent ? 'headline' : 'bodyStrong'} isCentered={isProminent} selectable>
         {description?.title ?? 'No location yet'}
       </Text>
-      {!map && description && description.title !== coordinates && <Text selectable>{coordinates}</Text>}
-      <Text variant="label" color="textMuted">
+      {!map && description && description.title !== coordinates && <Text isCentered={isProminent} selectable>{coordinates}</Text>}
+      <Text variant="label" color="textMuted" isCentered={isProminent}>
         {description?.detail ?? 'It appears here as soon as the watch sends one.'}
       </Text>
     </View>
@@ -52,21 +58,20 @@ export function SosDetails({ sos }: { sos: Sos }): ReactNode {
   const description = describeSosLocation(sos, useNow());
   const { alert, device } = sos;
   const hasMap = map && device && description;
-  const PlaceholderIcon = description ? MapPin : Radar;
+  const hasIllustration = !hasMap && !isShort;
+  const IllustrationIcon = description ? MapPin : Radar;
 
   return (
     <Card style={styles.card}>
       {hasMap && <SosMap device={device} description={description} />}
-      {!hasMap && !isShort && (
-        <View style={styles.illustration}>
-          <Halo size={128} tone="danger" isPulsing={!description}>
-            <PlaceholderIcon size={48} color={colors.danger} />
-          </Halo>
-        </View>
-      )}
-      <View style={styles.facts}>
-        <View style={styles.locationRow}>
-          <LocationTexts description={description} />
+      <View style={[styles.facts, hasIllustration && styles.illustratedFacts]}>
+        <View style={hasIllustration ? styles.locationColumn : styles.locationRow}>
+          {hasIllustration && (
+            <Halo size={128} tone="danger" isPulsing={!description}>
+              <IllustrationIcon size={48} color={colors.danger} />
+            </Halo>
+          )}
+          <LocationTexts description={description} isProminent={hasIllustration} />
           {device && device.batteryPct !== null && <BatteryChip device={device} />}
         </View>
         {description?.isOutdated && (
@@ -82,8 +87,10 @@ export function SosDetails({ sos }: { sos: Sos }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0, gap: 0, overflow: 'hidden' },
-  illustration: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: spacing.large },
   facts: { gap: 10, paddingHorizontal: spacing.large, paddingVertical: 14 },
+  illustratedFacts: { flexGrow: 1 },
+  locationColumn: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.medium },
   locationRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.small },
   texts: { flexGrow: 1, flexBasis: 190 },
+  prominentTexts: { alignSelf: 'stretch', gap: spacing.tiny },
 });
