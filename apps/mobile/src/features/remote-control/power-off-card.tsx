@@ -41,7 +41,7 @@ export function PowerOffCard({ device }: DeviceProps): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title={`Power off ${device.childName}'s watch?`}
-          message={`You won't see where ${device.childName} is, and calls, messages and SOS will stop working. The app can't switch it back on: someone has to do that by hand.`}
+          message={`You won't see where ${device.childName} is, and calls, messages and SOS will stop working until it's switched on by hand.`}
           confirmLabel="Power off the watch"
           cancelLabel="Keep it on"
           onConfirm={confirmPowerOff}
