@@ -141,4 +141,8 @@
   &.accept {
     background: #17a673;
   }
+
+  &.hang-up {
+    background: #e5362b;
+  }
 }

@@ -1,7 +1,3 @@
-.round-button.hang-up {
-  background: #e5362b;
-}
-
 .overlay.ongoing-call {
   position: relative;
   justify-content: space-between;

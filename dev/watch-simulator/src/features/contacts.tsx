@@ -32,7 +32,7 @@ function RingingCall({ caller, onEnd }: { caller: string; onEnd: () => void }): 
   return (
     <div className="overlay centered">
       <h2 className="prompt">{caller} is phoning</h2>
-      <button className="round-button" aria-label="Hang up" onClick={onEnd}>
+      <button className="round-button hang-up" aria-label="Hang up" onClick={onEnd}>
         <PhoneOff size={30} />
       </button>
     </div>
@@ -58,7 +58,7 @@ function SimCallControls({ watch: { settings } }: WatchProps): ReactNode {
     <section className="card">
       <div>
         <h2>Phone the watch as</h2>
-        <p className="muted">In quiet hours, only a contact makes it ring, except after an SOS.</p>
+        <p className="muted">Quiet hours mute strangers, except after an SOS.</p>
       </div>
       <div className="button-grid">
         {contact && (

@@ -42,7 +42,11 @@ function LocationTexts({ description, isProminent }: LocationTextsProps): ReactN
       <Text variant={isProminent ? 'headline' : 'bodyStrong'} isCentered={isProminent} selectable>
         {description?.title ?? 'No location yet'}
       </Text>
-      {!map && description && description.title !== coordinates && <Text isCentered={isProminent} selectable>{coordinates}</Text>}
+      {!map && description && description.title !== coordinates && (
+        <Text isCentered={isProminent} selectable>
+          {coordinates}
+        </Text>
+      )}
       <Text variant="label" color="textMuted" isCentered={isProminent}>
         {description?.detail ?? 'It appears here as soon as the watch sends one.'}
       </Text>
