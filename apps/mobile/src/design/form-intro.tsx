@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
 import { spacing } from './tokens';
+import { useTextSpace } from './use-text-space';
 
 interface FormIntroProps {
   icon: LucideIcon;
@@ -14,11 +15,12 @@ interface FormIntroProps {
 
 /** Explains a short form. It is compact, so that the field below it stays visible above the keyboard. */
 export function FormIntro({ icon, title, children }: FormIntroProps): ReactNode {
+  const { isNarrow } = useTextSpace();
   return (
     <View style={styles.intro}>
       <View style={styles.heading}>
-        <IconTile icon={icon} tone="primary" />
-        <Text role="heading" variant="headline" maxFontSizeMultiplier={1.2} style={styles.title}>
+        {!isNarrow && <IconTile icon={icon} tone="primary" />}
+        <Text role="heading" variant="headline" style={styles.title}>
           {title}
         </Text>
       </View>

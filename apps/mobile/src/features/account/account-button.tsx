@@ -36,7 +36,6 @@ export function AccountButton(): ReactNode {
             <ListRow
               leading={<IconTile icon={UserRoundX} tone="danger" />}
               title="Delete account"
-              titleColor="danger"
               onPress={() => setOpenSheet('deletion')}
             />
           </View>

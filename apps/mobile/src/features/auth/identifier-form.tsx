@@ -12,13 +12,15 @@ import { useValidatedForm } from '../../forms/use-validated-form';
 import { usePendingChallenge, type PendingChallenge } from './pending-challenge';
 import { useSendCode } from './use-send-code';
 
+const FIELD_LABEL = 'E-mail or phone number';
+
 function isChallengeReusable(challenge: PendingChallenge | null, identifier: string, nowMs: number): boolean {
   return challenge?.identifier === identifier && nowMs < challenge.sentAtMs + SIGN_IN_CODE_LIFETIME_MS;
 }
 
 export function IdentifierForm(): ReactNode {
   const { regionCode } = useLocaleSettings();
-  // Enlarged text truncates the placeholder, so the field then also shows its label.
+  // Enlarged text would truncate the placeholder, so the field then shows its label instead.
   const isTextEnlarged = useWindowDimensions().fontScale > 1;
   const { challenge } = usePendingChallenge();
   const { sendCode } = useSendCode();
@@ -39,9 +41,9 @@ export function IdentifierForm(): ReactNode {
       <FormTextField
         control={control}
         name="identifier"
-        label="E-mail or phone number"
+        label={FIELD_LABEL}
         isLabelHidden={!isTextEnlarged}
-        placeholder="E-mail or phone number"
+        placeholder={isTextEnlarged ? undefined : FIELD_LABEL}
         icon={Mail}
         inputMode="email"
         autoComplete="email"
