@@ -120,7 +120,9 @@ describe('chat', () => {
     watch.send('MESSAGE');
     await watch.takeText();
 
-    expect(await admin.list(`${devicePath}/messages`)).toMatchObject([{ status: 'sent' }, { status: 'delivered' }]);
+    await expect
+      .poll(() => admin.list(`${devicePath}/messages`))
+      .toMatchObject([{ status: 'sent' }, { status: 'delivered' }]);
   });
 
   test('a voice clip of 20 s arrives as two AMR files of 10 s', async ({ family: { admin, watch, devicePath } }) => {
