@@ -31,12 +31,16 @@ export function ConfirmSheet({
   onConfirm,
   onCancel,
 }: ConfirmSheetProps): ReactNode {
-  return (
-    <ModalSheet title={title} onClose={onCancel}>
-      <Text color="textMuted">{message}</Text>
+  const footer = (
+    <>
       {errorMessage !== undefined && <Banner tone="danger" icon={CircleAlert} message={errorMessage} />}
       <Button variant={isDestructive ? 'danger' : 'primary'} label={confirmLabel} isBusy={isBusy} onPress={onConfirm} />
       <Button variant="secondary" label={cancelLabel} isDisabled={isBusy} onPress={onCancel} />
+    </>
+  );
+  return (
+    <ModalSheet title={title} onClose={onCancel} footer={footer}>
+      <Text color="textMuted">{message}</Text>
     </ModalSheet>
   );
 }

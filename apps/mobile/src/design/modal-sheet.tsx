@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModalPortal } from './modal-host';
@@ -15,6 +15,8 @@ interface ModalSheetProps {
   title: string;
   /** Called when the user drags the handle down, taps outside the sheet or presses Android's back button. */
   onClose: () => void;
+  /** Buttons that stay in view while `children` scroll. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -26,10 +28,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
  * A sheet over the whole app, open while it is mounted. It is rendered outside the current screen, so its children
  * navigate with `router`, not with navigation hooks. A form with text fields is a screen, not a sheet.
  */
-export function ModalSheet({ title, onClose, children }: ModalSheetProps): ReactNode {
+export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const sheetStyles = useSheetStyles();
+  const bottomPadding = { paddingBottom: insets.bottom + spacing.large };
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -53,16 +56,15 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
           {...sheetStyles}
         >
           <BottomSheetView>
-            <ScrollView
-              bounces={false}
-              style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}
-              contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.large }]}
-            >
+            <View style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}>
+            <ScrollView bounces={false} contentContainerStyle={[styles.content, footer === undefined && bottomPadding]}>
               <Text role="heading" variant="title">
                 {title}
               </Text>
               {children}
             </ScrollView>
+            {footer !== undefined && <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>}
+            </View>
           </BottomSheetView>
         </BottomSheet>
       </Animated.View>
@@ -72,4 +74,5 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
 
 const styles = StyleSheet.create({
   content: { gap: spacing.medium, paddingHorizontal: spacing.xlarge, paddingTop: spacing.small },
+  footer: { paddingTop: spacing.large },
 });
