@@ -15,10 +15,12 @@ interface IconButtonProps {
 /** A round, raised button for a header or over a map. */
 export function IconButton({ icon: Icon, ...touchableProps }: IconButtonProps): ReactNode {
   const { colors, isDark } = useTheme();
-  // The shadow is invisible on a dark surface, so a lighter fill separates the button from it.
-  const backgroundColor = isDark ? colors.surfaceMuted : colors.surface;
+  // The shadow is invisible on a dark surface or map, so a lighter fill and a border separate the button from it.
+  const surfaceStyle = isDark
+    ? { backgroundColor: colors.surfaceMuted, borderWidth: 1, borderColor: colors.controlMuted }
+    : { backgroundColor: colors.surface };
   return (
-    <Touchable style={[styles.button, { backgroundColor }]} {...touchableProps}>
+    <Touchable style={[styles.button, surfaceStyle]} {...touchableProps}>
       <Icon size={22} color={colors.text} />
     </Touchable>
   );

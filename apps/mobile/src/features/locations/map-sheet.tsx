@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
 import { useSheetStyles } from '../../design/use-sheet-styles';
+import { useTextSpace } from '../../design/use-text-space';
 import { calculateSheetHeights, SHEET_HANDLE_HEIGHT } from './sheet-heights';
 
 const COLLAPSED_INDEX = 0;
@@ -42,6 +43,7 @@ export function MapSheet({
   children,
 }: MapSheetProps): ReactNode {
   const { backgroundStyle, handleIndicatorStyle } = useSheetStyles();
+  const { isShort } = useTextSpace();
   const [mapHeight, setMapHeight] = useState(0);
   const [summaryHeight, setSummaryHeight] = useState(ESTIMATED_SUMMARY_HEIGHT);
   const [contentHeight, setContentHeight] = useState(ESTIMATED_CONTENT_HEIGHT);
@@ -81,7 +83,7 @@ export function MapSheet({
       style={[StyleSheet.absoluteFill, styles.layer]}
       onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
     >
-      <Animated.View style={[styles.floatingButtons, topEdgeStyle]}>{floatingButtons}</Animated.View>
+      <Animated.View style={[styles.floatingButtons, isShort && styles.buttonRow, topEdgeStyle]}>{floatingButtons}</Animated.View>
       <BottomSheet
         accessible={false}
         index={snapIndex}
@@ -132,6 +134,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.medium,
     pointerEvents: 'box-none',
   },
+  // On a low map, a column of buttons would overlap the header.
+  buttonRow: { flexDirection: 'row', alignItems: 'flex-end' },
   // `zIndex` puts the handle's `hitSlop` above the scroll view.
   handle: { zIndex: 1, height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handleIndicator: { borderRadius: radius.pill },
