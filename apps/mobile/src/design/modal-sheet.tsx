@@ -57,13 +57,16 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
         >
           <BottomSheetView>
             <View style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}>
-            <ScrollView bounces={false} contentContainerStyle={[styles.content, footer === undefined && bottomPadding]}>
-              <Text role="heading" variant="title">
-                {title}
-              </Text>
-              {children}
-            </ScrollView>
-            {footer !== undefined && <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>}
+              <ScrollView
+                bounces={false}
+                contentContainerStyle={[styles.content, footer === undefined && bottomPadding]}
+              >
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+                {children}
+              </ScrollView>
+              {footer !== undefined && <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>}
             </View>
           </BottomSheetView>
         </BottomSheet>

@@ -83,7 +83,9 @@ export function MapSheet({
       style={[StyleSheet.absoluteFill, styles.layer]}
       onLayout={({ nativeEvent }) => setMapHeight(nativeEvent.layout.height)}
     >
-      <Animated.View style={[styles.floatingButtons, isShort && styles.buttonRow, topEdgeStyle]}>{floatingButtons}</Animated.View>
+      <Animated.View style={[styles.floatingButtons, isShort && styles.buttonRow, topEdgeStyle]}>
+        {floatingButtons}
+      </Animated.View>
       <BottomSheet
         accessible={false}
         index={snapIndex}

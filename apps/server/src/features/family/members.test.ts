@@ -169,6 +169,7 @@ describe('a removed member', () => {
   test('does not receive a queued SOS mail', async ({ server, family, owner, member }) => {
     const { id: familyId } = await owner.get<Family>('/v1/family');
     const mail = { familyId, deviceId: family.deviceId, subject: 'Queued SOS', text: '' };
+    await pressSos(family);
 
     await owner.delete(buildMemberPath(member));
     for (const { user } of [owner, member])
