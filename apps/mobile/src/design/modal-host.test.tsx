@@ -26,7 +26,7 @@ function Layers({ sheetTitles = [], hasCall = false }: { sheetTitles?: string[];
 }
 
 function listAccessibleTexts() {
-  return screen.getAllByText(/./).map((text) => text.props.children);
+  return screen.getAllByText(/./).flatMap((text) => text.props.children);
 }
 
 test('a modal hides the screen from screen readers', () => {
