@@ -34,7 +34,7 @@ export function createEventListener(databaseUrl: string, logger: Logger): EventL
     }
   }
 
-  async function connect(): Promise<void> {
+  async function openConnection(): Promise<void> {
     if (listeningClient) return;
     const client = await connectClient(databaseUrl);
     client.on('notification', dispatchEvents);
@@ -52,7 +52,7 @@ export function createEventListener(databaseUrl: string, logger: Logger): EventL
     subscribe: (type, handleEvent) => void emitter.on(type, handleEvent),
     onInterruption: (handleInterruption) => void emitter.on('interruption', handleInterruption),
     isListening: () => listeningClient !== null,
-    connect,
+    connect: openConnection,
     stop: async () => listeningClient?.end(),
   };
 }

@@ -34,7 +34,7 @@ export async function setOfflineAlertIds(transaction: Transaction, alertIds: str
 }
 
 /** Returns undefined if retention has deleted the alert. */
-export async function setBackOnlineAt(
+export async function recordOutageEnd(
   transaction: Transaction,
   alertId: string,
   backOnlineAt: Date,

@@ -6,7 +6,7 @@ import { serializeAlertLocation } from '../alerts/alert-location';
 import { raiseAlerts, type NewAlert } from '../alerts/raise-alerts';
 import { serializeAlert } from '../alerts/serialize-alert';
 import { listDeviceDetailsByIds, type DeviceDetails } from '../devices/device-details.queries';
-import { lockOfflineDevices, setBackOnlineAt, setOfflineAlertIds } from './offline-alerts.queries';
+import { lockOfflineDevices, recordOutageEnd, setOfflineAlertIds } from './offline-alerts.queries';
 
 export const OFFLINE_ALERT_DELAY_MS = 10 * MINUTE_MS;
 
@@ -47,7 +47,7 @@ export function raiseOfflineAlerts(database: Database, jobs: JobQueue, now: Date
 
 /** Records the end of the outage in its alert, and sends the updated alert to the family. */
 export async function closeOfflineAlert(transaction: Transaction, alertId: string, backOnlineAt: Date): Promise<void> {
-  const alert = await setBackOnlineAt(transaction, alertId, backOnlineAt);
+  const alert = await recordOutageEnd(transaction, alertId, backOnlineAt);
   if (!alert) return;
   await publishFamilyEvent(transaction, alert.familyId, { type: 'alert_updated', alert: serializeAlert(alert) });
 }

@@ -10,7 +10,7 @@ const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;
 export type LocationReport = UplinkOfType<'location'> & { isAccuracyAssumed?: boolean };
 
 /** Parses the `t` of a report, or throws if it is in the future or older than the retention period. */
-export function parseRecordedAt(t: string, now: Date): Date {
+export function parseReportTime(t: string, now: Date): Date {
   const recordedAt = new Date(t);
   if (recordedAt.getTime() > now.getTime() + MAX_CLOCK_SKEW_MS) {
     throw new AppError(
@@ -27,7 +27,7 @@ export function parseRecordedAt(t: string, now: Date): Date {
 /** Converts a report to a row, or throws. An invalid row in a batch would fail the reports of every other watch. */
 export function parseLocationReport(deviceId: string, report: LocationReport, now: Date): LocationPointRow {
   const { t, lat, lng, acc, src, bat, isAccuracyAssumed = false } = report;
-  const recordedAt = parseRecordedAt(t, now);
+  const recordedAt = parseReportTime(t, now);
   if (lat === 0 && lng === 0) {
     throw new AppError('invalid_input', 'Invalid position: lat=0, lng=0 is what a receiver without a fix reports');
   }
