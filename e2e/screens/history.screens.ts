@@ -1,5 +1,5 @@
 import { bindWatch } from '@family-safety/server/test/scenarios';
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { failRequests, stallRequests } from '../fixtures/api-faults';
 import { test } from '../fixtures/app-test';
 import { captureScreen } from '../fixtures/capture-screen';
@@ -75,16 +75,33 @@ test('today, an empty day and a coarse day', async ({ server, openApp }) => {
   await captureScreen(page, 'history-coarse');
 });
 
-test('a replay lowers the raised sheet', async ({ server, openApp }) => {
-  const { admin } = await createFamilyWithHistory(server);
-  const page = await openApp({ user: admin, path: MONDAY_PATH });
+/** Returns the day's last row, which only the raised sheet shows. */
+async function raiseSheet(page: Page) {
   const lastRow = page.getByRole('button', { name: /^Grandma's/ });
   await expect(page.getByLabel('Place: School')).toBeVisible();
   await page.getByRole('button', { name: 'Show more details' }).click();
   await expect(lastRow).toBeInViewport({ ratio: 1 });
+  return lastRow;
+}
+
+test('a replay lowers the raised sheet', async ({ server, openApp }) => {
+  const { admin } = await createFamilyWithHistory(server);
+  const page = await openApp({ user: admin, path: MONDAY_PATH });
+  const lastRow = await raiseSheet(page);
 
   await page.getByRole('button', { name: 'Replay the day' }).click();
 
+  await expect(lastRow).not.toBeInViewport();
+});
+
+test('selecting a stay lowers the raised sheet', async ({ server, openApp }) => {
+  const { admin } = await createFamilyWithHistory(server);
+  const page = await openApp({ user: admin, path: MONDAY_PATH });
+  const lastRow = await raiseSheet(page);
+
+  await lastRow.click();
+
+  await expect(page.getByRole('button', { name: 'Show the whole day' })).toBeVisible();
   await expect(lastRow).not.toBeInViewport();
 });
 

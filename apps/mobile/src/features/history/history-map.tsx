@@ -111,7 +111,7 @@ export function HistoryMap({ device, day, today, onDateChange, header, lastLocat
           key="day"
           {...sheetProps}
           isHeightFixed
-          canRise={!replay.isPlaying}
+          canRise={!replay.isPlaying && !selectedSegment}
           summary={
             <>
               <DayHeader device={device} day={day} today={today} onDateChange={changeDate} />
