@@ -15,7 +15,8 @@ interface DialConditions {
 /** "Mum, Dad or Hoa". Hermes has no `Intl.ListFormat`. */
 function joinContactNames(contacts: Contact[]): string {
   const names = contacts.map(({ name }) => name);
-  return names.length > 1 ? `${names.slice(0, -1).join(', ')} or ${names.at(-1)}` : names.join();
+  const lastName = names.pop() ?? '';
+  return names.length > 0 ? `${names.join(', ')} or ${lastName}` : lastName;
 }
 
 /** Says why the user's phone call to `device.simNumber` may not ring the watch. Null if no reason is known. */

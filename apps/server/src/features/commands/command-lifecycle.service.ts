@@ -47,7 +47,8 @@ export async function queueCommand(
     createdAt: now,
     expiresAt,
   });
-  if (!command) throw new AppError('id_conflict', `Command id already used for another command: id=${fields.id}`);
+  if (!command)
+    throw new AppError('id_conflict', `Command id already used for another command: id=${String(fields.id)}`);
   await publishEvents(transaction, [
     buildUpdateEvent(device.familyId, command),
     { type: 'downlink_pending', imei: device.imei, sourceName: 'commands' },
