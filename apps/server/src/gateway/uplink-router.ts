@@ -1,5 +1,8 @@
 import type { Uplink, UplinkOfType } from '@family-safety/contract/watch-protocol';
+import pLimit from 'p-limit';
 import type { BoundWatch } from '../features/devices/watch-identity';
+
+const MAX_CONCURRENT_UPLINKS_PER_HANDLER = 3;
 
 /** Resolves after the commit, and the gateway then acknowledges the uplink. An `AppError` is sent to the watch. */
 type UplinkHandler<Message> = (watch: BoundWatch, uplink: Message, now: Date) => Promise<void>;
@@ -7,6 +10,12 @@ type UplinkHandler<Message> = (watch: BoundWatch, uplink: Message, now: Date) =>
 interface UplinkRoute {
   handleUplink: UplinkHandler<Uplink>;
   isSequential: boolean;
+}
+
+/** Each call is a transaction, so a burst from many watches would otherwise fill the shared connection pool's queue. */
+function limitConcurrency<Message>(handleUplink: UplinkHandler<Message>): UplinkHandler<Message> {
+  const runLimited = pLimit(MAX_CONCURRENT_UPLINKS_PER_HANDLER);
+  return (watch, uplink, now) => runLimited(handleUplink, watch, uplink, now);
 }
 
 function chainRoutes(first: UplinkRoute, second: UplinkRoute): UplinkRoute {
@@ -32,7 +41,8 @@ export class UplinkRouter {
     handleUplink: UplinkHandler<UplinkOfType<Type>>,
     { isSequential = true } = {},
   ): void {
-    const route = { handleUplink: handleUplink as UplinkHandler<Uplink>, isSequential };
+    const handler = isSequential ? limitConcurrency(handleUplink) : handleUplink;
+    const route = { handleUplink: handler as UplinkHandler<Uplink>, isSequential };
     const existingRoute = this.routes.get(type);
     this.routes.set(type, existingRoute ? chainRoutes(existingRoute, route) : route);
   }
