@@ -13,7 +13,7 @@ import type { SessionSocket, WatchSession } from './watch-session';
  * Without an echo of the last command, the erasure stays pending for the next connection.
  */
 export function openErasureSession(
-  { database, clock }: SetrackerDependencies,
+  { database, clock, limitWrites }: SetrackerDependencies,
   socket: SessionSocket,
   shortId: string,
   firstHeader: FrameHeader,
@@ -29,7 +29,7 @@ export function openErasureSession(
       const reply = encodeReply(message, { isHandled: false, isBound: false });
       if (reply !== null) socket.write(encodeFrame(frame, reply));
       if (message.kind === 'echo' && message.keyword.startsWith('SOS')) {
-        await completeErasure(database, shortId).catch((error: unknown) => socket.log.recordError(error));
+        await limitWrites(completeErasure, database, shortId).catch((error: unknown) => socket.log.recordError(error));
         socket.close();
       }
     },

@@ -16,6 +16,8 @@ import { openWatchSession, type WatchSession } from './watch-session';
 /** Anyone can cause a look-up, so look-ups get only a few of the pool's connections. */
 const MAX_CONCURRENT_LOOKUPS = 2;
 
+const MAX_CONCURRENT_WRITES = 2;
+
 const IMEI_LENGTH = 15;
 
 export const MAX_UNIDENTIFIED_SOCKETS = 1000;
@@ -33,6 +35,7 @@ function buildDependencies(context: ServerContext, connections: WatchConnections
     connections,
     findImei: (wireId) => limitLookups(() => resolveWireId(database, { protocol: 'setracker', wireId }, clock.now())),
     hasPendingErasure: (shortId) => limitLookups(() => hasPendingErasure(database, shortId)),
+    limitWrites: pLimit(MAX_CONCURRENT_WRITES),
     findTimeZone: (deviceId) => limitLookups(() => findDeviceTimeZone(database, deviceId)),
   };
 }

@@ -7,6 +7,7 @@ import { createTestAmrClip } from '../../../test/fake-transcoder';
 import { bindSetrackerWatch, startSetrackerServer, test } from '../../../test/setracker-test';
 import { REPORT_STATUSES } from '../../../test/setracker-watch';
 import { createTestPhoto } from '../../../test/test-photo';
+import { runTransaction } from '../../database/database';
 import { escapeBytes } from './escaping';
 
 describe('positions', () => {
@@ -198,5 +199,19 @@ describe('media', () => {
     await watch.sendPhoto(await createTestPhoto());
 
     await expect.poll(() => admin.list(`${devicePath}/messages`)).toMatchObject([{ kind: 'photo' }]);
+  });
+});
+
+test('requests are answered while more step counters wait than the pool has connections', async ({ server }) => {
+  const watchCount = server.database.$client.options.max + 1;
+  const families = await Promise.all(Array.from({ length: watchCount }, () => bindSetrackerWatch(server)));
+
+  await runTransaction(server.database, async (transaction) => {
+    await transaction.execute('LOCK TABLE step_counters');
+    for (const { watch } of families) watch.send('LK,100,0,57');
+
+    for (const { admin, devicePath } of families) {
+      await expect.poll(() => admin.get(devicePath)).toMatchObject({ batteryPct: 57 });
+    }
   });
 });

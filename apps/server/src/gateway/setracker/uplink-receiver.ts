@@ -77,11 +77,12 @@ export class UplinkReceiver {
   }
 
   private async handleHeartbeat(heartbeat: Heartbeat): Promise<void> {
-    const { database, clock } = this.dependencies;
+    const { database, clock, limitWrites } = this.dependencies;
     const { watch } = this.channel.connection;
     const stepCounter = this.stepCounterSource.selectCounter(heartbeat);
     await this.submitUplinks(heartbeat);
-    if (watch && stepCounter !== undefined) await recordStepCounter(database, watch, stepCounter, clock.now());
+    if (!watch || stepCounter === undefined) return;
+    await limitWrites(recordStepCounter, database, watch, stepCounter, clock.now());
   }
 
   private handleReport(report: ReportMessage): Promise<void> {
