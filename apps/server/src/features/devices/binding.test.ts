@@ -166,10 +166,11 @@ test('an unbound watch reconnects as unbound', async ({ family }) => {
   expect(await family.watch.takeEvent('authenticated')).toMatchObject({ isBound: false });
 });
 
-test('unbinding leaves no row or job that refers to the device', async ({ server }) => {
+test('no row or job refers to an unbound device after the next retention run', async ({ server }) => {
   const { admin, deviceId, devicePath } = await createMarkedFamily(server);
 
   await admin.delete(devicePath);
+  await server.retention.runTasks();
 
   expect(await findTablesContaining(server, [deviceId])).toEqual([]);
 });

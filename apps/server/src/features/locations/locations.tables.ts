@@ -1,14 +1,15 @@
 import type { LocationSource } from '@family-safety/contract/locations';
 import { boolean, doublePrecision, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
-import { devices } from '../devices/devices.tables';
 
 export const locationPoints = pgTable(
   'location_points',
   {
-    deviceId: uuid()
-      .notNull()
-      .references(() => devices.id, { onDelete: 'cascade' }),
+    /**
+     * Not a foreign key: a cascading delete would hold the device's lock for as long as it takes to read every point,
+     * and a location writer would wait for that lock. Retention deletes the points of a deleted device.
+     */
+    deviceId: uuid().notNull(),
     recordedAt: timestamptz().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),

@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { buildPosition } from '../../../test/factories';
 import { createMarkedFamily } from '../../../test/marked-family';
 import { findStoredMediaIds, findTablesContaining } from '../../../test/scan-storage';
-import { createZone, getDevice } from '../../../test/scenarios';
+import { createFamilyWithWatch, createZone, getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import { alerts } from '../alerts/alerts.tables';
 import { locationPoints } from './locations.tables';
@@ -54,4 +54,17 @@ test('retention keeps chat, photos, health and points beyond a year', async ({ s
     expect.arrayContaining(['public.messages', 'public.photos', 'public.health_days', 'public.reward_entries']),
   );
   expect(await findStoredMediaIds(server, mediaIds)).toEqual(mediaIds);
+});
+
+test('retention deletes the points of every removed watch, and keeps those of the others', async ({ server }) => {
+  const families = await Promise.all(Array.from({ length: 4 }, () => createFamilyWithWatch(server)));
+  for (const { watch } of families) await watch.reportLocation();
+  for (const { admin, devicePath } of families.slice(0, 2)) await admin.delete(devicePath);
+
+  await server.retention.runTasks();
+
+  const pointCounts = await Promise.all(
+    families.map(({ deviceId }) => server.database.$count(locationPoints, eq(locationPoints.deviceId, deviceId))),
+  );
+  expect(pointCounts).toEqual([0, 0, 1, 1]);
 });
