@@ -46,7 +46,7 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
       if (dataItems.length === 0) return;
       await boss.insert(
         dataItems.map((data) => ({ name, data, ...RETRY_OPTIONS })),
-        { db: { executeSql: (text, values) => transaction.$client.query(text, values) } },
+        { db: { executeSql: (text, values) => transaction.$client.query({ name: 'insert_jobs', text, values }) } },
       );
     },
 

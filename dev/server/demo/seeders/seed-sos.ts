@@ -1,5 +1,5 @@
 import { addMilliseconds, MINUTE_MS } from '@family-safety/contract/time';
-import { insertAlerts } from '@family-safety/server/features/alerts/alerts.queries';
+import { alerts } from '@family-safety/server/features/alerts/alerts.tables';
 import { listSampledPoints } from '@family-safety/server/features/locations/history.queries';
 import { serializeLocationPoint } from '@family-safety/server/features/locations/serialize-location-point';
 import { DateTime } from 'luxon';
@@ -26,7 +26,7 @@ export async function seedSos({
   const { deviceId, recordedAt: pressedAt } = point;
   const userIds = [memberUserId, adminUserId];
   const resolvedAt = addMilliseconds(pressedAt, RESOLUTION_DELAY_MS).toISOString();
-  await insertAlerts(database, [
+  await database.insert(alerts).values([
     {
       type: 'sos',
       familyId,

@@ -2,7 +2,6 @@ import type { Coordinates } from '@family-safety/contract/geometry';
 import type { Place } from '@family-safety/contract/places';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../../database/database';
-import { getSingleRow } from '../../database/results';
 import { places } from './addresses.tables';
 import { convertToMercatorDistance, formatMercatorPoint } from './web-mercator';
 
@@ -10,21 +9,26 @@ const MAX_STREET_DISTANCE_M = 150;
 
 type NearbyNames = Record<'placeName' | 'streetName', string | null>;
 
-/** Finds the smallest place that contains `position`, and the nearest street. Prepared, because it runs for each stay. */
-export async function findNearbyNames(database: Queryable, position: Coordinates): Promise<NearbyNames> {
+/** Lists, for each of `positions` in order, the smallest place that contains it and the nearest street. */
+export async function listNearbyNames(database: Queryable, positions: Coordinates[]): Promise<NearbyNames[]> {
   const { rows } = await database.$client.query<NearbyNames>({
-    name: 'find_nearby_names',
+    name: 'list_nearby_names',
     text: `
       SELECT
         (SELECT name FROM places
          -- The index serves the overlap operator, but not containment of a point.
-         WHERE outline && polygon(box($1::point)) AND outline @> $1::point
+         WHERE outline && polygon(box(origin)) AND outline @> origin
          ORDER BY area(box(outline)) LIMIT 1) AS "placeName",
-        (SELECT name FROM (SELECT name, position <-> $1::point AS distance FROM street_points ORDER BY distance LIMIT 1) AS nearest
-         WHERE distance <= $2) AS "streetName"`,
-    values: [formatMercatorPoint(position), convertToMercatorDistance(MAX_STREET_DISTANCE_M, position.lat)],
+        (SELECT name FROM (SELECT name, position <-> origin AS distance FROM street_points ORDER BY distance LIMIT 1) AS nearest
+         WHERE distance <= max_distance) AS "streetName"
+      FROM unnest($1::point[], $2::float8[]) WITH ORDINALITY AS request(origin, max_distance, ordinal)
+      ORDER BY ordinal`,
+    values: [
+      positions.map(formatMercatorPoint),
+      positions.map(({ lat }) => convertToMercatorDistance(MAX_STREET_DISTANCE_M, lat)),
+    ],
   });
-  return getSingleRow(rows);
+  return rows;
 }
 
 /** Lists the places that have a word starting with each of `searchWords`, nearest to `origin` first. */

@@ -24,8 +24,22 @@ function buildUnreadCondition(scope: AlertScope, userId: string): SQL | undefine
   return and(buildScopeCondition(scope), not(arrayContains(alerts.readBy, [userId])));
 }
 
-export function insertAlerts(database: Queryable, newAlerts: (typeof alerts.$inferInsert)[]): Promise<AlertRow[]> {
-  return database.insert(alerts).values(newAlerts).returning();
+export async function insertAlerts(
+  database: Queryable,
+  newAlerts: Omit<AlertRow, 'id' | 'sequence' | 'readBy'>[],
+): Promise<AlertRow[]> {
+  const { rows } = await database.$client.query<AlertRow>({
+    name: 'insert_alerts',
+    text: `
+      INSERT INTO alerts (device_id, family_id, type, payload, occurred_at, created_at)
+      SELECT * FROM json_to_recordset($1)
+        AS alert("deviceId" uuid, "familyId" uuid, type text, payload jsonb, "occurredAt" timestamptz,
+                 "createdAt" timestamptz)
+      RETURNING id, sequence::float8, device_id AS "deviceId", family_id AS "familyId", type, payload,
+                read_by AS "readBy", occurred_at AS "occurredAt", created_at AS "createdAt"`,
+    values: [JSON.stringify(newAlerts)],
+  });
+  return rows;
 }
 
 /** Newest first, starting after `cursor`. */

@@ -1,4 +1,5 @@
-import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable } from '../../database/database';
 import { locationPoints, type LocationPointRow } from '../locations/locations.tables';
 import { safeZones, type SafeZoneRow } from '../zones/zones.tables';
@@ -12,7 +13,11 @@ export interface DeviceDetails {
   currentZone: SafeZoneRow | null;
 }
 
-function listDeviceDetails(database: Queryable, condition: SQL): Promise<DeviceDetails[]> {
+interface DetailsQuery {
+  execute(placeholderValues: Record<string, unknown>): Promise<DeviceDetails[]>;
+}
+
+function prepareDetailsQuery(database: Queryable, statementName: string, condition: SQL): DetailsQuery {
   return database
     .selectDistinctOn([devices.createdAt, devices.colorIndex, devices.id], {
       device: devices,
@@ -29,14 +34,23 @@ function listDeviceDetails(database: Queryable, condition: SQL): Promise<DeviceD
       and(eq(safeZones.deviceId, devices.id), eq(safeZones.lastInside, true), not(safeZones.isUncertain)),
     )
     .where(condition)
-    .orderBy(devices.createdAt, devices.colorIndex, devices.id, safeZones.radiusM, safeZones.sequence);
+    .orderBy(devices.createdAt, devices.colorIndex, devices.id, safeZones.radiusM, safeZones.sequence)
+    .prepare(statementName);
 }
+
+const getQueryByFamily = cachePreparedQuery((database) =>
+  prepareDetailsQuery(database, 'list_family_device_details', eq(devices.familyId, sql.placeholder('familyId'))),
+);
+
+const getQueryByIds = cachePreparedQuery((database) =>
+  prepareDetailsQuery(database, 'list_device_details', sql`${devices.id} = ANY(${sql.placeholder('deviceIds')})`),
+);
 
 /** Oldest device first. */
 export function listFamilyDeviceDetails(database: Queryable, familyId: string): Promise<DeviceDetails[]> {
-  return listDeviceDetails(database, eq(devices.familyId, familyId));
+  return getQueryByFamily(database).execute({ familyId });
 }
 
 export function listDeviceDetailsByIds(database: Queryable, deviceIds: string[]): Promise<DeviceDetails[]> {
-  return listDeviceDetails(database, inArray(devices.id, deviceIds));
+  return getQueryByIds(database).execute({ deviceIds });
 }

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { AppError } from '../../app-error';
+import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { devices, type DeviceRow } from './devices.tables';
@@ -8,9 +9,18 @@ export async function insertDevice(database: Queryable, device: typeof devices.$
   return getSingleRow(await database.insert(devices).values(device).returning());
 }
 
+const getLockQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(devices)
+    .where(eq(devices.id, sql.placeholder('deviceId')))
+    .for('no key update')
+    .prepare('lock_device'),
+);
+
 /** Serializes the caller with the location writers and with other requests for the device, and returns its row. */
 export async function lockDeviceRow(transaction: Transaction, deviceId: string): Promise<DeviceRow> {
-  const [device] = await transaction.select().from(devices).where(eq(devices.id, deviceId)).for('no key update');
+  const [device] = await getLockQuery(transaction).execute({ deviceId });
   if (!device) throw new AppError('not_found', `Device not found: deviceId=${deviceId}`);
   return device;
 }

@@ -1,4 +1,5 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { getArrivalState } from '../arrivals/arrival-rule';
@@ -12,9 +13,18 @@ export interface ZoneKey {
   zoneId: string;
 }
 
+const getZoneListQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(safeZones)
+    .where(sql`${safeZones.deviceId} = ANY(${sql.placeholder('deviceIds')})`)
+    .orderBy(safeZones.sequence)
+    .prepare('list_zones'),
+);
+
 /** Oldest zone first. */
 export function listZoneRows(database: Queryable, deviceIds: string[]): Promise<SafeZoneRow[]> {
-  return database.select().from(safeZones).where(inArray(safeZones.deviceId, deviceIds)).orderBy(safeZones.sequence);
+  return getZoneListQuery(database).execute({ deviceIds });
 }
 
 export async function findZoneRow(
@@ -55,23 +65,28 @@ export async function deleteZoneRow(transaction: Transaction, zoneId: string): P
 
 export async function updateZoneStates(transaction: Transaction, zones: SafeZoneRow[]): Promise<void> {
   const states = zones.map((zone) => ({ id: zone.id, ...getZoneState(zone), ...getArrivalState(zone) }));
-  await transaction.execute(sql`
-    UPDATE safe_zones
-    SET last_inside = state."lastInside", entered_at = state."enteredAt",
-        is_near_boundary = state."isNearBoundary", is_uncertain = state."isUncertain",
-        next_deadline_at = state."nextDeadlineAt", missed_deadline_at = state."missedDeadlineAt",
-        expected_at = state."expectedAt"
-    FROM json_to_recordset(${JSON.stringify(states)})
-      AS state(id uuid, "lastInside" boolean, "enteredAt" timestamptz, "isNearBoundary" boolean, "isUncertain" boolean,
-               "nextDeadlineAt" timestamptz, "missedDeadlineAt" timestamptz, "expectedAt" timestamptz)
-    WHERE safe_zones.id = state.id`);
+  await transaction.$client.query({
+    name: 'update_zone_states',
+    text: `
+      UPDATE safe_zones
+      SET last_inside = state."lastInside", entered_at = state."enteredAt",
+          is_near_boundary = state."isNearBoundary", is_uncertain = state."isUncertain",
+          next_deadline_at = state."nextDeadlineAt", missed_deadline_at = state."missedDeadlineAt",
+          expected_at = state."expectedAt"
+      FROM json_to_recordset($1)
+        AS state(id uuid, "lastInside" boolean, "enteredAt" timestamptz, "isNearBoundary" boolean, "isUncertain" boolean,
+                 "nextDeadlineAt" timestamptz, "missedDeadlineAt" timestamptz, "expectedAt" timestamptz)
+      WHERE safe_zones.id = state.id`,
+    values: [JSON.stringify(states)],
+  });
 }
 
 export async function incrementZoneVersions(transaction: Transaction, deviceIds: string[]): Promise<void> {
-  await transaction
-    .update(devices)
-    .set({ zoneVersion: sql`${devices.zoneVersion} + 1` })
-    .where(inArray(devices.id, deviceIds));
+  await transaction.$client.query({
+    name: 'increment_zone_versions',
+    text: 'UPDATE devices SET zone_version = zone_version + 1 WHERE id = ANY($1::uuid[])',
+    values: [deviceIds],
+  });
 }
 
 /** Omits the devices that have no zone. A summary is only compared, so it does not need `enteredAt`. */
