@@ -27,6 +27,11 @@ test('contact list and editor', async ({ server, openApp }) => {
   await expect(page.getByText('All settings are on the watch')).toBeVisible();
   await captureScreen(page, 'contacts-list');
 
+  await page.getByRole('button', { name: 'Change who is first' }).click();
+  await page.getByRole('radio', { name: 'Minh' }).click();
+  await captureScreen(page, 'contacts-sos-order');
+  await page.getByRole('button', { name: 'Save' }).click();
+
   await page.getByRole('button', { name: 'Thảo' }).click();
   await page.getByRole('switch', { name: 'SOS contact' }).click();
   await captureScreen(page, 'contacts-sos-limit');

@@ -44,3 +44,8 @@ export const SyncSettingsCommandSchema = v.object({
 
 /** Server to app: the document or its `syncState` has changed. */
 export const SettingsUpdatedEventSchema = v.object({ type: v.literal('settings_updated'), deviceId: IdSchema });
+
+/** The other items keep their order. */
+export function moveItemToFront(items: SettingsItem[], itemId: string): SettingsItem[] {
+  return [...items.filter(({ id }) => id === itemId), ...items.filter(({ id }) => id !== itemId)];
+}

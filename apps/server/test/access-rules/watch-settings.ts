@@ -17,6 +17,10 @@ export default {
   'GET /v1/devices/:deviceId/settings': { role: 'member' },
   'POST /v1/devices/:deviceId/settings/sync': { role: 'admin' },
   ...buildListRules('contacts'),
+  'POST /v1/devices/:deviceId/contacts/:itemId/move-to-front': {
+    role: 'admin',
+    createParams: async (family) => ({ itemId: (await addSettingsItem(family, 'contacts')).id }),
+  },
   ...buildListRules('alarms'),
   ...buildListRules('quiet-blocks'),
 } satisfies AccessRules;

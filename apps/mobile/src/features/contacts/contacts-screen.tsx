@@ -22,6 +22,7 @@ import { useHasPermission } from '../family/use-has-permission';
 import { LimitNote, SectionNote } from '../watch-settings/list-notes';
 import { SettingsListLayout } from '../watch-settings/settings-list-layout';
 import { SettingsLoader } from '../watch-settings/settings-loader';
+import { SosOrderRow } from './sos-order-row';
 
 export function ContactsScreen({ device }: DeviceProps): ReactNode {
   const canEdit = useHasPermission('manage_watch_settings');
@@ -97,6 +98,7 @@ function ContactList({
       <SectionHeader title="SOS contacts" detail={`${sosCount} of ${MAX_SOS_CONTACTS_PER_DEVICE}`} />
       <ListCard>
         {contacts.filter((contact) => contact.isSos).map(renderContact)}
+        {canEdit && sosCount > 1 && <SosOrderRow device={device} contacts={contacts} />}
         {sosCount === 0 && (
           <ListRow
             leading={<IconTile icon={Siren} tone="warning" />}

@@ -1,5 +1,5 @@
 import type { Contact } from '@family-safety/contract/contacts';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
 import { buildDevice, buildFamily, buildId, DEVICE_ID } from '../../../test/factories';
 import { respondWithError, withholdResponse } from '../../../test/fake-server';
@@ -147,4 +147,32 @@ test('a member sees the contacts without any control', async () => {
 
   expect(screen.getByText('Hoa')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Hoa|Add/ })).not.toBeOnTheScreen();
+});
+
+describe('the order of the SOS contacts', () => {
+  const MOVE_ROUTE = `POST /v1/devices/*/contacts/${buildId(102)}/move-to-front`;
+
+  async function selectLastContactAsFirst() {
+    await pressButton('Change who is first');
+    fireEvent.press(screen.getByRole('radio', { name: /^Contact 2/ }));
+    await pressButton('Save');
+  }
+
+  test('starts with the selected contact before the refetch has answered', async () => {
+    const { server } = await openContacts(buildContacts(3, { isSos: true }), { [MOVE_ROUTE]: null });
+    server.setResponse(SETTINGS_ROUTE, withholdResponse);
+
+    await selectLastContactAsFirst();
+
+    expect(screen.getAllByText(/^Contact \d/)[0]).toHaveTextContent('Contact 2');
+  });
+
+  test('keeps the selection after a failed save', async () => {
+    await openContacts(buildContacts(3, { isSos: true }), { [MOVE_ROUTE]: respondWithError('internal_error') });
+
+    await selectLastContactAsFirst();
+
+    expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /^Contact 2/ })).toBeChecked();
+  });
 });

@@ -1,4 +1,5 @@
 import {
+  moveItemToFront,
   SETTINGS_LIST_PATHS,
   SettingsItemSchema,
   WatchSettingsSchema,
@@ -60,6 +61,18 @@ const watchSettingsApi = api.injectEndpoints({
       },
       invalidatesTags: (_item, _error, { deviceId }) => [{ type: 'WatchSettings', id: deviceId }],
     }),
+    moveContactToFront: build.mutation<void, { deviceId: string; itemId: string }>({
+      query: ({ deviceId, itemId }) => ({
+        method: 'POST',
+        url: `/v1/devices/${deviceId}/contacts/${itemId}/move-to-front`,
+      }),
+      async onQueryStarted({ deviceId, itemId }, { dispatch, queryFulfilled }): Promise<void> {
+        const result = await queryFulfilled.catch(() => null);
+        if (!result) return;
+        dispatch(editCachedList({ deviceId, listName: 'contacts' }, (items) => moveItemToFront(items, itemId)));
+      },
+      invalidatesTags: (_result, _error, { deviceId }) => [{ type: 'WatchSettings', id: deviceId }],
+    }),
     deleteSettingsItem: build.mutation<void, ListKey & { itemId: string }>({
       query: ({ itemId, ...listKey }) => ({
         method: 'DELETE',
@@ -80,5 +93,6 @@ export const {
   useGetWatchSettingsQuery,
   useResendSettingsMutation,
   useSaveSettingsItemMutation,
+  useMoveContactToFrontMutation,
   useDeleteSettingsItemMutation,
 } = watchSettingsApi;

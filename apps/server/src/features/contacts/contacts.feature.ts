@@ -8,6 +8,7 @@ import {
 import type { ServerContext } from '../../server-context';
 import type { SettingsList } from '../watch-settings/settings-list';
 import { registerSettingsListRoutes } from '../watch-settings/settings-list.routes';
+import { registerContactOrderRoute } from './contacts.routes';
 
 export const CONTACT_LIST: SettingsList = {
   name: 'contacts',
@@ -31,4 +32,5 @@ export const CONTACT_LIST: SettingsList = {
 
 export function registerContacts({ httpServer, database }: ServerContext): void {
   registerSettingsListRoutes(httpServer, database, CONTACT_LIST);
+  registerContactOrderRoute(httpServer, database, CONTACT_LIST);
 }

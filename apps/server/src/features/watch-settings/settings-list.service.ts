@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
-import type { SettingsItem, SettingsItemInput } from '@family-safety/contract/watch-settings';
+import { moveItemToFront, type SettingsItem, type SettingsItemInput } from '@family-safety/contract/watch-settings';
 import { AppError } from '../../app-error';
 import type { DeviceRequest } from '../../authorization/require-permission';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
@@ -79,5 +79,13 @@ export function deleteSettingsItem(database: Database, list: SettingsList, reque
     const deletedItem = getItem(items, request.itemId);
     const remainingItems = items.filter((item) => item !== deletedItem);
     await saveItems(transaction, settings, list, remainingItems);
+  });
+}
+
+export function moveSettingsItemToFront(database: Database, list: SettingsList, request: ItemRequest): Promise<void> {
+  return runTransaction(database, async (transaction) => {
+    const settings = await lockSettingsForEdit(transaction, request);
+    const items = settings.row[list.name];
+    await saveItems(transaction, settings, list, moveItemToFront(items, getItem(items, request.itemId).id));
   });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { bindWatch, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
-import { addSettingsItem, getSettings, SETTINGS_ITEM_INPUTS } from '../../../test/watch-settings';
+import { addSettingsItem, getSettings, SETTINGS_ITEM_INPUTS, takeCurrentSettings } from '../../../test/watch-settings';
 
 function runConcurrently<Result>(callCount: number, operation: () => Promise<Result>) {
   return Promise.all(Array.from({ length: callCount }, operation));
@@ -162,4 +162,20 @@ describe('SOS contacts', () => {
 
     expect(contact).toMatchObject({ name: 'Mẹ', isSos: true });
   });
+});
+
+test('the watch receives a contact that was moved to the front first, and the others in order', async ({ family }) => {
+  for (const name of ['Linh', 'Minh']) await addSettingsItem(family, 'contacts', { name });
+  const { id } = await addSettingsItem(family, 'contacts', { name: 'Hoa' });
+
+  await family.admin.post(`${family.devicePath}/contacts/${id}/move-to-front`);
+
+  const { settings } = await takeCurrentSettings(family);
+  expect(settings.contacts.map(({ name }) => name)).toEqual(['Hoa', 'Linh', 'Minh']);
+});
+
+test('an unknown contact cannot be moved to the front', async ({ family }) => {
+  const response = await family.admin.request('POST', `${family.devicePath}/contacts/${randomUUID()}/move-to-front`);
+
+  expect(response.errorCode).toBe('not_found');
 });

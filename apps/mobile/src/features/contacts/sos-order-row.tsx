@@ -1,0 +1,72 @@
+import type { Contact } from '@family-safety/contract/contacts';
+import { formatPhoneNumber } from '@family-safety/contract/phone-number';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { useState, type ReactNode } from 'react';
+import { Avatar } from '../../design/avatar';
+import { Button } from '../../design/button';
+import { IconTile } from '../../design/icon-tile';
+import { ListRow } from '../../design/list-row';
+import { ModalSheet } from '../../design/modal-sheet';
+import { RadioGroup, RadioOption } from '../../design/radio-option';
+import { Text } from '../../design/text';
+import { ErrorBanner } from '../../errors/error-banner';
+import type { DeviceProps } from '../devices/device-route';
+import { useMoveContactToFrontMutation } from '../watch-settings/watch-settings.api';
+
+interface SosOrderProps extends DeviceProps {
+  /** The whole list, because a contact's index selects the color of its avatar. */
+  contacts: Contact[];
+}
+
+/** Lets an admin choose the SOS contact that the watch dials first. */
+export function SosOrderRow(props: SosOrderProps): ReactNode {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon={ListOrdered} tone="primary" />}
+        title="Change who is first"
+        titleColor="primary"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <SosOrderSheet {...props} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+function SosOrderSheet({ device, contacts, onClose }: SosOrderProps & { onClose: () => void }): ReactNode {
+  const [moveContactToFront, { isLoading, error }] = useMoveContactToFrontMutation();
+  const [selectedId, setSelectedId] = useState<string>();
+  const sosContacts = contacts.filter(({ isSos }) => isSos);
+  const selectedContact = sosContacts.find(({ id }) => id === selectedId) ?? sosContacts[0];
+
+  async function saveOrder({ id }: Contact): Promise<void> {
+    const result = await moveContactToFront({ deviceId: device.id, itemId: id });
+    if (!result.error) onClose();
+  }
+
+  const footer = selectedContact && (
+    <>
+      <ErrorBanner error={error} />
+      <Button label="Save" isBusy={isLoading} onPress={() => void saveOrder(selectedContact)} />
+    </>
+  );
+
+  return (
+    <ModalSheet title="Who is phoned first?" onClose={onClose} footer={footer}>
+      <RadioGroup>
+        {sosContacts.map((contact) => (
+          <RadioOption
+            key={contact.id}
+            leading={<Avatar name={contact.name} colorIndex={contacts.indexOf(contact)} size={40} />}
+            title={contact.name}
+            subtitle={formatPhoneNumber(contact.phone)}
+            isSelected={contact === selectedContact}
+            onSelect={() => setSelectedId(contact.id)}
+          />
+        ))}
+      </RadioGroup>
+      <Text color="textMuted">The others keep their order.</Text>
+    </ModalSheet>
+  );
+}
