@@ -50,3 +50,9 @@ test("the note disappears when the phone changes to the watch's time zone", asyn
 
   expect(screen.toJSON()).toBeNull();
 });
+
+test("a phone that does not support the watch's time zone says that the times are its own", () => {
+  renderNote('Asia/Unsupported');
+
+  expect(screen.getByText("Times are this phone's, because it doesn't know Mai's time zone")).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import type { Device } from '@family-safety/contract/devices';
+import { findSupportedTimeZone } from '@family-safety/contract/time-zone-names';
 import Globe from 'lucide-react-native/icons/globe';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StatusLine } from '../design/status-line';
 import { useDateFormatter } from './use-date-formatter';
 import { useNow } from './use-now';
@@ -10,6 +11,11 @@ export function TimeZoneNote({ device }: { device: Pick<Device, 'childName' | 't
   const now = useNow();
   const childTime = useDateFormatter(device.timeZone).formatTime(now);
   const phoneTime = useDateFormatter().formatTime(now);
+  const isTimeZoneSupported = useMemo(() => findSupportedTimeZone(device.timeZone) !== undefined, [device.timeZone]);
+  if (!isTimeZoneSupported) {
+    const text = `Times are this phone's, because it doesn't know ${device.childName}'s time zone`;
+    return <StatusLine icon={Globe} tone="warning" text={text} />;
+  }
   if (childTime === phoneTime) return null;
   return (
     <StatusLine icon={Globe} tone="neutral" text={`Times are ${device.childName}'s local time, now ${childTime}`} />
