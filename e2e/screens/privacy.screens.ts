@@ -60,6 +60,9 @@ test('web pages', async ({ server, openPage }) => {
   await owner.post('/v1/family', { name: 'Tran home' });
   await addFamilyMember(server, owner);
   const page = await openPage();
+  await page.goto(server.url);
+  await captureScreen(page, 'web-welcome');
+
   await page.goto(`${server.url}/join?code=K7M4QX`);
   await captureScreen(page, 'web-invitation');
 

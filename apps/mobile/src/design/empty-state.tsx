@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from './text';
+import { CenteredMessage } from './centered-message';
 import { spacing } from './tokens';
 import { useTextSpace } from './use-text-space';
 
@@ -17,14 +17,7 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
   return (
     <View style={[styles.state, !isNarrow && styles.horizontalPadding, !isShort && styles.verticalPadding]}>
       {!isShort && <View style={styles.illustration}>{illustration}</View>}
-      <View style={styles.texts}>
-        <Text role="heading" variant="headline" isCentered>
-          {title}
-        </Text>
-        <Text color="textMuted" isCentered>
-          {message}
-        </Text>
-      </View>
+      <CenteredMessage title={title} message={message} style={styles.texts} />
       {children}
     </View>
   );
@@ -35,5 +28,5 @@ const styles = StyleSheet.create({
   horizontalPadding: { paddingHorizontal: spacing.large },
   verticalPadding: { paddingVertical: spacing.xxlarge },
   illustration: { alignItems: 'center', paddingBottom: spacing.large },
-  texts: { gap: spacing.small, paddingBottom: spacing.small },
+  texts: { paddingBottom: spacing.small },
 });

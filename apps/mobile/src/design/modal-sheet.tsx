@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Divider } from './divider';
 import { ModalPortal } from './modal-host';
 import { Text } from './text';
 import { spacing } from './tokens';
@@ -33,6 +34,9 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
   const { height: windowHeight } = useWindowDimensions();
   const sheetStyles = useSheetStyles();
   const bottomPadding = { paddingBottom: insets.bottom + spacing.large };
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isScrollable = contentHeight - viewportHeight > 1;
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -59,6 +63,9 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
             <View style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}>
               <ScrollView
                 bounces={false}
+                persistentScrollbar
+                onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+                onContentSizeChange={(_width, height) => setContentHeight(height)}
                 contentContainerStyle={[styles.content, footer === undefined && bottomPadding]}
               >
                 <Text role="heading" variant="title">
@@ -66,6 +73,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
                 </Text>
                 {children}
               </ScrollView>
+              {footer !== undefined && isScrollable && <Divider />}
               {footer !== undefined && <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>}
             </View>
           </BottomSheetView>

@@ -29,20 +29,26 @@ export function SkeletonBlock({ width, height, borderRadius = radius.tile }: Ske
 }
 
 /** The shape of a `ListCard` whose rows have an icon, a title and a subtitle. */
+export function SkeletonRows({ rowCount }: { rowCount: number }): ReactNode {
+  return (
+    <ListCard>
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          <SkeletonBlock width={40} height={40} />
+          <View style={styles.rowTexts}>
+            <SkeletonBlock width="55%" height={15} />
+            <SkeletonBlock width="35%" height={12} />
+          </View>
+        </View>
+      ))}
+    </ListCard>
+  );
+}
+
 export function ListSkeleton({ label, rowCount = 3 }: { label: string; rowCount?: number }): ReactNode {
   return (
     <Skeleton label={label}>
-      <ListCard>
-        {Array.from({ length: rowCount }, (_, rowIndex) => (
-          <View key={rowIndex} style={styles.row}>
-            <SkeletonBlock width={40} height={40} />
-            <View style={styles.rowTexts}>
-              <SkeletonBlock width="55%" height={15} />
-              <SkeletonBlock width="35%" height={12} />
-            </View>
-          </View>
-        ))}
-      </ListCard>
+      <SkeletonRows rowCount={rowCount} />
     </Skeleton>
   );
 }

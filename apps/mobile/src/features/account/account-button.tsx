@@ -8,6 +8,7 @@ import { IconButton } from '../../design/icon-button';
 import { IconTile } from '../../design/icon-tile';
 import { ListRow } from '../../design/list-row';
 import { ModalSheet } from '../../design/modal-sheet';
+import { useEmailFormatter } from '../../formatting/use-email-formatter';
 import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
 import { SignOutSheet } from '../auth/sign-out-sheet';
 import { useGetProfileQuery } from './account.api';
@@ -16,6 +17,7 @@ import { useDeleteAccount } from './use-delete-account';
 /** Offers sign-out and account deletion to a user without a family, who cannot open Settings. */
 export function AccountButton(): ReactNode {
   const { data: user } = useGetProfileQuery();
+  const formatEmail = useEmailFormatter();
   const deleteAccount = useDeleteAccount();
   const [openSheet, setOpenSheet] = useState<'actions' | 'sign_out' | 'deletion' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -29,7 +31,7 @@ export function AccountButton(): ReactNode {
             <ListRow
               leading={<IconTile icon={LogOut} tone="primary" />}
               title="Sign out"
-              subtitle={user?.authId}
+              subtitle={user && formatEmail(user.authId)}
               onPress={() => setOpenSheet('sign_out')}
             />
             <Divider />

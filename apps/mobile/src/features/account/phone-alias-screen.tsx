@@ -11,6 +11,7 @@ import { ScrollScreen } from '../../design/screen';
 import { Text } from '../../design/text';
 import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { useEmailFormatter } from '../../formatting/use-email-formatter';
 import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
 import { DiscardGuard } from '../../forms/discard-guard';
@@ -27,6 +28,7 @@ export function PhoneAliasScreen(): ReactNode {
 }
 
 function PhoneAliasForm({ user }: { user: User }): ReactNode {
+  const formatEmail = useEmailFormatter();
   const { regionCode } = useLocaleSettings();
   const closeScreen = useCloseScreen();
   const [updateProfile] = useUpdateProfileMutation();
@@ -46,7 +48,7 @@ function PhoneAliasForm({ user }: { user: User }): ReactNode {
       <StaleDataBanner />
       <FormIntro icon={Smartphone} title="Sign in by number">
         Type your number instead of your e-mail when you sign in. The code still goes to{' '}
-        <Text variant="bodyStrong">{user.authId}</Text>
+        <Text variant="bodyStrong">{formatEmail(user.authId)}</Text>
       </FormIntro>
       <ErrorBanner error={submitError} />
       <FormTextField

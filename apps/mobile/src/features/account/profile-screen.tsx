@@ -11,6 +11,7 @@ import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
 import { ErrorBanner } from '../../errors/error-banner';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
+import { useEmailFormatter } from '../../formatting/use-email-formatter';
 import { DiscardGuard } from '../../forms/discard-guard';
 import { FormTextField } from '../../forms/form-text-field';
 import { useCloseScreen } from '../../forms/use-close-screen';
@@ -29,6 +30,7 @@ export function ProfileScreen(): ReactNode {
 }
 
 function ProfileForm({ user }: { user: User }): ReactNode {
+  const formatEmail = useEmailFormatter();
   const closeScreen = useCloseScreen();
   const [updateProfile] = useUpdateProfileMutation();
   const { control, formState, submit, submitError } = useValidatedForm({
@@ -56,9 +58,7 @@ function ProfileForm({ user }: { user: User }): ReactNode {
           onSubmitEditing={submit}
         />
         <Field label="E-mail" hint="Your sign-in codes go to this address.">
-          <Text variant="bodyStrong" selectable>
-            {user.authId}
-          </Text>
+          <Text variant="bodyStrong">{formatEmail(user.authId)}</Text>
         </Field>
       </View>
       <DiscardGuard formState={formState} />

@@ -6,15 +6,17 @@ import type { ReactNode } from 'react';
 import { IconTile } from '../../design/icon-tile';
 import { ListCard } from '../../design/list-card';
 import { ListRow } from '../../design/list-row';
+import { useEmailFormatter } from '../../formatting/use-email-formatter';
 import { MemberAvatar } from '../family/member-avatar';
 
 export function ProfileSection({ user }: { user: User }): ReactNode {
+  const formatEmail = useEmailFormatter();
   return (
     <ListCard>
       <ListRow
         leading={<MemberAvatar userId={user.id} displayName={user.displayName} />}
         title={user.displayName}
-        subtitle={user.authId}
+        subtitle={formatEmail(user.authId)}
         onPress={() => router.navigate('/settings/profile')}
       />
       <ListRow

@@ -20,6 +20,7 @@ import { ScrollScreen } from '../../design/screen';
 import { Text } from '../../design/text';
 import { getErrorCode } from '../../errors/api-error';
 import { ErrorBanner } from '../../errors/error-banner';
+import { useEmailFormatter } from '../../formatting/use-email-formatter';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { usePlatformServices } from '../../platform/platform-services';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -90,11 +91,12 @@ function CodeForm({ challenge }: { challenge: PendingChallenge }): ReactNode {
 }
 
 function DeliveryNote({ identifier }: { identifier: string }): ReactNode {
+  const formatEmail = useEmailFormatter();
   if (isEmailIdentifier(identifier)) {
     return (
       <>
         Your code works for {SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS}&nbsp;minutes. We sent it to{' '}
-        <Text variant="bodyStrong">{identifier}</Text>
+        <Text variant="bodyStrong">{formatEmail(identifier)}</Text>
       </>
     );
   }

@@ -1,10 +1,10 @@
 import type { Device } from '@family-safety/contract/devices';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CenteredMessage } from '../../design/centered-message';
 import { StackHeader } from '../../design/headers';
 import { ScrollScreen } from '../../design/screen';
 import { StepProgress } from '../../design/step-progress';
-import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
 import { useTextSpace } from '../../design/use-text-space';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
@@ -49,14 +49,7 @@ export function BindStep({
     <ScrollScreen header={header} footer={footer}>
       <StaleDataBanner />
       {illustration && !isShort && <ScaledIllustration>{illustration}</ScaledIllustration>}
-      <View aria-live="polite" style={styles.texts}>
-        <Text role="heading" variant="headline" isCentered>
-          {title}
-        </Text>
-        <Text color="textMuted" isCentered>
-          {message}
-        </Text>
-      </View>
+      <CenteredMessage aria-live="polite" title={title} message={message} style={styles.texts} />
       {children}
     </ScrollScreen>
   );
@@ -75,5 +68,5 @@ function ScaledIllustration({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   illustration: { alignItems: 'center', justifyContent: 'center', marginTop: spacing.xlarge },
-  texts: { gap: spacing.small, padding: spacing.small, paddingTop: spacing.medium },
+  texts: { padding: spacing.small, paddingTop: spacing.medium },
 });

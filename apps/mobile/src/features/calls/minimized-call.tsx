@@ -18,12 +18,16 @@ import { useCallState, type PhoneCallProps } from './use-call-state';
 /** Keeps the pill clear of a screen's header and of the tab bar. */
 const BAR_CLEARANCE = 84;
 
+/** In a narrower window, a pill with an avatar would cover the pin in the center of a map. */
+const MIN_WINDOW_WIDTH_WITH_AVATAR = 360;
+
 /** Floats over the app, so that a parent can follow the map during a call. It can be dragged up and down. */
 export function MinimizedCall({ device, phoneCall }: DeviceProps & PhoneCallProps): ReactNode {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const Icon = useCallState(phoneCall).cameraFacing ? Video : Phone;
-  const { height: windowHeight } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const hasAvatar = windowWidth >= MIN_WINDOW_WIDTH_WITH_AVATAR;
   const minTop = insets.top + BAR_CLEARANCE;
   const maxTop = windowHeight - insets.bottom - BAR_CLEARANCE - MIN_TOUCH_TARGET;
   // It starts below the SOS card's heading.
@@ -37,9 +41,9 @@ export function MinimizedCall({ device, phoneCall }: DeviceProps & PhoneCallProp
         <Touchable
           label={`Return to the call with ${device.childName}`}
           onPress={() => dispatch(callScreenChanged({ isMinimized: false }))}
-          style={styles.pill}
+          style={[styles.pill, !hasAvatar && styles.compactPill]}
         >
-          <ChildAvatar device={device} size={32} />
+          {hasAvatar && <ChildAvatar device={device} size={32} />}
           <CallStatus device={device} phoneCall={phoneCall} isMinimized />
           <Icon size={18} color={callColors.accept.color} />
         </Touchable>
@@ -62,4 +66,5 @@ const styles = StyleSheet.create({
     backgroundColor: callColors.accept.backgroundColor,
     boxShadow: shadows.floating,
   },
+  compactPill: { paddingLeft: spacing.large, paddingRight: spacing.small },
 });

@@ -27,6 +27,7 @@ import { ReportIntervalRow } from '../watch-settings/report-interval-row';
 import { SettingsSyncLine } from '../watch-settings/settings-sync-line';
 import { ZonesRow } from '../zones/zones-row';
 import { ChildAvatar } from './child-avatar';
+import { ChildSkeleton } from './child-skeleton';
 import { describeChildAge } from './describe-child-age';
 import { BatteryChip, PresenceChips } from './device-chips';
 import { DeviceRoute, type DeviceProps } from './device-route';
@@ -38,7 +39,7 @@ import { WatchCondition } from './watch-condition';
 import { WatchDetails } from './watch-details';
 
 export function ChildScreen(): ReactNode {
-  return <DeviceRoute screen={ChildOverview} />;
+  return <DeviceRoute screen={ChildOverview} skeleton={ChildSkeleton} />;
 }
 
 function ChildOverview({ device }: DeviceProps): ReactNode {

@@ -15,8 +15,15 @@ export interface DeviceProps {
   device: Device;
 }
 
+type SkeletonComponent = ComponentType<{ label: string }>;
+
+interface DeviceRouteProps {
+  screen: ComponentType<DeviceProps>;
+  skeleton?: SkeletonComponent;
+}
+
 /** Renders `screen` with the device that the route's `deviceId` names, or the reason why there is none. */
-export function DeviceRoute({ screen: DeviceScreen }: { screen: ComponentType<DeviceProps> }): ReactNode {
+export function DeviceRoute({ screen: DeviceScreen, skeleton = ListSkeleton }: DeviceRouteProps): ReactNode {
   const { deviceId } = useLocalSearchParams<{ deviceId: string }>();
   const { device } = useListDevicesQuery(undefined, {
     selectFromResult: ({ data }) => ({ device: data?.find(({ id }) => id === deviceId) }),
@@ -24,15 +31,15 @@ export function DeviceRoute({ screen: DeviceScreen }: { screen: ComponentType<De
   if (device) return <DeviceScreen device={device} />;
   return (
     <ScrollScreen header={<StackHeader title="Watch" />}>
-      <MissingDevice />
+      <MissingDevice skeleton={skeleton} />
     </ScrollScreen>
   );
 }
 
-function MissingDevice(): ReactNode {
+function MissingDevice({ skeleton: ScreenSkeleton }: { skeleton: SkeletonComponent }): ReactNode {
   const query = useListDevicesQuery();
   if (query.error) return <ErrorState title="We couldn't load this watch" query={query} />;
-  if (query.isFetching) return <ListSkeleton label="Loading the watch" />;
+  if (query.isFetching) return <ScreenSkeleton label="Loading the watch" />;
   return (
     <EmptyState
       illustration={<IconIllustration icon={Watch} tone="primary" />}

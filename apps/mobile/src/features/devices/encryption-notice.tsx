@@ -19,9 +19,12 @@ export function EncryptionNotice({ device }: DeviceProps): ReactNode {
         action={{ label: 'Details', onPress: () => setIsSheetOpen(true) }}
       />
       {isSheetOpen && (
-        <ModalSheet title="What this means" onClose={() => setIsSheetOpen(false)}>
+        <ModalSheet
+          title="What this means"
+          onClose={() => setIsSheetOpen(false)}
+          footer={<Button variant="secondary" label="Got it" onPress={() => setIsSheetOpen(false)} />}
+        >
           <EncryptionRisks />
-          <Button variant="secondary" label="Got it" onPress={() => setIsSheetOpen(false)} />
         </ModalSheet>
       )}
     </>

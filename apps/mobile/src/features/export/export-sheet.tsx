@@ -49,14 +49,8 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { state, receivedByteCount, startExport, shareArchive } = useFamilyExport();
   const needsConnection = useAppSelector(selectIsOffline) && state.phase === 'idle';
 
-  return (
-    <ModalSheet title="Export family data" onClose={onClose}>
-      <Text color="textMuted">The file shows where your children have been, and it has no password. Keep it safe.</Text>
-      <ArchiveStatusRow phase={state.phase} byteCount={receivedByteCount} />
-      {needsConnection && <Banner tone="warning" icon={WifiOff} message="You're offline. Connect to export." />}
-      {!needsConnection && state.errorMessage !== undefined && (
-        <Banner tone="danger" icon={CircleAlert} message={state.errorMessage} />
-      )}
+  const footer = (
+    <>
       {state.phase === 'ready' ? (
         <Button label="Save or share" icon={Share} onPress={() => void shareArchive(state.uri)} />
       ) : (
@@ -69,6 +63,17 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
         />
       )}
       <Button variant="secondary" label={state.phase === 'ready' ? 'Done' : 'Cancel'} onPress={onClose} />
+    </>
+  );
+
+  return (
+    <ModalSheet title="Export family data" onClose={onClose} footer={footer}>
+      {needsConnection && <Banner tone="warning" icon={WifiOff} message="You're offline. Connect to export." />}
+      {!needsConnection && state.errorMessage !== undefined && (
+        <Banner tone="danger" icon={CircleAlert} message={state.errorMessage} />
+      )}
+      <ArchiveStatusRow phase={state.phase} byteCount={receivedByteCount} />
+      <Text color="textMuted">The file shows where your children have been, and it has no password. Keep it safe.</Text>
     </ModalSheet>
   );
 }

@@ -7,6 +7,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../design/icon-button';
 import { Screen } from '../../design/screen';
+import { useTextSpace } from '../../design/use-text-space';
 import type { DeviceProps } from '../devices/device-route';
 import { useListZonesQuery } from '../zones/zones.api';
 import type { ChildSelection } from './child-selector';
@@ -20,6 +21,8 @@ import { useMap } from './use-map';
 import { ZoneLabel } from './zone-label';
 
 const MIN_VISIBLE_RADIUS_M = 300;
+/** On a low map, the usual radius would zoom out until the pins and zone labels overlap. */
+const LOW_MAP_MIN_VISIBLE_RADIUS_M = 120;
 const MAX_SHEET_HEIGHT_FRACTION = 0.48;
 
 /** Keeps the selected pin, which extends upwards from its location, below the header. */
@@ -45,6 +48,7 @@ export function LiveMap({
 }: LiveMapProps): ReactNode {
   const map = useMap();
   const { height: windowHeight } = useWindowDimensions();
+  const minVisibleRadiusM = useTextSpace().isShort ? LOW_MAP_MIN_VISIBLE_RADIUS_M : MIN_VISIBLE_RADIUS_M;
   const { currentData: zones } = useListZonesQuery(selectedDevice.id);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -67,7 +71,7 @@ export function LiveMap({
     <Screen>
       <map.View
         label="Live map"
-        bounds={calculateLocationBounds(location, selectedDevice.currentZone, MIN_VISIBLE_RADIUS_M)}
+        bounds={calculateLocationBounds(location, selectedDevice.currentZone, minVisibleRadiusM)}
         padding={{ top: headerHeight + PIN_CLEARANCE, bottom: sheetHeight }}
         isFramed={isFollowing}
         onPan={() => setPannedDeviceId(selectedDevice.id)}

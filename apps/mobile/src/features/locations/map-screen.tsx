@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { playSelectionHaptic } from '../../design/haptics';
 import { LargeHeader } from '../../design/headers';
 import { ScrollScreen } from '../../design/screen';
+import { useTextSpace } from '../../design/use-text-space';
 import { ErrorState } from '../../errors/error-state';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { usePlatformServices } from '../../platform/platform-services';
@@ -56,16 +57,19 @@ export function MapScreen(): ReactNode {
 /** Shows History if the `mode` search parameter is `history`, and else the live location. */
 function ChildLocation(props: ChildSelection & { banner: ReactNode }): ReactNode {
   const { map } = usePlatformServices();
+  const { isShort } = useTextSpace();
   const device = props.selectedDevice;
   const refresh = useLocationRefresh(device);
   const mode = useLocalSearchParams<{ mode?: string }>().mode === 'history' ? 'history' : 'live';
   const header = <MapTabHeader {...props} mode={mode} onModeChange={selectMode} />;
   if (mode === 'history') return <HistoryScreen key={device.id} device={device} header={header} />;
 
+  // With large text, the details would push "Refresh location" below the edge of the screen.
   const content = (
     <>
-      <LocationDetails device={device} />
+      {!isShort && <LocationDetails device={device} />}
       <LocationActions refresh={refresh} location={device.lastLocation} />
+      {isShort && <LocationDetails device={device} />}
     </>
   );
 

@@ -29,10 +29,17 @@ export function AudibleCommandCard({ device, ...cardProps }: AudibleCommandCardP
         onPress={warning === null ? sendCommand : () => setShownWarning(warning)}
       />
       {shownWarning !== null && (
-        <ModalSheet title="The watch will make a sound" onClose={closeSheet}>
+        <ModalSheet
+          title="The watch will make a sound"
+          onClose={closeSheet}
+          footer={
+            <>
+              <Button label={`${title} anyway`} icon={icon} onPress={sendCommand} />
+              <Button variant="secondary" label="Cancel" onPress={closeSheet} />
+            </>
+          }
+        >
           <Banner tone="warning" icon={Volume2} message={shownWarning} />
-          <Button label={`${title} anyway`} icon={icon} onPress={sendCommand} />
-          <Button variant="secondary" label="Cancel" onPress={closeSheet} />
         </ModalSheet>
       )}
     </>

@@ -29,12 +29,8 @@ export function FindTile({ device }: DeviceProps): ReactNode {
 function FindSheet({ device, onClose }: DeviceProps & { onClose: () => void }): ReactNode {
   const command = useRemoteCommand(device, 'ring');
   const warning = useSoundWarning(device);
-  return (
-    <ModalSheet title={`Find ${device.childName}'s watch`} onClose={onClose}>
-      <StaleDataBanner />
-      <WatchHero device={device} ringCommand={command} />
-      {warning !== null && command.canSend && <Banner tone="warning" icon={Volume2} message={warning} />}
-      <CommandFeedback command={command} />
+  const footer = (
+    <>
       <Button
         label={warning === null ? 'Ring watch' : 'Ring watch anyway'}
         icon={BellRing}
@@ -43,6 +39,14 @@ function FindSheet({ device, onClose }: DeviceProps & { onClose: () => void }): 
         onPress={command.sendCommand}
       />
       <Button variant="secondary" label="Done" onPress={onClose} />
+    </>
+  );
+  return (
+    <ModalSheet title={`Find ${device.childName}'s watch`} onClose={onClose} footer={footer}>
+      <StaleDataBanner />
+      <WatchHero device={device} ringCommand={command} />
+      {warning !== null && command.canSend && <Banner tone="warning" icon={Volume2} message={warning} />}
+      <CommandFeedback command={command} />
     </ModalSheet>
   );
 }

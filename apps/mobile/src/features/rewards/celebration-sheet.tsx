@@ -28,7 +28,7 @@ export function CelebrationSheet({ device, points, onClose }: CelebrationSheetPr
   }, [title]);
 
   return (
-    <ModalSheet title={title} onClose={onClose}>
+    <ModalSheet title={title} onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <Text color="textMuted">{describeRewardDelivery(device)}</Text>
       <View style={styles.illustration}>
         <Confetti>
@@ -42,7 +42,6 @@ export function CelebrationSheet({ device, points, onClose }: CelebrationSheetPr
           </Halo>
         </Confetti>
       </View>
-      <Button label="Done" onPress={onClose} />
     </ModalSheet>
   );
 }

@@ -37,8 +37,15 @@ export function ReportIntervalSheet({ device, onClose }: DeviceProps & { onClose
     if (!result.error) onClose();
   }
 
+  const footer = (
+    <>
+      <ErrorBanner error={error} />
+      <Button label="Save" isBusy={isLoading} onPress={() => void saveInterval()} />
+    </>
+  );
+
   return (
-    <ModalSheet title="Location updates" onClose={onClose}>
+    <ModalSheet title="Location updates" onClose={onClose} footer={footer}>
       <Text color="textMuted">
         {`How often ${device.childName}'s watch says where it is. SOS and Refresh location never wait for this.`}
       </Text>
@@ -54,8 +61,6 @@ export function ReportIntervalSheet({ device, onClose }: DeviceProps & { onClose
           />
         ))}
       </RadioGroup>
-      <ErrorBanner error={error} />
-      <Button label="Save" isBusy={isLoading} onPress={() => void saveInterval()} />
     </ModalSheet>
   );
 }
