@@ -34,21 +34,30 @@ export class UplinkReceiver {
     this.uplinkBuilder = new UplinkBuilder(channel.connection.identity.imei);
   }
 
-  /** Resolves after the commit with the content of the reply, or null if there is none. Never rejects. */
-  async receive(frame: Frame): Promise<string | null> {
-    const { connection, commands, log } = this.channel;
+  /** Calls `sendReply` with the content of the reply, or null if there is none. Resolves after the commit, and never rejects. */
+  async receive(frame: Frame, sendReply: (content: string | null) => void): Promise<void> {
+    const { connection, commands } = this.channel;
     const message = decodeMessage(frame);
     connection.recordActivity();
     commands.startTimeouts();
     await connection.identityUpdated;
     const isBound = connection.watch !== null;
+    const handlingResult = this.tryHandleMessage(message);
+    // A watch sends no SOS while its heartbeat is unanswered, so that reply does not wait for the database.
+    const isHandled = message.kind === 'heartbeat' || (await handlingResult);
+    sendReply(encodeReply(message, { isHandled, isBound }));
+    await handlingResult;
+  }
+
+  /** Resolves with false if `message` could not be stored. */
+  private async tryHandleMessage(message: Message): Promise<boolean> {
     try {
       await this.handleMessage(message);
-      return encodeReply(message, { isHandled: true, isBound });
+      return true;
     } catch (error) {
-      log.recordError(error);
+      this.channel.log.recordError(error);
       this.uplinkBuilder.resetStatus();
-      return encodeReply(message, { isHandled: false, isBound });
+      return false;
     }
   }
 

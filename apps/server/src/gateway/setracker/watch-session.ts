@@ -51,9 +51,10 @@ export function openWatchSession(
   return {
     wireIds: [imei, deriveShortId(imei)],
 
-    async handleFrame(frame) {
-      const reply = await receiver.receive(frame);
-      if (reply !== null) socket.write(encodeFrame(frame, reply));
+    handleFrame(frame) {
+      return receiver.receive(frame, (reply) => {
+        if (reply !== null) socket.write(encodeFrame(frame, reply));
+      });
     },
 
     runTimers(now) {
