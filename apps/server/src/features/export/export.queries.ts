@@ -1,5 +1,6 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, exists, gt } from 'drizzle-orm';
 import type { Database } from '../../database/database';
+import { devices } from '../devices/devices.tables';
 import type { RecordSet } from './record-sets';
 
 export const EXPORT_PAGE_SIZE = 500;
@@ -11,12 +12,16 @@ export async function* readRecordPages<Row>(
   deviceId: string,
 ): AsyncGenerator<Row[]> {
   const recordColumns: Record<string, typeof keyColumn> = columns;
+  // A device can be deleted during the download, and its points remain until the next retention run.
+  const deviceExists = exists(database.select({ id: devices.id }).from(devices).where(eq(devices.id, deviceId)));
   let lastKey: unknown;
   for (;;) {
     const rows = await database
       .select({ key: keyColumn, record: recordColumns })
       .from(table)
-      .where(and(eq(table.deviceId, deviceId), lastKey === undefined ? undefined : gt(keyColumn, lastKey)))
+      .where(
+        and(eq(table.deviceId, deviceId), deviceExists, lastKey === undefined ? undefined : gt(keyColumn, lastKey)),
+      )
       .orderBy(keyColumn)
       .limit(EXPORT_PAGE_SIZE);
     if (rows.length > 0) yield rows.map((row) => row.record as Row);

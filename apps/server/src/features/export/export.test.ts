@@ -174,6 +174,18 @@ test("removing an admin ends that admin's download", async ({ server, family }) 
   await expect(response.arrayBuffer()).rejects.toThrow('terminated');
 });
 
+test('a download omits the points of a watch that is unbound meanwhile', async ({ server, family }) => {
+  await addMediaFile(server, family, Buffer.alloc(LARGE_FILE_BYTES));
+  const sibling = await bindWatch(server, family.admin);
+  await sibling.watch.reportLocation();
+  const response = await family.admin.fetch('GET', EXPORT_PATH);
+
+  await family.admin.delete(sibling.devicePath);
+
+  const files = unzipSync(new Uint8Array(await response.arrayBuffer()));
+  expect(JSON.parse(strFromU8(files['watch-2/locations.json']))).toEqual([]);
+});
+
 test("signing out ends that session's download", async ({ server, family }) => {
   await addMediaFile(server, family, Buffer.alloc(LARGE_FILE_BYTES));
   const response = await family.admin.fetch('GET', EXPORT_PATH);
