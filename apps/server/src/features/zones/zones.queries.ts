@@ -3,7 +3,6 @@ import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { getArrivalState } from '../arrivals/arrival-rule';
-import { devices } from '../devices/devices.tables';
 import { getZoneState } from './zone-rule';
 import type { ZoneSummary } from './zone-summary';
 import { safeZones, type SafeZoneRow } from './zones.tables';
@@ -76,8 +75,9 @@ export async function updateZoneStates(transaction: Transaction, zones: SafeZone
       FROM json_to_recordset($1)
         AS state(id uuid, "lastInside" boolean, "enteredAt" timestamptz, "isNearBoundary" boolean, "isUncertain" boolean,
                  "nextDeadlineAt" timestamptz, "missedDeadlineAt" timestamptz, "expectedAt" timestamptz)
-      WHERE safe_zones.id = state.id`,
-    values: [JSON.stringify(states)],
+      -- The second condition keeps the planner from scanning the whole table for the join.
+      WHERE safe_zones.id = state.id AND safe_zones.id = ANY($2::uuid[])`,
+    values: [JSON.stringify(states), zones.map((zone) => zone.id)],
   });
 }
 
