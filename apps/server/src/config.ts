@@ -43,6 +43,7 @@ const ServerConfigSchema = v.object({
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info', 'debug']), 'info'),
   OPERATOR_NAME: v.optional(TextSchema),
   OPERATOR_EMAIL: v.optional(v.pipe(TextSchema, v.email('expected an e-mail address'))),
+  APP_DOWNLOAD_URL: v.optional(HttpUrlSchema),
   USER_REQUESTS_PER_MINUTE: v.optional(IntegerSchema, '600'),
   SIGN_IN_REQUESTS_PER_MINUTE: v.optional(IntegerSchema, '20'),
   IOS_CRITICAL_ALERTS: v.optional(BooleanSchema, 'false'),

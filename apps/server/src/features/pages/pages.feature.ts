@@ -25,9 +25,9 @@ export async function registerPages({
   const privacyPage = buildPrivacyPage(config.SETRACKER_PORT !== undefined);
   const routeOptions = { schema: { hide: true } };
   httpServer.get(STYLESHEET_PATH, routeOptions, (_request, reply) => reply.type('text/css').send(STYLESHEET));
-  httpServer.get('/', routeOptions, (_request, reply) => sendPage(reply, buildWelcomePage(config.PUBLIC_URL)));
+  httpServer.get('/', routeOptions, (_request, reply) => sendPage(reply, buildWelcomePage(config)));
   httpServer.get(INVITATION_PATH, { schema: { hide: true, querystring: InvitationQuerySchema } }, ({ query }, reply) =>
-    sendPage(reply, buildWelcomePage(config.PUBLIC_URL, query.code)),
+    sendPage(reply, buildWelcomePage(config, query.code)),
   );
   httpServer.get('/privacy', routeOptions, (_request, reply) => sendPage(reply, privacyPage));
 

@@ -68,6 +68,15 @@ describe('the welcome page', () => {
     expect(await getAppLink(server, '/join?code=K7M4QX&utm_source=chat')).toMatch(/&code=K7M4QX$/);
   });
 
+  test('links to APP_DOWNLOAD_URL', async () => {
+    const server = await startTestServer({ environment: { APP_DOWNLOAD_URL: 'https://example.org/app' } });
+    onTestFinished(() => server.stop());
+
+    const response = await fetch(server.url);
+
+    expect(await response.text()).toContain('<a href="https://example.org/app"');
+  });
+
   test('omits a malformed code', async ({ server }) => {
     expect(await getAppLink(server, '/join?code=%3Cb%3E')).toBe(await getAppLink(server, '/'));
   });

@@ -22,15 +22,15 @@ body {
   background: var(--background); color: var(--text);
   font: 1rem/1.55 system-ui, sans-serif; overflow-wrap: anywhere;
 }
-header { display: flex; align-items: center; gap: 12px; margin-bottom: 32px; font-weight: 700; }
+header { display: flex; align-items: center; gap: 12px; margin-bottom: 32px; font-size: min(1rem, 6vw); font-weight: 700; }
 header svg { flex: none; width: 40px; height: 40px; padding: 3px; border-radius: 12px; background: #3450dc; }
 main, .card, fieldset { display: grid; gap: 12px; }
 footer { display: grid; gap: 4px; margin-top: 28px; color: var(--text-muted); font-size: 0.875rem; }
 nav { display: flex; flex-wrap: wrap; column-gap: 24px; }
 nav a { padding: 14px 0; }
 
-h1 { font-size: 1.875rem; line-height: 1.2; letter-spacing: -0.02em; }
-h2 { font-size: 1.375rem; line-height: 1.3; letter-spacing: -0.01em; }
+h1 { font-size: min(1.875rem, 12vw); line-height: 1.2; letter-spacing: -0.02em; }
+h2 { font-size: min(1.375rem, 10.5vw); line-height: 1.3; letter-spacing: -0.01em; }
 a { color: var(--primary); font-weight: 600; text-underline-offset: 3px; }
 ul, ol { display: grid; gap: 8px; padding-left: 1.4em; }
 li::marker { color: var(--primary); font-weight: 700; }

@@ -2,11 +2,13 @@ import { INVITE_CODE_LIFETIME_MS } from '@family-safety/contract/family';
 import { buildAppLink } from '@family-safety/contract/invitation-link';
 import { HOUR_MS } from '@family-safety/contract/time';
 import Handlebars from 'handlebars';
+import type { ServerConfig } from '../../config';
 import type { Page } from './page-layout';
 
 const renderContent = Handlebars.compile<{
   title: string;
   appLink: string;
+  downloadUrl?: string;
   serverAddress: string;
   inviteCode?: string;
 }>(`
@@ -15,7 +17,11 @@ const renderContent = Handlebars.compile<{
 
 <section class="card">
   <ol>
-    <li>Install Family Safety Tracker on your phone.</li>
+    {{#if downloadUrl}}
+    <li><a href="{{downloadUrl}}" rel="noreferrer">Install Family Safety Tracker</a> on your phone.</li>
+    {{else}}
+    <li>Install Family Safety Tracker on your phone. Ask your family where to get it.</li>
+    {{/if}}
     <li>Come back here and tap the button.</li>
     <li>Sign in with your e-mail address.</li>
   </ol>
@@ -37,10 +43,13 @@ const renderContent = Handlebars.compile<{
 `);
 
 /** `inviteCode` is not looked up: the page is public, and would let anyone test codes without the limits of joining. */
-export function buildWelcomePage(publicUrl: string, inviteCode?: string): Page {
+export function buildWelcomePage(
+  { PUBLIC_URL: publicUrl, APP_DOWNLOAD_URL: downloadUrl }: ServerConfig,
+  inviteCode?: string,
+): Page {
   const title =
     inviteCode === undefined ? 'Close to your child, wherever they are' : "You're invited to join your family";
   const appLink = buildAppLink(publicUrl, inviteCode);
   const serverAddress = publicUrl.replace(/^https:\/\//, '');
-  return { title, contentHtml: renderContent({ title, appLink, serverAddress, inviteCode }) };
+  return { title, contentHtml: renderContent({ title, appLink, downloadUrl, serverAddress, inviteCode }) };
 }
