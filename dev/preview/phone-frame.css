@@ -73,3 +73,8 @@ textarea {
 svg {
   flex-shrink: 0;
 }
+
+/* A browser scrolls a sheet's `overflow: hidden` container to reveal a control while the sheet is opening. */
+[role='dialog'] > * {
+  overflow: clip !important;
+}

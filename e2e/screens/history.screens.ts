@@ -37,8 +37,8 @@ test('saving a stay, and searching for a place', async ({ server, openApp }) => 
   await captureScreen(page, 'history-raised');
 
   await page.getByRole('button', { name: /^Lotus Park/ }).click();
-  await expect(page.getByText('Save as safe zone')).toBeInViewport();
   await captureScreen(page, 'history-stay');
+  await expect(page.getByText('Save as safe zone')).toBeInViewport();
 
   await page.getByText('Save as safe zone').click();
   await expect(page.getByLabel('Zone name')).toHaveValue('Lotus Park');

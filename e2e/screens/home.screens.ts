@@ -49,7 +49,7 @@ test('a watch that is charging, taken off or powered off', async ({ server, open
   await expect(page.getByText('Powered off by you')).toBeVisible();
   await captureScreen(page, 'home-watch-condition');
 
-  await page.getByText('Mai is at School').click();
+  await page.getByText("Mai's watch is at School").click();
   await expect(page.getByText('8 years old')).toBeVisible();
   await captureScreen(page, 'child-watch-condition');
 });

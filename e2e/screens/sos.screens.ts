@@ -131,6 +131,9 @@ setrackerTest('an SOS from a watch that may reject the call', async ({ server, o
   await captureScreen(page, 'sos-dial-warning');
 
   await page.getByRole('button', { name: 'Send a message' }).click();
+  await expect(page.getByRole('button', { name: 'On my way' })).toBeVisible();
+  await captureScreen(page, 'sos-dial-warning-empty-chat');
+
   await page.getByRole('button', { name: 'On my way' }).click();
   await expect(page.getByText('read receipts')).toBeVisible();
   await captureScreen(page, 'sos-dial-warning-chat');

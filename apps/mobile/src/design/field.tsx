@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
+import { ScrollTarget } from './scroll-target';
 import { StatusLine } from './status-line';
 import { Text } from './text';
 import { useTheme } from './theme';
@@ -27,7 +28,11 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
         </Text>
       )}
       {children}
-      {error !== undefined && <StatusLine icon={CircleAlert} tone="danger" text={error} />}
+      {error !== undefined && (
+        <ScrollTarget>
+          <StatusLine icon={CircleAlert} tone="danger" text={error} />
+        </ScrollTarget>
+      )}
       {error === undefined && hint !== undefined && (
         <Text variant="label" color="textMuted">
           {hint}

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { ModalPortal } from './modal-host';
 import { Text } from './text';
 import { spacing } from './tokens';
 import { useBackButton } from './use-back-button';
+import { useScrollContainer } from './use-scroll-container';
 import { useSheetStyles } from './use-sheet-styles';
 
 const MAX_HEIGHT_FRACTION = 0.8;
@@ -34,9 +35,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
   const { height: windowHeight } = useWindowDimensions();
   const sheetStyles = useSheetStyles();
   const bottomPadding = { paddingBottom: insets.bottom + spacing.large };
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = contentHeight - viewportHeight > 1;
+  const { scrollViewProps, hasOverflow } = useScrollContainer();
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -64,8 +63,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
               <ScrollView
                 bounces={false}
                 persistentScrollbar
-                onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-                onContentSizeChange={(_width, height) => setContentHeight(height)}
+                {...scrollViewProps}
                 contentContainerStyle={[styles.content, footer === undefined && bottomPadding]}
               >
                 <Text role="heading" variant="title">
@@ -73,7 +71,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
                 </Text>
                 {children}
               </ScrollView>
-              {footer !== undefined && isScrollable && <Divider />}
+              {footer !== undefined && hasOverflow && <Divider />}
               {footer !== undefined && <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>}
             </View>
           </BottomSheetView>

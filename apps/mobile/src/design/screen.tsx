@@ -1,11 +1,19 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { use, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Divider } from './divider';
+import { ScrollIntoViewContext } from './scroll-target';
+import { MAX_FONT_SCALE } from './text';
 import { useTheme } from './theme';
 import { spacing } from './tokens';
 import { useRefreshControl } from './use-refresh-control';
+import { useScrollContainer } from './use-scroll-container';
 
 // Keeps the error line under the focused field visible above the keyboard.
 const FOCUSED_FIELD_MARGIN = 56;
@@ -41,22 +49,28 @@ export function ScrollScreen({ header, footer, onRefresh, children }: ScrollScre
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const { scrollViewRef, scrollViewProps, hasOverflow, scrollIntoView } =
+    useScrollContainer<KeyboardAwareScrollViewRef>();
 
   return (
     <Screen header={header}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        ref={scrollViewRef}
+        {...scrollViewProps}
+        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN * fontScale}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingBottom: spacing.xxlarge + (footer ? 0 : bottomInset) }]}
       >
-        {children}
+        <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView
           offset={{ opened: bottomInset }}
           style={{ paddingBottom: bottomInset, backgroundColor: colors.background }}
         >
+          {hasOverflow && <Divider />}
           <View style={styles.footer} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
             {footer}
           </View>

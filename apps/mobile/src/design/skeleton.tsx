@@ -25,7 +25,7 @@ interface SkeletonBlockProps {
 
 export function SkeletonBlock({ width, height, borderRadius = radius.tile }: SkeletonBlockProps): ReactNode {
   const { colors } = useTheme();
-  return <View style={{ width, height, borderRadius, backgroundColor: colors.surfaceMuted }} />;
+  return <View style={{ width, height, borderRadius, backgroundColor: colors.border }} />;
 }
 
 /** The shape of a `ListCard` whose rows have an icon, a title and a subtitle. */

@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { Banner } from '../design/banner';
-import { useDateFormatter } from '../formatting/use-date-formatter';
+import { formatAge } from '../formatting/durations';
 import { useIsPastDeadline } from '../formatting/use-is-past-deadline';
 import { useNow } from '../formatting/use-now';
 import { selectIsOffline, selectLastUpdatedAtMs } from '../store/connectivity.slice';
@@ -33,10 +33,10 @@ export function StaleDataBanner({ query }: { query?: QueryStatus & { requestId?:
   return restoredDataTimeMs !== undefined && <UpdatingBanner dataTimeMs={restoredDataTimeMs} />;
 }
 
+/** A time of day would be the phone's, above times that are the child's. */
 function useMessageWithAge(status: string, dataTimeMs: number | null): string {
-  const { formatMoment } = useDateFormatter();
   const now = useNow();
-  return dataTimeMs === null ? status : `${status} · last updated ${formatMoment(dataTimeMs, now)}`;
+  return dataTimeMs === null ? status : `${status} · last updated ${formatAge(dataTimeMs, now)}`;
 }
 
 function OfflineBanner({ restoredDataTimeMs }: { restoredDataTimeMs: number | undefined }): ReactNode {

@@ -51,8 +51,8 @@ test("the note disappears when the phone changes to the watch's time zone", asyn
   expect(screen.toJSON()).toBeNull();
 });
 
-test("a phone that does not support the watch's time zone says that the times are its own", () => {
+test("a phone that does not support the watch's time zone says so", () => {
   renderNote('Asia/Unsupported');
 
-  expect(screen.getByText("Times are this phone's, because it doesn't know Mai's time zone")).toBeOnTheScreen();
+  expect(screen.getByText(/^This phone doesn't know Mai's time zone/)).toBeOnTheScreen();
 });

@@ -43,13 +43,13 @@ test('a dropped connection does not show "Offline" before a reconnection has fai
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
-test('a server that stops answering heartbeats shows "Offline" with the time of the last update', async () => {
+test('a server that stops answering heartbeats shows "Offline" with the age of the last update', async () => {
   const { server } = await renderApp();
 
   server.isReachable = false;
   await advanceTime(APP_HEARTBEAT_INTERVAL_MS + RESPONSE_TIMEOUT_MS + SECOND_MS);
 
-  expect(screen.getByText('Offline · last updated at 10:24')).toBeOnTheScreen();
+  expect(screen.getByText('Offline · last updated just now')).toBeOnTheScreen();
 });
 
 test('"Offline" disappears when the server is reachable again', async () => {

@@ -39,7 +39,7 @@ test("the app starts without a network, and shows Home with the data's age", asy
 
   expect(screen.getByText('Tran home')).toBeOnTheScreen();
   expect(screen.getByText('62%')).toBeOnTheScreen();
-  expect(screen.getByText('Offline · last updated yesterday at 10:24')).toBeOnTheScreen();
+  expect(screen.getByText('Offline · last updated 24 h ago')).toBeOnTheScreen();
 });
 
 test('a screen shows the age of its own data, not of the last server contact', async () => {
@@ -49,7 +49,7 @@ test('a screen shows the age of its own data, not of the last server contact', a
 
   await app.services.networkMonitor.setValue(false);
 
-  expect(screen.getByText('Offline · last updated at 10:24')).toBeOnTheScreen();
+  expect(screen.getByText('Offline · last updated 1 h ago')).toBeOnTheScreen();
 });
 
 test('unchanged data counts as current until the app leaves the foreground', async () => {
@@ -59,9 +59,9 @@ test('unchanged data counts as current until the app leaves the foreground', asy
   app.server.isReachable = false;
   await app.services.foregroundMonitor.setValue(true);
 
-  await restartOffline(app, { downtimeMs: HOUR_MS });
+  await restartOffline(app, { downtimeMs: 10 * MINUTE_MS + 30 * SECOND_MS });
 
-  expect(screen.getByText('Offline · last updated at 10:25')).toBeOnTheScreen();
+  expect(screen.getByText('Offline · last updated 10 min ago')).toBeOnTheScreen();
 });
 
 test('the first page of alerts is restored', async () => {
@@ -134,7 +134,7 @@ test('restored data shows its age while the server is slow', async () => {
   await restartApp({ downtimeMs: HOUR_MS });
   await advanceTime(2 * SECOND_MS);
 
-  expect(screen.getByText('Updating · last updated at 10:24')).toBeOnTheScreen();
+  expect(screen.getByText('Updating · last updated 1 h ago')).toBeOnTheScreen();
 });
 
 test('signing out erases the cache', async () => {

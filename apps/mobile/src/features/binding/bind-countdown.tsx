@@ -16,7 +16,7 @@ export function BindCountdown({ device }: DeviceProps): ReactNode {
   const remainingMs = Math.min(Date.parse(bindExpiresAt) - now.getTime(), getCapabilities(device).bindTimeoutMs);
   return (
     <Text role="timer" variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.4} style={styles.timer}>
-      {formatTimer(remainingMs)}
+      {formatTimer(remainingMs)} left
     </Text>
   );
 }

@@ -136,7 +136,7 @@ describe('a pending request', () => {
 
     await advanceTime(18 * SECOND_MS);
 
-    expect(screen.getByRole('timer')).toHaveTextContent('1:42');
+    expect(screen.getByRole('timer')).toHaveTextContent('1:42 left');
   });
 
   test('Cancel deletes it and returns to Home', async () => {

@@ -19,7 +19,8 @@ export function BindRequestCard({ device }: DeviceProps): ReactNode {
           leading={<IconTile icon={Hourglass} tone="primary" />}
           title={`Adding ${describeWatch(device)}`}
           subtitle={describePendingAction(device)}
-          trailing={<BindCountdown device={device} />}
+          annotation={<BindCountdown device={device} />}
+          trailing={null}
           onPress={openStatus}
         />
       ) : (

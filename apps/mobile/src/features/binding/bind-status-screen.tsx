@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { WatchIllustration } from '../../design/illustrations/watch-illustration';
 import { useTheme } from '../../design/theme';
+import { useTextSpace } from '../../design/use-text-space';
 import { DeviceRoute, type DeviceProps } from '../devices/device-route';
 import { useListDevicesQuery } from '../devices/devices.api';
 import { useBindFlow } from './bind-flow';
@@ -34,10 +35,15 @@ function BindStatus({ device }: DeviceProps): ReactNode {
 
 function BusyStep({ title }: { title: string }): ReactNode {
   const { colors } = useTheme();
+  const { isShort } = useTextSpace();
   const illustration = (
     <WatchIllustration>
       <ActivityIndicator size="large" color={colors.onAccent} />
     </WatchIllustration>
   );
-  return <BindStep stepNumber={3} illustration={illustration} title={title} message="This only takes a moment." />;
+  return (
+    <BindStep stepNumber={3} illustration={illustration} title={title} message="This only takes a moment.">
+      {isShort && <ActivityIndicator size="large" color={colors.primary} />}
+    </BindStep>
+  );
 }

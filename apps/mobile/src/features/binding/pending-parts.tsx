@@ -14,15 +14,15 @@ import { PhotoUploadStatus } from './photo-upload-status';
 export function PendingStatus({ device }: DeviceProps): ReactNode {
   return (
     <>
+      <PhotoUploadStatus device={device} />
       <ListCard>
         <ListRow
           leading={<IconTile icon={Hourglass} tone="primary" />}
           title={device.isBindCodeSent ? 'Code sent to the watch' : 'Waiting for the watch'}
           subtitle={describeImei(device.imei)}
-          trailing={<BindCountdown device={device} />}
+          annotation={<BindCountdown device={device} />}
         />
       </ListCard>
-      <PhotoUploadStatus device={device} />
     </>
   );
 }

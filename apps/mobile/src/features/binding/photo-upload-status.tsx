@@ -2,6 +2,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { Banner } from '../../design/banner';
+import { ScrollTarget } from '../../design/scroll-target';
 import { StatusLine } from '../../design/status-line';
 import { describeError } from '../../errors/describe-error';
 import type { DeviceProps } from '../devices/device-route';
@@ -12,11 +13,13 @@ export function PhotoUploadStatus({ device }: DeviceProps): ReactNode {
   if (photoUpload.isLoading) return <StatusLine icon={CloudUpload} tone="neutral" text="Saving the photo" isCentered />;
   if (photoUpload.error === undefined) return null;
   return (
-    <Banner
-      tone="warning"
-      icon={ImageOff}
-      message={`The photo wasn't saved. ${describeError(photoUpload.error)}`}
-      action={{ label: 'Retry', onPress: () => uploadPhoto(device.id, photo) }}
-    />
+    <ScrollTarget>
+      <Banner
+        tone="warning"
+        icon={ImageOff}
+        message={`The photo wasn't saved. ${describeError(photoUpload.error)}`}
+        action={{ label: 'Retry', onPress: () => uploadPhoto(device.id, photo) }}
+      />
+    </ScrollTarget>
   );
 }

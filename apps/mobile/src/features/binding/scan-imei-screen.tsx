@@ -7,6 +7,7 @@ import { Banner } from '../../design/banner';
 import { Button } from '../../design/button';
 import { playSuccessHaptic } from '../../design/haptics';
 import { IconIllustration } from '../../design/illustrations/icon-illustration';
+import { useTextSpace } from '../../design/use-text-space';
 import { usePlatformServices } from '../../platform/platform-services';
 import { useSystemPermission } from '../../platform/use-system-permission';
 import { useBindFlow } from './bind-flow';
@@ -82,6 +83,8 @@ function ImeiScanner({
   const { qrScanner } = usePlatformServices();
   const { form, imeiPath, pathAfterImei } = useBindFlow();
   const isFocused = useIsFocused();
+  // With large text, a banner would cover the viewfinder, so the error replaces the instruction.
+  const { isShort } = useTextSpace();
   const [errorMessage, setErrorMessage] = useState<string>();
   // The camera reports a code repeatedly, also between the accepted scan and the next render.
   const hasAcceptedScanRef = useRef(false);
@@ -104,8 +107,10 @@ function ImeiScanner({
   return (
     <ScanStep
       title="Scan the code"
-      message="Hold the watch inside the frame."
-      footer={errorMessage !== undefined && <Banner tone="danger" icon={CircleAlert} message={errorMessage} />}
+      message={isShort && errorMessage !== undefined ? errorMessage : 'Hold the watch inside the frame.'}
+      footer={
+        !isShort && errorMessage !== undefined && <Banner tone="danger" icon={CircleAlert} message={errorMessage} />
+      }
     >
       <Viewfinder>
         {hasPermission && isFocused && <qrScanner.View onScan={handleScan} onCameraError={onCameraError} />}

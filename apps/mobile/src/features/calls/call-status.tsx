@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@family-safety/contract/time';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { MAX_FONT_SCALE, Text } from '../../design/text';
+import { Text } from '../../design/text';
 import { formatTimer } from '../../formatting/durations';
 import { useNow } from '../../formatting/use-now';
 import { useAppSelector } from '../../store/hooks';
@@ -26,7 +26,7 @@ export function CallStatus({ device, phoneCall, isMinimized = false }: CallStatu
   const { phase, connectedAtMs, isAnswered } = useCallState(phoneCall);
   const isAwaitingAnswer = useAppSelector(selectIsAwaitingAnswer);
   const nowMs = useNow(SECOND_MS).getTime();
-  const maxFontScale = isMinimized ? 1.2 : MAX_FONT_SCALE;
+  const maxFontScale = isMinimized ? 1.2 : 1.6;
 
   if (phase === 'connected') {
     return (

@@ -108,8 +108,9 @@ function ContactList({
         )}
       </ListCard>
       <SectionNote>
-        {hasCallOnEverySos ? 'At every SOS' : "If an SOS can't reach this app"}, the watch phones its SOS contacts in
-        this order.
+        {sosCount === 0
+          ? 'Without an SOS contact, the watch has no one to phone for help.'
+          : `${hasCallOnEverySos ? 'At every SOS' : "If an SOS can't reach this app"}, the watch phones its SOS contacts in this order.`}
       </SectionNote>
       {otherContacts.length > 0 && (
         <>

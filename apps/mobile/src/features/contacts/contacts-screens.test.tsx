@@ -143,10 +143,11 @@ test('a watch with a caller allow list warns that other callers are rejected', a
 });
 
 test('a member sees the contacts without any control', async () => {
-  await openContacts([buildContact()], { 'GET /v1/family': buildFamily({ role: 'member' }) });
+  const contacts = [buildContact(), ...buildContacts(2, { isSos: true })];
+  await openContacts(contacts, { 'GET /v1/family': buildFamily({ role: 'member' }) });
 
   expect(screen.getByText('Hoa')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /Hoa|Add/ })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Hoa|Add|Change/ })).not.toBeOnTheScreen();
 });
 
 describe('the order of the SOS contacts', () => {

@@ -41,8 +41,11 @@ function SosOrderSheet({ device, contacts, onClose }: SosOrderProps & { onClose:
   const selectedContact = sosContacts.find(({ id }) => id === selectedId) ?? sosContacts[0];
 
   async function saveOrder({ id }: Contact): Promise<void> {
-    const result = await moveContactToFront({ deviceId: device.id, itemId: id });
-    if (!result.error) onClose();
+    if (id !== sosContacts[0]?.id) {
+      const result = await moveContactToFront({ deviceId: device.id, itemId: id });
+      if (result.error) return;
+    }
+    onClose();
   }
 
   const footer = selectedContact && (

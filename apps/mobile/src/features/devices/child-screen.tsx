@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../design/chip';
-import { BackButton } from '../../design/headers';
+import { StackHeader } from '../../design/headers';
 import { IconButton } from '../../design/icon-button';
 import { IconTile } from '../../design/icon-tile';
 import { ListCard } from '../../design/list-card';
@@ -71,12 +71,14 @@ function ChildOverview({ device }: DeviceProps): ReactNode {
 function ChildHeader({ device }: DeviceProps): ReactNode {
   const canEdit = useHasPermission('manage_devices');
   return (
-    <View style={styles.header}>
-      <BackButton />
-      {canEdit && (
-        <IconButton label="Edit child" icon={Pencil} onPress={() => router.push(`/devices/${device.id}/edit`)} />
-      )}
-    </View>
+    <StackHeader
+      title={`${device.childName}'s watch`}
+      action={
+        canEdit && (
+          <IconButton label="Edit child" icon={Pencil} onPress={() => router.push(`/devices/${device.id}/edit`)} />
+        )
+      }
+    />
   );
 }
 
@@ -118,12 +120,6 @@ function LocationRow({ device }: DeviceProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingHorizontal: spacing.large,
-    paddingVertical: spacing.small,
-  },
   profile: { alignItems: 'center', gap: spacing.small, paddingBottom: spacing.tiny },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
   names: { alignSelf: 'stretch' },

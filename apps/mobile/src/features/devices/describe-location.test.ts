@@ -20,6 +20,12 @@ describe('headline', () => {
     expect(headline).toBe('Mai is at School');
   });
 
+  test('is about the watch while it is off the wrist', () => {
+    const { headline } = describeDevice({ currentZone: buildCurrentZone(), removedAt: buildInstant(-MINUTE_MS) });
+
+    expect(headline).toBe("Mai's watch is at School");
+  });
+
   test.each([
     { ageMs: 3 * MINUTE_MS, expectedHeadline: 'Mai is near Lotus Town' },
     { ageMs: 3 * MINUTE_MS + 1, expectedHeadline: 'Mai was near Lotus Town' },

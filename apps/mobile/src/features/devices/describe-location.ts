@@ -66,6 +66,8 @@ export function describeLocation(
 
   const { address, placeName, recordedAt } = lastLocation;
   const isCurrent = hasCurrentLocation(device, now);
+  // The location of a watch that is not worn says nothing about the child.
+  const subject = device.removedAt === null ? childName : `${childName}'s watch`;
   const verb = isCurrent ? 'is' : 'was';
   const segment = lastSegment && isSegmentUpToDate(lastSegment, device) ? lastSegment : undefined;
   const stayStart = describeStayStart(segment, currentZone?.id, formatter);
@@ -74,23 +76,23 @@ export function describeLocation(
     const { name: zoneName, enteredAt } = currentZone;
     const entryTime = enteredAt ? `Since ${formatStartTime(enteredAt, now, formatter)}` : stayStart;
     return {
-      headline: `${childName} ${verb} at ${zoneName}`,
+      headline: `${subject} ${verb} at ${zoneName}`,
       detail: joinDetails(entryTime, address ?? formatCoordinates(lastLocation)),
     };
   }
   if (isCurrent && segment?.kind === 'trip') {
-    return { headline: `${childName} is on the move`, detail: describeVicinity(lastLocation) };
+    return { headline: `${subject} is on the move`, detail: describeVicinity(lastLocation) };
   }
 
   const locationTime = isCurrent && stayStart ? stayStart : `Located ${formatter.formatMoment(recordedAt, now)}`;
   if (address === null || placeName === null) {
     return {
-      headline: `${childName}'s ${isCurrent ? 'current' : 'last'} location`,
+      headline: `${subject}'s ${isCurrent ? 'current' : 'last'} location`,
       detail: joinDetails(locationTime, formatCoordinates(lastLocation)),
     };
   }
   return {
-    headline: `${childName} ${verb} near ${placeName}`,
+    headline: `${subject} ${verb} near ${placeName}`,
     detail: joinDetails(locationTime, extractSurroundingArea(address, placeName)),
   };
 }

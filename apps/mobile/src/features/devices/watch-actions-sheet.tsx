@@ -65,7 +65,7 @@ export function WatchActionsSheet({
 }
 
 function describeUnbinding(device: Device): string {
-  const consequence = `This erases ${device.childName}'s locations, safe zones, chat, photos, health and points for good. To keep them, choose Replace watch instead.`;
+  const consequence = `This erases ${device.childName}'s records for good: locations, safe zones, chat, photos, health and points. To keep them, choose Replace watch instead.`;
   const warning = getErasureWarning(device);
   return warning ? `${consequence}\n\n${warning.title}. ${warning.subtitle}` : consequence;
 }

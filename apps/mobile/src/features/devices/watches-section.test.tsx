@@ -38,7 +38,7 @@ test('Unbind says that the records are erased before it sends a request', async 
 
   await pressButton(/^Unbind watch/);
 
-  expect(screen.getByText(/^This erases Mai's locations/)).toBeOnTheScreen();
+  expect(screen.getByText(/^This erases Mai's records for good/)).toBeOnTheScreen();
   expect(server.getRequests(UNBIND_ROUTE)).toEqual([]);
 });
 

@@ -72,8 +72,10 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
       {!needsConnection && state.errorMessage !== undefined && (
         <Banner tone="danger" icon={CircleAlert} message={state.errorMessage} />
       )}
+      {state.phase !== 'downloading' && (
+        <Text color="textMuted">The file has no password, and shows where your children have been. Keep it safe.</Text>
+      )}
       <ArchiveStatusRow phase={state.phase} byteCount={receivedByteCount} />
-      <Text color="textMuted">The file shows where your children have been, and it has no password. Keep it safe.</Text>
     </ModalSheet>
   );
 }

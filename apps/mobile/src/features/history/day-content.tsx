@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../design/button';
 import { Halo } from '../../design/illustrations/halo';
+import { ScrollTarget } from '../../design/scroll-target';
 import { Skeleton, SkeletonBlock } from '../../design/skeleton';
 import { Text } from '../../design/text';
 import { useTheme, type Tone } from '../../design/theme';
@@ -73,7 +74,7 @@ function DayNotice({ icon: Icon, tone, title, message, children }: DayNoticeProp
           {message}
         </Text>
       </View>
-      {children}
+      {children && <ScrollTarget>{children}</ScrollTarget>}
     </>
   );
 }

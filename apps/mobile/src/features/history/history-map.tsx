@@ -90,6 +90,7 @@ export function HistoryMap({ device, day, today, onDateChange, header, lastLocat
           points={points}
           visibleBounds={visibleBounds ?? framedBounds}
           timeZone={device.timeZone}
+          hasGapLabels={replayTimeMs === null && selectedSegment?.kind !== 'trip'}
           onSelect={changeSelection}
         />
         {selectedPoint && <SelectedPointPin device={device} point={selectedPoint} />}

@@ -52,6 +52,8 @@ interface HistoryMarkersProps {
   points: LocationPoint[];
   visibleBounds: MapBounds;
   timeZone: string;
+  /** False during a replay or a trip's selection, because a label on that route would seem to describe it. */
+  hasGapLabels: boolean;
   onSelect: (selection: HistorySelection) => void;
 }
 
@@ -61,6 +63,7 @@ export const HistoryMarkers = memo(function HistoryMarkers({
   points,
   visibleBounds,
   timeZone,
+  hasGapLabels,
   onSelect,
 }: HistoryMarkersProps): ReactNode {
   const map = useMap();
@@ -79,7 +82,8 @@ export const HistoryMarkers = memo(function HistoryMarkers({
     return { kind: 'points', points: listClusterPoints(clusterIndex, marker), pointIndex: 0 };
   }
 
-  return selectMarkers(segments, clusterIndex, { bounds: visibleBounds, width }).map((marker) => {
+  const markedSegments = segments.filter(({ kind }) => hasGapLabels || kind !== 'gap');
+  return selectMarkers(markedSegments, clusterIndex, { bounds: visibleBounds, width }).map((marker) => {
     const { label, size, face } = buildMarkerContent(marker, formatter);
     return (
       <map.Marker

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { IconTile } from '../../design/icon-tile';
+import { ScrollTarget } from '../../design/scroll-target';
 import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import { radius, spacing } from '../../design/tokens';
@@ -64,7 +65,7 @@ export function TimelineRow({
           </Text>
         </View>
       </Touchable>
-      {isExpanded && <View style={styles.actions}>{children}</View>}
+      {isExpanded && <ScrollTarget style={styles.actions}>{children}</ScrollTarget>}
     </View>
   );
 }

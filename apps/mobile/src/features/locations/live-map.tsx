@@ -21,8 +21,8 @@ import { useMap } from './use-map';
 import { ZoneLabel } from './zone-label';
 
 const MIN_VISIBLE_RADIUS_M = 300;
-/** On a low map, the usual radius would zoom out until the pins and zone labels overlap. */
-const LOW_MAP_MIN_VISIBLE_RADIUS_M = 120;
+/** In a short window, the usual radius would zoom out until the pins and zone labels overlap. */
+const SHORT_WINDOW_MIN_VISIBLE_RADIUS_M = 120;
 const MAX_SHEET_HEIGHT_FRACTION = 0.48;
 
 /** Keeps the selected pin, which extends upwards from its location, below the header. */
@@ -48,7 +48,7 @@ export function LiveMap({
 }: LiveMapProps): ReactNode {
   const map = useMap();
   const { height: windowHeight } = useWindowDimensions();
-  const minVisibleRadiusM = useTextSpace().isShort ? LOW_MAP_MIN_VISIBLE_RADIUS_M : MIN_VISIBLE_RADIUS_M;
+  const minVisibleRadiusM = useTextSpace().isShort ? SHORT_WINDOW_MIN_VISIBLE_RADIUS_M : MIN_VISIBLE_RADIUS_M;
   const { currentData: zones } = useListZonesQuery(selectedDevice.id);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);

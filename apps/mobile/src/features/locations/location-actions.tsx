@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../design/button';
 import { StatusLine } from '../../design/status-line';
 import { spacing } from '../../design/tokens';
+import { useTextSpace } from '../../design/use-text-space';
 import { ErrorBanner } from '../../errors/error-banner';
 import { DirectionsButton } from './directions-button';
 import type { RefreshState } from './refresh-state';
@@ -29,13 +30,14 @@ interface LocationActionsProps {
 
 /** "Refresh location" with its progress, and Directions. */
 export function LocationActions({ refresh, location }: LocationActionsProps): ReactNode {
+  const { isNarrow } = useTextSpace();
   return (
     <>
       {refresh.state !== 'idle' && <StatusLine {...STATUS_LINES[refresh.state]} />}
       <ErrorBanner error={refresh.error} />
       <View style={styles.buttons}>
         <Button
-          label="Refresh location"
+          label={isNarrow ? 'Refresh' : 'Refresh location'}
           icon={RefreshCw}
           isBusy={refresh.state === 'queued' || refresh.state === 'locating'}
           isDisabled={!refresh.canRequest}

@@ -1,10 +1,12 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { ScrollIntoViewContext } from '../../design/scroll-target';
 import { radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
+import { useScrollContainer } from '../../design/use-scroll-container';
 import { useSheetStyles } from '../../design/use-sheet-styles';
 import { useTextSpace } from '../../design/use-text-space';
 import { calculateSheetHeights, SHEET_HANDLE_HEIGHT } from './sheet-heights';
@@ -73,10 +75,10 @@ export function MapSheet({
   const isScrollable = !isCollapsed && SHEET_HANDLE_HEIGHT + contentHeight > height;
   // The sheet is always laid out at its greatest height, so the end of its scroll view can lie below the screen.
   const offscreenHeight = (fullHeight ?? defaultHeight) - height;
-  const scrollViewRef = useRef<ScrollView>(null);
+  const { scrollViewRef, scrollViewProps, scrollIntoView } = useScrollContainer<ScrollView>();
   useEffect(() => {
     if (isCollapsed) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-  }, [isCollapsed]);
+  }, [isCollapsed, scrollViewRef]);
 
   return (
     <View
@@ -108,6 +110,7 @@ export function MapSheet({
         {/* While the content fits, its gesture handler is not `enabled`, so a drag on it moves the sheet. */}
         <ScrollView
           ref={scrollViewRef}
+          {...scrollViewProps}
           bounces={false}
           enabled={isScrollable}
           scrollEnabled={isScrollable}
@@ -117,7 +120,9 @@ export function MapSheet({
             <View style={styles.section} onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}>
               {summary}
             </View>
-            <View style={styles.section}>{children}</View>
+            <View style={styles.section}>
+              <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+            </View>
           </View>
         </ScrollView>
       </BottomSheet>

@@ -5,6 +5,7 @@ import { ActionTile } from '../../design/action-tile';
 import { Banner } from '../../design/banner';
 import { Button } from '../../design/button';
 import { ModalSheet } from '../../design/modal-sheet';
+import { useTextSpace } from '../../design/use-text-space';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
@@ -29,6 +30,7 @@ export function FindTile({ device }: DeviceProps): ReactNode {
 function FindSheet({ device, onClose }: DeviceProps & { onClose: () => void }): ReactNode {
   const command = useRemoteCommand(device, 'ring');
   const warning = useSoundWarning(device);
+  const { isShort } = useTextSpace();
   const footer = (
     <>
       <Button
@@ -44,9 +46,9 @@ function FindSheet({ device, onClose }: DeviceProps & { onClose: () => void }): 
   return (
     <ModalSheet title={`Find ${device.childName}'s watch`} onClose={onClose} footer={footer}>
       <StaleDataBanner />
-      <WatchHero device={device} ringCommand={command} />
-      {warning !== null && command.canSend && <Banner tone="warning" icon={Volume2} message={warning} />}
+      {!isShort && <WatchHero device={device} ringCommand={command} />}
       <CommandFeedback command={command} />
+      {warning !== null && command.canSend && <Banner tone="warning" icon={Volume2} message={warning} />}
     </ModalSheet>
   );
 }

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
+import { Banner } from '../../design/banner';
 import { Button } from '../../design/button';
 import { Card } from '../../design/card';
 import { Text } from '../../design/text';
@@ -35,7 +36,6 @@ function buildButtonLabel(pointsText: string): string {
 }
 
 function describeRemainingPoints(remainingPoints: number): string {
-  if (remainingPoints === 0) return `You've sent today's ${MAX_DAILY_POINTS} points. You can send more tomorrow.`;
   if (remainingPoints === MAX_DAILY_POINTS) return `You can send up to ${MAX_DAILY_POINTS} today`;
   return `You can send ${remainingPoints} more today`;
 }
@@ -67,6 +67,13 @@ export function SendPointsCard({ device, summary, onSent }: SendPointsCardProps)
 
   return (
     <Card>
+      {remainingPoints === 0 && (
+        <Banner
+          tone="warning"
+          icon={Star}
+          message={`You've sent today's ${MAX_DAILY_POINTS} points. You can send more tomorrow.`}
+        />
+      )}
       <PointsStepper
         text={pointsField.value}
         error={pointsState.error?.message}
@@ -88,9 +95,11 @@ export function SendPointsCard({ device, summary, onSent }: SendPointsCardProps)
         isDisabled={isOffline || remainingPoints === 0}
         onPress={submit}
       />
-      <Text variant="label" color="textMuted" isCentered>
-        {isOffline ? "You can send points when you're back online" : describeRemainingPoints(remainingPoints)}
-      </Text>
+      {remainingPoints > 0 && (
+        <Text variant="label" color="textMuted" isCentered>
+          {isOffline ? "You can send points when you're back online" : describeRemainingPoints(remainingPoints)}
+        </Text>
+      )}
       {/* The form stays open after it is sent, so only an unsent note counts as an unsaved change. */}
       <DiscardGuard formState={{ isDirty: dirtyFields.note === true, isSubmitting, isSubmitSuccessful: false }} />
     </Card>

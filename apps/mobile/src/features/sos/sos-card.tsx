@@ -1,15 +1,18 @@
 import { StatusBar } from 'expo-status-bar';
 import Siren from 'lucide-react-native/icons/siren';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../../design/banner';
 import { Button } from '../../design/button';
 import { ModalPortal } from '../../design/modal-host';
 import { lightColors, MIN_TOUCH_TARGET, radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
 import { useBackButton } from '../../design/use-back-button';
 import { useTextSpace } from '../../design/use-text-space';
+import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsCallInProgress, selectIsCallScreenOpen } from '../calls/call.slice';
 import type { Sos } from './describe-sos';
@@ -49,6 +52,7 @@ function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCa
   // With `isShort`, only the call button stays in view, so that the others do not displace the location.
   const { isShort } = useTextSpace();
   const isCallInProgress = useAppSelector(selectIsCallInProgress);
+  const isPhoneOffline = useAppSelector(selectIsOffline);
   const shouldDialSim = useShouldDialSim(sos.device);
   const [isChoosingOutcome, setIsChoosingOutcome] = useState(false);
   const otherSos = unresolvedSos.filter(({ alert }) => alert.id !== sos.alert.id);
@@ -92,6 +96,7 @@ function SosCardContent({ sos, unresolvedSos, onOpen, onSelect, onClose }: SosCa
           <SosOutcomeChoice sos={sos} onCancel={() => setIsChoosingOutcome(false)} />
         ) : (
           <>
+            {isPhoneOffline && <Banner tone="warning" icon={WifiOff} message="You're offline, so this can't update" />}
             {shouldDialSim && sos.device && (
               <SosDialWarning device={sos.device} pressedAt={sos.alert.payload.pressedAt} onCloseCard={onClose} />
             )}

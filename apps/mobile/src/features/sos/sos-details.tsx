@@ -22,10 +22,12 @@ import { describeSosLocation, type Sos, type SosLocationDescription } from './de
 import { SosMap } from './sos-map';
 import { SosResponses } from './sos-responses';
 
-function ConnectionWarning({ device }: Pick<Sos, 'device'>): ReactNode {
+function WatchOfflineWarning({ device }: Pick<Sos, 'device'>): ReactNode {
   const isPhoneOffline = useAppSelector(selectIsOffline);
-  if (isPhoneOffline) return <StatusLine icon={WifiOff} tone="warning" text="You're offline, so this can't update" />;
-  return device?.online === false && <StatusLine icon={WifiOff} tone="warning" text="The watch is offline" />;
+  return (
+    !isPhoneOffline &&
+    device?.online === false && <StatusLine icon={WifiOff} tone="warning" text="The watch is offline" />
+  );
 }
 
 interface LocationTextsProps {
@@ -81,7 +83,7 @@ export function SosDetails({ sos }: { sos: Sos }): ReactNode {
         {description?.isOutdated && (
           <StatusLine icon={ClockAlert} tone="warning" text={`Last known location. ${sos.childName} may have moved.`} />
         )}
-        <ConnectionWarning device={device} />
+        <WatchOfflineWarning device={device} />
         {device && <TimeZoneNote device={device} />}
         <SosResponses alert={alert} />
       </View>

@@ -41,6 +41,7 @@ export function DeadlinePauseRow({ device, pausedUntil, onChange }: DeadlinePaus
     <>
       <ToggleRow
         title={isPaused ? 'Paused until' : LABEL}
+        subtitle="Only the alert for being late"
         valueButton={
           isPaused && (
             <ValueButton

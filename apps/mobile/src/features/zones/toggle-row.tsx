@@ -8,16 +8,18 @@ interface ToggleRowProps {
   label: string;
   /** The visible text. The default is `label`. */
   title?: string;
+  subtitle?: string;
   /** A `ValueButton` that completes `title`. */
   valueButton?: ReactNode;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function ToggleRow({ label, title = label, valueButton, isOn, onChange }: ToggleRowProps): ReactNode {
+export function ToggleRow({ label, title = label, subtitle, valueButton, isOn, onChange }: ToggleRowProps): ReactNode {
   return (
     <ListRow
       title={title}
+      subtitle={subtitle}
       annotation={valueButton && <View style={styles.valueButton}>{valueButton}</View>}
       control={<Toggle label={label} isOn={isOn} onChange={onChange} />}
     />
