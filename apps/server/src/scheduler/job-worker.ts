@@ -4,7 +4,8 @@ import pTimeout from 'p-timeout';
 import type PgBoss from 'pg-boss';
 import type { Logger } from '../logger';
 
-const BATCH_SIZE = 50;
+/** The jobs of a batch run at once, and a request waits behind their queries. */
+const BATCH_SIZE = 10;
 const POLL_INTERVAL_MS = 500;
 
 interface JobWorker {
