@@ -20,13 +20,11 @@ export function useScrollContainer<Instance extends ScrollView = ScrollView>(): 
 
   const scrollIntoView = useCallback<ScrollIntoView>(
     (target) => {
-      target.measureInWindow((_targetX, targetY, _targetWidth, targetHeight) => {
-        const scrollView = scrollViewRef.current;
-        scrollView?.getNativeScrollRef()?.measureInWindow((_viewportX, viewportY) => {
-          const hiddenHeight = targetY + targetHeight + spacing.small - (viewportY + viewportHeight);
-          if (hiddenHeight > 0) scrollView.scrollTo({ y: offsetRef.current + hiddenHeight, animated: false });
-        });
-      });
+      const scrollView = scrollViewRef.current;
+      const viewport = scrollView?.getNativeScrollRef()?.getBoundingClientRect();
+      if (!scrollView || !viewport) return;
+      const hiddenHeight = target.getBoundingClientRect().bottom + spacing.small - (viewport.top + viewportHeight);
+      if (hiddenHeight > 0) scrollView.scrollTo({ y: offsetRef.current + hiddenHeight, animated: false });
     },
     [viewportHeight],
   );

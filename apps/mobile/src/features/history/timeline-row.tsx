@@ -8,6 +8,7 @@ import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import { radius, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
+import { useTextSpace } from '../../design/use-text-space';
 import type { SegmentDescription } from './describe-segment';
 import { getSegmentAppearance } from './segment-appearance';
 
@@ -37,6 +38,7 @@ export function TimelineRow({
   onPress,
   children,
 }: TimelineRowProps): ReactNode {
+  const { isNarrow } = useTextSpace();
   const { colors } = useTheme();
   return (
     <View style={[styles.row, isHighlighted && { backgroundColor: colors.background }]}>
@@ -65,7 +67,7 @@ export function TimelineRow({
           </Text>
         </View>
       </Touchable>
-      {isExpanded && <ScrollTarget style={styles.actions}>{children}</ScrollTarget>}
+      {isExpanded && <ScrollTarget style={[styles.actions, !isNarrow && styles.indented]}>{children}</ScrollTarget>}
     </View>
   );
 }
@@ -111,6 +113,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.small,
-    paddingLeft: TILE_SIZE + spacing.medium,
   },
+  indented: { paddingLeft: TILE_SIZE + spacing.medium },
 });
