@@ -63,5 +63,5 @@ module.exports = {
   testTimeout: 600_000,
   // The default leaves one core idle.
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '2GB',
+  workerIdleMemoryLimit: '1GB',
 };
