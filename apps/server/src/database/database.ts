@@ -18,8 +18,12 @@ export class DatabaseConnectionError extends Error {
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
-/** `$client` is the transaction's connection, which prepared statements and pg-boss share with Drizzle. */
-export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
+export type Transaction = NodePgDatabase & {
+  /** The transaction's connection, which prepared statements and pg-boss share with Drizzle. */
+  $client: pg.PoolClient;
+  /** The results of the transaction's `sendStatement` calls. */
+  pipelinedResults: Promise<unknown>[];
+};
 
 /** The parameter type of a query that runs inside or outside a transaction. */
 export type Queryable = Database | Transaction;
@@ -38,6 +42,8 @@ export function openDatabase(
     max: maxConnectionCount,
     // With the default of 10 s, most bursts would wait for new connections.
     idleTimeoutMillis: 300 * SECOND_MS,
+    // Required by `sendStatement`.
+    pipeline: true,
   });
   // An 'error' event without a listener ends the process. The pool re-emits the errors of its idle clients.
   pool.on('connect', (client) =>
@@ -48,33 +54,49 @@ export function openDatabase(
 }
 
 // A Drizzle instance caches its column name conversions, so each pooled connection keeps one instance.
-const transactionsByClient = new WeakMap<pg.PoolClient, Transaction>();
+const instancesByClient = new WeakMap<pg.PoolClient, NodePgDatabase & { $client: pg.PoolClient }>();
 
-function getClientTransaction(client: pg.PoolClient): Transaction {
-  const transaction = transactionsByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
-  transactionsByClient.set(client, transaction);
-  return transaction;
+function createTransaction(client: pg.PoolClient): Transaction {
+  const instance = instancesByClient.get(client) ?? drizzle({ client, casing: 'snake_case' });
+  instancesByClient.set(client, instance);
+  return Object.assign(instance, { pipelinedResults: [] });
+}
+
+/**
+ * Sends a statement whose result is unused, and saves its round trip. PostgreSQL still executes the statements of
+ * `transaction` in order, and an error in `statement` fails the transaction.
+ */
+export function sendStatement(transaction: Transaction, statement: pg.QueryConfig): void {
+  const result = transaction.$client.query(statement);
+  // Prevents an unhandled rejection before `runTransaction` awaits the result.
+  result.catch(() => undefined);
+  transaction.pipelinedResults.push(result);
 }
 
 /** Replaces Drizzle's `transaction`, which does not expose its connection. */
 export async function runTransaction<Result>(
   database: Database,
-  operation: (transaction: Transaction) => Promise<Result>,
+  operation: (transaction: Transaction) => Result | Promise<Result>,
 ): Promise<Result> {
   const client = await database.$client.connect().catch((error: unknown) => {
     throw new DatabaseConnectionError('Transaction not started: no connection', { cause: error });
   });
+  const transaction = createTransaction(client);
   let isClientBroken = false;
   try {
-    await client.query('BEGIN');
-    const result = await operation(getClientTransaction(client));
-    await client.query('COMMIT');
+    sendStatement(transaction, { text: 'BEGIN' });
+    const result = await operation(transaction);
+    // After a failed statement, PostgreSQL executes COMMIT as ROLLBACK.
+    sendStatement(transaction, { text: 'COMMIT' });
+    await Promise.all(transaction.pipelinedResults);
     return result;
   } catch (error) {
     await client.query('ROLLBACK').catch(() => {
       isClientBroken = true;
       throw new DatabaseConnectionError('Transaction interrupted: connection lost', { cause: error });
     });
+    // If a pipelined statement failed, its error is the cause, and `error` is "current transaction is aborted".
+    await Promise.all(transaction.pipelinedResults);
     throw error;
   } finally {
     client.release(isClientBroken);

@@ -1,7 +1,7 @@
 import type { AppEvent } from '@family-safety/contract/app-socket';
 import type { WatchProtocol } from '@family-safety/contract/devices';
 import type { WatchEvent } from '@family-safety/contract/watch-protocol';
-import type { Transaction } from '../database/database';
+import { sendStatement, type Transaction } from '../database/database';
 
 export const EVENT_CHANNEL = 'server_events';
 
@@ -58,9 +58,9 @@ export function serializeEvents(events: ServerEvent[]): string[] {
 }
 
 /** Delivers `events` to every process when `transaction` commits. */
-export async function publishEvents(transaction: Transaction, events: ServerEvent[]): Promise<void> {
+export function publishEvents(transaction: Transaction, events: ServerEvent[]): void {
   if (events.length === 0) return;
-  await transaction.$client.query({
+  sendStatement(transaction, {
     name: 'publish_events',
     // JSON has no raw line break. An array parameter would make the driver escape every quote.
     text: 'SELECT pg_notify($1, payload) FROM string_to_table($2, chr(10)) AS payload',
@@ -68,6 +68,6 @@ export async function publishEvents(transaction: Transaction, events: ServerEven
   });
 }
 
-export function publishFamilyEvent(transaction: Transaction, familyId: string, event: AppEvent): Promise<void> {
-  return publishEvents(transaction, [{ type: 'family_event', familyId, event }]);
+export function publishFamilyEvent(transaction: Transaction, familyId: string, event: AppEvent): void {
+  publishEvents(transaction, [{ type: 'family_event', familyId, event }]);
 }

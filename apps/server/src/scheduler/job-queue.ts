@@ -3,7 +3,7 @@ import { SECOND_MS } from '@family-safety/contract/time';
 import pTimeout from 'p-timeout';
 import PgBoss from 'pg-boss';
 import * as v from 'valibot';
-import { CONNECTION_OPTIONS, type Transaction } from '../database/database';
+import { CONNECTION_OPTIONS, sendStatement, type Transaction } from '../database/database';
 import type { Logger } from '../logger';
 import { runJobWorker } from './job-worker';
 
@@ -23,6 +23,16 @@ export interface JobQueue {
   /** Enqueues one job, with empty data, at each time that matches `cronExpression`. */
   schedule(jobType: JobType<object>, cronExpression: string): Promise<void>;
   stop(): Promise<void>;
+}
+
+/** Pipelines pg-boss's insert. The ids of the new jobs are unused, so it reports no rows. */
+function createInsertExecutor(transaction: Transaction): PgBoss.Db {
+  return {
+    executeSql(text, values) {
+      sendStatement(transaction, { name: 'insert_jobs', text, values });
+      return Promise.resolve({ rows: [] });
+    },
+  };
 }
 
 export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
@@ -46,7 +56,7 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
       if (dataItems.length === 0) return;
       await boss.insert(
         dataItems.map((data) => ({ name, data, ...RETRY_OPTIONS })),
-        { db: { executeSql: (text, values) => transaction.$client.query({ name: 'insert_jobs', text, values }) } },
+        { db: createInsertExecutor(transaction) },
       );
     },
 

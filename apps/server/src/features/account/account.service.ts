@@ -20,7 +20,7 @@ export function updateProfile(database: Database, userId: string, update: UserUp
       throw new AppError('phone_in_use', `Phone number belongs to another account: phone=${String(update.phone)}`);
     }
     const membership = await findMembership(transaction, userId);
-    if (membership) await publishFamilyEvent(transaction, membership.familyId, { type: 'family_updated' });
+    if (membership) publishFamilyEvent(transaction, membership.familyId, { type: 'family_updated' });
     return getUser(transaction, userId);
   });
 }

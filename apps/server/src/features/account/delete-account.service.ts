@@ -39,7 +39,7 @@ async function leaveFamilyIfMember(
 
 async function eraseUser(transaction: Transaction, { id: userId, authId, phone }: UserRow): Promise<void> {
   const sessions = await listUserSessions(transaction, userId);
-  await publishEvents(
+  publishEvents(
     transaction,
     sessions.map(({ id }) => ({ type: 'session_revoked', userId, sessionId: id })),
   );

@@ -43,7 +43,7 @@ async function requireAlertRow(database: Queryable, scope: AlertScope & { alertI
 function markScopeRead(database: Database, scope: AlertScope, userId: string): Promise<void> {
   return runTransaction(database, async (transaction) => {
     await addAlertReader(transaction, scope, userId);
-    await publishEvents(transaction, [{ type: 'user_event', userId, event: { type: 'alerts_read' } }]);
+    publishEvents(transaction, [{ type: 'user_event', userId, event: { type: 'alerts_read' } }]);
   });
 }
 

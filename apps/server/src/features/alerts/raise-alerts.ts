@@ -24,7 +24,7 @@ export async function raiseAlerts(
     transaction,
     newAlerts.map((alert) => ({ ...alert, createdAt: now })),
   );
-  await publishEvents(
+  publishEvents(
     transaction,
     alerts.map((alert) => ({
       type: 'family_event',

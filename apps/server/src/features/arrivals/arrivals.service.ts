@@ -60,8 +60,8 @@ export async function checkDeadlines(
     const zones = await listZoneRows(transaction, deviceIds);
     const { checkedZones, missedArrivals } = evaluateDueZones(detailsList, zones, now);
 
-    await updateZoneStates(transaction, checkedZones);
-    await invalidateZones(
+    updateZoneStates(transaction, checkedZones);
+    invalidateZones(
       transaction,
       detailsList.map(({ device }) => device),
     );

@@ -8,9 +8,9 @@ import { calculateNextDeadline } from './arrival-schedule';
 export async function rescheduleDeadlines(transaction: Transaction, deviceId: string, now: Date): Promise<void> {
   const device = await lockDeviceRow(transaction, deviceId);
   const zones = await listZoneRows(transaction, [deviceId]);
-  await updateZoneStates(
+  updateZoneStates(
     transaction,
     zones.map((zone) => ({ ...zone, nextDeadlineAt: calculateNextDeadline(zone, device.timeZone, now) })),
   );
-  await invalidateZones(transaction, [device]);
+  invalidateZones(transaction, [device]);
 }

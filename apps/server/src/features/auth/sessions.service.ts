@@ -57,7 +57,7 @@ export function revokeSession(database: Database, { userId, sessionId }: Session
   return runTransaction(database, async (transaction) => {
     const isDeleted = await deleteSession(transaction, { userId, sessionId });
     if (!isDeleted) throw new AppError('not_found', `Session not found: sessionId=${sessionId}`);
-    await publishEvents(transaction, [{ type: 'session_revoked', userId, sessionId }]);
+    publishEvents(transaction, [{ type: 'session_revoked', userId, sessionId }]);
   });
 }
 

@@ -17,7 +17,7 @@ export async function publishCallToWatch(
 ): Promise<void> {
   const { id: callId, direction, kind, state, endReason, userId } = call;
   const memberName = userId === null ? null : (await getUser(transaction, userId)).displayName;
-  await publishEvents(transaction, [
+  publishEvents(transaction, [
     {
       type: 'watch_event',
       imei: device.imei,
@@ -34,7 +34,7 @@ export async function publishCallUpdate(
   iceServers: IceServer[] = [],
 ): Promise<void> {
   await publishCallToWatch(transaction, { device, call }, iceServers);
-  await publishFamilyEvent(transaction, device.familyId, { type: 'call_updated', call: serializeCall(call) });
+  publishFamilyEvent(transaction, device.familyId, { type: 'call_updated', call: serializeCall(call) });
 }
 
 export function enqueueCallPush(

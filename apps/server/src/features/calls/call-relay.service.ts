@@ -46,7 +46,7 @@ export function relayPhoneFrame(
       frame.type === 'call_signal'
         ? { type: 'downlink_pending', imei: device.imei, sourceName: 'calls' }
         : { type: 'watch_event', imei: device.imei, deviceId: device.id, event: frame };
-    await publishEvents(transaction, [event]);
+    publishEvents(transaction, [event]);
   });
 }
 
@@ -66,6 +66,6 @@ export function relayWatchFrame(database: Database, watch: BoundWatch, frame: Ca
     if (call.state !== 'active' || userId === null || sessionId === null) return;
 
     await requireFamilyCall(transaction, { userId, sessionId, callId: call.id });
-    await publishEvents(transaction, [buildPhoneEvent({ userId, sessionId }, frame)]);
+    publishEvents(transaction, [buildPhoneEvent({ userId, sessionId }, frame)]);
   });
 }

@@ -57,7 +57,7 @@ export function declineCall({ database, jobs }: CallDependencies, request: CallR
 
     const declinedUserIds = [...call.declinedUserIds, userId];
     await updateCallRow(transaction, callId, { declinedUserIds });
-    await publishEvents(transaction, [{ type: 'user_event', userId, event: { type: 'call_declined', callId } }]);
+    publishEvents(transaction, [{ type: 'user_event', userId, event: { type: 'call_declined', callId } }]);
     const members = await listMembers(transaction, device.familyId);
     if (members.every((member) => declinedUserIds.includes(member.userId)))
       await finishCall(transaction, jobs, { device, call }, { endReason: 'declined', now });

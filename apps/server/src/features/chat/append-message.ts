@@ -37,6 +37,6 @@ export async function appendMessage(
   });
   if (!row) return undefined;
   const message = serializeMessage(row);
-  await publishFamilyEvent(transaction, device.familyId, { type: 'message_created', message });
+  publishFamilyEvent(transaction, device.familyId, { type: 'message_created', message });
   return message;
 }

@@ -67,6 +67,6 @@ export function markThreadRead(database: Database, request: DeviceRequest, seque
     // A marker beyond the newest message would mark future messages as read.
     const [newestMessage] = await listNewestMessages(transaction, { deviceId }, 1);
     await advanceReadMarker(transaction, { ...request, sequence: Math.min(sequence, newestMessage?.sequence ?? 0) });
-    await publishEvents(transaction, [{ type: 'user_event', userId, event: { type: 'thread_read', deviceId } }]);
+    publishEvents(transaction, [{ type: 'user_event', userId, event: { type: 'thread_read', deviceId } }]);
   });
 }

@@ -50,7 +50,7 @@ export function postMessage(
 
     if (mediaFile) await attachMedia(transaction, mediaFile, { deviceId: device.id, familyId: device.familyId });
     if (envelope.userId !== null)
-      await publishEvents(transaction, [{ type: 'downlink_pending', imei: device.imei, sourceName: 'chat' }]);
+      publishEvents(transaction, [{ type: 'downlink_pending', imei: device.imei, sourceName: 'chat' }]);
     await enqueuePushes(transaction, jobs, [buildMessagePush(device, message)]);
     return message;
   });

@@ -79,6 +79,6 @@ export function recordReceipt(
   return runTransaction(database, async (transaction) => {
     const message = await advanceMessageStatus(transaction, { deviceId, id: messageId }, status);
     if (!message) return;
-    await publishFamilyEvent(transaction, familyId, { type: 'message_updated', message: serializeMessage(message) });
+    publishFamilyEvent(transaction, familyId, { type: 'message_updated', message: serializeMessage(message) });
   });
 }

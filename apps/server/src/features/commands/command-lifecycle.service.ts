@@ -49,7 +49,7 @@ export async function queueCommand(
   });
   if (!command)
     throw new AppError('id_conflict', `Command id already used for another command: id=${String(fields.id)}`);
-  await publishEvents(transaction, [
+  publishEvents(transaction, [
     buildUpdateEvent(device.familyId, command),
     { type: 'downlink_pending', imei: device.imei, sourceName: 'commands' },
   ]);
@@ -59,7 +59,7 @@ export async function queueCommand(
 export function takePendingCommands(database: Database, watch: BoundWatch, now: Date): Promise<WatchCommand[]> {
   return runTransaction(database, async (transaction) => {
     const updatedCommands = await markCommandsSent(transaction, watch, now);
-    await publishEvents(
+    publishEvents(
       transaction,
       updatedCommands.map((command) => buildUpdateEvent(watch.familyId, command)),
     );
@@ -82,7 +82,7 @@ async function recordPowerOff(
     connectionId: null,
     onlineUntil: null,
   });
-  await publishDeviceChanges(transaction, [device]);
+  publishDeviceChanges(transaction, [device]);
 }
 
 /** Ignores the answer to a command that is unknown, another watch's, already answered or expired. */
@@ -104,7 +104,7 @@ export async function completeCommand(
     );
     if (!command) return;
     if (command.type === 'power_off' && ok) await recordPowerOff(transaction, device, command, now);
-    await publishEvents(transaction, [buildUpdateEvent(watch.familyId, command)]);
+    publishEvents(transaction, [buildUpdateEvent(watch.familyId, command)]);
   });
 }
 
@@ -113,13 +113,13 @@ export async function completeCommandWithMedia(
   { familyId, commandId, mediaId }: { familyId: string; commandId: string; mediaId: string },
 ): Promise<void> {
   const command = await setCommandResult(transaction, commandId, mediaId);
-  await publishEvents(transaction, [buildUpdateEvent(familyId, command)]);
+  publishEvents(transaction, [buildUpdateEvent(familyId, command)]);
 }
 
 export function expireCommands(database: Database, now: Date): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const expiredCommands = await markOverdueCommandsExpired(transaction, now);
-    await publishEvents(
+    publishEvents(
       transaction,
       expiredCommands.map((command) => buildUpdateEvent(command.familyId, command)),
     );

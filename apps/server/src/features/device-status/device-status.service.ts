@@ -40,6 +40,6 @@ export function recordStatus(
     const lastPoint = await findNewestPoint(transaction, deviceId, report.recordedAt);
     const alerts = buildStatusAlerts(device, { ...device, ...update }, lastPoint ?? null, report.recordedAt);
     await raiseAlerts(transaction, jobs, alerts, now);
-    await publishDeviceChanges(transaction, [device]);
+    publishDeviceChanges(transaction, [device]);
   });
 }

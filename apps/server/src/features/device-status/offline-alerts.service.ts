@@ -49,5 +49,5 @@ export function raiseOfflineAlerts(database: Database, jobs: JobQueue, now: Date
 export async function closeOfflineAlert(transaction: Transaction, alertId: string, backOnlineAt: Date): Promise<void> {
   const alert = await recordOutageEnd(transaction, alertId, backOnlineAt);
   if (!alert) return;
-  await publishFamilyEvent(transaction, alert.familyId, { type: 'alert_updated', alert: serializeAlert(alert) });
+  publishFamilyEvent(transaction, alert.familyId, { type: 'alert_updated', alert: serializeAlert(alert) });
 }

@@ -31,7 +31,7 @@ async function recordFailedAttempt(transaction: Transaction, request: DeviceRow,
   await updateDeviceRow(transaction, request.id, { bindAttemptCount });
   if (bindAttemptCount < MAX_BIND_CODE_ATTEMPTS) return;
   await failBindRequest(transaction, request, 'attempts_exhausted');
-  await publishBindCancellation(transaction, request.imei);
+  publishBindCancellation(transaction, request.imei);
 }
 
 /** Completes a bind request with the code that its watch shows. Returns the id of the bound device. */
@@ -47,9 +47,9 @@ export async function submitBindCode(
       await recordFailedAttempt(transaction, request, now);
       return null;
     }
-    await publishEvents(transaction, [{ type: 'bind_code_accepted', imei: request.imei, protocol: request.protocol }]);
+    publishEvents(transaction, [{ type: 'bind_code_accepted', imei: request.imei, protocol: request.protocol }]);
     const device = await completeBindRequest(transaction, request, null, now);
-    await publishDeviceChanges(transaction, [device]);
+    publishDeviceChanges(transaction, [device]);
     return device;
   });
   // Thrown after the commit, because a rollback would also undo the increment of `bindAttemptCount`.

@@ -13,7 +13,7 @@ async function markBindCodeSent(transaction: Transaction, requestId: string): Pr
   const request = await lockPendingRequest(transaction, requestId);
   if (!request || request.isBindCodeSent) return;
   await updateDeviceRow(transaction, requestId, { isBindCodeSent: true });
-  await publishDeviceChanges(transaction, [request]);
+  publishDeviceChanges(transaction, [request]);
 }
 
 /** Returns the `bind` command of the open request for the IMEI and protocol of `identity`, if there is one. */
@@ -56,7 +56,7 @@ export async function answerBindRequest(
       return null;
     }
     await deleteClaims(transaction, [connectionId]);
-    await publishEvents(transaction, [{ type: 'binding_changed', imei, exceptConnectionId: connectionId }]);
+    publishEvents(transaction, [{ type: 'binding_changed', imei, exceptConnectionId: connectionId }]);
     const boundDevice = await completeBindRequest(transaction, request, secretHash, now);
     return setWatchOnline(transaction, boundDevice, connectionId, now);
   });

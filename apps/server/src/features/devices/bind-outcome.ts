@@ -43,7 +43,7 @@ export async function failBindRequest(
   bindFailureReason: BindFailureReason,
 ): Promise<void> {
   await updateDeviceRow(transaction, request.id, { ...CLOSED_REQUEST, bindState: 'failed', bindFailureReason });
-  await publishDeviceChanges(transaction, [request]);
+  publishDeviceChanges(transaction, [request]);
 }
 
 async function replaceWatch(
@@ -65,7 +65,7 @@ async function replaceWatch(
   await updateDeviceRow(transaction, deviceId, update);
   if (previousDevice.imei !== imei) {
     await scheduleErasure(transaction, previousDevice, now);
-    await publishEvents(transaction, [{ type: 'binding_changed', imei: previousDevice.imei }]);
+    publishEvents(transaction, [{ type: 'binding_changed', imei: previousDevice.imei }]);
   }
   const device = { ...previousDevice, ...update };
   await incrementSettingsVersion(transaction, device);

@@ -79,8 +79,8 @@ async function createBindRequest(transaction: Transaction, input: NewBindRequest
     bindExpiresAt: addMilliseconds(now, bindTimeoutMs),
     createdAt: now,
   });
-  await publishDeviceChanges(transaction, [request]);
-  await publishEvents(transaction, [{ type: 'bind_requested', imei: request.imei }]);
+  publishDeviceChanges(transaction, [request]);
+  publishEvents(transaction, [{ type: 'bind_requested', imei: request.imei }]);
   return request.id;
 }
 
@@ -132,7 +132,7 @@ export function expireBindRequests(database: Database, now: Date): Promise<void>
   return runTransaction(database, async (transaction) => {
     for (const device of await lockOverdueBindRequests(transaction, now)) {
       await failBindRequest(transaction, device, 'timeout');
-      await publishBindCancellation(transaction, device.imei);
+      publishBindCancellation(transaction, device.imei);
     }
   });
 }

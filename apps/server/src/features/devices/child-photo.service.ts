@@ -13,7 +13,7 @@ async function replacePhoto(transaction: Transaction, deviceId: string, photoMed
   const device = await lockDeviceRow(transaction, deviceId);
   if (device.photoMediaId) await detachMediaFile(transaction, device.photoMediaId);
   await updateDeviceRow(transaction, deviceId, { photoMediaId });
-  await publishDeviceChanges(transaction, [device]);
+  publishDeviceChanges(transaction, [device]);
 }
 
 export async function setChildPhoto(

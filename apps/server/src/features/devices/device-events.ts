@@ -9,18 +9,18 @@ const MAX_DEVICES_PER_EVENT = 96;
 export function publishDeviceChanges(
   transaction: Transaction,
   changedDevices: Pick<DeviceRow, 'id' | 'familyId'>[],
-): Promise<void> {
+): void {
   const remainingDevices = changedDevices.map(({ id, familyId }): [string, string] => [familyId, id]);
   const events: ServerEvent[] = [];
   while (remainingDevices.length > 0) {
     events.push({ type: 'devices_changed', devices: remainingDevices.splice(0, MAX_DEVICES_PER_EVENT) });
   }
-  return publishEvents(transaction, events);
+  publishEvents(transaction, events);
 }
 
 /** Tells the unbound watch with `imei` to remove its confirmation prompt. */
-export function publishBindCancellation(transaction: Transaction, imei: string): Promise<void> {
-  return publishEvents(transaction, [
+export function publishBindCancellation(transaction: Transaction, imei: string): void {
+  publishEvents(transaction, [
     { type: 'watch_event', imei, deviceId: null, event: { type: 'bind_result', isBound: false } },
   ]);
 }

@@ -70,7 +70,7 @@ export function updateDevice(
     await updateDeviceRow(transaction, device.id, update);
     if (update.timeZone && update.timeZone !== device.timeZone) await rescheduleDeadlines(transaction, device.id, now);
     if (hasSettingsChange(device, update)) await incrementSettingsVersion(transaction, device);
-    await publishDeviceChanges(transaction, [device]);
+    publishDeviceChanges(transaction, [device]);
   });
 }
 
@@ -83,13 +83,13 @@ export async function eraseDevice(
   for (const request of await listReplacementRequests(transaction, id)) await eraseDevice(transaction, request, now);
   await deleteDeviceRow(transaction, id);
   await deleteJobsReferencing(transaction, id);
-  await publishFamilyEvent(transaction, familyId, { type: 'device_removed', deviceId: id });
+  publishFamilyEvent(transaction, familyId, { type: 'device_removed', deviceId: id });
   // A failed request sends nothing to the watch, which may have been bound to another family since.
   if (bindState === 'bound') {
     await scheduleErasure(transaction, { imei, protocol }, now);
-    await publishEvents(transaction, [{ type: 'binding_changed', imei }]);
+    publishEvents(transaction, [{ type: 'binding_changed', imei }]);
   }
-  if (bindState === 'pending') await publishBindCancellation(transaction, imei);
+  if (bindState === 'pending') publishBindCancellation(transaction, imei);
 }
 
 /** Unbinds a bound watch, cancels a pending request, or dismisses a failed one. */

@@ -63,13 +63,13 @@ async function setWatchesOnline(
   for (const { offlineAlertId } of previousRows) {
     if (offlineAlertId) await closeOfflineAlert(transaction, offlineAlertId, now);
   }
-  await publishEvents(
+  publishEvents(
     transaction,
     previousRows.flatMap(({ imei, connectionId }) =>
       connectionId ? [{ type: 'watch_superseded', imei, connectionId }] : [],
     ),
   );
-  await publishDeviceChanges(transaction, previousRows);
+  publishDeviceChanges(transaction, previousRows);
   return watches;
 }
 
@@ -128,12 +128,12 @@ export function disconnectWatches(database: Database, connections: ConnectionSta
   return runTransaction(database, async (transaction) => {
     const disconnectedDevices = await updatePresence(transaction, listPresenceUpdates(connections), null);
     await deleteClaims(transaction, listUnboundConnectionIds(connections));
-    await publishDeviceChanges(transaction, disconnectedDevices);
+    publishDeviceChanges(transaction, disconnectedDevices);
   });
 }
 
 export function expirePresence(database: Database, now: Date): Promise<void> {
   return runTransaction(database, async (transaction) => {
-    await publishDeviceChanges(transaction, await clearOverduePresence(transaction, now));
+    publishDeviceChanges(transaction, await clearOverduePresence(transaction, now));
   });
 }

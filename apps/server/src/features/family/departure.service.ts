@@ -31,7 +31,7 @@ async function revokeMembership(transaction: Transaction, jobs: JobQueue, userId
   // The calls end first, so that the user's sockets receive `call_updated` before they leave the family.
   await endUserCalls(transaction, jobs, userId, now);
   await deleteMembership(transaction, userId);
-  await publishEvents(transaction, [
+  publishEvents(transaction, [
     { type: 'membership_changed', userId, familyId: null },
     { type: 'user_event', userId, event: { type: 'family_updated' } },
   ]);
@@ -46,7 +46,7 @@ export async function endMembership(
 ): Promise<void> {
   await revokeMembership(transaction, jobs, userId, now);
   await updateFamilyRow(transaction, familyId, await generateInvite(transaction, now));
-  await publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
+  publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
 }
 
 /** The family's media files become detached, so retention deletes them. */

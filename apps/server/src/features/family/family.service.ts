@@ -31,7 +31,7 @@ async function requireNoMembership(transaction: Transaction, userId: string): Pr
 async function addMember(transaction: Transaction, membership: MembershipRow): Promise<void> {
   const { userId, familyId } = membership;
   await insertMembership(transaction, membership);
-  await publishEvents(transaction, [
+  publishEvents(transaction, [
     { type: 'membership_changed', userId, familyId },
     { type: 'family_event', familyId, event: { type: 'family_updated' } },
   ]);
@@ -57,7 +57,7 @@ async function announceNewMember(
   { family, userId, members }: { family: FamilyRow; userId: string; members: Family['members'] },
 ): Promise<void> {
   const { displayName } = await getUser(transaction, userId);
-  await publishFamilyEvent(transaction, family.id, { type: 'member_joined', userId, displayName });
+  publishFamilyEvent(transaction, family.id, { type: 'member_joined', userId, displayName });
   await enqueuePushes(transaction, jobs, [
     {
       familyId: family.id,
@@ -99,7 +99,7 @@ export function renewInviteCode(database: Database, userId: string, now: Date): 
   return runTransaction(database, async (transaction) => {
     const { familyId } = await lockFamilyWithPermission(transaction, userId, 'manage_members');
     await updateFamilyRow(transaction, familyId, await generateInvite(transaction, now));
-    await publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
+    publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
     return getFamily(transaction, userId);
   });
 }
@@ -108,7 +108,7 @@ export function renameFamily(database: Database, userId: string, name: string): 
   return runTransaction(database, async (transaction) => {
     const { familyId } = await lockFamilyWithPermission(transaction, userId, 'rename_family');
     await updateFamilyRow(transaction, familyId, { name });
-    await publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
+    publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
     return getFamily(transaction, userId);
   });
 }

@@ -38,7 +38,7 @@ export function changeMemberRole(
     if (member.accessLevel === 'owner' && role !== 'admin')
       throw new AppError('owner_role_fixed', `Invalid role for the owner: expected admin, received ${role}`);
     await updateMemberRole(transaction, memberUserId, role);
-    await publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
+    publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
     return getFamily(transaction, userId);
   });
 }

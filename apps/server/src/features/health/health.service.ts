@@ -20,7 +20,7 @@ export function recordHealthReport(
     const day = await upsertHealthDay(transaction, { deviceId, date, ...totals, updatedAt: now });
     // `day` includes the totals of earlier reports. An error rolls the upsert back.
     requirePossibleDurations(day);
-    await publishFamilyEvent(transaction, device.familyId, { type: 'health_updated', deviceId });
+    publishFamilyEvent(transaction, device.familyId, { type: 'health_updated', deviceId });
   });
 }
 

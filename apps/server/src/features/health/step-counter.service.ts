@@ -26,6 +26,6 @@ export function recordStepCounter(
     const [day] = await listHealthDayRows(transaction, deviceId, { from: date, to: date });
     const steps = Math.min((day?.steps ?? 0) + newStepCount, MAX_DAILY_STEPS);
     await upsertHealthDay(transaction, { deviceId, date, steps, updatedAt: now });
-    await publishFamilyEvent(transaction, familyId, { type: 'health_updated', deviceId });
+    publishFamilyEvent(transaction, familyId, { type: 'health_updated', deviceId });
   });
 }

@@ -1,6 +1,6 @@
 // The statements of the batch path are prepared SQL with array parameters, which ingests about twice as many reports
 // per second as Drizzle's query builder.
-import type { Transaction } from '../../database/database';
+import { sendStatement, type Transaction } from '../../database/database';
 import type { MovementWithBattery } from '../device-status/track-movement-battery';
 import type { BatchDevice } from './device-movement';
 import type { LocationPointRow } from './locations.tables';
@@ -28,8 +28,8 @@ export async function lockBoundDevices(transaction: Transaction, deviceIds: stri
   return rows;
 }
 
-export async function insertPoints(transaction: Transaction, points: LocationPointRow[]): Promise<void> {
-  await transaction.$client.query({
+export function insertPoints(transaction: Transaction, points: LocationPointRow[]): void {
+  sendStatement(transaction, {
     name: 'insert_points',
     text: `
       INSERT INTO location_points (device_id, recorded_at, lat, lng, accuracy_m, battery_pct, source, is_accuracy_assumed)
@@ -51,12 +51,8 @@ export async function insertPoints(transaction: Transaction, points: LocationPoi
   });
 }
 
-export async function updateMovedDevices(
-  transaction: Transaction,
-  movements: MovementWithBattery[],
-  now: Date,
-): Promise<void> {
-  await transaction.$client.query({
+export function updateMovedDevices(transaction: Transaction, movements: MovementWithBattery[], now: Date): void {
+  sendStatement(transaction, {
     name: 'update_moved_devices',
     text: `
       UPDATE devices

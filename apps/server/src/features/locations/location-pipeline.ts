@@ -36,17 +36,17 @@ function storeBatch(
       points.map((point) => point.deviceId),
     );
     const boundDeviceIds = new Set(devices.map((device) => device.id));
-    await insertPoints(
+    insertPoints(
       transaction,
       points.filter((point) => boundDeviceIds.has(point.deviceId)),
     );
 
     const movements = collectMovements(devices, points).map(trackMovementBattery);
-    await updateMovedDevices(transaction, movements, now);
+    updateMovedDevices(transaction, movements, now);
     await applyMovementsToZones(transaction, { zoneCache, jobs }, movements, now);
     const batteryAlerts = movements.flatMap((movement) => movement.batteryAlerts);
     await raiseAlerts(transaction, jobs, batteryAlerts, now);
-    await publishDeviceChanges(
+    publishDeviceChanges(
       transaction,
       movements.map(({ device }) => device),
     );

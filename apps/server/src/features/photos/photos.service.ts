@@ -31,8 +31,8 @@ function serializePhoto(photo: PhotoDetails): Photo {
   };
 }
 
-function publishPhotosUpdate(transaction: Transaction, familyId: string, deviceId: string): Promise<void> {
-  return publishEvents(transaction, [{ type: 'family_event', familyId, event: { type: 'photos_updated', deviceId } }]);
+function publishPhotosUpdate(transaction: Transaction, familyId: string, deviceId: string): void {
+  publishEvents(transaction, [{ type: 'family_event', familyId, event: { type: 'photos_updated', deviceId } }]);
 }
 
 /** Accepts the state `done`, because a watch may acknowledge the command before it uploads. */
@@ -76,7 +76,7 @@ export async function savePhoto(
       createdAt: now,
     });
     await completeCommandWithMedia(transaction, { familyId, commandId, mediaId: photoFile.id });
-    await publishPhotosUpdate(transaction, familyId, deviceId);
+    publishPhotosUpdate(transaction, familyId, deviceId);
   }).finally(() => discardUnattachedMedia(dependencies, [photoFile, thumbnailFile]));
 }
 
@@ -97,6 +97,6 @@ export function deletePhoto(database: Database, request: DeviceRequest & PhotoKe
     if (!photo) throw new AppError('not_found', `Photo not found: photoId=${request.photoId}`);
     await detachMediaFile(transaction, photo.mediaId);
     await detachMediaFile(transaction, photo.thumbnailMediaId);
-    await publishPhotosUpdate(transaction, familyId, photo.deviceId);
+    publishPhotosUpdate(transaction, familyId, photo.deviceId);
   });
 }

@@ -29,7 +29,7 @@ function changeRewards<Result>(
     requireBoundDevice(device);
     await markAccountUnsent(transaction, device.id);
     const result = await applyChange(transaction, device);
-    await publishEvents(transaction, [
+    publishEvents(transaction, [
       { type: 'family_event', familyId: device.familyId, event: { type: 'rewards_updated', deviceId: device.id } },
       { type: 'downlink_pending', imei: device.imei, sourceName: 'rewards' },
     ]);
@@ -55,7 +55,7 @@ async function findEarlierAttempt(transaction: Transaction, entry: NewRewardEntr
 async function applyEntry(transaction: Transaction, device: DeviceRow, entry: NewRewardEntry): Promise<RewardEntry> {
   await insertRewardEntry(transaction, entry);
   await updateDeviceRow(transaction, device.id, { pointsBalance: device.pointsBalance + entry.points });
-  await publishDeviceChanges(transaction, [device]);
+  publishDeviceChanges(transaction, [device]);
   return serializeRewardEntry(entry);
 }
 

@@ -56,7 +56,7 @@ async function renewSos(
     occurredAt: new Date(payload.pressedAt),
     readBy: [],
   });
-  await publishFamilyEvent(transaction, familyId, { type: 'alert_updated', alert });
+  publishFamilyEvent(transaction, familyId, { type: 'alert_updated', alert });
   return alert;
 }
 

@@ -78,7 +78,7 @@ async function applyMemberAction(
   await addAlertReader(transaction, { familyId, alertId, since: new Date(alert.occurredAt) }, userId);
   const payload = { ...alert.payload, openedBy: addUserId(alert.payload.openedBy, userId), ...change };
   const updatedAlert = await updateSosAlert(transaction, alertId, { payload });
-  await publishEvents(transaction, [
+  publishEvents(transaction, [
     { type: 'family_event', familyId, event: { type: 'alert_updated', alert: updatedAlert } },
     { type: 'user_event', userId, event: { type: 'alerts_read' } },
   ]);

@@ -23,7 +23,7 @@ export async function saveNextVersion(
     commandId: null,
     sentConnectionId: null,
   });
-  await publishEvents(transaction, [
+  publishEvents(transaction, [
     { type: 'family_event', familyId: device.familyId, event: { type: 'settings_updated', deviceId: device.id } },
     { type: 'downlink_pending', imei: device.imei, sourceName: 'watch-settings' },
   ]);
@@ -63,6 +63,6 @@ export async function recordSyncAnswer(
   if (!v.is(IdSchema, ack)) return;
   await runTransaction(database, async (transaction) => {
     const isUpdated = await updateSyncState(transaction, { deviceId, commandId: ack }, ok ? 'synced' : 'refused');
-    if (isUpdated) await publishFamilyEvent(transaction, familyId, { type: 'settings_updated', deviceId });
+    if (isUpdated) publishFamilyEvent(transaction, familyId, { type: 'settings_updated', deviceId });
   });
 }

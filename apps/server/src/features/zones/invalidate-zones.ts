@@ -4,15 +4,12 @@ import type { DeviceRow } from '../devices/devices.tables';
 import { incrementZoneVersions } from './zones.queries';
 
 /** Invalidates the copies of the devices' zones: the zone cache of every process, and the cache of every app. */
-export async function invalidateZones(
-  transaction: Transaction,
-  lockedDevices: Pick<DeviceRow, 'id' | 'familyId'>[],
-): Promise<void> {
-  await incrementZoneVersions(
+export function invalidateZones(transaction: Transaction, lockedDevices: Pick<DeviceRow, 'id' | 'familyId'>[]): void {
+  incrementZoneVersions(
     transaction,
     lockedDevices.map((device) => device.id),
   );
-  await publishEvents(
+  publishEvents(
     transaction,
     lockedDevices.map(({ id, familyId }) => ({
       type: 'family_event',

@@ -61,11 +61,11 @@ export async function applyMovementsToZones(
 
   const changes = results.filter(({ changedZones }) => changedZones.length > 0);
   if (changes.length > 0) {
-    await updateZoneStates(
+    updateZoneStates(
       transaction,
       changes.flatMap(({ changedZones }) => changedZones),
     );
-    await invalidateZones(
+    invalidateZones(
       transaction,
       changes.map(({ device }) => device),
     );

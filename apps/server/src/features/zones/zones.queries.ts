@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { cachePreparedQuery } from '../../database/cache-prepared-query';
-import type { Queryable, Transaction } from '../../database/database';
+import { sendStatement, type Queryable, type Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { getArrivalState } from '../arrivals/arrival-rule';
 import { getZoneState } from './zone-rule';
@@ -62,9 +62,9 @@ export async function deleteZoneRow(transaction: Transaction, zoneId: string): P
   await transaction.delete(safeZones).where(eq(safeZones.id, zoneId));
 }
 
-export async function updateZoneStates(transaction: Transaction, zones: SafeZoneRow[]): Promise<void> {
+export function updateZoneStates(transaction: Transaction, zones: SafeZoneRow[]): void {
   const states = zones.map((zone) => ({ id: zone.id, ...getZoneState(zone), ...getArrivalState(zone) }));
-  await transaction.$client.query({
+  sendStatement(transaction, {
     name: 'update_zone_states',
     text: `
       UPDATE safe_zones
@@ -81,8 +81,8 @@ export async function updateZoneStates(transaction: Transaction, zones: SafeZone
   });
 }
 
-export async function incrementZoneVersions(transaction: Transaction, deviceIds: string[]): Promise<void> {
-  await transaction.$client.query({
+export function incrementZoneVersions(transaction: Transaction, deviceIds: string[]): void {
+  sendStatement(transaction, {
     name: 'increment_zone_versions',
     text: 'UPDATE devices SET zone_version = zone_version + 1 WHERE id = ANY($1::uuid[])',
     values: [deviceIds],

@@ -50,8 +50,8 @@ function changeZones<Result>(
     // Without the row lock, two requests could both read zoneCount=9, and a location batch could use a stale zone.
     const device = await lockDeviceRow(transaction, request.deviceId);
     const result = await applyChange(transaction, device);
-    await invalidateZones(transaction, [device]);
-    await publishDeviceChanges(transaction, [device]);
+    invalidateZones(transaction, [device]);
+    publishDeviceChanges(transaction, [device]);
     return result;
   });
 }
