@@ -46,6 +46,7 @@ async function createContext(
 
   const jobs = await startJobQueue(config.DATABASE_URL, logger);
   addShutdownStep(() => jobs.stop());
+  events.subscribe('urgent_job_enqueued', ({ jobName }) => jobs.wakeWorker(jobName));
 
   const scheduler = createScheduler(clock, logger);
   addShutdownStep(() => scheduler.stop());

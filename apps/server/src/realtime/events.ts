@@ -28,6 +28,7 @@ export type ServerEvent =
   | { type: 'session_revoked'; userId: string; sessionId: string }
   /** The process that holds the watch's connection queries the named downlink source, or else all of them. */
   | { type: 'downlink_pending'; imei: string; sourceName?: DownlinkSourceName }
+  | { type: 'urgent_job_enqueued'; jobName: string }
   | { type: 'bind_requested'; imei: string }
   /** The connections of `imei` that speak `protocol` become bound without reconnecting. The others are closed. */
   | { type: 'bind_code_accepted'; imei: string; protocol: WatchProtocol }

@@ -1,10 +1,11 @@
-import { setMaxListeners } from 'node:events';
+import { EventEmitter, setMaxListeners } from 'node:events';
 import { SECOND_MS } from '@family-safety/contract/time';
 import pTimeout from 'p-timeout';
 import PgBoss from 'pg-boss';
 import * as v from 'valibot';
 import { CONNECTION_OPTIONS, sendStatement, type Transaction } from '../database/database';
 import type { Logger } from '../logger';
+import { publishEvents } from '../realtime/events';
 import { runJobWorker } from './job-worker';
 
 const RETRY_OPTIONS = { retryLimit: 8, retryDelay: 1, retryBackoff: true, expireInSeconds: 60 };
@@ -13,6 +14,8 @@ const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 export interface JobType<Data> {
   name: string;
   dataSchema: v.GenericSchema<unknown, Data>;
+  /** An urgent job starts at its commit. Other jobs wait for the next poll, and share its queries. */
+  isUrgent?: boolean;
 }
 
 /** Durable background work. A job runs at least once, and is retried with backoff when its handler throws. */
@@ -20,6 +23,8 @@ export interface JobQueue {
   /** The jobs become visible when `transaction` commits. */
   enqueue<Data extends object>(transaction: Transaction, jobType: JobType<Data>, dataItems: Data[]): Promise<void>;
   addWorker<Data>(jobType: JobType<Data>, handleJob: (data: Data) => Promise<void>): Promise<void>;
+  /** Handles an `urgent_job_enqueued` event. */
+  wakeWorker(jobName: string): void;
   /** Enqueues one job, with empty data, at each time that matches `cronExpression`. */
   schedule(jobType: JobType<object>, cronExpression: string): Promise<void>;
   stop(): Promise<void>;
@@ -47,24 +52,31 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
   boss.on('error', (error) => logger.error({ err: error }, 'Job queue failed'));
   await boss.start();
   const shutdown = new AbortController();
-  // Every idle worker listens to the signal.
+  // Every worker listens to the signal.
   setMaxListeners(Infinity, shutdown.signal);
   const runningWorkers: Promise<void>[] = [];
+  const urgentJobs = new EventEmitter();
 
   return {
-    async enqueue(transaction, { name }, dataItems) {
+    async enqueue(transaction, { name, isUrgent }, dataItems) {
       if (dataItems.length === 0) return;
       await boss.insert(
         dataItems.map((data) => ({ name, data, ...RETRY_OPTIONS })),
         { db: createInsertExecutor(transaction) },
       );
+      if (isUrgent) publishEvents(transaction, [{ type: 'urgent_job_enqueued', jobName: name }]);
     },
 
     async addWorker({ name, dataSchema }, handleJob) {
       await boss.createQueue(name);
       const handleData = async (data: unknown): Promise<void> => handleJob(v.parse(dataSchema, data));
-      runningWorkers.push(runJobWorker({ boss, logger, jobName: name, handleJob: handleData }, shutdown.signal));
+      const onUrgentJob = (wake: () => void): void => void urgentJobs.on(name, wake);
+      runningWorkers.push(
+        runJobWorker({ boss, logger, jobName: name, handleJob: handleData, onUrgentJob }, shutdown.signal),
+      );
     },
+
+    wakeWorker: (jobName) => void urgentJobs.emit(jobName),
 
     schedule: ({ name }, cronExpression) => boss.schedule(name, cronExpression, {}, { expireInMinutes: 50 }),
 

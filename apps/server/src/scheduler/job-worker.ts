@@ -13,6 +13,8 @@ interface JobWorker {
   logger: Logger;
   jobName: string;
   handleJob: (data: unknown) => Promise<void>;
+  /** Registers `wake`, which is called when a job should not wait for the next poll. */
+  onUrgentJob: (wake: () => void) => void;
 }
 
 /** Returns the number of jobs that it fetched. */
@@ -41,13 +43,19 @@ async function processJobBatch({ boss, logger, jobName, handleJob }: JobWorker):
  * that a lost connection ends the process with an unhandled rejection.
  */
 export async function runJobWorker(worker: JobWorker, signal: AbortSignal): Promise<void> {
+  let pollDelay = new AbortController();
+  worker.onUrgentJob(() => pollDelay.abort());
+  signal.addEventListener('abort', () => pollDelay.abort());
+
   while (!signal.aborted) {
+    pollDelay = new AbortController();
     const jobCount = await processJobBatch(worker).catch((error: unknown) => {
       // A job without a recorded result is retried when it expires.
       worker.logger.error({ err: error, jobName: worker.jobName }, 'Recording job results failed');
       return 0;
     });
-    // `setTimeout` rejects when `signal` aborts.
-    if (jobCount < BATCH_SIZE) await setTimeout(POLL_INTERVAL_MS, undefined, { signal }).catch(() => undefined);
+    if (jobCount === BATCH_SIZE) continue;
+    // `setTimeout` rejects when `pollDelay` aborts.
+    await setTimeout(POLL_INTERVAL_MS, undefined, { signal: pollDelay.signal }).catch(() => undefined);
   }
 }

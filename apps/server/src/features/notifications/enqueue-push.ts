@@ -17,7 +17,11 @@ const FamilyPushSchema = v.object({
 });
 export type FamilyPush = v.InferOutput<typeof FamilyPushSchema>;
 
-export const URGENT_PUSH_JOB: JobType<FamilyPush> = { name: 'urgent-push', dataSchema: FamilyPushSchema };
+export const URGENT_PUSH_JOB: JobType<FamilyPush> = {
+  name: 'urgent-push',
+  dataSchema: FamilyPushSchema,
+  isUrgent: true,
+};
 export const PUSH_JOB: JobType<FamilyPush> = { name: 'push', dataSchema: FamilyPushSchema };
 export const ALERT_PUSH_JOB: JobType<{ alertIds: string[] }> = {
   name: 'alert-push',

@@ -3,7 +3,7 @@ import type { Family } from '@family-safety/contract/family';
 import type { PushData } from '@family-safety/contract/notifications';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import { eq } from 'drizzle-orm';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import {
   disableNotifications,
   listPushes,
@@ -61,6 +61,14 @@ function countTokens(server: TestServer, token: string) {
 }
 
 describe('an SOS push', () => {
+  test('wakes its worker instead of waiting for a poll', async ({ server, family }) => {
+    const wakeWorker = vi.spyOn(server.jobs, 'wakeWorker');
+
+    await sendPushes(server, family, ['sos']);
+
+    await expect.poll(() => wakeWorker).toHaveBeenCalledWith('urgent-push');
+  });
+
   test('reaches a member who has disabled every notification', async ({ server, family }) => {
     const token = await registerPushToken(family.admin);
     await disableNotifications(family.admin);
