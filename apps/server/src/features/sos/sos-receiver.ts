@@ -1,4 +1,5 @@
 import type { UplinkOfType } from '@family-safety/contract/watch-protocol';
+import pLimit from 'p-limit';
 import { openDatabase, runTransaction } from '../../database/database';
 import type { ServerContext } from '../../server-context';
 import { queueCommand } from '../commands/command-lifecycle.service';
@@ -7,6 +8,9 @@ import { parseSosPress } from './parse-sos-press';
 import { storePress } from './sos-press.service';
 
 const SOS_CONNECTION_COUNT = 6;
+
+/** A location request has more round trips than its SOS, so without a limit they would occupy most connections. */
+const MAX_CONCURRENT_LOCATION_REQUESTS = 2;
 
 type SosReceiverDependencies = Pick<ServerContext, 'config' | 'jobs' | 'uplinks' | 'logger'>;
 
@@ -27,6 +31,7 @@ export async function startSosReceiver({
   // Opens every connection now, so that no SOS waits for a handshake.
   await Promise.all(Array.from({ length: SOS_CONNECTION_COUNT }, () => database.$client.query('SELECT 1')));
   const lastResultsByDeviceId = new Map<string, Promise<void>>();
+  const limitLocationRequest = pLimit(MAX_CONCURRENT_LOCATION_REQUESTS);
 
   async function requestLocation({ deviceId, familyId, imei }: BoundWatch, now: Date): Promise<void> {
     await runTransaction(database, (transaction) =>
@@ -48,7 +53,7 @@ export async function startSosReceiver({
       const report = { type: 'location', ...press.position, isAccuracyAssumed: press.isAccuracyAssumed } as const;
       uplinks.getRoute('location').handleUplink(watch, report, now).catch(logFollowUpError);
     }
-    await requestLocation(watch, now).catch(logFollowUpError);
+    await limitLocationRequest(requestLocation, watch, now).catch(logFollowUpError);
   }
 
   return {
