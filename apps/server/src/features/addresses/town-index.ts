@@ -19,18 +19,26 @@ function formatAddress(townName: string, regionName: string | null): string {
   return regionName === null || regionName.includes(townName) ? `Near ${townName}` : `Near ${townName}, ${regionName}`;
 }
 
+/** Keeps `texts` in one string, so that the garbage collector marks one object instead of one per text. */
+function createTextTable(texts: string[]): (index: number) => string {
+  const joinedText = texts.join('');
+  let offset = 0;
+  const endOffsets = Uint32Array.from(texts, (text) => (offset += text.length));
+  return (index) => joinedText.slice(endOffsets[index - 1] ?? 0, endOffsets[index]);
+}
+
 export function createTownIndex(towns: Town[]): TownIndex {
   const spatialIndex = new KDBush(towns.length);
   for (const { lng, lat } of towns) spatialIndex.add(lng, lat);
   spatialIndex.finish();
-  const townNames = towns.map((town) => town.name);
+  const getTownName = createTextTable(towns.map((town) => town.name));
   const regionNames = towns.map((town) => town.regionName);
 
   return {
     findAddress({ lat, lng }) {
-      const [nearestIndex = -1] = around(spatialIndex, lng, lat, 1, MAX_TOWN_DISTANCE_KM);
-      const townName = townNames[nearestIndex];
-      if (townName === undefined) return { address: null, placeName: null };
+      const [nearestIndex] = around(spatialIndex, lng, lat, 1, MAX_TOWN_DISTANCE_KM);
+      if (nearestIndex === undefined) return { address: null, placeName: null };
+      const townName = getTownName(nearestIndex);
       return { address: formatAddress(townName, regionNames[nearestIndex] ?? null), placeName: townName };
     },
   };

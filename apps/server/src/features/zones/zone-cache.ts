@@ -1,8 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import type { Transaction } from '../../database/database';
 import type { DeviceRow } from '../devices/devices.tables';
-import type { ZoneSummary } from './zone-summary';
-import { listZoneSummaries } from './zones.queries';
+import { summarizeZones, type ZoneSummary } from './zone-summary';
+import { listSummarizedZones } from './zones.queries';
 
 const MAX_CACHED_DEVICES = 50_000;
 
@@ -10,31 +10,28 @@ type VersionedDevice = Pick<DeviceRow, 'id' | 'zoneVersion'>;
 
 /** The zone summaries of recently reporting devices. An entry is valid while it has the `zoneVersion` of its device row. */
 export class ZoneCache {
-  private readonly entries = new LRUCache<string, { zoneVersion: number; zones: ZoneSummary[] }>({
+  private readonly entries = new LRUCache<string, { zoneVersion: number; summary: ZoneSummary }>({
     max: MAX_CACHED_DEVICES,
   });
 
-  /** Returns the zones by device id. `transaction` has locked `lockedDevices` and has not changed their zones. */
-  async getZones(
-    transaction: Transaction,
-    lockedDevices: VersionedDevice[],
-  ): Promise<Map<string, readonly ZoneSummary[]>> {
-    const zonesByDeviceId = new Map<string, ZoneSummary[]>();
+  /** Returns the summaries by device id. `transaction` has locked `lockedDevices` and has not changed their zones. */
+  async getSummaries(transaction: Transaction, lockedDevices: VersionedDevice[]): Promise<Map<string, ZoneSummary>> {
+    const summariesByDeviceId = new Map<string, ZoneSummary>();
     const staleDevices: VersionedDevice[] = [];
     for (const device of lockedDevices) {
       const entry = this.entries.get(device.id);
-      const isValid = entry?.zoneVersion === device.zoneVersion;
-      zonesByDeviceId.set(device.id, isValid ? entry.zones : []);
-      if (!isValid) staleDevices.push(device);
+      if (entry?.zoneVersion === device.zoneVersion) summariesByDeviceId.set(device.id, entry.summary);
+      else staleDevices.push(device);
     }
-    if (staleDevices.length === 0) return zonesByDeviceId;
+    if (staleDevices.length === 0) return summariesByDeviceId;
 
     const staleDeviceIds = staleDevices.map((device) => device.id);
-    for (const { deviceId, zones } of await listZoneSummaries(transaction, staleDeviceIds)) {
-      zonesByDeviceId.set(deviceId, zones);
+    const zonesByDeviceId = await listSummarizedZones(transaction, staleDeviceIds);
+    for (const { id, zoneVersion } of staleDevices) {
+      const summary = summarizeZones(zonesByDeviceId.get(id) ?? []);
+      summariesByDeviceId.set(id, summary);
+      this.entries.set(id, { zoneVersion, summary });
     }
-    for (const { id, zoneVersion } of staleDevices)
-      this.entries.set(id, { zoneVersion, zones: zonesByDeviceId.get(id) ?? [] });
-    return zonesByDeviceId;
+    return summariesByDeviceId;
   }
 }

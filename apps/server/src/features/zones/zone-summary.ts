@@ -1,11 +1,48 @@
 import type { LocationPointRow } from '../locations/locations.tables';
 import { calculateZoneState, hasZoneStateChanged, type TrackedZone } from './zone-rule';
 
-/** As much of a zone as it takes to tell that a point leaves it unchanged, which nearly every point does. */
-export interface ZoneSummary extends TrackedZone {
+const LAST_INSIDE_VALUES = [false, true, null];
+const NUMBERS_PER_ZONE = 5;
+
+export interface SummarizedZone extends Omit<TrackedZone, 'enteredAt'> {
   hasMissedDeadline: boolean;
 }
 
-export function mayAffectZone(zone: ZoneSummary, point: LocationPointRow): boolean {
-  return zone.isUncertain || zone.hasMissedDeadline || hasZoneStateChanged(zone, calculateZoneState(zone, point));
+/** As much of a device's zones as it takes to tell that a point leaves them unchanged, which nearly every point does. */
+export interface ZoneSummary {
+  isAwaitingPoint: boolean;
+  /** As objects, the zones of a fleet would be a fifth of the objects that the garbage collector marks. */
+  packedZones: number[];
+}
+
+function packZone({ lat, lng, radiusM, lastInside, isNearBoundary }: SummarizedZone): number[] {
+  return [lat, lng, radiusM, LAST_INSIDE_VALUES.indexOf(lastInside), Number(isNearBoundary)];
+}
+
+function unpackZone(packedZones: number[], offset: number): TrackedZone {
+  return {
+    lat: Number(packedZones[offset]),
+    lng: Number(packedZones[offset + 1]),
+    radiusM: Number(packedZones[offset + 2]),
+    lastInside: LAST_INSIDE_VALUES[Number(packedZones[offset + 3])] ?? null,
+    isNearBoundary: Boolean(packedZones[offset + 4]),
+    isUncertain: false,
+    enteredAt: null,
+  };
+}
+
+export function summarizeZones(zones: SummarizedZone[]): ZoneSummary {
+  return {
+    isAwaitingPoint: zones.some((zone) => zone.isUncertain || zone.hasMissedDeadline),
+    packedZones: zones.flatMap(packZone),
+  };
+}
+
+export function mayAffectZones({ isAwaitingPoint, packedZones }: ZoneSummary, point: LocationPointRow): boolean {
+  if (isAwaitingPoint) return true;
+  for (let offset = 0; offset < packedZones.length; offset += NUMBERS_PER_ZONE) {
+    const zone = unpackZone(packedZones, offset);
+    if (hasZoneStateChanged(zone, calculateZoneState(zone, point))) return true;
+  }
+  return false;
 }

@@ -7,7 +7,7 @@ import { serializeLocationPoint } from '../locations/serialize-location-point';
 import { invalidateZones } from './invalidate-zones';
 import { trackZones, type ZoneCrossing } from './track-zones';
 import type { ZoneCache } from './zone-cache';
-import { mayAffectZone } from './zone-summary';
+import { mayAffectZones } from './zone-summary';
 import { listZoneRows, updateZoneStates } from './zones.queries';
 
 function buildZoneAlert(familyId: string, { zone, transition, point, arrival }: ZoneCrossing): NewAlert {
@@ -32,13 +32,14 @@ async function selectRelevantMovements(
   zoneCache: ZoneCache,
   movements: DeviceMovement[],
 ): Promise<DeviceMovement[]> {
-  const summariesByDeviceId = await zoneCache.getZones(
+  const summariesByDeviceId = await zoneCache.getSummaries(
     transaction,
     movements.map(({ device }) => device),
   );
-  return movements.filter(({ device, newPoints }) =>
-    summariesByDeviceId.get(device.id)?.some((zone) => newPoints.some((point) => mayAffectZone(zone, point))),
-  );
+  return movements.filter(({ device, newPoints }) => {
+    const summary = summariesByDeviceId.get(device.id);
+    return summary && newPoints.some((point) => mayAffectZones(summary, point));
+  });
 }
 
 /** The zone stage of a location batch: stores the new zone states, raises their alerts, and requests better fixes. */

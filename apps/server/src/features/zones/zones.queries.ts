@@ -4,7 +4,7 @@ import { sendStatement, type Queryable, type Transaction } from '../../database/
 import { getSingleRow } from '../../database/results';
 import { getArrivalState } from '../arrivals/arrival-rule';
 import { getZoneState } from './zone-rule';
-import type { ZoneSummary } from './zone-summary';
+import type { SummarizedZone } from './zone-summary';
 import { safeZones, type SafeZoneRow } from './zones.tables';
 
 export interface ZoneKey {
@@ -89,16 +89,16 @@ export function incrementZoneVersions(transaction: Transaction, deviceIds: strin
   });
 }
 
-/** Omits the devices that have no zone. A summary is only compared, so it does not need `enteredAt`. */
-export async function listZoneSummaries(
+/** By device id, without the devices that have no zone. */
+export async function listSummarizedZones(
   transaction: Transaction,
   deviceIds: string[],
-): Promise<{ deviceId: string; zones: ZoneSummary[] }[]> {
-  const { rows } = await transaction.$client.query<{ deviceId: string; zones: ZoneSummary[] }>({
-    name: 'list_zone_summaries',
+): Promise<Map<string, SummarizedZone[]>> {
+  const { rows } = await transaction.$client.query<{ deviceId: string; zones: SummarizedZone[] }>({
+    name: 'list_summarized_zones',
     text: `
       SELECT device_id AS "deviceId", json_agg(json_build_object(
-               'lat', lat, 'lng', lng, 'radiusM', radius_m, 'lastInside', last_inside, 'enteredAt', NULL,
+               'lat', lat, 'lng', lng, 'radiusM', radius_m, 'lastInside', last_inside,
                'isNearBoundary', is_near_boundary, 'isUncertain', is_uncertain,
                'hasMissedDeadline', missed_deadline_at IS NOT NULL)) AS zones
       FROM safe_zones
@@ -106,5 +106,5 @@ export async function listZoneSummaries(
       GROUP BY device_id`,
     values: [deviceIds],
   });
-  return rows;
+  return new Map(rows.map(({ deviceId, zones }) => [deviceId, zones]));
 }
