@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import { IdSchema } from './primitives';
 
 export const MAX_PHOTO_BYTES = 10 * 1024 ** 2;
+/** The server reduces a child's photo to this size, so the app uploads no larger one. */
+export const CHILD_PHOTO_SIDE_PX = 512;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 export const MAX_MEDIA_BYTES_PER_FAMILY = 5 * 1024 ** 3;
 

@@ -34,8 +34,8 @@ test('a canceled picker returns null', async () => {
 });
 
 test.each([
-  [1025, [[{ width: 1024 }]]],
-  [1024, []],
+  [513, [[{ width: 512 }]]],
+  [512, []],
 ])('a photo with width=%i is resized with %j', async (width, expectedCalls) => {
   const { picker, context } = createPicker([{ uri: PICKED_URI, width }]);
 

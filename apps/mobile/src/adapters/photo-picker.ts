@@ -1,9 +1,9 @@
+import { CHILD_PHOTO_SIDE_PX } from '@family-safety/contract/media';
 import type * as ExpoFileSystem from 'expo-file-system';
 import type * as ExpoImageManipulator from 'expo-image-manipulator';
 import type * as ExpoImagePicker from 'expo-image-picker';
 import type { PhotoPicker, PickedPhoto } from '../platform/photo-picker';
 
-const MAX_UPLOAD_WIDTH_PX = 1024;
 const CONTENT_TYPE = 'image/jpeg';
 
 type FileSystem = Pick<typeof ExpoFileSystem, 'Directory' | 'File' | 'Paths'>;
@@ -15,7 +15,7 @@ async function saveAsJpeg(
   asset: ExpoImagePicker.ImagePickerAsset,
 ): Promise<string> {
   const context = ImageManipulator.manipulate(asset.uri);
-  if (asset.width > MAX_UPLOAD_WIDTH_PX) context.resize({ width: MAX_UPLOAD_WIDTH_PX });
+  if (asset.width > CHILD_PHOTO_SIDE_PX) context.resize({ width: CHILD_PHOTO_SIDE_PX });
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
   // Each holds a decoded bitmap in native memory until it is released or garbage-collected.

@@ -1,4 +1,4 @@
-import type { Upload } from '@family-safety/contract/media';
+import { CHILD_PHOTO_SIDE_PX, type Upload } from '@family-safety/contract/media';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { detachMediaFile } from '../media/media.queries';
@@ -6,8 +6,6 @@ import { attachMedia, discardUnattachedMedia, storeMedia, type MediaDependencies
 import { sanitizePhoto } from '../media/sanitize-photo';
 import { publishDeviceChanges } from './device-events';
 import { lockDeviceRow, updateDeviceRow } from './devices.queries';
-
-const CHILD_PHOTO_SIDE_PX = 512;
 
 async function replacePhoto(transaction: Transaction, deviceId: string, photoMediaId: string | null): Promise<void> {
   const device = await lockDeviceRow(transaction, deviceId);

@@ -58,8 +58,10 @@ export async function savePhoto(
   const { resultMediaId } = await requirePhotoCommand(dependencies.database, { deviceId, commandId }, now);
   if (resultMediaId !== null) return;
   const photo = await sanitizePhoto(upload, PHOTO_SIDE_PX);
-  const photoFile = await storeMedia(dependencies, photo, now);
-  const thumbnailFile = await storeMedia(dependencies, await sanitizePhoto(photo, THUMBNAIL_SIDE_PX), now);
+  const [photoFile, thumbnailFile] = await Promise.all([
+    storeMedia(dependencies, photo, now),
+    sanitizePhoto(photo, THUMBNAIL_SIDE_PX).then((thumbnail) => storeMedia(dependencies, thumbnail, now)),
+  ]);
 
   await runTransaction(dependencies.database, async (transaction) => {
     // Without the row lock, two concurrent uploads can both read resultMediaId=null.
