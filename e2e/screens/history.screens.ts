@@ -94,7 +94,7 @@ test('a replay lowers the raised sheet', async ({ server, openApp }) => {
   await expect(lastRow).not.toBeInViewport();
 });
 
-test('selecting a stay lowers the raised sheet', async ({ server, openApp }) => {
+test('selecting a stay lowers the raised sheet and keeps its row in view', async ({ server, openApp }) => {
   const { admin } = await createFamilyWithHistory(server);
   const page = await openApp({ user: admin, path: MONDAY_PATH });
   const lastRow = await raiseSheet(page);
@@ -102,7 +102,8 @@ test('selecting a stay lowers the raised sheet', async ({ server, openApp }) => 
   await lastRow.click();
 
   await expect(page.getByRole('button', { name: 'Show the whole day' })).toBeVisible();
-  await expect(lastRow).not.toBeInViewport();
+  await expect(page.getByRole('button', { name: /^School/ }).first()).not.toBeInViewport();
+  await expect(lastRow).toBeInViewport();
 });
 
 test('loading, error and offline', async ({ server, openApp }) => {

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,8 +51,11 @@ export function ScrollScreen({ header, footer, onRefresh, children }: ScrollScre
   const [footerHeight, setFooterHeight] = useState(0);
   const refreshControl = useRefreshControl(onRefresh);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // The keyboard covers the scroll view without resizing it. The footer rises by less, because its inset is covered too.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const coveredHeight = Math.max(0, keyboardHeight - (footer ? bottomInset : 0));
   const { scrollViewRef, scrollViewProps, hasOverflow, scrollIntoView } =
-    useScrollContainer<KeyboardAwareScrollViewRef>();
+    useScrollContainer<KeyboardAwareScrollViewRef>(coveredHeight);
 
   return (
     <Screen header={header}>

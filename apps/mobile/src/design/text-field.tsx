@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Field, useFieldBoxStyle, type FieldProps } from './field';
+import { ScrollIntoViewContext } from './scroll-target';
 import { MAX_FONT_SCALE } from './text';
 import { useTheme } from './theme';
 import { MIN_TOUCH_TARGET, typography } from './tokens';
@@ -29,23 +31,28 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const boxStyle = useFieldBoxStyle({ isFocused, hasError: error !== undefined });
+  const scrollIntoView = use(ScrollIntoViewContext);
+  // KeyboardAwareScrollView shows the focused field and its error. Another field's error would scroll them away.
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   return (
-    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
-      <View style={boxStyle}>
-        {Icon && <Icon size={20} color={colors.textMuted} />}
-        <TextInput
-          aria-label={label}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.primary}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={[styles.input, { color: colors.text }, style]}
-          {...inputProps}
-        />
-        {trailing}
-      </View>
-    </Field>
+    <ScrollIntoViewContext value={isKeyboardVisible ? null : scrollIntoView}>
+      <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+        <View style={boxStyle}>
+          {Icon && <Icon size={20} color={colors.textMuted} />}
+          <TextInput
+            aria-label={label}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            placeholderTextColor={colors.textMuted}
+            cursorColor={colors.primary}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={[styles.input, { color: colors.text }, style]}
+            {...inputProps}
+          />
+          {trailing}
+        </View>
+      </Field>
+    </ScrollIntoViewContext>
   );
 }
 

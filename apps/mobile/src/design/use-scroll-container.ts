@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type RefObject } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 import type { ScrollIntoView } from './scroll-target';
 import { spacing } from './tokens';
@@ -12,18 +12,26 @@ interface ScrollContainer<Instance> {
   scrollIntoView: ScrollIntoView;
 }
 
-export function useScrollContainer<Instance extends ScrollView = ScrollView>(): ScrollContainer<Instance> {
+/** `coveredHeight` is the bottom part of the scroll view that the user cannot see. A change of it does not scroll. */
+export function useScrollContainer<Instance extends ScrollView = ScrollView>(
+  coveredHeight = 0,
+): ScrollContainer<Instance> {
   const scrollViewRef = useRef<Instance>(null);
   const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const coveredHeightRef = useRef(coveredHeight);
+  useLayoutEffect(() => {
+    coveredHeightRef.current = coveredHeight;
+  }, [coveredHeight]);
 
   const scrollIntoView = useCallback<ScrollIntoView>(
     (target) => {
       const scrollView = scrollViewRef.current;
       const viewport = scrollView?.getNativeScrollRef()?.getBoundingClientRect();
       if (!scrollView || !viewport) return;
-      const hiddenHeight = target.getBoundingClientRect().bottom + spacing.small - (viewport.top + viewportHeight);
+      const visibleBottom = viewport.top + viewportHeight - coveredHeightRef.current;
+      const hiddenHeight = target.getBoundingClientRect().bottom + spacing.small - visibleBottom;
       if (hiddenHeight > 0) scrollView.scrollTo({ y: offsetRef.current + hiddenHeight, animated: false });
     },
     [viewportHeight],

@@ -20,7 +20,7 @@ import type { HistoryDay } from './use-history-day';
 
 const SKELETON_TITLE_WIDTHS = ['40%', '60%', '35%', '55%', '45%'] as const;
 
-/** In a lower window, or with proportionally larger text, an illustration would push its notice out of view. */
+/** In a shorter window, or with proportionally larger text, an illustration would push its notice out of view. */
 const MIN_ILLUSTRATED_WINDOW_HEIGHT = 700;
 
 interface DayContentProps extends Omit<TimelineProps, 'segments' | 'points'> {

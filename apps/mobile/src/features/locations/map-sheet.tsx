@@ -75,7 +75,7 @@ export function MapSheet({
   const isScrollable = !isCollapsed && SHEET_HANDLE_HEIGHT + contentHeight > height;
   // The sheet is always laid out at its greatest height, so the end of its scroll view can lie below the screen.
   const offscreenHeight = (fullHeight ?? defaultHeight) - height;
-  const { scrollViewRef, scrollViewProps, scrollIntoView } = useScrollContainer<ScrollView>();
+  const { scrollViewRef, scrollViewProps, scrollIntoView } = useScrollContainer<ScrollView>(offscreenHeight);
   useEffect(() => {
     if (isCollapsed) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [isCollapsed, scrollViewRef]);
@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.medium,
     pointerEvents: 'box-none',
   },
-  // On a low map, a column of buttons would overlap the header.
+  // In a short window, a column of buttons would overlap the header.
   buttonRow: { flexDirection: 'row', alignItems: 'flex-end' },
   // `zIndex` puts the handle's `hitSlop` above the scroll view.
   handle: { zIndex: 1, height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
