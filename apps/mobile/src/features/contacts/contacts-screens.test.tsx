@@ -168,6 +168,34 @@ describe('the order of the SOS contacts', () => {
     expect(screen.getAllByText(/^Contact \d/)[0]).toHaveTextContent('Contact 2');
   });
 
+  test('is not sent if it is unchanged', async () => {
+    const { server } = await openContacts(buildContacts(3, { isSos: true }));
+    await pressButton('Change who is first');
+
+    await pressButton('Save');
+
+    expect(server.getRequests('POST /v1/devices/*/contacts/*/move-to-front')).toEqual([]);
+  });
+
+  test.each([
+    { selectedIndex: 9, expectedWarningCount: 0 },
+    { selectedIndex: 10, expectedWarningCount: 1 },
+  ])(
+    'warns of a contact that no longer fits: selectedIndex=$selectedIndex, maxContacts=10',
+    async ({ selectedIndex, expectedWarningCount }) => {
+      const contacts = buildContacts(11).map((contact, index) => ({
+        ...contact,
+        isSos: [0, selectedIndex].includes(index),
+      }));
+      await openContacts(contacts, { 'GET /v1/devices': { items: [buildDevice({ protocol: 'setracker' })] } });
+      await pressButton('Change who is first');
+
+      fireEvent.press(screen.getByRole('radio', { checked: false }));
+
+      expect(screen.queryAllByText(/Contact 9 will no longer fit/)).toHaveLength(expectedWarningCount);
+    },
+  );
+
   test('keeps the selection after a failed save', async () => {
     await openContacts(buildContacts(3, { isSos: true }), { [MOVE_ROUTE]: respondWithError('internal_error') });
 

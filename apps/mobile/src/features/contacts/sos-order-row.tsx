@@ -1,8 +1,11 @@
 import type { Contact } from '@family-safety/contract/contacts';
 import { formatPhoneNumber } from '@family-safety/contract/phone-number';
+import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { Avatar } from '../../design/avatar';
+import { Banner } from '../../design/banner';
 import { Button } from '../../design/button';
 import { IconTile } from '../../design/icon-tile';
 import { ListRow } from '../../design/list-row';
@@ -39,6 +42,9 @@ function SosOrderSheet({ device, contacts, onClose }: SosOrderProps & { onClose:
   const [selectedId, setSelectedId] = useState<string>();
   const sosContacts = contacts.filter(({ isSos }) => isSos);
   const selectedContact = sosContacts.find(({ id }) => id === selectedId) ?? sosContacts[0];
+  const { maxContacts } = getCapabilities(device);
+  const isSelectionOverLimit = contacts.findIndex(({ id }) => id === selectedId) >= maxContacts;
+  const displacedContact = isSelectionOverLimit && selectedId !== sosContacts[0]?.id && contacts[maxContacts - 1];
 
   async function saveOrder({ id }: Contact): Promise<void> {
     if (id !== sosContacts[0]?.id) {
@@ -69,7 +75,15 @@ function SosOrderSheet({ device, contacts, onClose }: SosOrderProps & { onClose:
           />
         ))}
       </RadioGroup>
-      <Text color="textMuted">The others keep their order.</Text>
+      {displacedContact ? (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message={`This watch holds ${maxContacts} contacts. ${displacedContact.name} will no longer fit, and may not be able to call ${device.childName}.`}
+        />
+      ) : (
+        <Text color="textMuted">The others keep their order.</Text>
+      )}
     </ModalSheet>
   );
 }
