@@ -13,7 +13,7 @@ export function TimeZoneNote({ device }: { device: Pick<Device, 'childName' | 't
   const phoneTime = useDateFormatter().formatTime(now);
   const isTimeZoneSupported = useMemo(() => findSupportedTimeZone(device.timeZone) !== undefined, [device.timeZone]);
   if (!isTimeZoneSupported) {
-    const text = `This phone doesn't know ${device.childName}'s time zone. Times that you set are ${device.childName}'s, and the rest are yours.`;
+    const text = `This phone doesn't know ${device.childName}'s time zone, so events show in your time. Alarms and schedules use ${device.childName}'s.`;
     return <StatusLine icon={Globe} tone="warning" text={text} />;
   }
   if (childTime === phoneTime) return null;

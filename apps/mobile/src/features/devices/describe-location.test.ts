@@ -45,6 +45,12 @@ describe('headline', () => {
     expect(headline).toBe("Mai's last location");
   });
 
+  test('attributes a location without a placeName to the watch while it is off the wrist', () => {
+    const { headline } = describeDevice({ lastLocation: UNADDRESSED_LOCATION, removedAt: buildInstant(-MINUTE_MS) });
+
+    expect(headline).toBe("Current location of Mai's watch");
+  });
+
   test('says that no location has arrived', () => {
     const { headline } = describeDevice({ lastLocation: null });
 

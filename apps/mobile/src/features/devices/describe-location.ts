@@ -87,7 +87,10 @@ export function describeLocation(
   const locationTime = isCurrent && stayStart ? stayStart : `Located ${formatter.formatMoment(recordedAt, now)}`;
   if (address === null || placeName === null) {
     return {
-      headline: `${subject}'s ${isCurrent ? 'current' : 'last'} location`,
+      headline:
+        device.removedAt === null
+          ? `${childName}'s ${isCurrent ? 'current' : 'last'} location`
+          : `${isCurrent ? 'Current' : 'Last'} location of ${subject}`,
       detail: joinDetails(locationTime, formatCoordinates(lastLocation)),
     };
   }

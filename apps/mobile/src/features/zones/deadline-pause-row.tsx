@@ -40,8 +40,8 @@ export function DeadlinePauseRow({ device, pausedUntil, onChange }: DeadlinePaus
   return (
     <>
       <ToggleRow
-        title={isPaused ? 'Paused until' : LABEL}
-        subtitle="Only the alert for being late"
+        title={isPaused ? 'Late alert paused until' : LABEL}
+        subtitle={isPaused ? undefined : 'Only the alert for being late'}
         valueButton={
           isPaused && (
             <ValueButton
