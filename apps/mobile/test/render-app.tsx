@@ -10,7 +10,7 @@ import { NOW, USER_ID } from './factories';
 import { FakeServer, type FakeResponse } from './fake-server';
 import { createFakeServices, SERVER_URL } from './fake-services';
 
-const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
+export const ROUTES_DIRECTORY = path.join(__dirname, '../src/app');
 
 export const SESSION_TOKEN = 'session-token';
 

@@ -134,9 +134,9 @@ describe('a pending request', () => {
   test('counts down', async () => {
     await renderStatus(PENDING_DEVICE);
 
-    await advanceTime(18 * SECOND_MS);
+    await advanceTime(2 * SECOND_MS);
 
-    expect(screen.getByRole('timer')).toHaveTextContent('1:42 left');
+    expect(screen.getByRole('timer')).toHaveTextContent('1:58 left');
   });
 
   test('Cancel deletes it and returns to Home', async () => {

@@ -14,6 +14,7 @@ import {
   USER_ID,
 } from '../../../test/factories';
 import { respondWithError, type FakeResponse, type FakeServer, type RecordedRequest } from '../../../test/fake-server';
+import { buildPhoto } from '../../../test/photo-factory';
 import { renderApp } from '../../../test/render-app';
 import { buildSosAlert } from '../../../test/sos-factory';
 import { pressButton } from '../../../test/user-actions';
@@ -27,15 +28,7 @@ const AS_MEMBER = { 'GET /v1/family': buildFamily({ role: 'member' }) };
 const DURING_SOS = { 'GET /v1/sos/unresolved': { items: [buildSosAlert({ openedBy: [USER_ID] })] } };
 const DURING_QUIET_HOURS = { [SETTINGS_ROUTE]: buildWatchSettings({ quietBlocks: [buildQuietBlock()] }) };
 
-const NEWER_PHOTO: Photo = {
-  id: buildId(1),
-  deviceId: DEVICE_ID,
-  url: '/v1/media/1',
-  thumbnailUrl: '/v1/media/2',
-  requestedBy: OTHER_USER_ID,
-  requesterName: 'Grandma',
-  createdAt: buildInstant(),
-};
+const NEWER_PHOTO = buildPhoto();
 const OLDER_PHOTO = { ...NEWER_PHOTO, id: buildId(2), requestedBy: USER_ID, createdAt: buildInstant(-HOUR_MS) };
 
 function renderScreen(responses: Record<string, FakeResponse> = {}, url = `/devices/${DEVICE_ID}/remote-control`) {
