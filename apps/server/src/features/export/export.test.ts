@@ -3,7 +3,7 @@ import { EXPORT_PATH } from '@family-safety/contract/export';
 import { addMilliseconds, SECOND_MS } from '@family-safety/contract/time';
 import { getTableName } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { TOWN_CENTER } from '../../../test/factories';
 import { createMarkedFamily } from '../../../test/marked-family';
 import { addFamilyMember, bindWatch, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
@@ -178,7 +178,10 @@ test('a download omits the points of a watch that is unbound meanwhile', async (
   await addMediaFile(server, family, Buffer.alloc(LARGE_FILE_BYTES));
   const sibling = await bindWatch(server, family.admin);
   await sibling.watch.reportLocation();
+  const readFile = vi.spyOn(server.fileStorage, 'read');
   const response = await family.admin.fetch('GET', EXPORT_PATH);
+  // The export has listed both watches when it reaches the first one's file.
+  await expect.poll(() => readFile).toHaveBeenCalled();
 
   await family.admin.delete(sibling.devicePath);
 
