@@ -122,7 +122,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['apps/mobile/test/setup*.ts'],
+    files: ['apps/mobile/test/setup*.ts', 'apps/mobile/test/combined/*.ts'],
     rules: { 'no-restricted-properties': 'off', '@typescript-eslint/no-require-imports': 'off' },
   },
 );

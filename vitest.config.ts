@@ -16,8 +16,8 @@ const COMMON_OPTIONS = {
 export default defineConfig({
   test: {
     globalSetup: 'apps/server/test/prepare-template-database.ts',
-    // The tests mostly wait for PostgreSQL, so this suits 2 cores. More would exceed its default `max_connections`.
-    maxWorkers: 3,
+    // Each worker imports and compiles the server again. More than 3 would exceed PostgreSQL's `max_connections`.
+    maxWorkers: 2,
     projects: [
       {
         test: {

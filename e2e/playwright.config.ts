@@ -6,7 +6,8 @@ import { findChromium } from './fixtures/find-chromium';
 export default defineConfig({
   globalSetup: ['@family-safety/server/test/prepare-template-database', './fixtures/build-sites.ts'],
   projects: [
-    { name: 'acceptance', testDir: 'acceptance' },
+    // In `npm test`, Jest has the other core.
+    { name: 'acceptance', testDir: 'acceptance', workers: '50%' },
     { name: 'relay', testDir: 'relay' },
     { name: 'screens', testDir: 'screens', testMatch: '*.screens.ts', use: { deviceScaleFactor: 1.5 } },
   ],

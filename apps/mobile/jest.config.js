@@ -27,7 +27,7 @@ const COMMONJS_PATTERNS = [
 
 /** A `.test.ts` file outside src/adapters/ tests code that is the same on both platforms, so it runs once. */
 const TEST_MATCHES = {
-  iOS: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
+  iOS: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}', '!**/*.android.test.tsx'],
   Android: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/adapters/**/*.test.ts'],
 };
 
@@ -52,8 +52,22 @@ function buildProject({ watchPlugins: _watchPlugins, ...preset }) {
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    // Reading a global variable is slow in Jest's sandbox, and React reads these for every element.
-    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object'],
+    // Reading a global variable is slow in Jest's sandbox, and React and Redux read these for every element and action.
+    sandboxInjectedGlobals: [
+      'Array',
+      'Error',
+      'JSON',
+      'Map',
+      'Math',
+      'Number',
+      'Object',
+      'process',
+      'Reflect',
+      'Set',
+      'String',
+      'Symbol',
+      'WeakMap',
+    ],
   };
 }
 

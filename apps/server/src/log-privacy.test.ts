@@ -6,6 +6,7 @@ import { registerPushToken } from '../test/push';
 import { createFamilyWithWatch } from '../test/scenarios';
 import { createSentryCapture } from '../test/sentry-capture';
 import { startTestServer } from '../test/test-server';
+import { signIn } from '../test/test-user';
 
 const MESSAGE_TEXT = 'Meet me at the library';
 
@@ -15,6 +16,7 @@ afterAll(() => server.stop());
 
 const family = await createFamilyWithWatch(server);
 const { admin, watch, devicePath } = family;
+await signIn(server, admin.user.authId);
 const pushToken = await registerPushToken(admin);
 await sendText(family, MESSAGE_TEXT);
 

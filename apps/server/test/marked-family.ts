@@ -13,7 +13,7 @@ import { addFamilyMember, createFamilyWithWatch, createZone, type FamilyWithWatc
 import { pressSos } from './sos';
 import { createTestPhoto } from './test-photo';
 import type { TestServer } from './test-server';
-import type { TestUser } from './test-user';
+import { signIn, type TestUser } from './test-user';
 import { createTestVoiceClip } from './test-voice-clip';
 import { addSettingsItem } from './watch-settings';
 
@@ -81,6 +81,7 @@ export async function createMarkedFamily(server: TestServer): Promise<MarkedFami
   );
 
   const member = await addFamilyMember(server, family.admin, memberMarker);
+  await signIn(server, member.user.authId);
   const phone = `+8490${randomInt(1_000_000, 10_000_000)}`;
   await member.patch('/v1/me', { phone });
   const pushToken = await registerPushToken(member);

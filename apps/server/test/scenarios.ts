@@ -3,7 +3,7 @@ import type { Family } from '@family-safety/contract/family';
 import type { SafeZone } from '@family-safety/contract/zones';
 import { buildDeviceInput, buildZoneInput, type ZoneRequestBody } from './factories';
 import type { TestServer } from './test-server';
-import { signIn, type TestUser } from './test-user';
+import { createUser, type TestUser } from './test-user';
 import { TestWatch } from './test-watch';
 
 export interface FamilyWithWatch {
@@ -14,18 +14,16 @@ export interface FamilyWithWatch {
   devicePath: string;
 }
 
-/** Signs in a new user, Linh, who creates the family "Tran home". */
+/** A new user, Linh, creates the family "Tran home". */
 export async function createFamilyAdmin(server: TestServer): Promise<TestUser> {
-  const admin = await signIn(server);
-  await admin.patch('/v1/me', { displayName: 'Linh' });
+  const admin = await createUser(server, 'Linh');
   await admin.post('/v1/family', { name: 'Tran home' });
   return admin;
 }
 
 export async function addFamilyMember(server: TestServer, admin: TestUser, displayName = 'Grandma'): Promise<TestUser> {
   const { inviteCode } = await admin.get<Family>('/v1/family');
-  const member = await signIn(server);
-  await member.patch('/v1/me', { displayName });
+  const member = await createUser(server, displayName);
   await member.post('/v1/family/members', { inviteCode });
   return member;
 }

@@ -2,9 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { User } from '@family-safety/contract/account';
 import { APP_SOCKET_PATH, type AppEvent, type AppEventOfType } from '@family-safety/contract/app-socket';
 import type { Challenge, Session } from '@family-safety/contract/auth';
+import { findOrInsertUser } from '../src/features/account/account.queries';
+import { signSessionToken } from '../src/features/auth/session-token';
+import { insertSession } from '../src/features/auth/sessions.queries';
 import { ApiClient } from './api-client';
 import { openRawSocket, type RawSocket } from './raw-socket';
-import type { TestServer } from './test-server';
+import { TEST_SECRET_KEY, type TestServer } from './test-server';
 
 export interface TestAppSocket extends RawSocket<AppEvent> {
   takeEvent<Type extends AppEvent['type']>(
@@ -40,6 +43,17 @@ export class TestUser extends ApiClient {
 
 export function generateEmailAddress(): string {
   return `parent+${randomUUID()}@example.org`;
+}
+
+/** Stores a user and a session directly, which takes a tenth of the queries of `signIn`. */
+export async function createUser({ url, database, clock }: TestServer, displayName: string): Promise<TestUser> {
+  const user = await findOrInsertUser(database, {
+    authId: generateEmailAddress(),
+    displayName,
+    createdAt: clock.now(),
+  });
+  const sessionId = await insertSession(database, { userId: user.id }, clock.now());
+  return new TestUser(url, { user, token: await signSessionToken(TEST_SECRET_KEY, { userId: user.id, sessionId }) });
 }
 
 export async function signIn(

@@ -1,0 +1,3 @@
+import { describeShard } from './describe-shard';
+
+describeShard(__filename);
