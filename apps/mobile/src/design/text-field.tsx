@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { use, useState, type ReactNode, type Ref } from 'react';
+import { use, useCallback, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Field, useFieldBoxStyle, type FieldProps } from './field';
-import { ScrollIntoViewContext } from './scroll-target';
+import { ScrollIntoViewContext, type ScrollIntoView } from './scroll-target';
 import { MAX_FONT_SCALE } from './text';
 import { useTheme } from './theme';
 import { MIN_TOUCH_TARGET, typography } from './tokens';
@@ -33,9 +33,14 @@ export function TextField({
   const boxStyle = useFieldBoxStyle({ isFocused, hasError: error !== undefined });
   const scrollIntoView = use(ScrollIntoViewContext);
   // KeyboardAwareScrollView shows the focused field and its error. Another field's error would scroll them away.
-  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const scrollErrorIntoView = useCallback<ScrollIntoView>(
+    (target) => {
+      if (!KeyboardController.isVisible()) scrollIntoView?.(target);
+    },
+    [scrollIntoView],
+  );
   return (
-    <ScrollIntoViewContext value={isKeyboardVisible ? null : scrollIntoView}>
+    <ScrollIntoViewContext value={scrollErrorIntoView}>
       <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
         <View style={boxStyle}>
           {Icon && <Icon size={20} color={colors.textMuted} />}

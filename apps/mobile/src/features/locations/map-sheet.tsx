@@ -121,7 +121,7 @@ export function MapSheet({
               {summary}
             </View>
             <View style={styles.section}>
-              <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
+              <ScrollIntoViewContext value={isCollapsed ? null : scrollIntoView}>{children}</ScrollIntoViewContext>
             </View>
           </View>
         </ScrollView>
