@@ -5,7 +5,7 @@ import { recordStepCounter } from '../src/features/health/step-counter.service';
 import { callFamily } from './call-scenarios';
 import { sendText } from './chat';
 import { buildPosition } from './factories';
-import { disableNotifications, registerPushToken, waitForPushJobs } from './push';
+import { disableNotifications, registerPushToken, waitForNotifications } from './push';
 import { takePhoto } from './remote-control';
 import { postReward } from './rewards';
 import { listMediaIds } from './scan-storage';
@@ -90,7 +90,7 @@ export async function createMarkedFamily(server: TestServer): Promise<MarkedFami
 
   await createWatchRecords(server, family, familyMarker);
   await createMemberRecords(server, family, member, memberMarker);
-  await waitForPushJobs(server);
+  await waitForNotifications(server, familyId);
   return {
     ...family,
     member,

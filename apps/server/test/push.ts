@@ -68,6 +68,19 @@ export function waitForPushJobs(server: TestServer): Promise<void> {
   });
 }
 
+/** Waits until the family's push and mail jobs have finished, and each of its pushes has been accepted. */
+export async function waitForNotifications(server: TestServer, familyId: string): Promise<void> {
+  await waitForPushJobs(server);
+  await waitUntil(`no pending job or delivery with familyId=${familyId}`, async () => {
+    const { rowCount } = await server.database.$client.query(
+      `SELECT FROM pgboss.job WHERE state < 'completed' AND data ->> 'familyId' = $1
+       UNION ALL SELECT FROM push_deliveries WHERE next_attempt_at IS NOT NULL AND family_id::text = $1`,
+      [familyId],
+    );
+    return rowCount === 0;
+  });
+}
+
 /** Like `waitForPush`, but advances the clock so that failed attempts are retried. */
 export async function waitForRetriedPush(server: TestServer, token: string, type: PushType): Promise<PushMessage> {
   await waitUntil(`a retried push with type=${type}`, async () => {

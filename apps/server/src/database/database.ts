@@ -65,6 +65,9 @@ function createTransaction(client: pg.PoolClient): Transaction {
 /**
  * Sends a statement whose result is unused, and saves its round trip. PostgreSQL still executes the statements of
  * `transaction` in order, and an error in `statement` fails the transaction.
+ *
+ * An error that the driver raises by itself does not prevent the commit. Therefore `statement.name` has to be unique
+ * to its text, and `statement.values` may hold only strings, numbers, dates and arrays of them.
  */
 export function sendStatement(transaction: Transaction, statement: pg.QueryConfig): void {
   const result = transaction.$client.query(statement);

@@ -193,7 +193,17 @@ describe('account deletion', () => {
     ]);
   });
 
-  test("another member's queued SOS push is still sent", async ({ server, family }) => {
+  test("the family's queued jobs are kept", async ({ server, family }) => {
+    const member = await addFamilyMember(server, family.admin);
+    const { id: familyId } = await member.get<Family>('/v1/family');
+    await storeUnsuccessfulJobs(server, { familyId, deviceId: family.deviceId });
+
+    await member.delete('/v1/me');
+
+    expect(await findTablesContaining(server, [family.deviceId])).toContain('pgboss.job');
+  });
+
+  test("another member's failed SOS push is still retried", async ({ server, family }) => {
     const member = await addFamilyMember(server, family.admin);
     const adminToken = await registerPushToken(family.admin);
     server.pushSender.setFault(adminToken, 'unavailable');

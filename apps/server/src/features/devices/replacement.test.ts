@@ -134,6 +134,8 @@ describe('another secret for the same IMEI', () => {
   });
 
   test('invalidates the former secret', async ({ server, family }) => {
+    // Its reconnection would conflict with the second request.
+    family.watch.client.disconnect();
     const formerCredentials = generateResetCredentials(family);
     await replaceWatch(server, family, { credentials: formerCredentials });
     await replaceWatch(server, family, { credentials: generateResetCredentials(family) });
