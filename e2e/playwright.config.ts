@@ -6,8 +6,7 @@ import { findChromium } from './fixtures/find-chromium';
 export default defineConfig({
   globalSetup: ['@family-safety/server/test/prepare-template-database', './fixtures/build-sites.ts'],
   projects: [
-    // In `npm test`, Jest has the other core.
-    { name: 'acceptance', testDir: 'acceptance', workers: '50%' },
+    { name: 'acceptance', testDir: 'acceptance' },
     { name: 'relay', testDir: 'relay' },
     { name: 'screens', testDir: 'screens', testMatch: '*.screens.ts', use: { deviceScaleFactor: 1.5 } },
   ],

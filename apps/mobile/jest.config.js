@@ -52,22 +52,8 @@ function buildProject({ watchPlugins: _watchPlugins, ...preset }) {
       ...preset.transformIgnorePatterns.slice(1),
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-    // Reading a global variable is slow in Jest's sandbox, and React and Redux read these for every element and action.
-    sandboxInjectedGlobals: [
-      'Array',
-      'Error',
-      'JSON',
-      'Map',
-      'Math',
-      'Number',
-      'Object',
-      'process',
-      'Reflect',
-      'Set',
-      'String',
-      'Symbol',
-      'WeakMap',
-    ],
+    // Reading a global variable is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'JSON', 'Math', 'Object'],
   };
 }
 

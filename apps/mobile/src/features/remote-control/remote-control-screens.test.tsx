@@ -1,5 +1,4 @@
 import type { Command, CommandInput } from '@family-safety/contract/commands';
-import type { Photo } from '@family-safety/contract/photos';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
