@@ -1,7 +1,7 @@
 import { and, arrayContains, desc, eq, gte, lt, not, sql, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../../database/database';
+import { sendStatement, type Queryable, type Transaction } from '../../database/database';
 import type { AlertCursor } from './alert-cursor';
-import { alerts, type AlertRow } from './alerts.tables';
+import { alerts, type AlertFields, type AlertRow } from './alerts.tables';
 
 /** A family's alerts since an instant, optionally narrowed to one device or one alert. */
 export interface AlertScope {
@@ -24,22 +24,16 @@ function buildUnreadCondition(scope: AlertScope, userId: string): SQL | undefine
   return and(buildScopeCondition(scope), not(arrayContains(alerts.readBy, [userId])));
 }
 
-export async function insertAlerts(
-  database: Queryable,
-  newAlerts: Omit<AlertRow, 'id' | 'sequence' | 'readBy'>[],
-): Promise<AlertRow[]> {
-  const { rows } = await database.$client.query<AlertRow>({
+export function insertAlerts(transaction: Transaction, newAlerts: AlertFields[]): void {
+  sendStatement(transaction, {
     name: 'insert_alerts',
     text: `
-      INSERT INTO alerts (device_id, family_id, type, payload, occurred_at, created_at)
+      INSERT INTO alerts (id, device_id, family_id, type, payload, read_by, occurred_at, created_at)
       SELECT * FROM json_to_recordset($1)
-        AS alert("deviceId" uuid, "familyId" uuid, type text, payload jsonb, "occurredAt" timestamptz,
-                 "createdAt" timestamptz)
-      RETURNING id, sequence::float8, device_id AS "deviceId", family_id AS "familyId", type, payload,
-                read_by AS "readBy", occurred_at AS "occurredAt", created_at AS "createdAt"`,
+        AS alert(id uuid, "deviceId" uuid, "familyId" uuid, type text, payload jsonb, "readBy" uuid[],
+                 "occurredAt" timestamptz, "createdAt" timestamptz)`,
     values: [JSON.stringify(newAlerts)],
   });
-  return rows;
 }
 
 /** Newest first, starting after `cursor`. */

@@ -35,3 +35,5 @@ export const alerts = pgTable(
   ],
 );
 export type AlertRow = typeof alerts.$inferSelect;
+/** The columns that are known before the insert. */
+export type AlertFields = Omit<AlertRow, 'sequence'>;

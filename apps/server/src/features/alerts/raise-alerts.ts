@@ -1,16 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import type { Alert } from '@family-safety/contract/alerts';
 import type { Transaction } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
 import type { JobQueue } from '../../scheduler/job-queue';
 import { enqueueAlertPushes } from '../notifications/enqueue-push';
 import { insertAlerts } from './alerts.queries';
-import type { AlertRow } from './alerts.tables';
+import type { AlertFields } from './alerts.tables';
 import { serializeAlert } from './serialize-alert';
 
 /** Distributes over the `Alert` union, so that `payload` has to match `type`. */
 type AlertContent<Variant = Alert> = Variant extends Alert ? Pick<Variant, 'type' | 'payload'> : never;
 
-export type NewAlert = AlertContent & Pick<AlertRow, 'familyId' | 'deviceId' | 'occurredAt'>;
+export type NewAlert = AlertContent & Pick<AlertFields, 'familyId' | 'deviceId' | 'occurredAt'>;
 
 /** The one way to create alerts: stores them and delivers them to their families. */
 export async function raiseAlerts(
@@ -18,12 +19,10 @@ export async function raiseAlerts(
   jobs: JobQueue,
   newAlerts: NewAlert[],
   now: Date,
-): Promise<AlertRow[]> {
+): Promise<AlertFields[]> {
   if (newAlerts.length === 0) return [];
-  const alerts = await insertAlerts(
-    transaction,
-    newAlerts.map((alert) => ({ ...alert, createdAt: now })),
-  );
+  const alerts = newAlerts.map((alert) => ({ ...alert, id: randomUUID(), readBy: [], createdAt: now }));
+  insertAlerts(transaction, alerts);
   publishEvents(
     transaction,
     alerts.map((alert) => ({

@@ -3,7 +3,7 @@ import { IdSchema } from '@family-safety/contract/primitives';
 import * as v from 'valibot';
 import type { Transaction } from '../../database/database';
 import type { JobQueue, JobType } from '../../scheduler/job-queue';
-import type { AlertRow } from '../alerts/alerts.tables';
+import type { AlertFields } from '../alerts/alerts.tables';
 import { isUrgentPush } from './push-policy';
 
 const FamilyPushSchema = v.object({
@@ -37,7 +37,11 @@ export async function enqueuePushes(transaction: Transaction, jobs: JobQueue, pu
 }
 
 /** Costs a location batch one insert. An `sos` alert is excluded, because the SOS feature pushes and repeats it. */
-export async function enqueueAlertPushes(transaction: Transaction, jobs: JobQueue, alerts: AlertRow[]): Promise<void> {
+export async function enqueueAlertPushes(
+  transaction: Transaction,
+  jobs: JobQueue,
+  alerts: AlertFields[],
+): Promise<void> {
   const alertIds = alerts.filter((alert) => alert.type !== 'sos').map((alert) => alert.id);
   if (alertIds.length > 0) await jobs.enqueue(transaction, ALERT_PUSH_JOB, [{ alertIds }]);
 }

@@ -3,7 +3,7 @@ import { and, eq, lt, lte, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
-import { alerts, type AlertRow } from '../alerts/alerts.tables';
+import { alerts, type AlertFields, type AlertRow } from '../alerts/alerts.tables';
 import { serializeAlert } from '../alerts/serialize-alert';
 import { devices, type DeviceRow } from '../devices/devices.tables';
 import { sosEscalations, sosUplinks, type SosEscalationRow } from './sos.tables';
@@ -23,7 +23,7 @@ const ESCALATION_COLUMNS = {
   timeZone: devices.timeZone,
 };
 
-export function serializeSosAlert(alert: AlertRow): SosAlert {
+export function serializeSosAlert(alert: AlertFields): SosAlert {
   return v.parse(SosAlertSchema, serializeAlert(alert));
 }
 
