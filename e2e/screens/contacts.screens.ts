@@ -52,6 +52,23 @@ test('contact list and editor', async ({ server, openApp }) => {
   await captureScreen(page, 'contacts-limit-refused');
 });
 
+test('a first SOS contact that displaces another from a full watch', async ({ server, openApp }) => {
+  const family = await createFamilyWithWatch(server);
+  const names = ['Linh', 'Grandma', 'Grandpa', 'Hoa', 'Thảo', 'Nam', 'An', 'Bình', 'Chi', 'Ms Lan', 'Minh'];
+  for (const [index, name] of names.entries()) {
+    await addSettingsItem(family, 'contacts', { name, phone: `+849012345${10 + index}`, isSos: index % 10 === 0 });
+  }
+  // A replacement keeps the contacts of the former watch, although a SeTracker watch holds only 10.
+  await server.database.$client.query("UPDATE devices SET protocol = 'setracker'");
+  const page = await openApp({ user: family.admin, path: `/devices/${family.deviceId}/contacts` });
+
+  await page.getByRole('button', { name: 'Change who is first' }).click();
+  await page.getByRole('radio', { name: 'Minh' }).click();
+
+  await expect(page.getByText('Ms Lan will no longer fit')).toBeVisible();
+  await captureScreen(page, 'contacts-sos-order-full');
+});
+
 test('contacts of an offline member', async ({ server, openApp }) => {
   const family = await createFamilyWithWatch(server);
   await addSettingsItem(family, 'contacts', { name: 'Nguyễn Thị Minh Khai Featherstonehaugh' });

@@ -102,7 +102,7 @@ test('selecting a stay lowers the raised sheet and keeps its row in view', async
   await lastRow.click();
 
   await expect(page.getByRole('button', { name: 'Show the whole day' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^School/ }).first()).not.toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Replay the day' })).not.toBeInViewport();
   await expect(lastRow).toBeInViewport();
 });
 

@@ -5,6 +5,7 @@ import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from './divider';
 import { ModalPortal } from './modal-host';
+import { ScrollIntoViewContext } from './scroll-target';
 import { Text } from './text';
 import { spacing } from './tokens';
 import { useBackButton } from './use-back-button';
@@ -35,7 +36,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
   const { height: windowHeight } = useWindowDimensions();
   const sheetStyles = useSheetStyles();
   const bottomPadding = { paddingBottom: insets.bottom + spacing.large };
-  const { scrollViewProps, hasOverflow } = useScrollContainer();
+  const { scrollViewRef, scrollViewProps, hasOverflow, scrollIntoView } = useScrollContainer();
   useBackButton(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -61,6 +62,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
           <BottomSheetView>
             <View style={{ maxHeight: windowHeight * MAX_HEIGHT_FRACTION }}>
               <ScrollView
+                ref={scrollViewRef}
                 bounces={false}
                 persistentScrollbar
                 {...scrollViewProps}
@@ -69,7 +71,7 @@ export function ModalSheet({ title, onClose, footer, children }: ModalSheetProps
                 <Text role="heading" variant="title">
                   {title}
                 </Text>
-                {children}
+                <ScrollIntoViewContext value={scrollIntoView}>{children}</ScrollIntoViewContext>
               </ScrollView>
               {footer !== undefined && hasOverflow && <Divider />}
               {footer !== undefined && <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>}

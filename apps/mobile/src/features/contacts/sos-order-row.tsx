@@ -11,6 +11,7 @@ import { IconTile } from '../../design/icon-tile';
 import { ListRow } from '../../design/list-row';
 import { ModalSheet } from '../../design/modal-sheet';
 import { RadioGroup, RadioOption } from '../../design/radio-option';
+import { ScrollTarget } from '../../design/scroll-target';
 import { Text } from '../../design/text';
 import { ErrorBanner } from '../../errors/error-banner';
 import type { DeviceProps } from '../devices/device-route';
@@ -76,11 +77,13 @@ function SosOrderSheet({ device, contacts, onClose }: SosOrderProps & { onClose:
         ))}
       </RadioGroup>
       {displacedContact ? (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          message={`This watch holds ${maxContacts} contacts. ${displacedContact.name} will no longer fit, and may not be able to call ${device.childName}.`}
-        />
+        <ScrollTarget>
+          <Banner
+            tone="warning"
+            icon={TriangleAlert}
+            message={`This watch holds ${maxContacts} contacts. ${displacedContact.name} will no longer fit, and may not be able to call ${device.childName}.`}
+          />
+        </ScrollTarget>
       ) : (
         <Text color="textMuted">The others keep their order.</Text>
       )}
