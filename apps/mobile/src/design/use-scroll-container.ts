@@ -1,11 +1,16 @@
 import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import type { ScrollView, ScrollViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import type { ScrollIntoView } from './scroll-target';
 import { spacing } from './tokens';
 
+/** React Native has this method, and its type declarations omit it. */
+interface InnerViewOwner {
+  getInnerViewRef(): View;
+}
+
 interface ScrollContainer<Instance> {
   scrollViewRef: RefObject<Instance | null>;
-  scrollViewProps: Pick<ScrollViewProps, 'onLayout' | 'onContentSizeChange' | 'onScroll' | 'scrollEventThrottle'>;
+  scrollViewProps: Pick<ScrollViewProps, 'onLayout' | 'onContentSizeChange'>;
   /** True while the content is taller than the scroll view. */
   hasOverflow: boolean;
   /** Scrolls down until the bottom edge of `target` is visible. */
@@ -17,7 +22,6 @@ export function useScrollContainer<Instance extends ScrollView = ScrollView>(
   coveredHeight = 0,
 ): ScrollContainer<Instance> {
   const scrollViewRef = useRef<Instance>(null);
-  const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const coveredHeightRef = useRef(coveredHeight);
@@ -27,12 +31,13 @@ export function useScrollContainer<Instance extends ScrollView = ScrollView>(
 
   const scrollIntoView = useCallback<ScrollIntoView>(
     (target) => {
-      const scrollView = scrollViewRef.current;
+      const scrollView = scrollViewRef.current as (Instance & InnerViewOwner) | null;
       const viewport = scrollView?.getNativeScrollRef()?.getBoundingClientRect();
       if (!scrollView || !viewport) return;
       const visibleBottom = viewport.top + viewportHeight - coveredHeightRef.current;
       const hiddenHeight = target.getBoundingClientRect().bottom + spacing.small - visibleBottom;
-      if (hiddenHeight > 0) scrollView.scrollTo({ y: offsetRef.current + hiddenHeight, animated: false });
+      const scrollOffset = viewport.top - scrollView.getInnerViewRef().getBoundingClientRect().top;
+      if (hiddenHeight > 0) scrollView.scrollTo({ y: scrollOffset + hiddenHeight, animated: false });
     },
     [viewportHeight],
   );
@@ -40,8 +45,6 @@ export function useScrollContainer<Instance extends ScrollView = ScrollView>(
   return {
     scrollViewRef,
     scrollViewProps: {
-      scrollEventThrottle: 16,
-      onScroll: ({ nativeEvent }) => void (offsetRef.current = nativeEvent.contentOffset.y),
       onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
       onContentSizeChange: (_width, height) => setContentHeight(height),
     },
