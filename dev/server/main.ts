@@ -28,7 +28,7 @@ async function main(): Promise<void> {
     mailer: createFakeMailer(),
     pushSender: createFakePushSender(),
     fileStorage: await createDiskFileStorage(path.join(DATA_DIRECTORY, 'media')),
-    townIndex: createTownIndex(await loadGeoNamesTowns()),
+    townIndex: await createTownIndex(loadGeoNamesTowns()),
     transcoder: createFfmpegTranscoder(),
   };
   const demo = new Demo();

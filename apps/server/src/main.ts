@@ -34,7 +34,7 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer(config),
     pushSender: createExpoPushSender(config.EXPO_ACCESS_TOKEN),
     fileStorage: await createFileStorage(config),
-    townIndex: createTownIndex(await loadGeoNamesTowns()),
+    townIndex: await createTownIndex(loadGeoNamesTowns()),
     transcoder: createFfmpegTranscoder(),
   });
   exitOnUncaughtError(logger, errorReporter);

@@ -77,7 +77,7 @@ export async function startTestServer({
       config,
       logger: createLogger('info', { write: (line) => logLines.push(line) }, errorReporter),
       fileStorage: await createDiskFileStorage(mediaDirectory),
-      townIndex: createTownIndex(TEST_TOWNS),
+      townIndex: await createTownIndex(TEST_TOWNS),
       transcoder: fakeTranscoder,
     };
     return startServer(dependencies, extension);

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createTownIndex } from '../features/addresses/town-index';
 import { loadGeoNamesTowns } from './geonames-towns';
 
-const townIndex = createTownIndex(await loadGeoNamesTowns());
+const townIndex = await createTownIndex(loadGeoNamesTowns());
 
 test('a position in a town is named by that town and its region', () => {
   expect(townIndex.findAddress({ lat: 48.5216, lng: 9.0576 })).toEqual({

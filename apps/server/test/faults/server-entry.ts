@@ -16,6 +16,6 @@ await startServer({
   mailer: createFakeMailer(),
   pushSender: createFakePushSender(),
   fileStorage: await createDiskFileStorage(String(process.env.MEDIA_DIRECTORY)),
-  townIndex: createTownIndex([{ name: 'Lotus Town', regionName: null, lat: 10.77, lng: 106.7 }]),
+  townIndex: await createTownIndex([{ name: 'Lotus Town', regionName: null, lat: 10.77, lng: 106.7 }]),
   transcoder: fakeTranscoder,
 });

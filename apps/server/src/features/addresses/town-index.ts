@@ -27,12 +27,22 @@ function createTextTable(texts: string[]): (index: number) => string {
   return (index) => joinedText.slice(endOffsets[index - 1] ?? 0, endOffsets[index]);
 }
 
-export function createTownIndex(towns: Town[]): TownIndex {
-  const spatialIndex = new KDBush(towns.length);
-  for (const { lng, lat } of towns) spatialIndex.add(lng, lat);
+/** It retains no `Town` object, because Node keeps the memory of its largest heap. */
+export async function createTownIndex(towns: Iterable<Town> | AsyncIterable<Town>): Promise<TownIndex> {
+  const longitudes: number[] = [];
+  const latitudes: number[] = [];
+  const townNames: string[] = [];
+  const regionNames: (string | null)[] = [];
+  for await (const { lng, lat, name, regionName } of towns) {
+    longitudes.push(lng);
+    latitudes.push(lat);
+    townNames.push(name);
+    regionNames.push(regionName);
+  }
+  const spatialIndex = new KDBush(longitudes.length);
+  for (const [index, lng] of longitudes.entries()) spatialIndex.add(lng, Number(latitudes[index]));
   spatialIndex.finish();
-  const getTownName = createTextTable(towns.map((town) => town.name));
-  const regionNames = towns.map((town) => town.regionName);
+  const getTownName = createTextTable(townNames);
 
   return {
     findAddress({ lat, lng }) {
