@@ -84,6 +84,20 @@ async function raiseSheet(page: Page) {
   return lastRow;
 }
 
+test('raising the sheet before its next animation frame keeps the screen', async ({ server, openApp }) => {
+  const { admin } = await createFamilyWithHistory(server);
+  const delayFrames = (newPage: Page) =>
+    newPage.addInitScript(() => {
+      window.requestAnimationFrame = (callback) => window.setTimeout(() => callback(performance.now()), 150);
+      window.cancelAnimationFrame = (timerId) => window.clearTimeout(timerId);
+    });
+  const page = await openApp({ user: admin, path: MONDAY_PATH, preparePage: delayFrames });
+
+  await page.getByRole('button', { name: 'Show more details' }).dispatchEvent('click');
+
+  await expect(page.getByText("Mai's Monday")).toBeVisible();
+});
+
 test('a replay lowers the raised sheet', async ({ server, openApp }) => {
   const { admin } = await createFamilyWithHistory(server);
   const page = await openApp({ user: admin, path: MONDAY_PATH });

@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -13,6 +13,7 @@ import { calculateSheetHeights, SHEET_HANDLE_HEIGHT } from './sheet-heights';
 
 const COLLAPSED_INDEX = 0;
 const DEFAULT_INDEX = 1;
+const FULL_INDEX = 2;
 const ESTIMATED_SUMMARY_HEIGHT = 60;
 const ESTIMATED_CONTENT_HEIGHT = 171;
 
@@ -80,6 +81,13 @@ export function MapSheet({
     if (isCollapsed) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [isCollapsed, scrollViewRef]);
 
+  const sheetRef = useRef<BottomSheet>(null);
+  function moveToNextHeight(): void {
+    // BottomSheet applies new `snapPoints` in a later frame, and until then throws for the `index` of an added one.
+    if (nextSnapIndex === FULL_INDEX) sheetRef.current?.expand();
+    else setSnapIndex(nextSnapIndex);
+  }
+
   return (
     <View
       style={[StyleSheet.absoluteFill, styles.layer]}
@@ -89,6 +97,7 @@ export function MapSheet({
         {floatingButtons}
       </Animated.View>
       <BottomSheet
+        ref={sheetRef}
         accessible={false}
         index={snapIndex}
         snapPoints={snapPoints}
@@ -102,7 +111,7 @@ export function MapSheet({
         <Touchable
           label={nextSnapIndex === COLLAPSED_INDEX ? 'Show more of the map' : 'Show more details'}
           hitSlop={{ bottom: SHEET_HANDLE_HEIGHT }}
-          onPress={() => setSnapIndex(nextSnapIndex)}
+          onPress={moveToNextHeight}
           style={styles.handle}
         >
           <View style={[styles.handleIndicator, handleIndicatorStyle]} />
