@@ -20,4 +20,4 @@ USER node
 EXPOSE 3000
 HEALTHCHECK --interval=10s --start-period=60s \
   CMD ["node", "--eval", "fetch(`http://127.0.0.1:${process.env.PORT}/readiness`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
-CMD ["node", "--heap-growing-percent=60", "--max-semi-space-size=8", "--v8-pool-size=1", "apps/server/dist/main.js"]
+CMD ["node", "--heap-growing-percent=40", "--no-allocation-site-pretenuring", "--max-semi-space-size=8", "--v8-pool-size=1", "apps/server/dist/main.js"]

@@ -21,32 +21,35 @@ export interface WatchConnectionDependencies {
   starter: ConnectionStarter;
 }
 
+const NO_PENDING_WORK = Promise.resolve();
+
 /** The protocol-independent state of one watch connection: authentication, binding and the order of its messages. */
 export class WatchConnection {
   /** Null while the connection is unbound or not yet authenticated. */
   watch: BoundWatch | null = null;
   isAuthenticated = false;
   isClosed = false;
-  lastSeenAt: Date;
+  /** A number, because a `Date` for each frame would live long enough to be promoted to the old generation. */
+  lastSeenAtMs: number;
   lastPingAt: Date;
   unansweredPingCount = 0;
   /** Resolves when `watch` is up to date. Every uplink awaits it, which preserves their order across a binding. */
   identityUpdated: Promise<void>;
-  private sequentialUplinksHandled: Promise<unknown> = Promise.resolve();
-  private downlinksSent: Promise<void> = Promise.resolve();
+  private sequentialUplinksHandled: Promise<unknown> = NO_PENDING_WORK;
+  private downlinksSent: Promise<void> = NO_PENDING_WORK;
 
   constructor(
     private readonly dependencies: WatchConnectionDependencies,
     readonly identity: WatchIdentity,
     readonly transport: WatchTransport,
   ) {
-    this.lastSeenAt = dependencies.clock.now();
-    this.lastPingAt = this.lastSeenAt;
+    this.lastPingAt = dependencies.clock.now();
+    this.lastSeenAtMs = this.lastPingAt.getTime();
     this.identityUpdated = this.authenticate().catch((error: unknown) => this.handleError(error));
   }
 
   recordActivity(): void {
-    this.lastSeenAt = this.dependencies.clock.now();
+    this.lastSeenAtMs = this.dependencies.clock.now().getTime();
     this.unansweredPingCount = 0;
   }
 

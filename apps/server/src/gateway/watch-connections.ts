@@ -11,6 +11,7 @@ const MAX_DISCONNECT_BATCH_SIZE = 500;
 
 /** The watch connections of this process, of every protocol. It applies the events that are addressed to them. */
 export class WatchConnections {
+  private readonly connections = new Set<WatchConnection>();
   private readonly byImei = new SetMultimap<string, WatchConnection>();
   private readonly disconnectQueue: BatchQueue<WatchConnection>;
 
@@ -28,6 +29,7 @@ export class WatchConnections {
 
   add(identity: WatchIdentity, transport: WatchTransport): WatchConnection {
     const connection = new WatchConnection(this.dependencies, identity, transport);
+    this.connections.add(connection);
     this.byImei.add(identity.imei, connection);
     return connection;
   }
@@ -35,6 +37,7 @@ export class WatchConnections {
   /** Called when the transport of `connection` has closed. */
   remove(connection: WatchConnection): void {
     connection.isClosed = true;
+    this.connections.delete(connection);
     this.byImei.delete(connection.identity.imei, connection);
     this.disconnectQueue
       .enqueue(connection)
@@ -42,7 +45,7 @@ export class WatchConnections {
   }
 
   list(): WatchConnection[] {
-    return this.byImei.values();
+    return [...this.connections];
   }
 
   /** Resolves when the presence of every removed connection has been cleared. */

@@ -26,12 +26,12 @@ export const PRESENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS;
 interface ConnectionState {
   identity: WatchIdentity;
   watch: BoundWatch | null;
-  lastSeenAt: Date;
+  lastSeenAtMs: number;
 }
 
 function listPresenceUpdates(connections: ConnectionState[]): PresenceUpdate[] {
-  return connections.flatMap(({ watch, lastSeenAt }) =>
-    watch ? [{ deviceId: watch.deviceId, connectionId: watch.connectionId, lastSeenAt }] : [],
+  return connections.flatMap(({ watch, lastSeenAtMs }) =>
+    watch ? [{ deviceId: watch.deviceId, connectionId: watch.connectionId, lastSeenAt: new Date(lastSeenAtMs) }] : [],
   );
 }
 

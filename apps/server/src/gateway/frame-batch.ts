@@ -1,0 +1,39 @@
+export interface FrameDecoder {
+  /** It must not throw. */
+  decodeFrame(text: string): void;
+}
+
+interface Frame {
+  decoder: FrameDecoder;
+  text: string;
+}
+
+/** Received frames that wait to be decoded, in order of arrival. */
+export class FrameBatch {
+  private readonly decoders: FrameDecoder[] = [];
+  private texts: string[] = [];
+  private packedTexts: string | undefined;
+
+  countFrames(): number {
+    return this.decoders.length;
+  }
+
+  addFrame(decoder: FrameDecoder, text: string): void {
+    this.decoders.push(decoder);
+    this.texts.push(text);
+  }
+
+  /**
+   * Replaces the texts of a complete batch with one string. A major garbage collection takes time for each object, so a
+   * backlog with an object for each frame would prolong it, and with it the delay of an SOS.
+   */
+  packTexts(): void {
+    this.packedTexts = JSON.stringify(this.texts);
+    this.texts = [];
+  }
+
+  listFrames(): Frame[] {
+    const texts = this.packedTexts === undefined ? this.texts : (JSON.parse(this.packedTexts) as string[]);
+    return this.decoders.map((decoder, frameIndex) => ({ decoder, text: String(texts[frameIndex]) }));
+  }
+}
