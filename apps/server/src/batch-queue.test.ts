@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createBatchQueue } from './batch-queue';
 
 test('items that arrive during a batch form the next batch', async () => {
@@ -28,4 +28,29 @@ test('a failed batch rejects its own items only', async () => {
   const results = await Promise.allSettled([1, 2, 3].map((item) => queue.enqueue(item)));
 
   expect(results.map((result) => result.status)).toEqual(['rejected', 'rejected', 'fulfilled']);
+});
+
+describe('with lingerMs', () => {
+  beforeEach(() => void vi.useFakeTimers());
+  afterEach(() => void vi.useRealTimers());
+
+  test('an idle queue processes an item at once', async () => {
+    const processBatch = vi.fn();
+
+    await createBatchQueue<number>(10, processBatch, 50).enqueue(1);
+
+    expect(processBatch.mock.calls).toEqual([[[1]]]);
+  });
+
+  test('a batch that opens in a busy queue collects items for that long', async () => {
+    const processBatch = vi.fn().mockImplementationOnce(async () => void queue.enqueue(2));
+    const queue = createBatchQueue<number>(10, processBatch, 50);
+    await queue.enqueue(1);
+
+    await vi.advanceTimersByTimeAsync(49);
+    void queue.enqueue(3);
+    await vi.advanceTimersByTimeAsync(1);
+
+    expect(processBatch.mock.calls).toEqual([[[1]], [[2, 3]]]);
+  });
 });

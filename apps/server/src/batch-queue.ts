@@ -12,13 +12,19 @@ interface Batch<Item, Result> {
   result: Promise<Result>;
 }
 
+function waitMilliseconds(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
 /**
  * Processes items in order, one batch at a time. A batch holds the items that arrived while the previous batch was
- * being processed, up to `maxBatchSize`, so an idle queue adds no delay.
+ * being processed, up to `maxBatchSize`, so an idle queue adds no delay. In a busy queue, a batch collects items for
+ * at least `lingerMs`.
  */
 export function createBatchQueue<Item, Result = void>(
   maxBatchSize: number,
   processBatch: (items: Item[]) => Promise<Result>,
+  lingerMs = 0,
 ): BatchQueue<Item, Result> {
   let openBatch: Batch<Item, Result> | undefined;
   let lastBatchSettled: Promise<unknown> = Promise.resolve();
@@ -26,7 +32,9 @@ export function createBatchQueue<Item, Result = void>(
 
   function scheduleBatch(): Batch<Item, Result> {
     const items: Item[] = [];
-    const result = lastBatchSettled.then(() => {
+    const isLingering = lingerMs > 0 && itemCount > 0;
+    const batchDue = isLingering ? Promise.all([lastBatchSettled, waitMilliseconds(lingerMs)]) : lastBatchSettled;
+    const result = batchDue.then(() => {
       if (openBatch?.items === items) openBatch = undefined;
       return processBatch(items);
     });

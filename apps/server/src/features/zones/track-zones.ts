@@ -23,7 +23,9 @@ export interface ZoneCrossing {
 }
 
 export interface ZoneTrackingResult {
-  /** The zones whose state changed, each with its final state. */
+  /** Every zone, with its final state. */
+  finalZones: SafeZoneRow[];
+  /** Those of `finalZones` whose state changed. */
   changedZones: SafeZoneRow[];
   /** The crossings that raise an alert, oldest first. At the same point, exits precede entries. */
   crossings: ZoneCrossing[];
@@ -73,9 +75,8 @@ export function trackZones(
   points: LocationPointRow[],
   timeZone: string,
 ): ZoneTrackingResult {
-  const changedZones: SafeZoneRow[] = [];
+  const finalZones: SafeZoneRow[] = [];
   const crossings: ZoneCrossing[] = [];
-  let hasUncertainZone = false;
 
   for (const storedZone of zones) {
     let zone = storedZone;
@@ -84,10 +85,13 @@ export function trackZones(
       zone = result.zone;
       if (result.crossing) crossings.push(result.crossing);
     }
-    if (zone !== storedZone) changedZones.push(zone);
-    hasUncertainZone ||= zone.isUncertain;
+    finalZones.push(zone);
   }
 
-  const alertingCrossings = crossings.filter((crossing) => shouldAlert(crossing, timeZone));
-  return { changedZones, crossings: alertingCrossings.sort(compareCrossings), hasUncertainZone };
+  return {
+    finalZones,
+    changedZones: finalZones.filter((zone) => !zones.includes(zone)),
+    crossings: crossings.filter((crossing) => shouldAlert(crossing, timeZone)).sort(compareCrossings),
+    hasUncertainZone: finalZones.some((zone) => zone.isUncertain),
+  };
 }

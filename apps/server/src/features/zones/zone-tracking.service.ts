@@ -9,6 +9,7 @@ import { trackZones, type ZoneCrossing } from './track-zones';
 import type { ZoneCache } from './zone-cache';
 import { mayAffectZones } from './zone-summary';
 import { listZoneRows, updateZoneStates } from './zones.queries';
+import type { SafeZoneRow } from './zones.tables';
 
 function buildZoneAlert(familyId: string, { zone, transition, point, arrival }: ZoneCrossing): NewAlert {
   return {
@@ -27,34 +28,33 @@ function buildZoneAlert(familyId: string, { zone, transition, point, arrival }: 
   };
 }
 
-async function selectRelevantMovements(
+/** Reads all zones of each device whose movement may change one of them. */
+export async function listAffectedZones(
   transaction: Transaction,
   zoneCache: ZoneCache,
   movements: DeviceMovement[],
-): Promise<DeviceMovement[]> {
+): Promise<SafeZoneRow[]> {
   const summariesByDeviceId = await zoneCache.getSummaries(
     transaction,
     movements.map(({ device }) => device),
   );
-  return movements.filter(({ device, newPoints }) => {
+  const relevantMovements = movements.filter(({ device, newPoints }) => {
     const summary = summariesByDeviceId.get(device.id);
     return summary && newPoints.some((point) => mayAffectZones(summary, point));
   });
+  const deviceIds = relevantMovements.map(({ device }) => device.id);
+  return deviceIds.length === 0 ? [] : listZoneRows(transaction, deviceIds);
 }
 
 /** The zone stage of a location batch: stores the new zone states, raises their alerts, and requests better fixes. */
 export async function applyMovementsToZones(
   transaction: Transaction,
   { zoneCache, jobs }: { zoneCache: ZoneCache; jobs: JobQueue },
-  movements: DeviceMovement[],
+  { movements, zones }: { movements: DeviceMovement[]; zones: SafeZoneRow[] },
   now: Date,
 ): Promise<void> {
-  const relevantMovements = await selectRelevantMovements(transaction, zoneCache, movements);
-  if (relevantMovements.length === 0) return;
-  const zones = await listZoneRows(
-    transaction,
-    relevantMovements.map(({ device }) => device.id),
-  );
+  const relevantDeviceIds = new Set(zones.map((zone) => zone.deviceId));
+  const relevantMovements = movements.filter(({ device }) => relevantDeviceIds.has(device.id));
   const results = relevantMovements.map(({ device, newPoints }) => {
     const deviceZones = zones.filter((zone) => zone.deviceId === device.id);
     return { device, ...trackZones(deviceZones, newPoints, device.timeZone) };
@@ -75,7 +75,8 @@ export async function applyMovementsToZones(
     );
     await raiseAlerts(transaction, jobs, alerts, now);
   }
-  for (const { device, hasUncertainZone } of results) {
+  for (const { device, finalZones, hasUncertainZone } of results) {
+    zoneCache.setUncommittedZones(device.id, finalZones);
     if (hasUncertainZone) await requestAutomaticLocate(transaction, device, now);
   }
 }

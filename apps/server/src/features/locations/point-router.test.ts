@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import type { LocationPointRow } from './locations.tables';
+import { createPointRouter, type PointBatch } from './point-router';
+
+const PRIORITY_SOURCE = 'gps';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+function buildPoint({ deviceId, isPriority }: { deviceId: string; isPriority: boolean }, timeMs = 0) {
+  return { deviceId, source: isPriority ? PRIORITY_SOURCE : 'wifi', recordedAt: new Date(timeMs) } as LocationPointRow;
+}
+
+/** A routine batch takes 100 ms, and a priority batch 10 ms. */
+function createRouter() {
+  const storedPoints: LocationPointRow[] = [];
+  const storeBatch = vi.fn(async ({ points, isPriority }: PointBatch) => {
+    await new Promise((resolve) => setTimeout(resolve, isPriority ? 10 : 100));
+    storedPoints.push(...points);
+  });
+  const router = createPointRouter({ storeBatch, isPriorityPoint: (point) => point.source === PRIORITY_SOURCE });
+  return { router, storeBatch, storedPoints };
+}
+
+test("a priority point overtakes another device's routine point", async () => {
+  const { router, storedPoints } = createRouter();
+
+  void router.enqueue(buildPoint({ deviceId: '1', isPriority: false }));
+  void router.enqueue(buildPoint({ deviceId: '2', isPriority: true }));
+  await vi.runAllTimersAsync();
+
+  expect(storedPoints.map((point) => point.deviceId)).toEqual(['2', '1']);
+});
+
+test('a device whose routine point has been stored can use the priority writer', async () => {
+  const { router, storeBatch } = createRouter();
+  void router.enqueue(buildPoint({ deviceId: '1', isPriority: false }));
+  await vi.runAllTimersAsync();
+
+  void router.enqueue(buildPoint({ deviceId: '1', isPriority: true }));
+  await vi.runAllTimersAsync();
+
+  expect(storeBatch).toHaveBeenLastCalledWith(expect.objectContaining({ isPriority: true }));
+});
+
+test('a device whose routine batch has failed can use the priority writer', async () => {
+  const { router, storeBatch } = createRouter();
+  storeBatch.mockRejectedValueOnce(new Error('Deadlock detected'));
+  await Promise.allSettled([router.enqueue(buildPoint({ deviceId: '1', isPriority: false }))]);
+
+  void router.enqueue(buildPoint({ deviceId: '1', isPriority: true }));
+  await vi.runAllTimersAsync();
+
+  expect(storeBatch).toHaveBeenLastCalledWith(expect.objectContaining({ isPriority: true }));
+});
+
+test("each device's points are stored in order of arrival", async () => {
+  const arrival = fc.record({ deviceId: fc.constantFrom('1', '2', 'f'), isPriority: fc.boolean(), gapMs: fc.nat(150) });
+  const sortByDevice = (points: LocationPointRow[]) =>
+    points.toSorted((first, second) => first.deviceId.localeCompare(second.deviceId));
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(arrival), async (arrivals) => {
+      const { router, storedPoints } = createRouter();
+      const points = arrivals.map(buildPoint);
+
+      for (const [pointIndex, point] of points.entries()) {
+        void router.enqueue(point);
+        await vi.advanceTimersByTimeAsync(arrivals[pointIndex].gapMs);
+      }
+      await vi.runAllTimersAsync();
+
+      expect(sortByDevice(storedPoints)).toEqual(sortByDevice(points));
+    }),
+  );
+});

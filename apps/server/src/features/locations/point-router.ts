@@ -1,0 +1,65 @@
+import { createBatchQueue, type BatchQueue } from '../../batch-queue';
+import type { LocationPointRow } from './locations.tables';
+
+const MAX_BATCH_SIZE = 1000;
+
+/** Without it, a busy writer commits tiny batches back to back, which leaves no CPU time for alerts. */
+const ROUTINE_LINGER_MS = 50;
+
+type Writer = BatchQueue<LocationPointRow>;
+
+export interface PointBatch {
+  /** In order of arrival. */
+  points: LocationPointRow[];
+  isPriority: boolean;
+}
+
+interface PointRouterOptions {
+  isPriorityPoint: (point: LocationPointRow) => boolean;
+  storeBatch: (batch: PointBatch) => Promise<void>;
+}
+
+/**
+ * Distributes points among three writers. A priority point has a writer of its own, so that it waits for no routine
+ * batch. Two routine writers let Node prepare one batch while PostgreSQL executes the other.
+ */
+export function createPointRouter({ isPriorityPoint, storeBatch }: PointRouterOptions): Writer {
+  /** A device keeps its writer until its last point has been processed, which preserves the order of its points. */
+  const assignmentsByDeviceId = new Map<string, { writer: Writer; lastPoint: LocationPointRow }>();
+
+  function releaseWriters(processedPoints: LocationPointRow[]): void {
+    for (const point of processedPoints) {
+      if (assignmentsByDeviceId.get(point.deviceId)?.lastPoint === point) assignmentsByDeviceId.delete(point.deviceId);
+    }
+  }
+
+  function createWriter({ isPriority }: Pick<PointBatch, 'isPriority'>): Writer {
+    return createBatchQueue(
+      MAX_BATCH_SIZE,
+      (points) => storeBatch({ points, isPriority }).finally(() => releaseWriters(points)),
+      isPriority ? 0 : ROUTINE_LINGER_MS,
+    );
+  }
+  const priorityWriter = createWriter({ isPriority: true });
+  const lowIdWriter = createWriter({ isPriority: false });
+  const highIdWriter = createWriter({ isPriority: false });
+  const writers = [priorityWriter, lowIdWriter, highIdWriter];
+
+  function selectWriter(point: LocationPointRow): Writer {
+    if (isPriorityPoint(point)) return priorityWriter;
+    // Device ids are random UUIDs, so half of them start with a hexadecimal digit below 8.
+    return point.deviceId < '8' ? lowIdWriter : highIdWriter;
+  }
+
+  return {
+    enqueue(point) {
+      const writer = assignmentsByDeviceId.get(point.deviceId)?.writer ?? selectWriter(point);
+      assignmentsByDeviceId.set(point.deviceId, { writer, lastPoint: point });
+      return writer.enqueue(point);
+    },
+    countItems: () => writers.reduce((itemCount, writer) => itemCount + writer.countItems(), 0),
+    async drain() {
+      await Promise.all(writers.map((writer) => writer.drain()));
+    },
+  };
+}
