@@ -29,6 +29,31 @@ test("a day's history follows the watch's time zone", async ({ family }) => {
   expect(points.map((point) => point.recordedAt)).toEqual(times.slice(1, 3));
 });
 
+test('points that arrive out of order are listed oldest first', async ({ family }) => {
+  const times = [
+    '2027-01-11T09:00:00.000Z',
+    '2027-01-11T03:59:59.999Z',
+    '2027-01-11T05:00:00.000Z',
+    '2027-01-11T03:00:00.000Z',
+  ];
+  for (const t of times) await family.watch.reportLocation({ t });
+
+  const points = await listDayPoints(family);
+
+  expect(points.map((point) => point.recordedAt)).toEqual(times.toSorted());
+});
+
+test('a day without points is an empty list', async ({ family }) => {
+  expect(await listDayPoints(family)).toEqual([]);
+});
+
+test('coordinates that PostgreSQL writes with an exponent are unchanged', async ({ family }) => {
+  const position = { lat: -0.0000001, lng: 0.000012345678901234 };
+  await family.watch.reportLocation({ t: '2027-01-11T03:00:00Z', ...position });
+
+  expect(await listDayPoints(family)).toMatchObject([position]);
+});
+
 test.for([false, true])(
   'a point with isAccuracyAssumed=%s has exactly the fields of its schema',
   async (isAccuracyAssumed, { server, family }) => {

@@ -1,9 +1,16 @@
+import { Readable } from 'node:stream';
 import { DeviceParamsSchema } from '@family-safety/contract/devices';
 import { DateQuerySchema, LocationPointSchema } from '@family-safety/contract/locations';
 import { createListSchema } from '@family-safety/contract/primitives';
+import type { FastifyReply } from 'fastify';
 import type { Database } from '../../database/database';
 import type { HttpServer } from '../../http/http-server';
-import { listDayLocations } from './locations.service';
+import { listDayLocationChunks } from './locations.service';
+
+function sendSerializedList(reply: FastifyReply, itemChunks: string[]): FastifyReply {
+  const separatedChunks = itemChunks.map((chunk, chunkIndex) => (chunkIndex === 0 ? chunk : `,${chunk}`));
+  return reply.type('application/json; charset=utf-8').send(Readable.from(['{"items":[', ...separatedChunks, ']}']));
+}
 
 export function registerLocationRoutes(server: HttpServer, database: Database): void {
   server.get(
@@ -15,11 +22,8 @@ export function registerLocationRoutes(server: HttpServer, database: Database): 
         querystring: DateQuerySchema,
         response: { 200: createListSchema(LocationPointSchema) },
       },
-      // Validating each point would take a quarter of the request's time. The query names every field of an item.
-      serializerCompiler: () => JSON.stringify,
     },
-    async ({ userId, params, query, now }) => ({
-      items: await listDayLocations(database, { userId, ...params }, query.date, now),
-    }),
+    async ({ userId, params, query, now }, reply) =>
+      sendSerializedList(reply, await listDayLocationChunks(database, { userId, ...params }, query.date, now)),
   );
 }

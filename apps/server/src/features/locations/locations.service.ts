@@ -1,10 +1,10 @@
-import type { LocationPoint } from '@family-safety/contract/locations';
 import { AppError } from '../../app-error';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
 import type { Database } from '../../database/database';
 import { getDayRange, type TimeRange } from '../../local-time';
-import { listSerializedPoints } from './history.queries';
+import { limitPointRange, listPointJsonChunks } from './history.queries';
 import { calculateRetentionCutoff } from './retention-cutoff';
+import { queryRangeHalves } from './split-range';
 
 /** Returns the retained part of the calendar day `date` in `timeZone`, or throws if that day is in the future. */
 export function getHistoryRange(date: string, timeZone: string, now: Date): TimeRange {
@@ -15,12 +15,14 @@ export function getHistoryRange(date: string, timeZone: string, now: Date): Time
   return { start: start > cutoff ? start : cutoff, end };
 }
 
-export async function listDayLocations(
+/** Returns the chunks of a JSON array's content, without the commas between them. */
+export async function listDayLocationChunks(
   database: Database,
   request: DeviceRequest,
   date: string,
   now: Date,
-): Promise<LocationPoint[]> {
+): Promise<string[]> {
   const device = await requireDevicePermission(database, request, 'view');
-  return listSerializedPoints(database, device.id, getHistoryRange(date, device.timeZone, now));
+  const range = await limitPointRange(database, device.id, getHistoryRange(date, device.timeZone, now));
+  return queryRangeHalves(range, (half) => listPointJsonChunks(database, device.id, half));
 }
