@@ -5,19 +5,18 @@ import { AppError } from '../../app-error';
 
 export const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
+// No photo is processed twice, so the operation cache would only cost time and memory.
+sharp.cache(false);
+
+export interface SanitizedPhoto extends Upload {
+  longerSidePx: number;
+}
+
 function throwDecodingError(cause: unknown): never {
   throw new AppError('media_invalid', 'Invalid photo: the image data is truncated or corrupt', { cause });
 }
 
-/** Checks `upload` by its content, and re-encodes it as an upright JPEG without metadata, within `maxSidePx`. */
-export async function sanitizePhoto({ contentType, bytes }: Upload, maxSidePx: number): Promise<Upload> {
-  const detectedType = (await fileTypeFromBuffer(bytes))?.mime ?? 'unknown';
-  if (detectedType !== contentType || !PHOTO_CONTENT_TYPES.includes(detectedType)) {
-    throw new AppError(
-      'media_invalid',
-      `Invalid photo: expected JPEG, PNG or WebP with a matching Content-Type; contentType=${contentType}, detectedType=${detectedType}`,
-    );
-  }
+async function requirePixelLimit(bytes: Uint8Array): Promise<void> {
   // `metadata` reads only the header, so it needs no pixel limit.
   const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(throwDecodingError);
   if (width * height > MAX_PHOTO_PIXELS) {
@@ -26,11 +25,26 @@ export async function sanitizePhoto({ contentType, bytes }: Upload, maxSidePx: n
       `Photo too large: expected at most ${MAX_PHOTO_PIXELS} pixels, received ${width}x${height}`,
     );
   }
-  const jpegBytes = await sharp(bytes, { autoOrient: true, failOn: 'error' })
+}
+
+/** Checks `upload` by its content, and re-encodes it as an upright JPEG without metadata, within `maxSidePx`. */
+export async function sanitizePhoto({ contentType, bytes }: Upload, maxSidePx: number): Promise<SanitizedPhoto> {
+  const detectedType = (await fileTypeFromBuffer(bytes))?.mime ?? 'unknown';
+  if (detectedType !== contentType || !PHOTO_CONTENT_TYPES.includes(detectedType)) {
+    throw new AppError(
+      'media_invalid',
+      `Invalid photo: expected JPEG, PNG or WebP with a matching Content-Type; contentType=${contentType}, detectedType=${detectedType}`,
+    );
+  }
+  const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PHOTO_PIXELS })
     .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: '#ffffff' })
     .jpeg({ quality: 82 })
-    .toBuffer()
-    .catch(throwDecodingError);
-  return { contentType: 'image/jpeg', bytes: new Uint8Array(jpegBytes) };
+    .toBuffer({ resolveWithObject: true })
+    .catch(async (error: unknown) => {
+      // sharp's errors have no code that distinguishes an exceeded limit from corrupt data.
+      await requirePixelLimit(bytes);
+      throwDecodingError(error);
+    });
+  return { contentType: 'image/jpeg', bytes: new Uint8Array(data), longerSidePx: Math.max(info.width, info.height) };
 }

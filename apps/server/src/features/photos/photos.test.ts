@@ -47,11 +47,18 @@ test('a photo loses its metadata', async ({ family }) => {
   expect((await readMetadata(family, photo.url)).exif).toBeUndefined();
 });
 
-test('a thumbnail is at most 480 pixels wide', async ({ family }) => {
+test('a thumbnail is at most 640 pixels wide', async ({ family }) => {
   await takePhoto(family, { file: await createTestPhoto(800) });
 
   const [photo] = await listPhotos(family);
-  expect((await readMetadata(family, photo.thumbnailUrl)).width).toBe(480);
+  expect((await readMetadata(family, photo.thumbnailUrl)).width).toBe(640);
+});
+
+test('a photo of 640 pixels is its own thumbnail', async ({ family }) => {
+  await takePhoto(family, { file: await createTestPhoto(640) });
+
+  const [photo] = await listPhotos(family);
+  expect(photo.thumbnailUrl).toBe(photo.url);
 });
 
 test('an upload may follow the acknowledgement', async ({ family }) => {
