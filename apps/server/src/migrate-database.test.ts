@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { SOS_REPEAT_INTERVAL_MS } from '@family-safety/contract/sos';
@@ -5,6 +6,7 @@ import { test as baseTest, describe, expect, onTestFinished } from 'vitest';
 import journal from '../migrations/meta/_journal.json';
 import { registerPushToken, waitForPush } from '../test/push';
 import { createReleaseDatabase } from '../test/release-database';
+import { findTablesContaining } from '../test/scan-storage';
 import { startTestServer, type TestServer } from '../test/test-server';
 import { signIn, type TestUser } from '../test/test-user';
 import { TestWatch } from '../test/test-watch';
@@ -68,6 +70,24 @@ test('the migrations keep every row and value of version 0.1.0', async () => {
   expect(await listAllRows(database.url)).toEqual(
     expect.arrayContaining(releaseRows.map((row) => expect.objectContaining(row))),
   );
+});
+
+test('retention deletes the points of a watch that was removed before the upgrade', async () => {
+  const database = await createReleaseDatabase();
+  const deviceId = randomUUID();
+  const client = await connectClient(database.url);
+  // This foreign key of version 0.1.0 prevents such points. Its replacement lets a migration drop it by name.
+  await client.query(`
+    ALTER TABLE location_points DROP CONSTRAINT location_points_device_id_devices_id_fk,
+    ADD CONSTRAINT location_points_device_id_devices_id_fk CHECK (true)`);
+  await client.query('UPDATE location_points SET device_id = $1', [deviceId]);
+  await client.end();
+  const server = await startTestServer({ database, startTime: DUMP_TIME });
+  onTestFinished(() => server.stop());
+
+  await server.retention.runTasks();
+
+  expect(await findTablesContaining(server, [deviceId])).toEqual([]);
 });
 
 describe('after an upgrade from version 0.1.0', () => {

@@ -2,7 +2,7 @@ import { getAccessLevel, type AccessLevel, type Role } from '@family-safety/cont
 import type { WatchCredentials } from '@family-safety/contract/watch-protocol';
 import { and, eq, sql } from 'drizzle-orm';
 import { cachePreparedQuery } from '../database/cache-prepared-query';
-import { lockKey, type Queryable, type Transaction } from '../database/database';
+import { lockKey, sendStatement, type Queryable, type Transaction } from '../database/database';
 import { devices, type DeviceRow } from '../features/devices/devices.tables';
 import { hashWatchSecret, type WatchBinding } from '../features/devices/watch-identity';
 import { families, memberships, type MembershipRow } from '../features/family/family.tables';
@@ -31,14 +31,13 @@ export async function findFamilyAccess(database: Queryable, userId: string): Pro
 }
 
 /** Until `transaction` ends, the user joins no family, and the members, roles and owner of the user's family are fixed. */
-export async function lockFamilyAccess(transaction: Transaction, userId: string): Promise<void> {
-  await lockKey(transaction, `membership:${userId}`);
-  await transaction
-    .select({ id: families.id })
-    .from(families)
-    .innerJoin(memberships, eq(memberships.familyId, families.id))
-    .where(eq(memberships.userId, userId))
-    .for('update', { of: families });
+export function lockFamilyAccess(transaction: Transaction, userId: string): void {
+  lockKey(transaction, `membership:${userId}`);
+  sendStatement(transaction, {
+    name: 'lock_user_family',
+    text: 'SELECT FROM families JOIN memberships ON family_id = families.id WHERE user_id = $1 FOR UPDATE OF families',
+    values: [userId],
+  });
 }
 
 const getDeviceAccessQuery = cachePreparedQuery((database) =>
@@ -60,15 +59,25 @@ export async function findDeviceAccess(
   return access;
 }
 
+const getWatchBindingQuery = cachePreparedQuery((database) =>
+  database
+    .select({ imei: devices.imei, deviceId: devices.id, familyId: devices.familyId })
+    .from(devices)
+    .where(
+      and(
+        eq(devices.imei, sql.placeholder('imei')),
+        // With a parameter instead of the literal, a cached plan could not use the partial index.
+        sql`${devices.bindState} = 'bound'`,
+        eq(devices.secretHash, sql.placeholder('secretHash')),
+      ),
+    )
+    .prepare('find_watch_binding'),
+);
+
 export async function findWatchBinding(
   database: Queryable,
   { imei, secret }: WatchCredentials,
 ): Promise<WatchBinding | undefined> {
-  const [binding] = await database
-    .select({ imei: devices.imei, deviceId: devices.id, familyId: devices.familyId })
-    .from(devices)
-    .where(
-      and(eq(devices.imei, imei), eq(devices.bindState, 'bound'), eq(devices.secretHash, hashWatchSecret(secret))),
-    );
+  const [binding] = await getWatchBindingQuery(database).execute({ imei, secretHash: hashWatchSecret(secret) });
   return binding;
 }

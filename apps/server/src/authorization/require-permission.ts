@@ -32,7 +32,7 @@ export async function lockFamilyWithPermission(
   userId: string,
   permission: Permission,
 ): Promise<FamilyAccess> {
-  await lockFamilyAccess(transaction, userId);
+  lockFamilyAccess(transaction, userId);
   return requireFamilyPermission(transaction, userId, permission);
 }
 

@@ -1,6 +1,6 @@
 import type { Queryable } from './database';
 
-/** For a query that most requests run: Drizzle builds its SQL once, and PostgreSQL plans it once per connection. */
+/** For a query that many requests run: Drizzle builds its SQL once, and PostgreSQL plans it once per connection. */
 export function cachePreparedQuery<Query>(
   prepareQuery: (database: Queryable) => Query,
 ): (database: Queryable) => Query {

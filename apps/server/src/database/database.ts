@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@family-safety/contract/time';
-import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from '../logger';
@@ -70,6 +69,11 @@ function createTransaction(client: pg.PoolClient): Transaction {
  * to its text, and `statement.values` may hold only strings, numbers, dates and arrays of them.
  */
 export function sendStatement(transaction: Transaction, statement: pg.QueryConfig): void {
+  // The statements of one tick share a write, instead of each waking the PostgreSQL process.
+  const { stream } = transaction.$client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+
   const result = transaction.$client.query(statement);
   // Prevents an unhandled rejection before `runTransaction` awaits the result.
   result.catch(() => undefined);
@@ -106,7 +110,11 @@ export async function runTransaction<Result>(
   }
 }
 
-/** Serializes the transactions that pass the same `key`, where no row exists to lock. */
-export async function lockKey(transaction: Transaction, key: string): Promise<void> {
-  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
+/** Serializes the later statements of the transactions that pass the same `key`, where no row exists to lock. */
+export function lockKey(transaction: Transaction, key: string): void {
+  sendStatement(transaction, {
+    name: 'lock_key',
+    text: 'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
+    values: [key],
+  });
 }

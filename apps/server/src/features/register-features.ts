@@ -33,8 +33,9 @@ const FEATURES: RegisterFeature[] = [
   registerAuth,
   registerAccount,
   registerFamily,
-  registerMedia,
   registerDevices,
+  // Retention tasks run in this order, so one run deletes a device's history and then its files.
+  registerMedia,
   registerCommands,
   registerLocations,
   registerZones,

@@ -89,25 +89,22 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
 }
 
 /** pg-boss deletes only by job id and never from its archive, so these statements use its documented tables. */
-async function deleteJobsFromState(
-  transaction: Transaction,
-  id: string,
-  firstState: 'created' | 'completed',
-): Promise<void> {
+function deleteJobsFromState(transaction: Transaction, id: string, firstState: 'created' | 'completed'): void {
   for (const tableName of ['pgboss.job', 'pgboss.archive']) {
-    await transaction.$client.query(`DELETE FROM ${tableName} WHERE state >= $1 AND strpos(data::text, $2) > 0`, [
-      firstState,
-      id,
-    ]);
+    sendStatement(transaction, {
+      name: `delete_from_${tableName}`,
+      text: `DELETE FROM ${tableName} WHERE state >= $1 AND strpos(data::text, $2) > 0`,
+      values: [firstState, id],
+    });
   }
 }
 
 /** Deletes the queued, finished and archived jobs whose data contains the UUID `id`. */
-export function deleteJobsReferencing(transaction: Transaction, id: string): Promise<void> {
-  return deleteJobsFromState(transaction, id, 'created');
+export function deleteJobsReferencing(transaction: Transaction, id: string): void {
+  deleteJobsFromState(transaction, id, 'created');
 }
 
 /** Like `deleteJobsReferencing`, but keeps the jobs that have yet to finish. */
-export function deleteFinishedJobsReferencing(transaction: Transaction, id: string): Promise<void> {
-  return deleteJobsFromState(transaction, id, 'completed');
+export function deleteFinishedJobsReferencing(transaction: Transaction, id: string): void {
+  deleteJobsFromState(transaction, id, 'completed');
 }

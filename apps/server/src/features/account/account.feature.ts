@@ -1,6 +1,8 @@
 import type { ServerContext } from '../../server-context';
 import { registerAccountRoutes } from './account.routes';
+import { eraseDeletedUsers } from './erase-users.service';
 
-export function registerAccount({ httpServer, database, jobs }: ServerContext): void {
+export function registerAccount({ httpServer, database, jobs, scheduler }: ServerContext): void {
   registerAccountRoutes(httpServer, database, jobs);
+  scheduler.addTask('eraseDeletedUsers', () => eraseDeletedUsers(database));
 }

@@ -1,20 +1,30 @@
 import type { User, UserUpdate } from '@family-safety/contract/account';
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { users, type UserRow } from './account.tables';
 
-function serializeUser(user: UserRow): User {
-  return { ...user, createdAt: user.createdAt.toISOString() };
+function serializeUser({ id, authId, displayName, phone, createdAt }: UserRow): User {
+  return { id, authId, displayName, phone, createdAt: createdAt.toISOString() };
 }
+
+const getUserQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('find_user'),
+);
 
 export async function getUser(database: Queryable, userId: string): Promise<User> {
-  return serializeUser(getSingleRow(await database.select().from(users).where(eq(users.id, userId))));
+  return serializeUser(getSingleRow(await getUserQuery(database).execute({ userId })));
 }
 
+/** Returns undefined also for a deleted user. */
 export async function findUserById(database: Queryable, userId: string): Promise<UserRow | undefined> {
-  const [user] = await database.select().from(users).where(eq(users.id, userId));
-  return user;
+  const [user] = await getUserQuery(database).execute({ userId });
+  return user?.deletedAt ? undefined : user;
 }
 
 export async function findUserByEmailAddress(database: Queryable, emailAddress: string): Promise<UserRow | undefined> {
@@ -45,6 +55,14 @@ export async function updateUserRow(database: Queryable, userId: string, update:
 export async function lockUserRow(transaction: Transaction, userId: string): Promise<UserRow | undefined> {
   const [user] = await transaction.select().from(users).where(eq(users.id, userId)).for('update');
   return user;
+}
+
+export async function markUserDeleted(transaction: Transaction, userId: string, now: Date): Promise<void> {
+  await transaction.update(users).set({ authId: userId, phone: null, deletedAt: now }).where(eq(users.id, userId));
+}
+
+export function listDeletedUsers(database: Queryable): Promise<Pick<UserRow, 'id'>[]> {
+  return database.select({ id: users.id }).from(users).where(isNotNull(users.deletedAt));
 }
 
 export async function deleteUserRow(database: Queryable, userId: string): Promise<void> {

@@ -5,11 +5,23 @@ import type { Transaction } from '../../database/database';
 import { alerts, HAS_READER, IS_SOS } from '../alerts/alerts.tables';
 import { calls } from '../calls/calls.tables';
 import { messages } from '../chat/chat.tables';
+import { devices } from '../devices/devices.tables';
 import { mediaFiles } from '../media/media.tables';
 import { pushDeliveries } from '../notifications/notifications.tables';
+import { photos } from '../photos/photos.tables';
 import { rewardEntries } from '../rewards/rewards.tables';
 
 const PUSH_TYPES_WITH_MEMBER_NAME: PushData['type'][] = ['chat', 'member_joined', 'sos_resolved'];
+
+/** The families with a message from the user, or a photo that the user requested. Each reward also has a message. */
+export function listFamiliesWithUserContent(transaction: Transaction, userId: string): Promise<{ familyId: string }[]> {
+  const deviceIds = transaction
+    .select({ id: messages.deviceId })
+    .from(messages)
+    .where(eq(messages.senderUserId, userId))
+    .union(transaction.select({ id: photos.deviceId }).from(photos).where(eq(photos.requestedBy, userId)));
+  return transaction.selectDistinct({ familyId: devices.familyId }).from(devices).where(inArray(devices.id, deviceIds));
+}
 
 /** Detaches the voice clips, so that retention deletes them. The thread keeps its lines for points and calls. */
 export async function deleteUserMessages(transaction: Transaction, userId: string): Promise<void> {

@@ -12,7 +12,7 @@ export function replaceMapData(
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
-    await lockKey(transaction, 'map-import');
+    lockKey(transaction, 'map-import');
     await deleteMapData(transaction);
     for (let offset = 0; offset < features.length; offset += FEATURES_PER_INSERT) {
       const batch = features

@@ -56,6 +56,10 @@ export async function deleteSession(database: Queryable, { userId, sessionId }: 
   return rowCount === 1;
 }
 
+export function deleteUserSessions(database: Queryable, userId: string): Promise<Pick<SessionRow, 'id'>[]> {
+  return database.delete(sessions).where(eq(sessions.userId, userId)).returning({ id: sessions.id });
+}
+
 export async function deleteSessionsUnusedSince(database: Queryable, cutoff: Date): Promise<void> {
   await database.delete(sessions).where(lte(sessions.lastUsedAt, cutoff));
 }

@@ -72,7 +72,7 @@ function createChallenge(
   now: Date,
 ): Promise<Challenge & { code: string | null }> {
   return runTransaction(database, async (transaction) => {
-    await lockKey(transaction, `sign-in:${accountKey}`);
+    lockKey(transaction, `sign-in:${accountKey}`);
     const issued = await findOperatorChallenge(transaction, accountKey);
     if (issued && isChallengeOpen(issued, now) && issued.failureCount < MAX_ATTEMPTS_PER_CODE)
       return { challengeId: issued.id, code: null };
@@ -90,7 +90,7 @@ export function issueOperatorCode(
   now: Date,
 ): Promise<string> {
   return runTransaction(database, async (transaction) => {
-    await lockKey(transaction, `sign-in:${accountKey}`);
+    lockKey(transaction, `sign-in:${accountKey}`);
     await deleteAccountChallenges(transaction, accountKey);
     const { code } = await storeNewChallenge(transaction, secretKey, { accountKey, isIssuedByOperator: true }, now);
     return code;
@@ -153,7 +153,7 @@ export async function redeemSignInCode<Result>(
   const redemption = await runTransaction(database, async (transaction) => {
     const { accountKey } = await getOpenChallenge(transaction, challengeId, now);
     // Concurrent attempts wait for this lock, and then read the `failureCount` and `isUsed` that the others left.
-    await lockKey(transaction, `sign-in:${accountKey}`);
+    lockKey(transaction, `sign-in:${accountKey}`);
     const challenge = await getOpenChallenge(transaction, challengeId, now);
     await requireAccountUnlocked(transaction, accountKey, now);
     requireRemainingAttempt(challenge);

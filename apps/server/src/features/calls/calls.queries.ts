@@ -73,6 +73,10 @@ export function lockExpiredCalls(database: Queryable, now: Date): Promise<Pick<C
     .for('no key update', { of: [devices, calls], skipLocked: true });
 }
 
+export async function deleteOpenCall(database: Queryable, deviceId: string): Promise<void> {
+  await database.delete(calls).where(and(eq(calls.deviceId, deviceId), isOpen));
+}
+
 export async function deleteCallsEndedBefore(database: Queryable, cutoff: Date): Promise<void> {
   await database.delete(calls).where(lte(calls.endedAt, cutoff));
 }

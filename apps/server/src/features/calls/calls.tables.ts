@@ -15,7 +15,7 @@ import {
 import { timestamptz } from '../../database/columns';
 import { users } from '../account/account.tables';
 import { sessions } from '../auth/auth.tables';
-import { devices } from '../devices/devices.tables';
+import { deviceHistories } from '../devices/devices.tables';
 
 export const calls = pgTable(
   'calls',
@@ -28,7 +28,7 @@ export const calls = pgTable(
     state: text().$type<CallState>().notNull().default('ringing'),
     deviceId: uuid()
       .notNull()
-      .references(() => devices.id, { onDelete: 'cascade' }),
+      .references(() => deviceHistories.id, { onDelete: 'cascade' }),
     /** The member who has placed or answered the call. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** The only session that may send and receive the call's frames. */

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { bigint, bigserial, index, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
 import { users } from '../account/account.tables';
-import { devices } from '../devices/devices.tables';
+import { deviceHistories, devices } from '../devices/devices.tables';
 
 /** A query has to repeat this condition with literal values for PostgreSQL to use the partial index. */
 export const IS_AWAITING_DELIVERY = sql`status = 'sent' AND sender_type = 'user' AND kind IN ('text', 'voice')`;
@@ -13,7 +13,7 @@ export const messages = pgTable(
   {
     deviceId: uuid()
       .notNull()
-      .references(() => devices.id, { onDelete: 'cascade' }),
+      .references(() => deviceHistories.id, { onDelete: 'cascade' }),
     /** The sender chooses it. It is unique only per device, so a conflict reveals nothing about another thread. */
     id: uuid().notNull(),
     /** Every insert holds the device lock, so within a thread this is also the order of commits. */

@@ -1,5 +1,6 @@
 import { OPEN_COMMAND_STATES, type CommandState } from '@family-safety/contract/commands';
 import { and, desc, eq, getTableColumns, gt, inArray, isNull, lte, or, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { devices } from '../devices/devices.tables';
@@ -22,15 +23,20 @@ export async function insertCommand(
   return insertedCommand;
 }
 
+const getCommandQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(commands)
+    .where(eq(commands.id, sql.placeholder('commandId')))
+    .prepare('find_command'),
+);
+
 export async function findCommand(
   database: Queryable,
   { deviceId, commandId }: CommandKey,
 ): Promise<CommandRow | undefined> {
-  const [command] = await database
-    .select()
-    .from(commands)
-    .where(and(eq(commands.id, commandId), eq(commands.deviceId, deviceId)));
-  return command;
+  const [command] = await getCommandQuery(database).execute({ commandId });
+  return command?.deviceId === deviceId ? command : undefined;
 }
 
 export function listNewestCommands(database: Queryable, deviceId: string, maxCount: number): Promise<CommandRow[]> {

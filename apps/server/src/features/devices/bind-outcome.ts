@@ -31,7 +31,7 @@ export function isBindRequestOverdue({ bindExpiresAt }: DeviceRow, now: Date): b
 
 /** Takes every lock that `completeBindRequest` needs. Returns the current row, or undefined if it is not pending. */
 export async function lockBindRequest(transaction: Transaction, request: DeviceRow): Promise<DeviceRow | undefined> {
-  await lockImei(transaction, request.imei);
+  lockImei(transaction, request.imei);
   // `eraseDevice` also locks a device before its replacement request, so the two cannot deadlock.
   if (request.replacesDeviceId) await lockDeviceRow(transaction, request.replacesDeviceId);
   return lockPendingRequest(transaction, request.id);

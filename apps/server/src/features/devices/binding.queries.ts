@@ -8,8 +8,8 @@ import { deriveShortId } from './watch-identity';
 const isActive = inArray(devices.bindState, ['pending', 'bound']);
 
 /** Serializes the creation and completion of bind requests for `imei`, and for every IMEI with the same short id. */
-export function lockImei(transaction: Transaction, imei: string): Promise<void> {
-  return lockKey(transaction, `imei:${deriveShortId(imei)}`);
+export function lockImei(transaction: Transaction, imei: string): void {
+  lockKey(transaction, `imei:${deriveShortId(imei)}`);
 }
 
 /** Locks and returns the device that is bound to `imei`, or else the pending request for it. */

@@ -90,7 +90,7 @@ export function requestBinding(database: Database, userId: string, input: Device
     const { familyId } = await requireFamilyPermission(transaction, userId, 'manage_devices');
     requirePastBirthDate(input.birthDate, input.timeZone, now);
     await lockFamilyRow(transaction, familyId);
-    await lockImei(transaction, input.imei);
+    lockImei(transaction, input.imei);
 
     const activeDevices = (await listFamilyDeviceRows(transaction, familyId)).filter(
       (device) => device.bindState !== 'failed' && !device.replacesDeviceId && !isBindRequestOverdue(device, now),
@@ -113,7 +113,7 @@ export function requestReplacement(
   return runTransaction(database, async (transaction) => {
     const { familyId } = await requireDevicePermission(transaction, request, 'manage_devices');
     await lockFamilyRow(transaction, familyId);
-    await lockImei(transaction, input.imei);
+    lockImei(transaction, input.imei);
     const { id, bindState, childName, birthDate, timeZone, colorIndex } = await lockDeviceRow(
       transaction,
       request.deviceId,

@@ -3,6 +3,7 @@ import type { ServerContext } from '../../server-context';
 import { deleteOldBindCodeFailures } from './bind-code-failures';
 import { registerBindingRoutes } from './binding.routes';
 import { deleteFailedBindRequests, expireBindRequests } from './binding.service';
+import { deleteOrphanedHistories } from './device-histories.queries';
 import { registerDeviceRoutes } from './devices.routes';
 import { loadDevices } from './devices.service';
 import { deleteExpiredClaims } from './presence.queries';
@@ -40,6 +41,7 @@ export function registerDevices(context: ServerContext): void {
   scheduler.addTask('expireBindRequests', (now) => expireBindRequests(database, now));
   scheduler.addTask('expirePresence', (now) => expirePresence(database, now));
   retention.addTask('deleteFailedBindRequests', (now) => deleteFailedBindRequests(database, now));
+  retention.addTask('deleteOrphanedHistories', () => deleteOrphanedHistories(database));
   retention.addTask('deleteOldBindCodeFailures', (now) => deleteOldBindCodeFailures(database, now));
   retention.addTask('deleteExpiredClaims', (now) => deleteExpiredClaims(database, now));
 }

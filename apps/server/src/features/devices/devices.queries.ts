@@ -1,12 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { AppError } from '../../app-error';
 import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
-import { devices, type DeviceRow } from './devices.tables';
+import { deviceHistories, devices, type DeviceRow } from './devices.tables';
 
-export async function insertDevice(database: Queryable, device: typeof devices.$inferInsert): Promise<DeviceRow> {
-  return getSingleRow(await database.insert(devices).values(device).returning());
+export async function insertDevice(
+  transaction: Transaction,
+  device: Omit<typeof devices.$inferInsert, 'id'>,
+): Promise<DeviceRow> {
+  const row = { ...device, id: randomUUID() };
+  await transaction.insert(deviceHistories).values({ id: row.id });
+  return getSingleRow(await transaction.insert(devices).values(row).returning());
 }
 
 const getLockQuery = cachePreparedQuery((database) =>

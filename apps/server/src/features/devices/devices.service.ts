@@ -10,6 +10,7 @@ import { publishEvents, publishFamilyEvent } from '../../realtime/events';
 import { deleteJobsReferencing } from '../../scheduler/job-queue';
 import type { FindAddress } from '../addresses/address';
 import { rescheduleDeadlines } from '../arrivals/reschedule-deadlines';
+import { deleteOpenCall } from '../calls/calls.queries';
 import { scheduleErasure } from '../watch-settings/pending-erasures';
 import { hasSettingsChange } from '../watch-settings/settings-document';
 import { incrementSettingsVersion } from '../watch-settings/settings-sync.service';
@@ -74,15 +75,16 @@ export function updateDevice(
   });
 }
 
-/** Deletes the device with all of its records, and tells its family and its watch. */
+/** Deletes the device, and tells its family and its watch. Retention deletes its history. */
 export async function eraseDevice(
   transaction: Transaction,
   { id, familyId, imei, protocol, bindState }: DeviceRow,
   now: Date,
 ): Promise<void> {
   for (const request of await listReplacementRequests(transaction, id)) await eraseDevice(transaction, request, now);
+  await deleteOpenCall(transaction, id);
   await deleteDeviceRow(transaction, id);
-  await deleteJobsReferencing(transaction, id);
+  deleteJobsReferencing(transaction, id);
   publishFamilyEvent(transaction, familyId, { type: 'device_removed', deviceId: id });
   // A failed request sends nothing to the watch, which may have been bound to another family since.
   if (bindState === 'bound') {

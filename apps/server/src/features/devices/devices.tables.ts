@@ -18,13 +18,22 @@ import { users } from '../account/account.tables';
 import { families } from '../family/family.tables';
 
 /**
+ * The parent row of a device's numerous records, with the device's id. It outlasts a deleted device until the next
+ * retention run, because deleting those records under the device's lock would stall a location writer. Every request
+ * finds records through their device, so they are unreachable from the device's deletion on.
+ */
+export const deviceHistories = pgTable('device_histories', { id: uuid().primaryKey() });
+
+/**
  * Every location report updates its device row. The columns that it changes are in no index, and a migration sets
  * `fillfactor` to 50, so that PostgreSQL can apply each of these updates within the row's page.
  */
 export const devices = pgTable(
   'devices',
   {
-    id: uuid().primaryKey().defaultRandom(),
+    id: uuid()
+      .primaryKey()
+      .references(() => deviceHistories.id),
     familyId: uuid()
       .notNull()
       .references(() => families.id, { onDelete: 'cascade' }),

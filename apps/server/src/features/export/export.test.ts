@@ -10,6 +10,7 @@ import { addFamilyMember, bindWatch, createFamilyWithWatch, type FamilyWithWatch
 import { test } from '../../../test/server-test';
 import type { TestServer } from '../../../test/test-server';
 import type { TestUser } from '../../../test/test-user';
+import { runTransaction } from '../../database/database';
 import { locationPoints } from '../locations/locations.tables';
 import { attachMediaFile } from '../media/media.queries';
 import { storeMedia } from '../media/media.service';
@@ -46,7 +47,7 @@ async function downloadArchive(user: TestUser) {
 
 async function addMediaFile(server: TestServer, { deviceId }: FamilyWithWatch, bytes: Buffer<ArrayBuffer>) {
   const { id } = await storeMedia(server, { contentType: 'image/jpeg', bytes }, server.clock.now());
-  await attachMediaFile(server.database, id, deviceId);
+  await runTransaction(server.database, (transaction) => attachMediaFile(transaction, id, deviceId));
   return id;
 }
 

@@ -56,7 +56,7 @@ async function eraseFamily(transaction: Transaction, jobs: JobQueue, owner: Fami
   for (const { userId } of members) await revokeMembership(transaction, jobs, userId, now);
   for (const device of devices) await eraseDevice(transaction, device, now);
   await deleteFamilyRow(transaction, owner.familyId);
-  await deleteJobsReferencing(transaction, owner.familyId);
+  deleteJobsReferencing(transaction, owner.familyId);
 
   const otherMembers = members.filter(({ userId }) => userId !== owner.userId);
   await jobs.enqueue(

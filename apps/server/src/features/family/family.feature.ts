@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../server-context';
 import { registerFamilyRoutes } from './family.routes';
 import { deleteOldInviteFailures } from './invites.service';
-import { MEMBER_JOINED_MAIL_JOB, sendMemberJoinedMail } from './member-joined-mail';
+import { createMemberJoinedHandler, MEMBER_JOINED_MAIL_JOB } from './member-joined-mail';
 import { registerMemberRoutes } from './members.routes';
 import { MEMBERSHIP_MAIL_JOB, sendMembershipMail } from './membership-mail';
 
@@ -9,6 +9,6 @@ export async function registerFamily({ httpServer, database, jobs, mailer, reten
   registerFamilyRoutes(httpServer, database, jobs);
   registerMemberRoutes(httpServer, database, jobs);
   retention.addTask('deleteOldInviteFailures', (now) => deleteOldInviteFailures(database, now));
-  await jobs.addWorker(MEMBER_JOINED_MAIL_JOB, (data) => sendMemberJoinedMail(database, mailer, data));
+  await jobs.addWorker(MEMBER_JOINED_MAIL_JOB, createMemberJoinedHandler(database, mailer));
   await jobs.addWorker(MEMBERSHIP_MAIL_JOB, (data) => sendMembershipMail(database, mailer, data));
 }

@@ -1,7 +1,8 @@
 import type { Member, MemberDetails } from '@family-safety/contract/family';
 import type { Role } from '@family-safety/contract/permissions';
-import { and, count, eq, max } from 'drizzle-orm';
+import { and, count, eq, inArray, max, sql } from 'drizzle-orm';
 import { AppError } from '../../app-error';
+import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable, Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { users } from '../account/account.tables';
@@ -22,8 +23,16 @@ export async function insertFamily(database: Queryable, family: typeof families.
   return getSingleRow(await database.insert(families).values(family).returning());
 }
 
+const getFamilyQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(families)
+    .where(eq(families.id, sql.placeholder('familyId')))
+    .prepare('find_family'),
+);
+
 export async function getFamilyRow(database: Queryable, familyId: string): Promise<FamilyRow> {
-  return getSingleRow(await database.select().from(families).where(eq(families.id, familyId)));
+  return getSingleRow(await getFamilyQuery(database).execute({ familyId }));
 }
 
 export async function updateFamilyRow(
@@ -65,14 +74,42 @@ export async function deleteMembership(database: Queryable, userId: string): Pro
   await database.delete(memberships).where(eq(memberships.userId, userId));
 }
 
-export async function listMembers(database: Queryable, familyId: string): Promise<Member[]> {
-  const rows = await database
+const getMemberListQuery = cachePreparedQuery((database) =>
+  database
     .select(MEMBER_COLUMNS)
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(eq(memberships.familyId, familyId))
-    .orderBy(...MEMBER_ORDER);
+    .where(eq(memberships.familyId, sql.placeholder('familyId')))
+    .orderBy(...MEMBER_ORDER)
+    .prepare('list_members'),
+);
+
+export async function listMembers(database: Queryable, familyId: string): Promise<Member[]> {
+  const rows = await getMemberListQuery(database).execute({ familyId });
   return rows.map((row) => ({ ...row, joinedAt: row.joinedAt.toISOString() }));
+}
+
+export interface MailRecipient {
+  familyId: string;
+  familyName: string;
+  userId: string;
+  displayName: string;
+  emailAddress: string;
+}
+
+export function listMailRecipients(database: Queryable, familyIds: string[]): Promise<MailRecipient[]> {
+  return database
+    .select({
+      familyId: families.id,
+      familyName: families.name,
+      userId: users.id,
+      displayName: users.displayName,
+      emailAddress: users.authId,
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .innerJoin(families, eq(families.id, memberships.familyId))
+    .where(inArray(memberships.familyId, familyIds));
 }
 
 export async function listMemberDetails(database: Queryable, familyId: string): Promise<MemberDetails[]> {

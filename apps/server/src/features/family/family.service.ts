@@ -6,7 +6,7 @@ import { lockFamilyWithPermission, requireFamilyPermission } from '../../authori
 import { runTransaction, type Database, type Queryable, type Transaction } from '../../database/database';
 import { publishEvents, publishFamilyEvent } from '../../realtime/events';
 import type { JobQueue } from '../../scheduler/job-queue';
-import { getUser } from '../account/account.queries';
+import { findUserById, getUser } from '../account/account.queries';
 import { enqueuePushes } from '../notifications/enqueue-push';
 import { getFamilyRow, insertFamily, insertMembership, listMembers, updateFamilyRow } from './family.queries';
 import type { FamilyRow, MembershipRow } from './family.tables';
@@ -23,7 +23,10 @@ export async function getFamily(database: Queryable, userId: string): Promise<Fa
 }
 
 async function requireNoMembership(transaction: Transaction, userId: string): Promise<void> {
-  await lockFamilyAccess(transaction, userId);
+  lockFamilyAccess(transaction, userId);
+  // The account can have been deleted while this request waited for the lock.
+  if (!(await findUserById(transaction, userId)))
+    throw new AppError('unauthenticated', `Account deleted: userId=${userId}`);
   if (await findMembership(transaction, userId))
     throw new AppError('already_in_family', `User already has a family: userId=${userId}`);
 }

@@ -44,7 +44,7 @@ export interface InviteAttempt extends InviteRequester {
 /** Locks and returns the inviting family. For an unknown or expired `inviteCode`, records a failure and returns null. */
 export async function resolveInviteCode(transaction: Transaction, attempt: InviteAttempt): Promise<FamilyRow | null> {
   const { inviteCode, clientAddress, now } = attempt;
-  await lockKey(transaction, `invite:${clientAddress}`);
+  lockKey(transaction, `invite:${clientAddress}`);
   const { userFailureCount, addressFailureCount } = await countInviteFailuresSince(
     transaction,
     attempt,

@@ -1,13 +1,13 @@
 import { date, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
-import { devices } from '../devices/devices.tables';
+import { deviceHistories, devices } from '../devices/devices.tables';
 
 export const healthDays = pgTable(
   'health_days',
   {
     deviceId: uuid()
       .notNull()
-      .references(() => devices.id, { onDelete: 'cascade' }),
+      .references(() => deviceHistories.id, { onDelete: 'cascade' }),
     date: date().notNull(),
     steps: integer(),
     exerciseMin: smallint(),

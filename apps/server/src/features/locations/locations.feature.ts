@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../server-context';
 import { createLocationPipeline } from './location-pipeline';
-import { deleteOrphanedPoints, deletePointsBefore } from './locations.queries';
+import { deletePointsBefore } from './locations.queries';
 import { registerLocationRoutes } from './locations.routes';
 import { parseLocationReport } from './parse-location-report';
 import { calculateRetentionCutoff } from './retention-cutoff';
@@ -29,5 +29,4 @@ export function registerLocations({
     },
   );
   retention.addTask('deleteOldPoints', (now) => deletePointsBefore(database, calculateRetentionCutoff(now)));
-  retention.addTask('deleteOrphanedPoints', () => deleteOrphanedPoints(database));
 }

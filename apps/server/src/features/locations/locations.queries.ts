@@ -31,18 +31,6 @@ export async function deletePointsBefore(database: Database, cutoff: Date): Prom
   }
 }
 
-/** Deletes the points whose device no longer exists. No request can read them, because no device id is reused. */
-export async function deleteOrphanedPoints(database: Database): Promise<void> {
-  const { rows: deletedDevices } = await database.$client.query<{ id: string }>(`
-    -- Reads one index entry per device, where SELECT DISTINCT would read every point.
-    WITH RECURSIVE point_devices(id) AS (
-      (SELECT device_id FROM location_points ORDER BY device_id LIMIT 1)
-      UNION ALL
-      SELECT (SELECT device_id FROM location_points WHERE device_id > previous.id ORDER BY device_id LIMIT 1)
-      FROM point_devices AS previous
-      WHERE previous.id IS NOT NULL
-    )
-    SELECT id FROM point_devices WHERE id IS NOT NULL
-    EXCEPT SELECT id FROM devices`);
-  for (const { id } of deletedDevices) await database.delete(locationPoints).where(eq(locationPoints.deviceId, id));
+export async function deleteDevicePoints(database: Queryable, deviceId: string): Promise<void> {
+  await database.delete(locationPoints).where(eq(locationPoints.deviceId, deviceId));
 }

@@ -5,10 +5,7 @@ import { timestamptz } from '../../database/columns';
 export const locationPoints = pgTable(
   'location_points',
   {
-    /**
-     * Not a foreign key: a cascading delete would hold the device's lock for as long as it takes to read every point,
-     * and a location writer would wait for that lock. Retention deletes the points of a deleted device.
-     */
+    /** Not a foreign key, which would cost a lookup for each point. Retention deletes the points of a deleted device. */
     deviceId: uuid().notNull(),
     recordedAt: timestamptz().notNull(),
     lat: doublePrecision().notNull(),

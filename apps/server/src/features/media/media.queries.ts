@@ -1,5 +1,6 @@
-import { and, eq, isNull, lte, sum } from 'drizzle-orm';
-import type { Queryable } from '../../database/database';
+import { and, eq, isNull, lte, sql, sum } from 'drizzle-orm';
+import { cachePreparedQuery } from '../../database/cache-prepared-query';
+import { sendStatement, type Queryable, type Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { devices } from '../devices/devices.tables';
 import { mediaFiles, type MediaFileRow } from './media.tables';
@@ -16,26 +17,44 @@ export async function findMediaFile(database: Queryable, mediaId: string): Promi
   return mediaFile;
 }
 
+const getDetachedFileQuery = cachePreparedQuery((database) =>
+  database
+    .select({ id: mediaFiles.id })
+    .from(mediaFiles)
+    .where(and(eq(mediaFiles.id, sql.placeholder('mediaId')), isNull(mediaFiles.deviceId)))
+    .for('share')
+    .prepare('find_detached_media_file'),
+);
+
 /** The row lock waits for a transaction that is still attaching the file. */
 export async function isMediaFileDetached(database: Queryable, mediaId: string): Promise<boolean> {
-  const [mediaFile] = await database.select().from(mediaFiles).where(eq(mediaFiles.id, mediaId)).for('share');
-  return mediaFile?.deviceId === null;
+  const [mediaFile] = await getDetachedFileQuery(database).execute({ mediaId });
+  return mediaFile !== undefined;
 }
 
-export async function attachMediaFile(database: Queryable, mediaId: string, deviceId: string): Promise<void> {
-  await database.update(mediaFiles).set({ deviceId }).where(eq(mediaFiles.id, mediaId));
+export function attachMediaFile(transaction: Transaction, mediaId: string, deviceId: string): void {
+  sendStatement(transaction, {
+    name: 'attach_media_file',
+    text: 'UPDATE media_files SET device_id = $2 WHERE id = $1',
+    values: [mediaId, deviceId],
+  });
 }
 
 export async function detachMediaFile(database: Queryable, mediaId: string): Promise<void> {
   await database.update(mediaFiles).set({ deviceId: null }).where(eq(mediaFiles.id, mediaId));
 }
 
-export async function sumFamilyMediaBytes(database: Queryable, familyId: string): Promise<number> {
-  const rows = await database
+const getMediaBytesQuery = cachePreparedQuery((database) =>
+  database
     .select({ byteCount: sum(mediaFiles.byteCount) })
     .from(mediaFiles)
     .innerJoin(devices, eq(devices.id, mediaFiles.deviceId))
-    .where(eq(devices.familyId, familyId));
+    .where(eq(devices.familyId, sql.placeholder('familyId')))
+    .prepare('sum_family_media_bytes'),
+);
+
+export async function sumFamilyMediaBytes(database: Queryable, familyId: string): Promise<number> {
+  const rows = await getMediaBytesQuery(database).execute({ familyId });
   return Number(getSingleRow(rows).byteCount ?? 0);
 }
 

@@ -40,7 +40,7 @@ export async function attachMedia(
   mediaFile: MediaFileRow,
   { deviceId, familyId }: { deviceId: string; familyId: string },
 ): Promise<void> {
-  await lockKey(transaction, `media:${familyId}`);
+  lockKey(transaction, `media:${familyId}`);
   const usedByteCount = await sumFamilyMediaBytes(transaction, familyId);
   if (usedByteCount + mediaFile.byteCount > MAX_MEDIA_BYTES_PER_FAMILY) {
     throw new AppError(
@@ -48,7 +48,7 @@ export async function attachMedia(
       `Media quota reached: usedByteCount=${usedByteCount}, byteCount=${mediaFile.byteCount}`,
     );
   }
-  await attachMediaFile(transaction, mediaFile.id, deviceId);
+  attachMediaFile(transaction, mediaFile.id, deviceId);
 }
 
 export async function getMemberMedia(database: Database, userId: string, mediaId: string): Promise<MediaFileRow> {

@@ -1,6 +1,6 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
-import { devices } from '../devices/devices.tables';
+import { deviceHistories } from '../devices/devices.tables';
 
 export const mediaFiles = pgTable(
   'media_files',
@@ -8,7 +8,7 @@ export const mediaFiles = pgTable(
     /** Also the file's key in the file storage. */
     id: uuid().primaryKey().defaultRandom(),
     /** Null marks a detached file: nobody can download it, and retention deletes it. */
-    deviceId: uuid().references(() => devices.id, { onDelete: 'set null' }),
+    deviceId: uuid().references(() => deviceHistories.id, { onDelete: 'set null' }),
     contentType: text().notNull(),
     byteCount: integer().notNull(),
     createdAt: timestamptz().notNull(),

@@ -7,7 +7,7 @@ import { deleteSessionToken, deleteToken, upsertSessionToken } from './push-toke
 /** Removes the token from any other session, such as that of the phone's previous user. */
 export function setPushToken(database: Database, row: PushTokenRow): Promise<void> {
   return runTransaction(database, async (transaction) => {
-    await lockKey(transaction, `push-token:${row.token}`);
+    lockKey(transaction, `push-token:${row.token}`);
     await deleteToken(transaction, row.token);
     await upsertSessionToken(transaction, row);
   });

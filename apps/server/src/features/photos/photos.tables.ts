@@ -1,7 +1,7 @@
 import { bigserial, index, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
 import { users } from '../account/account.tables';
-import { devices } from '../devices/devices.tables';
+import { deviceHistories } from '../devices/devices.tables';
 import { mediaFiles } from '../media/media.tables';
 
 /** A photo does not refer to its command, which retention deletes. */
@@ -11,7 +11,7 @@ export const photos = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     deviceId: uuid()
       .notNull()
-      .references(() => devices.id, { onDelete: 'cascade' }),
+      .references(() => deviceHistories.id, { onDelete: 'cascade' }),
     /** The order of upload. */
     sequence: bigserial({ mode: 'number' }),
     mediaId: uuid()

@@ -2,7 +2,7 @@ import type { RewardGoal } from '@family-safety/contract/rewards';
 import { bigserial, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
 import { users } from '../account/account.tables';
-import { devices } from '../devices/devices.tables';
+import { deviceHistories, devices } from '../devices/devices.tables';
 
 /** The `points` of a device's entries add up to its `pointsBalance`. */
 export const rewardEntries = pgTable(
@@ -12,7 +12,7 @@ export const rewardEntries = pgTable(
     id: uuid().notNull(),
     deviceId: uuid()
       .notNull()
-      .references(() => devices.id, { onDelete: 'cascade' }),
+      .references(() => deviceHistories.id, { onDelete: 'cascade' }),
     fromUserId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Negative for a redemption. */
     points: integer().notNull(),
