@@ -27,7 +27,11 @@ export type AppRequest = v.InferOutput<typeof AppRequestSchema>;
 export const AppEventSchema = v.variant('type', [
   v.object({ type: v.literal('authenticated') }),
   v.object({ type: v.literal('pong') }),
-  v.object({ type: v.literal('family_updated') }),
+  v.object({
+    type: v.literal('family_updated'),
+    /** Present if a deleted account's messages and notes have been erased. */
+    hasErasedContent: v.optional(v.literal(true)),
+  }),
   v.object({ type: v.literal('member_joined'), userId: IdSchema, displayName: v.string() }),
   v.object({ type: v.literal('device_updated'), device: DeviceSchema }),
   v.object({ type: v.literal('device_removed'), deviceId: IdSchema }),

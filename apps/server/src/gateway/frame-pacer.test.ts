@@ -46,7 +46,7 @@ test('a backlog reaches its decoders unchanged and in order', async () => {
       const pacer = new FramePacer();
       const decodedFrames = scheduleUplinks(pacer, texts);
 
-      await new Promise((decodeFrame) => pacer.scheduleUplink({ decodeFrame }, 'last'));
+      await new Promise((resolve) => pacer.scheduleUplink({ decodeFrame: resolve }, 'last'));
 
       expect(decodedFrames).toEqual([...texts.entries()]);
     }),

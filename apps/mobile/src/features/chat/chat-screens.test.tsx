@@ -34,6 +34,13 @@ function renderChat(items: Message[], { responses, services }: RenderAppOptions 
   });
 }
 
+/** A full page, which the message with `sequence` 1 precedes. */
+function buildNewestPage() {
+  return Array.from({ length: MESSAGE_PAGE_SIZE }, (_, index) =>
+    buildMessage({ sequence: MESSAGE_PAGE_SIZE + 1 - index }),
+  );
+}
+
 async function holdRecordButton({ slideDistance }: { slideDistance: number }) {
   const button = screen.getByRole('button', { name: 'Record a voice message' });
   fireEvent(button, 'pressIn', { nativeEvent: { pageX: 350 } });
@@ -113,9 +120,7 @@ describe('the thread', () => {
   });
 
   test("a deleted account's message leaves the offline cache of a thread that is not open", async () => {
-    const newestMessages = Array.from({ length: MESSAGE_PAGE_SIZE }, (_, index) =>
-      buildMessage({ sequence: MESSAGE_PAGE_SIZE + 1 - index }),
-    );
+    const newestMessages = buildNewestPage();
     const { server, restartApp } = await renderChat([...newestMessages, buildOwnMessage({ senderId: OTHER_USER_ID })]);
     await advanceTime(SAVE_DELAY_MS);
     server.setResponse(PAGE_ROUTE, { items: newestMessages, nextCursor: '2' });
@@ -125,6 +130,16 @@ describe('the thread', () => {
     await advanceTime(SAVE_DELAY_MS);
     server.isReachable = false;
     await restartApp({ url: '/chat' });
+
+    expect(screen.getByLabelText('Conversation').props.data).toHaveLength(MESSAGE_PAGE_SIZE);
+  });
+
+  test('an erased message before the newest page leaves an open thread', async () => {
+    const newestMessages = buildNewestPage();
+    const { server } = await renderChat([...newestMessages, buildOwnMessage({ senderId: OTHER_USER_ID })]);
+    server.setResponse(PAGE_ROUTE, { items: newestMessages, nextCursor: '2' });
+
+    await server.emitEvent({ type: 'family_updated', hasErasedContent: true });
 
     expect(screen.getByLabelText('Conversation').props.data).toHaveLength(MESSAGE_PAGE_SIZE);
   });

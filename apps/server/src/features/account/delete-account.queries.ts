@@ -13,12 +13,18 @@ import { rewardEntries } from '../rewards/rewards.tables';
 
 const PUSH_TYPES_WITH_MEMBER_NAME: PushData['type'][] = ['chat', 'member_joined', 'sos_resolved'];
 
-/** The families with a message from the user, or a photo that the user requested. Each reward also has a message. */
+/** The families with a message or reward entry from the user, or a photo that the user requested. */
 export function listFamiliesWithUserContent(transaction: Transaction, userId: string): Promise<{ familyId: string }[]> {
   const deviceIds = transaction
     .select({ id: messages.deviceId })
     .from(messages)
     .where(eq(messages.senderUserId, userId))
+    .union(
+      transaction
+        .select({ id: rewardEntries.deviceId })
+        .from(rewardEntries)
+        .where(eq(rewardEntries.fromUserId, userId)),
+    )
     .union(transaction.select({ id: photos.deviceId }).from(photos).where(eq(photos.requestedBy, userId)));
   return transaction.selectDistinct({ familyId: devices.familyId }).from(devices).where(inArray(devices.id, deviceIds));
 }

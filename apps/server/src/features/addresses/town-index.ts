@@ -22,8 +22,8 @@ function formatAddress(townName: string, regionName: string | null): string {
 /** Keeps `texts` in one string, so that the garbage collector marks one object instead of one per text. */
 function createTextTable(texts: string[]): (index: number) => string {
   const joinedText = texts.join('');
-  let offset = 0;
-  const endOffsets = Uint32Array.from(texts, (text) => (offset += text.length));
+  const endOffsets = new Uint32Array(texts.length);
+  for (const [index, text] of texts.entries()) endOffsets[index] = (endOffsets[index - 1] ?? 0) + text.length;
   return (index) => joinedText.slice(endOffsets[index - 1] ?? 0, endOffsets[index]);
 }
 

@@ -3,7 +3,7 @@ import type { ServerContext } from '../../server-context';
 import { deleteOldBindCodeFailures } from './bind-code-failures';
 import { registerBindingRoutes } from './binding.routes';
 import { deleteFailedBindRequests, expireBindRequests } from './binding.service';
-import { deleteOrphanedHistories } from './device-histories.queries';
+import { deleteOrphanedHistories } from './device-histories.service';
 import { registerDeviceRoutes } from './devices.routes';
 import { loadDevices } from './devices.service';
 import { deleteExpiredClaims } from './presence.queries';
@@ -34,14 +34,14 @@ function forwardDeviceChanges({
 }
 
 export function registerDevices(context: ServerContext): void {
-  const { httpServer, database, fileStorage, findAddress, scheduler, retention, config } = context;
+  const { httpServer, database, fileStorage, findAddress, scheduler, retention, config, logger } = context;
   registerBindingRoutes(httpServer, { database, findAddress }, listWatchGateways(config));
   registerDeviceRoutes(httpServer, { database, fileStorage, findAddress });
   forwardDeviceChanges(context);
   scheduler.addTask('expireBindRequests', (now) => expireBindRequests(database, now));
   scheduler.addTask('expirePresence', (now) => expirePresence(database, now));
   retention.addTask('deleteFailedBindRequests', (now) => deleteFailedBindRequests(database, now));
-  retention.addTask('deleteOrphanedHistories', () => deleteOrphanedHistories(database));
+  retention.addTask('deleteOrphanedHistories', () => deleteOrphanedHistories(database, logger));
   retention.addTask('deleteOldBindCodeFailures', (now) => deleteOldBindCodeFailures(database, now));
   retention.addTask('deleteExpiredClaims', (now) => deleteExpiredClaims(database, now));
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { eq, sql } from 'drizzle-orm';
+import { eq, isNull, sql } from 'drizzle-orm';
 import { AppError } from '../../app-error';
 import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable, Transaction } from '../../database/database';
@@ -50,4 +50,16 @@ export async function updateDeviceRow(
 
 export async function deleteDeviceRow(database: Queryable, deviceId: string): Promise<void> {
   await database.delete(devices).where(eq(devices.id, deviceId));
+}
+
+export function listOrphanedHistories(database: Queryable): Promise<{ id: string }[]> {
+  return database
+    .select({ id: deviceHistories.id })
+    .from(deviceHistories)
+    .leftJoin(devices, eq(devices.id, deviceHistories.id))
+    .where(isNull(devices.id));
+}
+
+export async function deleteHistoryRow(database: Queryable, deviceId: string): Promise<void> {
+  await database.delete(deviceHistories).where(eq(deviceHistories.id, deviceId));
 }

@@ -12,7 +12,7 @@ export async function* readRecordPages<Row>(
   deviceId: string,
 ): AsyncGenerator<Row[]> {
   const recordColumns: Record<string, typeof keyColumn> = columns;
-  // A device can be deleted during the download, and its points remain until the next retention run.
+  // A device can be deleted during the download, and its history remains until the next retention run.
   const deviceExists = exists(database.select({ id: devices.id }).from(devices).where(eq(devices.id, deviceId)));
   let lastKey: unknown;
   for (;;) {

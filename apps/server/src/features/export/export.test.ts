@@ -31,6 +31,7 @@ const INTERNAL_TABLES = {
     'sos_escalations',
     'sos_uplinks',
   ],
+  parentRows: ['device_histories'],
   rawReadings: ['step_counters'],
   publicMapData: ['places', 'street_points'],
 };

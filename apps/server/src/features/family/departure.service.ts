@@ -49,7 +49,7 @@ export async function endMembership(
   publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
 }
 
-/** The family's media files become detached, so retention deletes them. */
+/** Retention deletes the histories and files of the family's devices. */
 async function eraseFamily(transaction: Transaction, jobs: JobQueue, owner: FamilyAccess, now: Date): Promise<void> {
   const devices = await lockFamilyDevices(transaction, owner.familyId);
   const members = await listMembers(transaction, owner.familyId);

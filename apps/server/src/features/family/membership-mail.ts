@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Database } from '../../database/database';
 import type { Mail, Mailer } from '../../mail/mailer';
 import type { JobType } from '../../scheduler/job-queue';
-import { getUser } from '../account/account.queries';
+import { findUserById } from '../account/account.queries';
 
 /** It holds nothing about the family, because the job can outlive it. */
 const MembershipChangeSchema = v.object({
@@ -41,6 +41,6 @@ export async function sendMembershipMail(
   mailer: Mailer,
   { userId, change }: MembershipChange,
 ): Promise<void> {
-  const recipient = await getUser(database, userId);
-  await mailer.send({ to: recipient.authId, ...MAIL_CONTENTS[change] });
+  const recipient = await findUserById(database, userId);
+  if (recipient) await mailer.send({ to: recipient.authId, ...MAIL_CONTENTS[change] });
 }

@@ -83,7 +83,8 @@ export async function listPointJsonChunks(database: Queryable, deviceId: string,
           ORDER BY recorded_at
         ) AS points
       ) AS chunk
-      FROM unnest($2::timestamptz[]) AS hour_start`,
+      FROM unnest($2::timestamptz[]) AS hour_start
+      ORDER BY hour_start`,
     values: [deviceId, listHourStarts(range), range.end, `{"deviceId":"${deviceId}","lat":`],
   });
   return rows.flatMap(({ chunk }) => chunk ?? []);

@@ -13,19 +13,30 @@ interface LocationPipeline extends Omit<BatchQueue<LocationPointRow>, 'drain'> {
   stop(): Promise<void>;
 }
 
-/** Stores points in one transaction per batch. A point that probably changes a zone's state has priority. */
-export function createLocationPipeline(database: Database, jobs: JobQueue, clock: Clock): LocationPipeline {
+interface PipelineDependencies {
+  database: Database;
+  /** A connection of the priority writer's own, so that it does not wait for the shared pool. */
+  priorityDatabase: Database;
+  jobs: JobQueue;
+  clock: Clock;
+}
+
+/** Stores points in one transaction per batch. A point that probably enters or leaves a zone has priority. */
+export function createLocationPipeline({
+  database,
+  priorityDatabase,
+  jobs,
+  clock,
+}: PipelineDependencies): LocationPipeline {
   const zoneCache = new ZoneCache();
   const shutdown = new AbortController();
 
   // If a batch failed and a later one committed, the resent points would be late, and late points raise no zone alert.
   function storeBatch(batch: PointBatch): Promise<void> {
-    return retryWhileDisconnected(
-      () => storePointBatch({ database, jobs, zoneCache }, batch, clock.now()),
-      shutdown.signal,
-    );
+    const dependencies = { database: batch.isPriority ? priorityDatabase : database, jobs, zoneCache };
+    return retryWhileDisconnected(() => storePointBatch(dependencies, batch, clock.now()), shutdown.signal);
   }
-  const router = createPointRouter({ storeBatch, isPriorityPoint: (point) => zoneCache.predictZoneChange(point) });
+  const router = createPointRouter({ storeBatch, isPriorityPoint: (point) => zoneCache.predictZoneCrossing(point) });
 
   return {
     enqueue: (point) => router.enqueue(point),

@@ -1,3 +1,4 @@
+import { openDatabase } from '../../database/database';
 import type { ServerContext } from '../../server-context';
 import { createLocationPipeline } from './location-pipeline';
 import { deletePointsBefore } from './locations.queries';
@@ -6,6 +7,8 @@ import { parseLocationReport } from './parse-location-report';
 import { calculateRetentionCutoff } from './retention-cutoff';
 
 export function registerLocations({
+  config,
+  logger,
   httpServer,
   database,
   jobs,
@@ -15,7 +18,9 @@ export function registerLocations({
   queueMetrics,
   addShutdownStep,
 }: ServerContext): void {
-  const pipeline = createLocationPipeline(database, jobs, clock);
+  const priorityDatabase = openDatabase(config.DATABASE_URL, 1, logger);
+  addShutdownStep(() => priorityDatabase.$client.end());
+  const pipeline = createLocationPipeline({ database, priorityDatabase, jobs, clock });
   addShutdownStep(() => pipeline.stop());
   queueMetrics.addQueue('locations', () => pipeline.countItems());
 

@@ -8,8 +8,8 @@ const PRIORITY_SOURCE = 'gps';
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-function buildPoint({ deviceId, isPriority }: { deviceId: string; isPriority: boolean }, timeMs = 0) {
-  return { deviceId, source: isPriority ? PRIORITY_SOURCE : 'wifi', recordedAt: new Date(timeMs) } as LocationPointRow;
+function buildPoint({ deviceId, isPriority }: { deviceId: string; isPriority: boolean }) {
+  return { deviceId, source: isPriority ? PRIORITY_SOURCE : 'wifi' } as LocationPointRow;
 }
 
 /** A routine batch takes 100 ms, and a priority batch 10 ms. */
@@ -23,7 +23,7 @@ function createRouter() {
   return { router, storeBatch, storedPoints };
 }
 
-test("a priority point overtakes another device's routine point", async () => {
+test("a priority point is stored before another device's routine point", async () => {
   const { router, storedPoints } = createRouter();
 
   void router.enqueue(buildPoint({ deviceId: '1', isPriority: false }));
@@ -63,7 +63,10 @@ test("each device's points are stored in order of arrival", async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(arrival), async (arrivals) => {
       const { router, storedPoints } = createRouter();
-      const points = arrivals.map(buildPoint);
+      const points = arrivals.map((fields, arrivalIndex) => ({
+        ...buildPoint(fields),
+        recordedAt: new Date(arrivalIndex),
+      }));
 
       for (const [pointIndex, point] of points.entries()) {
         void router.enqueue(point);

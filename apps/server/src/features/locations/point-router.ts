@@ -3,7 +3,7 @@ import type { LocationPointRow } from './locations.tables';
 
 const MAX_BATCH_SIZE = 1000;
 
-/** Without it, a busy writer commits tiny batches back to back, which leaves no CPU time for alerts. */
+/** Without it, a busy writer continuously commits small batches, which leaves no CPU time for alerts. */
 const ROUTINE_LINGER_MS = 50;
 
 type Writer = BatchQueue<LocationPointRow>;

@@ -24,6 +24,8 @@ export function storePointBatch(
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const deviceIds = points.map((point) => point.deviceId);
+    // A priority batch does not validate its cache entries, and an outdated one would give every later point priority.
+    if (isPriority) zoneCache.deleteEntries(deviceIds);
     // A priority batch reads its zones in the same round trip. PostgreSQL starts that statement when it holds the locks.
     const [devices, prefetchedZones] = await Promise.all([
       lockBoundDevices(transaction, deviceIds),

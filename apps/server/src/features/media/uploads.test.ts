@@ -37,7 +37,7 @@ test.for<[string, (family: FamilyWithWatch) => Promise<unknown>]>([
   ],
   ["child's photo", ({ admin, devicePath }) => admin.request('PUT', `${devicePath}/photo`, photo)],
   ['chat photo', ({ watch }) => watch.client.transferFile('/v1/watch/photo-messages/1', photo)],
-  ['remote photo', takePhoto],
+  ['remote photo with a thumbnail', async (family) => takePhoto(family, { file: await createTestPhoto(800) })],
 ])("a %s beyond the family's 5 GiB leaves no file", async ([, upload], { server, family }) => {
   await fillQuota(server, family);
 

@@ -129,7 +129,7 @@ test('a photo outlives its command', async ({ server, family }) => {
 });
 
 test("a deleted photo's files are no longer served", async ({ family }) => {
-  await takePhoto(family);
+  await takePhoto(family, { file: await createTestPhoto(800) });
   const [photo] = await listPhotos(family);
 
   await family.admin.delete(`${family.devicePath}/photos/${photo.id}`);

@@ -32,7 +32,7 @@ test.for([
     const cache = await createCacheWithUncommittedEntry(server, family.deviceId);
     const point = { deviceId: family.deviceId, ...buildPosition(distanceM), accuracyM: 15 } as LocationPointRow;
 
-    expect(cache.predictZoneChange(point)).toBe(expectedPrediction);
+    expect(cache.predictZoneCrossing(point)).toBe(expectedPrediction);
   },
 );
 

@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache';
 import type { Transaction } from '../../database/database';
 import type { DeviceRow } from '../devices/devices.tables';
 import type { LocationPointRow } from '../locations/locations.tables';
-import { mayAffectZones, summarizeZones, type SummarizedZone, type ZoneSummary } from './zone-summary';
+import { isZoneCrossing, summarizeZones, type SummarizedZone, type ZoneSummary } from './zone-summary';
 import { listSummarizedZones } from './zones.queries';
 import type { SafeZoneRow } from './zones.tables';
 
@@ -19,9 +19,13 @@ export class ZoneCache {
   private readonly entries = new LRUCache<string, CacheEntry>({ max: MAX_CACHED_DEVICES });
 
   /** The result can be wrong, because an entry can be validated only under its device's lock. */
-  predictZoneChange(point: LocationPointRow): boolean {
+  predictZoneCrossing(point: LocationPointRow): boolean {
     const entry = this.entries.peek(point.deviceId);
-    return entry !== undefined && mayAffectZones(entry, point);
+    return entry !== undefined && isZoneCrossing(entry, point);
+  }
+
+  deleteEntries(deviceIds: string[]): void {
+    for (const deviceId of deviceIds) this.entries.delete(deviceId);
   }
 
   /** The transaction that changed `zones` can still fail, so their entry has no version and serves only predictions. */

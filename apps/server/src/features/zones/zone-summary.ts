@@ -1,5 +1,5 @@
 import type { LocationPointRow } from '../locations/locations.tables';
-import { calculateZoneState, hasZoneStateChanged, type TrackedZone } from './zone-rule';
+import { calculateZoneState, findZoneTransition, hasZoneStateChanged, type TrackedZone } from './zone-rule';
 
 const LAST_INSIDE_VALUES = [false, true, null];
 const NUMBERS_PER_ZONE = 5;
@@ -38,11 +38,18 @@ export function summarizeZones(zones: SummarizedZone[]): ZoneSummary {
   };
 }
 
-export function mayAffectZones({ isAwaitingPoint, packedZones }: ZoneSummary, point: LocationPointRow): boolean {
-  if (isAwaitingPoint) return true;
+function hasMatchingZone({ packedZones }: ZoneSummary, isMatch: (zone: TrackedZone) => boolean): boolean {
   for (let offset = 0; offset < packedZones.length; offset += NUMBERS_PER_ZONE) {
-    const zone = unpackZone(packedZones, offset);
-    if (hasZoneStateChanged(zone, calculateZoneState(zone, point))) return true;
+    if (isMatch(unpackZone(packedZones, offset))) return true;
   }
   return false;
+}
+
+export function mayAffectZones(summary: ZoneSummary, point: LocationPointRow): boolean {
+  if (summary.isAwaitingPoint) return true;
+  return hasMatchingZone(summary, (zone) => hasZoneStateChanged(zone, calculateZoneState(zone, point)));
+}
+
+export function isZoneCrossing(summary: ZoneSummary, point: LocationPointRow): boolean {
+  return hasMatchingZone(summary, (zone) => findZoneTransition(zone, calculateZoneState(zone, point)) !== null);
 }

@@ -70,13 +70,13 @@ export async function applyMovementsToZones(
       transaction,
       changes.map(({ device }) => device),
     );
+    for (const { device, finalZones } of changes) zoneCache.setUncommittedZones(device.id, finalZones);
     const alerts = changes.flatMap(({ device, crossings }) =>
       crossings.map((crossing) => buildZoneAlert(device.familyId, crossing)),
     );
     await raiseAlerts(transaction, jobs, alerts, now);
   }
-  for (const { device, finalZones, hasUncertainZone } of results) {
-    zoneCache.setUncommittedZones(device.id, finalZones);
+  for (const { device, hasUncertainZone } of results) {
     if (hasUncertainZone) await requestAutomaticLocate(transaction, device, now);
   }
 }
