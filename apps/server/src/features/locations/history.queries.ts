@@ -1,56 +1,63 @@
+// PostgreSQL returns a day's points as JSON, because parsing and mapping thousands of rows would block the event loop.
+// It returns one value per hour, because larger strings cause major garbage collections.
 import { MAX_POINTS_PER_DAY, type LocationSource } from '@family-safety/contract/locations';
 import type { Queryable } from '../../database/database';
-import { getSingleRow } from '../../database/results';
 import type { TimeRange } from '../../local-time';
-import { listHourStarts } from './split-range';
 import type { LocationPointRow } from './locations.tables';
-
-// PostgreSQL returns the points as JSON, because parsing and mapping thousands of rows would block the event loop.
+import { queryRangeHalves } from './split-range';
 
 /** A third of the shortest report interval, so that no scheduled report replaces another. */
 const SAMPLE_INTERVAL = '20 seconds';
 
-/** The most accurate point of each `SAMPLE_INTERVAL`, oldest first. A faster report rate adds no work for the caller. */
-export async function listSampledPoints(
+async function querySampledPoints(
   database: Queryable,
   deviceId: string,
-  { start, end }: TimeRange,
+  hours: TimeRange[],
 ): Promise<LocationPointRow[]> {
-  type Row = [number, number, number, number, number | null, LocationSource, boolean];
-  const { rows } = await database.$client.query<{ samples: Row[] }>({
+  type Sample = [number, number, number, number, number | null, LocationSource, boolean];
+  const { rows } = await database.$client.query<{ samples: Sample[] | null }>({
+    name: 'list_sampled_points',
     text: `
-      SELECT coalesce(json_agg(json_build_array(
-               (date_part('epoch', recorded_at) * 1000)::bigint, lat, lng, accuracy_m, battery_pct, source,
-               is_accuracy_assumed
-             ) ORDER BY interval_start), '[]') AS samples
-      FROM (
-        SELECT DISTINCT ON (interval_start) date_bin($4, recorded_at, 'epoch') AS interval_start, *
-        FROM location_points
-        WHERE device_id = $1 AND recorded_at >= $2 AND recorded_at < $3
-        ORDER BY interval_start, accuracy_m, recorded_at
-      ) AS sampled_points`,
-    values: [deviceId, start, end, SAMPLE_INTERVAL],
+      SELECT (
+        SELECT json_agg(json_build_array(
+                 (date_part('epoch', recorded_at) * 1000)::bigint, lat, lng, accuracy_m, battery_pct, source,
+                 is_accuracy_assumed
+               ))
+        FROM (
+          SELECT DISTINCT ON (interval_start) date_bin($4, recorded_at, 'epoch') AS interval_start, *
+          FROM location_points
+          WHERE device_id = $1 AND recorded_at >= hour_start AND recorded_at < hour_end
+          ORDER BY interval_start, accuracy_m, recorded_at
+        ) AS sampled_points
+      ) AS samples
+      FROM unnest($2::timestamptz[], $3::timestamptz[]) AS hours(hour_start, hour_end)
+      ORDER BY hour_start`,
+    values: [deviceId, hours.map(({ start }) => start), hours.map(({ end }) => end), SAMPLE_INTERVAL],
   });
-  return getSingleRow(rows).samples.map(
-    ([recordedAtMs, lat, lng, accuracyM, batteryPct, source, isAccuracyAssumed]) => ({
-      deviceId,
-      recordedAt: new Date(recordedAtMs),
-      lat,
-      lng,
-      accuracyM,
-      batteryPct,
-      source,
-      isAccuracyAssumed,
-    }),
-  );
+  const samples = rows.flatMap((row) => row.samples ?? []);
+  return samples.map(([recordedAtMs, lat, lng, accuracyM, batteryPct, source, isAccuracyAssumed]) => ({
+    deviceId,
+    recordedAt: new Date(recordedAtMs),
+    lat,
+    lng,
+    accuracyM,
+    batteryPct,
+    source,
+    isAccuracyAssumed,
+  }));
+}
+
+/** The most accurate point of each `SAMPLE_INTERVAL`, oldest first. A faster report rate adds no work for the caller. */
+export function listSampledPoints(
+  database: Queryable,
+  deviceId: string,
+  range: TimeRange,
+): Promise<LocationPointRow[]> {
+  return queryRangeHalves(range, (hours) => querySampledPoints(database, deviceId, hours));
 }
 
 /** Shortens `range` so that it has at most `MAX_POINTS_PER_DAY` points. */
-export async function limitPointRange(
-  database: Queryable,
-  deviceId: string,
-  { start, end }: TimeRange,
-): Promise<TimeRange> {
+async function limitPointRange(database: Queryable, deviceId: string, { start, end }: TimeRange): Promise<TimeRange> {
   const { rows } = await database.$client.query<{ recordedAt: Date }>({
     name: 'find_first_excess_point',
     text: `
@@ -62,30 +69,45 @@ export async function limitPointRange(
   return { start, end: rows[0]?.recordedAt ?? end };
 }
 
-/**
- * Returns the points, oldest first, as comma-separated JSON objects with the fields of `serializeLocationPoint`'s
- * result. No value needs escaping. Each hour with points is one chunk, because a string of megabytes would cause a major
- * garbage collection.
- */
-export async function listPointJsonChunks(database: Queryable, deviceId: string, range: TimeRange): Promise<string[]> {
+/** The text with which the JSON of every point in the UTC hour of `instant` begins. */
+function formatPointPrefix(deviceId: string, instant: Date): string {
+  return `{"deviceId":"${deviceId}","recordedAt":"${instant.toISOString().slice(0, 'YYYY-MM-DDTHH:'.length)}`;
+}
+
+/** No value of a point needs escaping. */
+async function queryPointJsonChunks(database: Queryable, deviceId: string, hours: TimeRange[]): Promise<string[]> {
   const { rows } = await database.$client.query<{ chunk: string | null }>({
     name: 'list_point_json_chunks',
     text: `
       SELECT (
         SELECT string_agg(concat(
-                 $4::text, lat, ',"lng":', lng, ',"accuracyM":', accuracy_m, ',"source":"', source,
-                 '","recordedAt":"', to_char(recorded_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+                 prefix, to_char(recorded_at AT TIME ZONE INTERVAL '0', 'MI:SS.MS'), 'Z","lat":', lat, ',"lng":', lng,
+                 ',"accuracyM":', accuracy_m, ',"source":"', source,
                  CASE WHEN is_accuracy_assumed THEN '","isAccuracyAssumed":true}' ELSE '"}' END
                ), ',')
         FROM (
           SELECT * FROM location_points
-          WHERE device_id = $1 AND recorded_at >= hour_start AND recorded_at < least(hour_start + '1 hour', $3)
+          WHERE device_id = $1 AND recorded_at >= hour_start AND recorded_at < hour_end
           ORDER BY recorded_at
         ) AS points
       ) AS chunk
-      FROM unnest($2::timestamptz[]) AS hour_start
+      FROM unnest($2::timestamptz[], $3::timestamptz[], $4::text[]) AS hours(hour_start, hour_end, prefix)
       ORDER BY hour_start`,
-    values: [deviceId, listHourStarts(range), range.end, `{"deviceId":"${deviceId}","lat":`],
+    values: [
+      deviceId,
+      hours.map(({ start }) => start),
+      hours.map(({ end }) => end),
+      hours.map(({ start }) => formatPointPrefix(deviceId, start)),
+    ],
   });
   return rows.flatMap(({ chunk }) => chunk ?? []);
+}
+
+/**
+ * Returns the first `MAX_POINTS_PER_DAY` points, oldest first. A chunk is one or more comma-separated JSON objects with
+ * the fields of `serializeLocationPoint`'s result.
+ */
+export async function listPointJsonChunks(database: Queryable, deviceId: string, range: TimeRange): Promise<string[]> {
+  const limitedRange = await limitPointRange(database, deviceId, range);
+  return queryRangeHalves(limitedRange, (hours) => queryPointJsonChunks(database, deviceId, hours));
 }

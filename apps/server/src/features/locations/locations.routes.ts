@@ -8,7 +8,7 @@ import type { HttpServer } from '../../http/http-server';
 import { listDayLocationChunks } from './locations.service';
 
 function sendSerializedList(reply: FastifyReply, itemChunks: string[]): FastifyReply {
-  const separatedChunks = itemChunks.map((chunk, chunkIndex) => (chunkIndex === 0 ? chunk : `,${chunk}`));
+  const separatedChunks = itemChunks.flatMap((chunk) => [',', chunk]).slice(1);
   return reply.type('application/json; charset=utf-8').send(Readable.from(['{"items":[', ...separatedChunks, ']}']));
 }
 

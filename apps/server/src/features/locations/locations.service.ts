@@ -2,9 +2,8 @@ import { AppError } from '../../app-error';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
 import type { Database } from '../../database/database';
 import { getDayRange, type TimeRange } from '../../local-time';
-import { limitPointRange, listPointJsonChunks } from './history.queries';
+import { listPointJsonChunks } from './history.queries';
 import { calculateRetentionCutoff } from './retention-cutoff';
-import { queryRangeHalves } from './split-range';
 
 /** Returns the retained part of the calendar day `date` in `timeZone`, or throws if that day is in the future. */
 export function getHistoryRange(date: string, timeZone: string, now: Date): TimeRange {
@@ -23,6 +22,5 @@ export async function listDayLocationChunks(
   now: Date,
 ): Promise<string[]> {
   const device = await requireDevicePermission(database, request, 'view');
-  const range = await limitPointRange(database, device.id, getHistoryRange(date, device.timeZone, now));
-  return queryRangeHalves(range, (half) => listPointJsonChunks(database, device.id, half));
+  return listPointJsonChunks(database, device.id, getHistoryRange(date, device.timeZone, now));
 }

@@ -5,7 +5,6 @@ import { requireDevicePermission, type DeviceRequest } from '../../authorization
 import type { DeviceReadDependencies } from '../devices/devices.service';
 import { listSampledPoints } from '../locations/history.queries';
 import { getHistoryRange } from '../locations/locations.service';
-import { queryRangeHalves } from '../locations/split-range';
 import { listZoneRows } from '../zones/zones.queries';
 import type { SafeZoneRow } from '../zones/zones.tables';
 import { buildTimeline, type UnnamedStay } from './build-timeline';
@@ -25,9 +24,8 @@ export async function getTimeline(
   now: Date,
 ): Promise<TimelineSegment[]> {
   const device = await requireDevicePermission(database, request, 'view');
-  const range = getHistoryRange(date, device.timeZone, now);
   const [points, zones] = await Promise.all([
-    queryRangeHalves(range, (half) => listSampledPoints(database, device.id, half)),
+    listSampledPoints(database, device.id, getHistoryRange(date, device.timeZone, now)),
     listZoneRows(database, [device.id]),
   ]);
   return Promise.all(
