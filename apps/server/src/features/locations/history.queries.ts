@@ -1,41 +1,42 @@
-// PostgreSQL returns a day's points as JSON, because parsing and mapping thousands of rows would block the event loop.
-// It returns one value per hour, because larger strings cause major garbage collections.
 import { MAX_POINTS_PER_DAY, type LocationSource } from '@family-safety/contract/locations';
 import type { Queryable } from '../../database/database';
 import type { TimeRange } from '../../local-time';
 import type { LocationPointRow } from './locations.tables';
-import { queryRangeHalves } from './split-range';
+import { queryRangeHalves, splitIntoHours } from './split-range';
 
 /** A third of the shortest report interval, so that no scheduled report replaces another. */
 const SAMPLE_INTERVAL = '20 seconds';
 
-async function querySampledPoints(
+/**
+ * The most accurate point of each `SAMPLE_INTERVAL`, oldest first. A faster report rate adds no work for the caller.
+ * PostgreSQL sorts each hour separately, so that Node parses one hour meanwhile. It also converts `recorded_at`,
+ * because pg's timestamp parser is slower, and Drizzle's row mapping would double the time.
+ */
+export async function listSampledPoints(
   database: Queryable,
   deviceId: string,
-  hours: TimeRange[],
+  range: TimeRange,
 ): Promise<LocationPointRow[]> {
-  type Sample = [number, number, number, number, number | null, LocationSource, boolean];
-  const { rows } = await database.$client.query<{ samples: Sample[] | null }>({
+  type Row = [number, number, number, number, number | null, LocationSource, boolean];
+  const hours = splitIntoHours(range);
+  const { rows } = await database.$client.query<Row>({
     name: 'list_sampled_points',
     text: `
-      SELECT (
-        SELECT json_agg(json_build_array(
-                 (date_part('epoch', recorded_at) * 1000)::bigint, lat, lng, accuracy_m, battery_pct, source,
-                 is_accuracy_assumed
-               ))
-        FROM (
-          SELECT DISTINCT ON (interval_start) date_bin($4, recorded_at, 'epoch') AS interval_start, *
-          FROM location_points
-          WHERE device_id = $1 AND recorded_at >= hour_start AND recorded_at < hour_end
-          ORDER BY interval_start, accuracy_m, recorded_at
-        ) AS sampled_points
-      ) AS samples
-      FROM unnest($2::timestamptz[], $3::timestamptz[]) AS hours(hour_start, hour_end)
-      ORDER BY hour_start`,
+      SELECT round(date_part('epoch', recorded_at) * 1000), lat, lng, accuracy_m, battery_pct, source,
+             is_accuracy_assumed
+      FROM unnest($2::timestamptz[], $3::timestamptz[]) AS hours(hour_start, hour_end),
+      LATERAL (
+        SELECT DISTINCT ON (interval_start) date_bin($4, recorded_at, 'epoch') AS interval_start, *
+        FROM location_points
+        WHERE device_id = $1 AND recorded_at >= hour_start AND recorded_at < hour_end
+        ORDER BY interval_start, accuracy_m, recorded_at
+      ) AS samples`,
     values: [deviceId, hours.map(({ start }) => start), hours.map(({ end }) => end), SAMPLE_INTERVAL],
+    rowMode: 'array',
   });
-  const samples = rows.flatMap((row) => row.samples ?? []);
-  return samples.map(([recordedAtMs, lat, lng, accuracyM, batteryPct, source, isAccuracyAssumed]) => ({
+  // With an outer ORDER BY, PostgreSQL would send no row before it has read the whole range.
+  rows.sort((first, second) => first[0] - second[0]);
+  return rows.map(([recordedAtMs, lat, lng, accuracyM, batteryPct, source, isAccuracyAssumed]) => ({
     deviceId,
     recordedAt: new Date(recordedAtMs),
     lat,
@@ -45,15 +46,6 @@ async function querySampledPoints(
     source,
     isAccuracyAssumed,
   }));
-}
-
-/** The most accurate point of each `SAMPLE_INTERVAL`, oldest first. A faster report rate adds no work for the caller. */
-export function listSampledPoints(
-  database: Queryable,
-  deviceId: string,
-  range: TimeRange,
-): Promise<LocationPointRow[]> {
-  return queryRangeHalves(range, (hours) => querySampledPoints(database, deviceId, hours));
 }
 
 /** Shortens `range` so that it has at most `MAX_POINTS_PER_DAY` points. */
@@ -74,7 +66,10 @@ function formatPointPrefix(deviceId: string, instant: Date): string {
   return `{"deviceId":"${deviceId}","recordedAt":"${instant.toISOString().slice(0, 'YYYY-MM-DDTHH:'.length)}`;
 }
 
-/** No value of a point needs escaping. */
+/**
+ * PostgreSQL builds the JSON, so that a long day does not block the event loop. No value needs escaping. Each hour is a
+ * chunk, because a string of megabytes would cause a major garbage collection at every second request.
+ */
 async function queryPointJsonChunks(database: Queryable, deviceId: string, hours: TimeRange[]): Promise<string[]> {
   const { rows } = await database.$client.query<{ chunk: string | null }>({
     name: 'list_point_json_chunks',
