@@ -1,4 +1,4 @@
-import { BIND_TIMEOUT_MS, MAX_DEVICES_PER_FAMILY } from '@family-safety/contract/devices';
+import { BIND_TIMEOUT_MS, MAX_DEVICES_PER_FAMILY, type Device } from '@family-safety/contract/devices';
 import { MINUTE_MS } from '@family-safety/contract/time';
 import { updateDeviceRow } from '@family-safety/server/features/devices/devices.queries';
 import { buildDeviceInput } from '@family-safety/server/test/factories';
@@ -52,6 +52,29 @@ test('a watch that is charging, taken off or powered off', async ({ server, open
   await page.getByText("Mai's watch is at School").click();
   await expect(page.getByText('8 years old')).toBeVisible();
   await captureScreen(page, 'child-watch-condition');
+});
+
+test('a watch that is taken off where no address is known', async ({ server, openApp }) => {
+  const { admin, watch } = await createFamilyWithWatch(server);
+  await watch.reportLocation({ lat: -40, lng: -130 });
+  await watch.client.send({ type: 'status', t: server.clock.now().toISOString(), worn: false });
+  const page = await openApp({ user: admin, path: '/?withoutMap' });
+  await expect(page.getByText("Current location of Mai's watch")).toBeVisible();
+  await captureScreen(page, 'home-without-address');
+});
+
+test("a phone that does not know the child's time zone", async ({ server, openApp }) => {
+  const { admin } = await createFamilyInTown(server);
+  const devices = await admin.list<Device>('/v1/devices');
+  const items = devices.map((device) => ({ ...device, timeZone: 'Asia/Unknown' }));
+  const page = await openApp({
+    user: admin,
+    preparePage: async (newPage) => {
+      await newPage.route('**/v1/devices', (route) => route.fulfill({ json: { items } }));
+    },
+  });
+  await expect(page.getByText("This phone doesn't know Mai's time zone")).toBeVisible();
+  await captureScreen(page, 'home-unknown-time-zone');
 });
 
 test('no map available', async ({ server, openApp }) => {
