@@ -30,21 +30,23 @@ test('a failed batch rejects its own items only', async () => {
   expect(results.map((result) => result.status)).toEqual(['rejected', 'rejected', 'fulfilled']);
 });
 
-describe('with lingerMs', () => {
+describe('with a linger of 50 ms while busy', () => {
+  const getLingerMs = (queuedItemCount: number) => (queuedItemCount > 0 ? 50 : 0);
+
   beforeEach(() => void vi.useFakeTimers());
   afterEach(() => void vi.useRealTimers());
 
   test('an idle queue processes an item at once', async () => {
     const processBatch = vi.fn();
 
-    await createBatchQueue<number>(10, processBatch, 50).enqueue(1);
+    await createBatchQueue<number>(10, processBatch, getLingerMs).enqueue(1);
 
     expect(processBatch.mock.calls).toEqual([[[1]]]);
   });
 
   test('a batch that opens in a busy queue collects items for that long', async () => {
     const processBatch = vi.fn().mockImplementationOnce(async () => void queue.enqueue(2));
-    const queue = createBatchQueue<number>(10, processBatch, 50);
+    const queue = createBatchQueue<number>(10, processBatch, getLingerMs);
     await queue.enqueue(1);
 
     await vi.advanceTimersByTimeAsync(49);

@@ -18,13 +18,13 @@ function waitMilliseconds(durationMs: number): Promise<void> {
 
 /**
  * Processes items in order, one batch at a time. A batch holds the items that arrived while the previous batch was
- * being processed, up to `maxBatchSize`, so an idle queue adds no delay. In a busy queue, a batch collects items for
- * at least `lingerMs`.
+ * being processed, up to `maxBatchSize`, so an idle queue adds no delay. `getLingerMs` can make a new batch collect
+ * items for a minimum time.
  */
 export function createBatchQueue<Item, Result = void>(
   maxBatchSize: number,
   processBatch: (items: Item[]) => Promise<Result>,
-  lingerMs = 0,
+  getLingerMs: (queuedItemCount: number) => number = () => 0,
 ): BatchQueue<Item, Result> {
   let openBatch: Batch<Item, Result> | undefined;
   let lastBatchSettled: Promise<unknown> = Promise.resolve();
@@ -32,8 +32,8 @@ export function createBatchQueue<Item, Result = void>(
 
   function scheduleBatch(): Batch<Item, Result> {
     const items: Item[] = [];
-    const isLingering = lingerMs > 0 && itemCount > 0;
-    const batchDue = isLingering ? Promise.all([lastBatchSettled, waitMilliseconds(lingerMs)]) : lastBatchSettled;
+    const lingerMs = getLingerMs(itemCount);
+    const batchDue = lingerMs > 0 ? Promise.all([lastBatchSettled, waitMilliseconds(lingerMs)]) : lastBatchSettled;
     const result = batchDue.then(() => {
       if (openBatch?.items === items) openBatch = undefined;
       return processBatch(items);

@@ -12,7 +12,8 @@ interface Frame {
 export class FrameBatch {
   private readonly decoders: FrameDecoder[] = [];
   private texts: string[] = [];
-  private packedTexts: string | undefined;
+  private readonly startOffsets: number[] = [];
+  private characterCount = 0;
 
   countFrames(): number {
     return this.decoders.length;
@@ -21,6 +22,8 @@ export class FrameBatch {
   addFrame(decoder: FrameDecoder, text: string): void {
     this.decoders.push(decoder);
     this.texts.push(text);
+    this.startOffsets.push(this.characterCount);
+    this.characterCount += text.length;
   }
 
   /**
@@ -28,12 +31,14 @@ export class FrameBatch {
    * backlog with an object for each frame would prolong it, and with it the delay of an SOS.
    */
   packTexts(): void {
-    this.packedTexts = JSON.stringify(this.texts);
-    this.texts = [];
+    this.texts = [this.texts.join('')];
   }
 
   listFrames(): Frame[] {
-    const texts = this.packedTexts === undefined ? this.texts : (JSON.parse(this.packedTexts) as string[]);
-    return this.decoders.map((decoder, frameIndex) => ({ decoder, text: String(texts[frameIndex]) }));
+    const joinedText = this.texts.join('');
+    return this.decoders.map((decoder, frameIndex) => ({
+      decoder,
+      text: joinedText.slice(this.startOffsets[frameIndex], this.startOffsets[frameIndex + 1]),
+    }));
   }
 }

@@ -54,18 +54,18 @@ export class WatchConnection {
   }
 
   /** Resolves when `uplink` has been committed. */
-  async receive(uplink: Uplink): Promise<void> {
+  receive(uplink: Uplink): Promise<void> {
     if (uplink.type === 'ping') {
       this.transport.send({ type: 'pong' });
-    } else if (uplink.type === 'ack' && this.isAuthenticated && !this.watch) {
+      return NO_PENDING_WORK;
+    }
+    if (uplink.type === 'ack' && this.isAuthenticated && !this.watch) {
       this.identityUpdated = this.identityUpdated
         .then(() => this.handleBindAnswer(uplink))
         .catch((error: unknown) => this.handleError(error));
-      await this.identityUpdated;
-    } else {
-      await this.identityUpdated;
-      return this.routeUplink(uplink);
+      return this.identityUpdated;
     }
+    return this.identityUpdated.then(() => this.routeUplink(uplink));
   }
 
   /** Resolves, and never rejects, when the downlinks have been passed to the transport. */

@@ -144,6 +144,22 @@ describe('the thread', () => {
     expect(screen.getByLabelText('Conversation').props.data).toHaveLength(MESSAGE_PAGE_SIZE);
   });
 
+  test("an erased message leaves a closed thread's offline cache, although an invalidation follows", async () => {
+    const newestMessages = buildNewestPage();
+    const { server, restartApp } = await renderChat([...newestMessages, buildOwnMessage({ senderId: OTHER_USER_ID })]);
+    await advanceTime(SAVE_DELAY_MS);
+    await restartApp({ url: '/alerts' });
+    server.setResponse(PAGE_ROUTE, { items: newestMessages, nextCursor: '2' });
+
+    await server.emitEvent({ type: 'family_updated', hasErasedContent: true });
+    await server.emitEvent({ type: 'family_updated' });
+    await advanceTime(SAVE_DELAY_MS);
+    server.isReachable = false;
+    await restartApp({ url: '/chat' });
+
+    expect(screen.getByLabelText('Conversation').props.data).toHaveLength(MESSAGE_PAGE_SIZE);
+  });
+
   test('"Video call" starts a video call', async () => {
     const { server } = await renderChat([]);
 

@@ -43,6 +43,21 @@ test('points that arrive out of order are listed oldest first', async ({ family 
   expect(points.map((point) => point.recordedAt)).toEqual(times.toSorted());
 });
 
+test('a day with a 45-minute offset has the points of its first and last partial UTC hour', async ({ family }) => {
+  await family.admin.patch(family.devicePath, { timeZone: 'Asia/Kathmandu' });
+  const times = [
+    '2027-01-10T18:14:59.999Z',
+    '2027-01-10T18:15:00.000Z',
+    '2027-01-11T18:14:59.999Z',
+    '2027-01-11T18:15:00.000Z',
+  ];
+  await Promise.all(times.map((t) => family.watch.reportLocation({ t })));
+
+  const points = await listDayPoints(family);
+
+  expect(points.map((point) => point.recordedAt)).toEqual(times.slice(1, 3));
+});
+
 test('a day without points is an empty list', async ({ family }) => {
   expect(await listDayPoints(family)).toEqual([]);
 });

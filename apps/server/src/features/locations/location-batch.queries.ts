@@ -12,20 +12,23 @@ function formatArray<Row>(rows: Row[], getValue: (row: Row) => string | number |
 
 /** Locks the devices in id order, which prevents deadlocks between batches. Skips devices that are no longer bound. */
 export async function lockBoundDevices(transaction: Transaction, deviceIds: string[]): Promise<BatchDevice[]> {
-  const { rows } = await transaction.$client.query<BatchDevice>({
+  const { rows } = await transaction.$client.query<{ device: BatchDevice }>({
     name: 'lock_bound_devices',
     text: `
-      SELECT id, family_id AS "familyId", imei, time_zone AS "timeZone", zone_version AS "zoneVersion",
-             round(date_part('epoch', last_recorded_at) * 1000) AS "lastRecordedAtMs",
-             battery_pct AS "batteryPct", is_battery_low AS "isBatteryLow",
-             round(date_part('epoch', battery_recorded_at) * 1000) AS "batteryRecordedAtMs"
-      FROM devices
-      WHERE id = ANY($1::uuid[]) AND bind_state = 'bound'
-      ORDER BY id
-      FOR NO KEY UPDATE`,
+      -- The driver parses one JSON column faster than nine columns.
+      SELECT row_to_json(locked_device) AS device FROM (
+        SELECT id, family_id AS "familyId", imei, time_zone AS "timeZone", zone_version AS "zoneVersion",
+               round(date_part('epoch', last_recorded_at) * 1000) AS "lastRecordedAtMs",
+               battery_pct AS "batteryPct", is_battery_low AS "isBatteryLow",
+               round(date_part('epoch', battery_recorded_at) * 1000) AS "batteryRecordedAtMs"
+        FROM devices
+        WHERE id = ANY($1::uuid[]) AND bind_state = 'bound'
+        ORDER BY id
+        FOR NO KEY UPDATE
+      ) AS locked_device`,
     values: [formatArray(deviceIds, String)],
   });
-  return rows;
+  return rows.map(({ device }) => device);
 }
 
 export function insertPoints(transaction: Transaction, points: LocationPointRow[]): void {

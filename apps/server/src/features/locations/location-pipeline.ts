@@ -39,7 +39,11 @@ export function createLocationPipeline({
   const router = createPointRouter({ storeBatch, isPriorityPoint: (point) => zoneCache.predictZoneCrossing(point) });
 
   return {
-    enqueue: (point) => router.enqueue(point),
+    enqueue(point) {
+      // The writers' pools end at different times, so a later point could commit after an earlier one has failed.
+      if (shutdown.signal.aborted) return Promise.reject(new Error('Point not stored: the pipeline has stopped'));
+      return router.enqueue(point);
+    },
     countItems: () => router.countItems(),
     async stop() {
       shutdown.abort();

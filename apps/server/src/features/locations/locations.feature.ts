@@ -6,7 +6,7 @@ import { registerLocationRoutes } from './locations.routes';
 import { parseLocationReport } from './parse-location-report';
 import { calculateRetentionCutoff } from './retention-cutoff';
 
-export function registerLocations({
+export async function registerLocations({
   config,
   logger,
   httpServer,
@@ -17,9 +17,11 @@ export function registerLocations({
   retention,
   queueMetrics,
   addShutdownStep,
-}: ServerContext): void {
+}: ServerContext): Promise<void> {
   const priorityDatabase = openDatabase(config.DATABASE_URL, 1, logger);
   addShutdownStep(() => priorityDatabase.$client.end());
+  // Opens the connection now, so that an exhausted `max_connections` fails the start instead of the zone alerts.
+  await priorityDatabase.$client.query('SELECT 1');
   const pipeline = createLocationPipeline({ database, priorityDatabase, jobs, clock });
   addShutdownStep(() => pipeline.stop());
   queueMetrics.addQueue('locations', () => pipeline.countItems());

@@ -33,6 +33,19 @@ test("a priority point is stored before another device's routine point", async (
   expect(storedPoints.map((point) => point.deviceId)).toEqual(['2', '1']);
 });
 
+test('priority points share a batch while the routine writers are saturated', async () => {
+  const { router, storeBatch } = createRouter();
+  for (let pointCount = 0; pointCount <= 1000; pointCount += 1)
+    void router.enqueue(buildPoint({ deviceId: '1', isPriority: false }));
+
+  void router.enqueue(buildPoint({ deviceId: '2', isPriority: true }));
+  await vi.advanceTimersByTimeAsync(99);
+  void router.enqueue(buildPoint({ deviceId: '3', isPriority: true }));
+  await vi.runAllTimersAsync();
+
+  expect(storeBatch.mock.calls.filter(([batch]) => batch.isPriority)).toHaveLength(1);
+});
+
 test('a device whose routine point has been stored can use the priority writer', async () => {
   const { router, storeBatch } = createRouter();
   void router.enqueue(buildPoint({ deviceId: '1', isPriority: false }));

@@ -6,6 +6,9 @@ const MAX_BATCH_SIZE = 1000;
 /** Without it, a busy writer continuously commits small batches, which leaves no CPU time for alerts. */
 const ROUTINE_LINGER_MS = 50;
 
+/** While the routine writers are saturated, a transaction for each priority point would lower the throughput. */
+const SATURATED_PRIORITY_LINGER_MS = 100;
+
 type Writer = BatchQueue<LocationPointRow>;
 
 export interface PointBatch {
@@ -17,6 +20,10 @@ export interface PointBatch {
 interface PointRouterOptions {
   isPriorityPoint: (point: LocationPointRow) => boolean;
   storeBatch: (batch: PointBatch) => Promise<void>;
+}
+
+function getRoutineLingerMs(queuedPointCount: number): number {
+  return queuedPointCount > 0 ? ROUTINE_LINGER_MS : 0;
 }
 
 /**
@@ -33,11 +40,16 @@ export function createPointRouter({ isPriorityPoint, storeBatch }: PointRouterOp
     }
   }
 
+  function getPriorityLingerMs(): number {
+    const isSaturated = lowIdWriter.countItems() + highIdWriter.countItems() > MAX_BATCH_SIZE;
+    return isSaturated ? SATURATED_PRIORITY_LINGER_MS : 0;
+  }
+
   function createWriter({ isPriority }: Pick<PointBatch, 'isPriority'>): Writer {
     return createBatchQueue(
       MAX_BATCH_SIZE,
       (points) => storeBatch({ points, isPriority }).finally(() => releaseWriters(points)),
-      isPriority ? 0 : ROUTINE_LINGER_MS,
+      isPriority ? getPriorityLingerMs : getRoutineLingerMs,
     );
   }
   const priorityWriter = createWriter({ isPriority: true });

@@ -3,6 +3,7 @@ import { calculateZoneState, findZoneTransition, hasZoneStateChanged, type Track
 
 const LAST_INSIDE_VALUES = [false, true, null];
 const NUMBERS_PER_ZONE = 5;
+const MIN_METERS_PER_LATITUDE_DEGREE = 110_000;
 
 export interface SummarizedZone extends Omit<TrackedZone, 'enteredAt'> {
   hasMissedDeadline: boolean;
@@ -38,18 +39,30 @@ export function summarizeZones(zones: SummarizedZone[]): ZoneSummary {
   };
 }
 
-function hasMatchingZone({ packedZones }: ZoneSummary, isMatch: (zone: TrackedZone) => boolean): boolean {
+/** Needs no trigonometry, because a distance is at least its north-south part. */
+function isCertainlyStillOutside(zone: TrackedZone, point: LocationPointRow): boolean {
+  const northSouthDistanceM = Math.abs(point.lat - zone.lat) * MIN_METERS_PER_LATITUDE_DEGREE;
+  return zone.lastInside === false && !zone.isNearBoundary && northSouthDistanceM > zone.radiusM;
+}
+
+/** Skips the zones that `point` certainly leaves unchanged. */
+function hasMatchingZone(
+  { packedZones }: ZoneSummary,
+  point: LocationPointRow,
+  isMatch: (zone: TrackedZone) => boolean,
+): boolean {
   for (let offset = 0; offset < packedZones.length; offset += NUMBERS_PER_ZONE) {
-    if (isMatch(unpackZone(packedZones, offset))) return true;
+    const zone = unpackZone(packedZones, offset);
+    if (!isCertainlyStillOutside(zone, point) && isMatch(zone)) return true;
   }
   return false;
 }
 
 export function mayAffectZones(summary: ZoneSummary, point: LocationPointRow): boolean {
   if (summary.isAwaitingPoint) return true;
-  return hasMatchingZone(summary, (zone) => hasZoneStateChanged(zone, calculateZoneState(zone, point)));
+  return hasMatchingZone(summary, point, (zone) => hasZoneStateChanged(zone, calculateZoneState(zone, point)));
 }
 
 export function isZoneCrossing(summary: ZoneSummary, point: LocationPointRow): boolean {
-  return hasMatchingZone(summary, (zone) => findZoneTransition(zone, calculateZoneState(zone, point)) !== null);
+  return hasMatchingZone(summary, point, (zone) => findZoneTransition(zone, calculateZoneState(zone, point)) !== null);
 }
