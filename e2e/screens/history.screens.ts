@@ -1,5 +1,5 @@
 import { bindWatch } from '@family-safety/server/test/scenarios';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { failRequests, stallRequests } from '../fixtures/api-faults';
 import { test } from '../fixtures/app-test';
 import { captureScreen } from '../fixtures/capture-screen';
@@ -84,6 +84,12 @@ async function raiseSheet(page: Page) {
   return lastRow;
 }
 
+async function measureSettledTop(locator: Locator) {
+  // A trial click waits until the element has stopped moving.
+  await locator.click({ trial: true });
+  return locator.evaluate((element) => element.getBoundingClientRect().top);
+}
+
 test('raising the sheet before its next animation frame keeps the screen', async ({ server, openApp }) => {
   const { admin } = await createFamilyWithHistory(server);
   const delayFrames = (newPage: Page) =>
@@ -96,6 +102,27 @@ test('raising the sheet before its next animation frame keeps the screen', async
   await page.getByRole('button', { name: 'Show more details' }).dispatchEvent('click');
 
   await expect(page.getByText("Mai's Monday")).toBeVisible();
+});
+
+test('a replay lowers a sheet that is still rising', async ({ server, openApp }) => {
+  const { admin } = await createFamilyWithHistory(server);
+  const page = await openApp({
+    user: admin,
+    path: MONDAY_PATH,
+    preparePage: (newPage) => newPage.emulateMedia({ reducedMotion: 'no-preference' }),
+  });
+  const handle = page.getByRole('button', { name: /^Show more/ });
+  await expect(page.getByLabel('Place: School')).toBeVisible();
+  const expectedTop = await measureSettledTop(handle);
+
+  // Two actions of Playwright would be farther apart than the animation is long.
+  await handle.evaluate(async (element: HTMLElement, initialTop) => {
+    element.click();
+    while (element.getBoundingClientRect().top > initialTop - 10) await new Promise(requestAnimationFrame);
+    document.querySelector<HTMLElement>('[aria-label="Replay the day"]')?.click();
+  }, expectedTop);
+
+  expect(await measureSettledTop(handle)).toBeGreaterThan(expectedTop - 10);
 });
 
 test('a replay lowers the raised sheet', async ({ server, openApp }) => {

@@ -82,6 +82,11 @@ export function MapSheet({
   }, [isCollapsed, scrollViewRef]);
 
   const sheetRef = useRef<BottomSheet>(null);
+  // `snapIndex` changes only when `expand` has finished, so it cannot lower a sheet that is still rising.
+  useEffect(() => {
+    if (!canRise && !isCollapsed) sheetRef.current?.snapToIndex(DEFAULT_INDEX);
+  }, [canRise, isCollapsed]);
+
   function moveToNextHeight(): void {
     // BottomSheet applies new `snapPoints` in a later frame, and until then throws for the `index` of an added one.
     if (nextSnapIndex === FULL_INDEX) sheetRef.current?.expand();
