@@ -29,6 +29,7 @@ export function decodeUplink(frame: JsonFrame, connectionImei: string): Uplink {
   if (frame.imei !== undefined && frame.imei !== connectionImei) {
     throw new AppError('imei_mismatch', `Invalid imei: expected "${connectionImei}", the IMEI of this connection`);
   }
+  // A frame with a `type` needs no copy.
   if ('type' in frame) return parseInput(UplinkSchema, frame, 'frame');
   const implicitType = 'ack' in frame ? 'ack' : 'location';
   return parseInput(UplinkSchema, { type: implicitType, ...frame }, 'frame');
