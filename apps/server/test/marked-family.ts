@@ -1,7 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import type { Family } from '@family-safety/contract/family';
 import { SOS_REPEAT_INTERVAL_MS } from '@family-safety/contract/sos';
+import { addMilliseconds, HOUR_MS } from '@family-safety/contract/time';
 import { recordStepCounter } from '../src/features/health/step-counter.service';
+import { archiveDevicePoints } from '../src/features/locations/archive.queries';
 import { callFamily } from './call-scenarios';
 import { sendText } from './chat';
 import { buildPosition } from './factories';
@@ -33,6 +35,8 @@ async function createWatchRecords(server: TestServer, family: FamilyWithWatch, m
   await admin.put(`${devicePath}/photo`, await createTestPhoto());
   await createZone(family, { name: marker });
   for (const distanceM of [1000, 0]) await watch.reportLocation(buildPosition(distanceM));
+  await watch.reportLocation({ t: addMilliseconds(server.clock.now(), -HOUR_MS).toISOString() });
+  await archiveDevicePoints(server.database, family.deviceId);
   await addSettingsItem(family, 'contacts', { name: marker });
   await addSettingsItem(family, 'alarms', { label: marker });
   await addSettingsItem(family, 'quiet-blocks');

@@ -5,8 +5,8 @@ import { CalendarDateSchema, DAY_MS, MINUTE_MS } from './time';
 /** The retention period of locations and alerts. */
 export const HISTORY_RETENTION_MS = 30 * DAY_MS;
 
-/** A day's history ends after this many points, so that a flooding watch cannot make a read unbounded. */
-export const MAX_POINTS_PER_DAY = 30_000;
+/** A day's history has at most this many points of each UTC hour, so that a flooding watch's day is bounded. */
+export const MAX_POINTS_PER_HOUR = 3600;
 
 export const LocationSourceSchema = v.picklist(['gps', 'wifi', 'cell']);
 export type LocationSource = v.InferOutput<typeof LocationSourceSchema>;

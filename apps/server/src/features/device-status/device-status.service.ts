@@ -5,7 +5,7 @@ import { raiseAlerts, type NewAlert } from '../alerts/raise-alerts';
 import { publishDeviceChanges } from '../devices/device-events';
 import { lockDeviceRow, updateDeviceRow } from '../devices/devices.queries';
 import type { DeviceRow } from '../devices/devices.tables';
-import { findNewestPoint } from '../locations/locations.queries';
+import { findPointUntil } from '../locations/history.queries';
 import type { LocationPointRow } from '../locations/locations.tables';
 import { calculateStatusUpdate, type StatusReport } from './status-rule';
 
@@ -37,7 +37,7 @@ export function recordStatus(
     const update = calculateStatusUpdate(device, report);
     await updateDeviceRow(transaction, deviceId, { ...update, lastSeenAt: now });
 
-    const lastPoint = await findNewestPoint(transaction, deviceId, report.recordedAt);
+    const lastPoint = await findPointUntil(transaction, deviceId, report.recordedAt);
     const alerts = buildStatusAlerts(device, { ...device, ...update }, lastPoint ?? null, report.recordedAt);
     await raiseAlerts(transaction, jobs, alerts, now);
     publishDeviceChanges(transaction, [device]);

@@ -1,6 +1,8 @@
 import { and, eq, exists, gt } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { devices } from '../devices/devices.tables';
+import { listPointsAfter } from '../locations/history.queries';
+import type { LocationPointRow } from '../locations/locations.tables';
 import type { RecordSet } from './record-sets';
 
 export const EXPORT_PAGE_SIZE = 500;
@@ -27,5 +29,19 @@ export async function* readRecordPages<Row>(
     if (rows.length > 0) yield rows.map((row) => row.record as Row);
     if (rows.length < EXPORT_PAGE_SIZE) return;
     lastKey = rows.at(-1)?.key;
+  }
+}
+
+/** Like `readRecordPages`, for the points, which are in two tables. */
+export async function* readLocationPages(
+  database: Database,
+  deviceId: string,
+): AsyncGenerator<Omit<LocationPointRow, 'deviceId'>[]> {
+  let cursor: Date | undefined;
+  while ((await database.$count(devices, eq(devices.id, deviceId))) > 0) {
+    const points = await listPointsAfter(database, deviceId, cursor, EXPORT_PAGE_SIZE);
+    if (points.length === 0) return;
+    yield points.map(({ deviceId: _deviceId, ...point }) => point);
+    cursor = points.at(-1)?.recordedAt;
   }
 }

@@ -6,9 +6,9 @@ import { listFamilyDeviceRows } from '../devices/devices.queries';
 import type { DeviceRow } from '../devices/devices.tables';
 import type { MembershipRow } from '../family/family.tables';
 import { buildMissingFilesText, buildReadmeText } from './archive-texts';
-import { readRecordPages } from './export.queries';
+import { readLocationPages, readRecordPages } from './export.queries';
 import { buildWatchProfile, getAccountProfile, getFamilyProfile } from './profiles';
-import { LOCATION_RECORDS, MEDIA_RECORDS, RECORD_SETS_BY_FILE_NAME } from './record-sets';
+import { MEDIA_RECORDS, RECORD_SETS_BY_FILE_NAME } from './record-sets';
 import { serializeGpx, serializeJsonArray } from './serialize-pages';
 import { createZipStream, type ZipEntry } from './zip-stream';
 
@@ -37,7 +37,8 @@ function* generateRecordEntries(database: Database, device: DeviceRow, directory
     const pages = readRecordPages(database, recordSet, device.id);
     yield buildTextEntry(`${directory}/${fileName}`, serializeJsonArray(pages));
   }
-  const locationPages = readRecordPages(database, LOCATION_RECORDS, device.id);
+  yield buildTextEntry(`${directory}/locations.json`, serializeJsonArray(readLocationPages(database, device.id)));
+  const locationPages = readLocationPages(database, device.id);
   yield buildTextEntry(`${directory}/locations.gpx`, serializeGpx(device.childName, locationPages));
 }
 

@@ -11,6 +11,7 @@ import { test } from '../../../test/server-test';
 import type { TestServer } from '../../../test/test-server';
 import type { TestUser } from '../../../test/test-user';
 import { runTransaction } from '../../database/database';
+import { archiveDevicePoints } from '../locations/archive.queries';
 import { locationPoints } from '../locations/locations.tables';
 import { attachMediaFile } from '../media/media.queries';
 import { storeMedia } from '../media/media.service';
@@ -19,6 +20,8 @@ import { RECORD_SETS_BY_FILE_NAME } from './record-sets';
 
 /** The tables that profiles.ts exports. */
 const PROFILE_TABLES = ['devices', 'families', 'memberships', 'notification_settings', 'sessions', 'users'];
+
+const LOCATION_TABLES = ['location_archives', 'location_points'];
 
 const INTERNAL_TABLES = {
   credentials: ['bind_code_failures', 'imei_claims', 'invite_failures', 'push_tokens', 'sign_in_challenges'],
@@ -54,7 +57,7 @@ async function addMediaFile(server: TestServer, { deviceId }: FamilyWithWatch, b
 
 test('every table is exported or listed as internal', async ({ server }) => {
   const recordTables = Object.values(RECORD_SETS_BY_FILE_NAME).map(({ table }) => getTableName(table));
-  const expectedTables = [...recordTables, ...PROFILE_TABLES, ...Object.values(INTERNAL_TABLES).flat()];
+  const expectedTables = [recordTables, PROFILE_TABLES, LOCATION_TABLES, ...Object.values(INTERNAL_TABLES)].flat();
 
   const { rows } = await server.database.$client.query("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
 
@@ -112,6 +115,24 @@ test.for([0, EXPORT_PAGE_SIZE, 2 * EXPORT_PAGE_SIZE + 1])(
     expect(points.map((point) => new Date(point.recordedAt))).toEqual(times);
   },
 );
+
+test('an archived location is exported with all of its fields', async ({ server, family }) => {
+  await family.watch.reportLocation({ t: '2027-01-11T03:00:00Z', lat: 10.5, lng: 106.5, acc: 9, src: 'wifi', bat: 7 });
+  await family.watch.reportLocation();
+  await archiveDevicePoints(server.database, family.deviceId);
+
+  const { readText } = await downloadArchive(family.admin);
+
+  expect(JSON.parse(readText('watch-1/locations.json'))[0]).toEqual({
+    recordedAt: '2027-01-11T03:00:00.000Z',
+    lat: 10.5,
+    lng: 106.5,
+    accuracyM: 9,
+    batteryPct: 7,
+    source: 'wifi',
+    isAccuracyAssumed: false,
+  });
+});
 
 test('the watches are numbered in the order of their binding', async ({ server, family }) => {
   await bindWatch(server, family.admin, { childName: 'Bảo' });

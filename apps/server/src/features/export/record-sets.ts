@@ -4,7 +4,6 @@ import { calls } from '../calls/calls.tables';
 import { messages } from '../chat/chat.tables';
 import { commands } from '../commands/commands.tables';
 import { healthDays } from '../health/health.tables';
-import { locationPoints } from '../locations/locations.tables';
 import { mediaFiles } from '../media/media.tables';
 import { photos } from '../photos/photos.tables';
 import { rewardAccounts, rewardEntries } from '../rewards/rewards.tables';
@@ -31,16 +30,6 @@ function defineRecordSet<Table extends DeviceTable, Name extends keyof Table & k
   return { table, keyColumn, columns: columns as Record<Name, PgColumn> };
 }
 
-export const LOCATION_RECORDS = defineRecordSet(locationPoints, locationPoints.recordedAt, [
-  'recordedAt',
-  'lat',
-  'lng',
-  'accuracyM',
-  'batteryPct',
-  'source',
-  'isAccuracyAssumed',
-]);
-
 export const MEDIA_RECORDS = defineRecordSet(mediaFiles, mediaFiles.id, [
   'id',
   'contentType',
@@ -48,9 +37,8 @@ export const MEDIA_RECORDS = defineRecordSet(mediaFiles, mediaFiles.id, [
   'createdAt',
 ]);
 
-/** The JSON files in the directory of each watch. */
+/** The JSON files in the directory of each watch, apart from its profile and its locations. */
 export const RECORD_SETS_BY_FILE_NAME: Record<string, RecordSet<object>> = {
-  'locations.json': LOCATION_RECORDS,
   'media.json': MEDIA_RECORDS,
   'alerts.json': defineRecordSet(alerts, alerts.sequence, ['id', 'type', 'payload', 'readBy', 'occurredAt']),
   'calls.json': defineRecordSet(calls, calls.sequence, [

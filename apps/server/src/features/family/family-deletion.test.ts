@@ -34,6 +34,7 @@ describe('family deletion', () => {
         'calls',
         'device_histories',
         'health_days',
+        'location_archives',
         'location_points',
         'media_files',
         'messages',

@@ -1,10 +1,10 @@
-import { LocationPointSchema, MAX_POINTS_PER_DAY, type LocationPoint } from '@family-safety/contract/locations';
-import { sql } from 'drizzle-orm';
+import { LocationPointSchema, MAX_POINTS_PER_HOUR, type LocationPoint } from '@family-safety/contract/locations';
 import * as v from 'valibot';
 import { expect } from 'vitest';
 import { buildPosition } from '../../../test/factories';
 import type { FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
+import { insertDenseHour } from '../../../test/stored-points';
 import { getDayRange } from '../../local-time';
 import { listSampledPoints } from './history.queries';
 import { getHistoryRange } from './locations.service';
@@ -87,13 +87,11 @@ test.for([false, true])(
   },
 );
 
-test("a day's history has at most 30,000 points", async ({ server, family }) => {
-  await server.database.execute(sql`
-    INSERT INTO location_points (device_id, recorded_at, lat, lng, accuracy_m, source)
-    SELECT ${family.deviceId}, timestamptz '2027-01-11Z' + n * interval '1 s', 10.77, 106.7, 20, 'gps'
-    FROM generate_series(0, ${MAX_POINTS_PER_DAY}::int) AS n`);
+test("a day's history has at most 3,600 points of an hour", async ({ server, family }) => {
+  await insertDenseHour(server, family.deviceId, '2027-01-11T01:00:00Z', MAX_POINTS_PER_HOUR + 10);
+  await family.watch.reportLocation({ t: '2027-01-11T02:00:00Z' });
 
-  expect(await listDayPoints(family)).toHaveLength(MAX_POINTS_PER_DAY);
+  expect(await listDayPoints(family)).toHaveLength(MAX_POINTS_PER_HOUR + 1);
 });
 
 test('sampling keeps the most accurate point of each 20 seconds', async ({ server, family }) => {

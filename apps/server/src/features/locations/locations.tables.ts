@@ -1,7 +1,9 @@
 import type { LocationSource } from '@family-safety/contract/locations';
 import { boolean, doublePrecision, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
+import { deviceHistories } from '../devices/devices.tables';
 
+/** The points that are not in `locationArchives`, among them each device's newest. */
 export const locationPoints = pgTable(
   'location_points',
   {
@@ -19,3 +21,27 @@ export const locationPoints = pgTable(
   (table) => [primaryKey({ columns: [table.deviceId, table.recordedAt] })],
 );
 export type LocationPointRow = typeof locationPoints.$inferSelect;
+
+/**
+ * The points of one device and UTC hour, with one array for each column of `locationPoints`. A row never changes: a
+ * point that arrives after its hour was archived stays in `locationPoints`.
+ */
+export const locationArchives = pgTable(
+  'location_archives',
+  {
+    deviceId: uuid()
+      .notNull()
+      .references(() => deviceHistories.id, { onDelete: 'cascade' }),
+    hourStart: timestamptz().notNull(),
+    recordedAt: timestamptz().array().notNull(),
+    lat: doublePrecision().array().notNull(),
+    lng: doublePrecision().array().notNull(),
+    accuracyM: integer().array().notNull(),
+    batteryPct: smallint().array().notNull(),
+    source: text().array().notNull(),
+    isAccuracyAssumed: boolean().array().notNull(),
+    /** The result of `POINTS_JSON_AGGREGATE`. A migration that changes that format sets this to NULL. */
+    pointsJson: text(),
+  },
+  (table) => [primaryKey({ columns: [table.deviceId, table.hourStart] })],
+);

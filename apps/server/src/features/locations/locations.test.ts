@@ -1,21 +1,12 @@
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@family-safety/contract/time';
-import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
-import { createFamilyWithWatch, getDevice, type FamilyWithWatch } from '../../../test/scenarios';
+import { createFamilyWithWatch, getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
+import { listStoredPoints } from '../../../test/stored-points';
 import type { TestServer } from '../../../test/test-server';
-import { locationPoints } from './locations.tables';
 
 function buildTimestamp(server: TestServer, offsetMs: number) {
   return addMilliseconds(server.clock.now(), offsetMs).toISOString();
-}
-
-function listStoredPoints(server: TestServer, { deviceId }: FamilyWithWatch) {
-  return server.database
-    .select()
-    .from(locationPoints)
-    .where(eq(locationPoints.deviceId, deviceId))
-    .orderBy(locationPoints.recordedAt);
 }
 
 test("a report reaches the family's socket with its address", async ({ family }) => {
@@ -49,7 +40,7 @@ test('a late point joins the history', async ({ server, family }) => {
 
   await family.watch.reportLocation({ lat: 10.5, t: buildTimestamp(server, -MINUTE_MS) });
 
-  expect(await listStoredPoints(server, family)).toMatchObject([{ lat: 10.5 }, { lat: 10.77 }]);
+  expect(await listStoredPoints(server, family.deviceId)).toMatchObject([{ lat: 10.5 }, { lat: 10.77 }]);
 });
 
 test('a late point changes neither the live location nor the battery level', async ({ server, family }) => {
@@ -65,7 +56,7 @@ test('a second point with the same time changes nothing', async ({ server, famil
 
   await Promise.all([10.77, 10.5].map((lat) => family.watch.reportLocation({ t, lat })));
 
-  expect(await listStoredPoints(server, family)).toMatchObject([{ lat: 10.77 }]);
+  expect(await listStoredPoints(server, family.deviceId)).toMatchObject([{ lat: 10.77 }]);
 });
 
 test.for([
@@ -101,7 +92,7 @@ test("one watch's invalid reports do not affect another watch's", async ({ serve
   ]);
   await Promise.all(reports.flat());
 
-  expect(await listStoredPoints(server, family)).toHaveLength(300);
+  expect(await listStoredPoints(server, family.deviceId)).toHaveLength(300);
 });
 
 test('a backlog that a restart interrupts is stored completely and once', async ({ server, family }) => {
@@ -111,5 +102,5 @@ test('a backlog that a restart interrupts is stored completely and once', async 
   await server.restart();
   await Promise.all(results);
 
-  expect(await listStoredPoints(server, family)).toHaveLength(1000);
+  expect(await listStoredPoints(server, family.deviceId)).toHaveLength(1000);
 });

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@family-safety/contract/time';
+import { DAY_MS, HOUR_MS } from '@family-safety/contract/time';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { buildPosition } from '../../../test/factories';
@@ -6,7 +6,9 @@ import { createMarkedFamily } from '../../../test/marked-family';
 import { findStoredMediaIds, findTablesContaining } from '../../../test/scan-storage';
 import { createFamilyWithWatch, createZone, getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
+import { listStoredPoints } from '../../../test/stored-points';
 import { alerts } from '../alerts/alerts.tables';
+import { archiveDevicePoints } from './archive.queries';
 import { locationPoints } from './locations.tables';
 
 test('a location older than 30 days is no longer the live location', async ({ server, family }) => {
@@ -25,9 +27,20 @@ test('retention deletes the points of day 31 and keeps those of day 30', async (
 
   await server.retention.runTasks();
 
-  expect(
-    await server.database.select().from(locationPoints).where(eq(locationPoints.deviceId, family.deviceId)),
-  ).toMatchObject([{ lat: 10.3 }]);
+  expect(await listStoredPoints(server, family.deviceId)).toMatchObject([{ lat: 10.3 }]);
+});
+
+test('retention deletes an archived hour when all of it is older than 30 days', async ({ server, family }) => {
+  for (const lat of [1, 2, 3]) {
+    await server.clock.advance(HOUR_MS);
+    await family.watch.reportLocation({ lat });
+  }
+  await archiveDevicePoints(server.database, family.deviceId);
+  await server.clock.advance(30 * DAY_MS - HOUR_MS);
+
+  await server.retention.runTasks();
+
+  expect(await listStoredPoints(server, family.deviceId)).toMatchObject([{ lat: 2 }, { lat: 3 }]);
 });
 
 test('retention deletes the alerts of day 31 and keeps those of day 30', async ({ server, family }) => {

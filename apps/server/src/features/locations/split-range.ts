@@ -13,17 +13,3 @@ export function splitIntoHours(range: TimeRange): TimeRange[] {
   }
   return hours;
 }
-
-/** Queries both halves of `range` at once, because one PostgreSQL connection uses only one core. */
-export async function queryRangeHalves<Row>(
-  range: TimeRange,
-  listRows: (hours: TimeRange[]) => Promise<Row[]>,
-): Promise<Row[]> {
-  const hours = splitIntoHours(range);
-  const middleIndex = Math.ceil(hours.length / 2);
-  const [earlierRows, laterRows] = await Promise.all([
-    listRows(hours.slice(0, middleIndex)),
-    listRows(hours.slice(middleIndex)),
-  ]);
-  return [...earlierRows, ...laterRows];
-}
