@@ -1,4 +1,4 @@
-import { openDatabase, type Database } from '../database/database';
+import { openDatabaseWithoutTimeouts, type Database } from '../database/database';
 import { createLogger } from '../logger';
 import { migrateDatabase } from '../migrate-database';
 import { requireSetting } from './require-setting';
@@ -7,7 +7,7 @@ import { requireSetting } from './require-setting';
 export async function runWithDatabase(operation: (database: Database) => Promise<void>): Promise<void> {
   const databaseUrl = requireSetting(process.env, 'DATABASE_URL');
   await migrateDatabase(databaseUrl);
-  const database = openDatabase(databaseUrl, 1, createLogger('error'));
+  const database = openDatabaseWithoutTimeouts(databaseUrl, createLogger('error'));
   try {
     await operation(database);
   } finally {

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@family-safety/contract/time';
+import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from '../logger';
@@ -8,6 +8,19 @@ export const CONNECTION_OPTIONS = {
   keepAlive: true,
   // With the operating system's default delay, a connection to a host that disappeared stays open for 2 hours.
   keepAliveInitialDelayMillis: 10 * SECOND_MS,
+  // The same for PostgreSQL's side. It ends such a session after about 30 s, which releases its locks and its `LISTEN`.
+  options: '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=4 -c tcp_user_timeout=30s',
+};
+
+/** The timeouts of a server's pools. A query parameter of the same name in `DATABASE_URL` replaces one. */
+export const POOL_TIMEOUTS = {
+  // Releases the locks of a process that stopped before COMMIT. Therefore no transaction may await another service.
+  idle_in_transaction_session_timeout: 10 * SECOND_MS,
+  // Keep-alive does not apply to unacknowledged data, which TCP retransmits for about 15 minutes. After this timeout the
+  // driver closes the connection instead, but PostgreSQL continues the statement. Retention needs tens of seconds.
+  query_timeout: 2 * MINUTE_MS,
+  // Below `query_timeout`, because each statement abandoned during a lock wait would occupy one of `max_connections`.
+  lock_timeout: 90 * SECOND_MS,
 };
 
 /** A transaction could not connect, or lost its connection. If that happened during `COMMIT`, it may have committed. */
@@ -27,18 +40,10 @@ export type Transaction = NodePgDatabase & {
 /** The parameter type of a query that runs inside or outside a transaction. */
 export type Queryable = Database | Transaction;
 
-/** The pool connects on demand, and never closes the last `minConnectionCount` connections for being idle. */
-export function openDatabase(
-  databaseUrl: string,
-  maxConnectionCount: number,
-  logger: Logger,
-  minConnectionCount = 1,
-): Database {
+function createDatabase(poolConfig: pg.PoolConfig, logger: Logger): Database {
   const pool = new pg.Pool({
     ...CONNECTION_OPTIONS,
-    connectionString: databaseUrl,
-    min: minConnectionCount,
-    max: maxConnectionCount,
+    ...poolConfig,
     // With the default of 10 s, most bursts would wait for new connections.
     idleTimeoutMillis: 300 * SECOND_MS,
     // Required by `sendStatement`.
@@ -50,6 +55,24 @@ export function openDatabase(
   );
   pool.on('error', () => logger.debug('Idle database connection removed from the pool'));
   return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+/** The pool connects on demand, and never closes the last `minConnectionCount` connections for being idle. */
+export function openDatabase(
+  databaseUrl: string,
+  maxConnectionCount: number,
+  logger: Logger,
+  minConnectionCount = 1,
+): Database {
+  return createDatabase(
+    { ...POOL_TIMEOUTS, connectionString: databaseUrl, min: minConnectionCount, max: maxConnectionCount },
+    logger,
+  );
+}
+
+/** One connection without `POOL_TIMEOUTS`, for operator commands: a statement of the map import can run for minutes. */
+export function openDatabaseWithoutTimeouts(databaseUrl: string, logger: Logger): Database {
+  return createDatabase({ connectionString: databaseUrl, max: 1 }, logger);
 }
 
 // A Drizzle instance caches its column name conversions, so each pooled connection keeps one instance.
