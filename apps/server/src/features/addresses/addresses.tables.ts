@@ -18,7 +18,11 @@ export const places = pgTable(
     /** Null for a street. */
     outline: polygon(),
   },
-  (table) => [index().using('gist', table.outline), index().using('gin', table.searchWords)],
+  (table) => [
+    index().using('gist', table.outline),
+    index().using('gist', table.position),
+    index().using('gin', table.searchWords),
+  ],
 );
 
 /** Points at short intervals along every street. The nearest one names a position. */

@@ -47,6 +47,7 @@ export const pushDeliveries = pgTable(
     isUrgent: boolean().notNull(),
     expiresAt: timestamptz().notNull(),
     attemptCount: integer().notNull().default(0),
+    lastAttemptAt: timestamptz(),
     /** During an attempt, the end of its lease. Null after the push service has accepted the message. */
     nextAttemptAt: timestamptz(),
   },
@@ -55,8 +56,9 @@ export const pushDeliveries = pgTable(
     index().on(table.familyId),
     index().on(table.deviceId),
     index().on(table.tag),
+    index().on(table.lastAttemptAt),
     index()
-      .on(table.nextAttemptAt)
+      .on(table.isUrgent, table.nextAttemptAt)
       .where(sql`next_attempt_at IS NOT NULL`),
   ],
 );
