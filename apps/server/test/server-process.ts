@@ -7,6 +7,8 @@ import { bundleServer } from '../bundle-server';
 
 const STARTUP_TIMEOUT_MS = 40_000;
 
+type ServerEnvironment = Record<string, string> & { PORT: string };
+
 export interface ServerBundle {
   directory: string;
   scriptPath: string;
@@ -30,18 +32,18 @@ export async function createServerBundle(entryPoint: string): Promise<ServerBund
   };
 }
 
-function waitUntilReady(serverUrl: string): Promise<void> {
+export function waitUntilReady(serverUrl: string): Promise<void> {
   return vi.waitFor(async () => expect((await fetch(`${serverUrl}/readiness`)).status).toBe(200), {
     timeout: STARTUP_TIMEOUT_MS,
     interval: 100,
   });
 }
 
-/** Runs a server in a child process for the current test, and waits until it is ready. */
-export async function startServerProcess(
+/** Runs a server in a child process, which the caller has to stop. */
+export function spawnServerProcess(
   { directory, scriptPath }: ServerBundle,
-  environment: Record<string, string> & { PORT: string },
-): Promise<ServerProcess> {
+  environment: ServerEnvironment,
+): ServerProcess {
   const childProcess = spawn(process.execPath, [scriptPath], {
     cwd: directory,
     env: environment,
@@ -54,11 +56,15 @@ export async function startServerProcess(
     await closed;
     return childProcess.exitCode;
   }
-  onTestFinished(async () => {
-    await stopProcess('SIGKILL');
-  });
+  return { url: `http://127.0.0.1:${environment.PORT}`, stop: stopProcess };
+}
 
-  const url = `http://127.0.0.1:${environment.PORT}`;
-  await waitUntilReady(url);
-  return { url, stop: stopProcess };
+/** Runs a server in a child process for the current test, and waits until it is ready. */
+export async function startServerProcess(bundle: ServerBundle, environment: ServerEnvironment): Promise<ServerProcess> {
+  const serverProcess = spawnServerProcess(bundle, environment);
+  onTestFinished(async () => {
+    await serverProcess.stop('SIGKILL');
+  });
+  await waitUntilReady(serverProcess.url);
+  return serverProcess;
 }
