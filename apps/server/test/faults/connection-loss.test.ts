@@ -3,10 +3,11 @@ import * as v from 'valibot';
 import { expect } from 'vitest';
 import { DatabaseConnectionError, openDatabase, runTransaction } from '../../src/database/database';
 import { retryWhileDisconnected } from '../../src/database/retry-while-disconnected';
+import { PRESENCE_TIMEOUT_MS } from '../../src/features/devices/presence.service';
 import { createLogger } from '../../src/logger';
 import { buildPosition } from '../factories';
 import { listAlertTypes } from '../list-alerts';
-import { createZone } from '../scenarios';
+import { createZone, getDevice } from '../scenarios';
 import { test } from '../server-test';
 import { createTestDatabase } from '../test-database';
 import { holdDeviceLock, holdLock, terminateConnections } from './database-faults';
@@ -27,6 +28,19 @@ test('a batch that loses its connection raises its zone alert before a later bat
   await Promise.all([entryAcknowledged, exitAcknowledged]);
 
   expect(await listAlertTypes(family)).toEqual(['zone_exit', 'zone_enter']);
+});
+
+test('a watch goes offline although the update of its presence loses its connection', async ({ server, family }) => {
+  // The first delivery of the settings also locks the device row, and must not be the blocked transaction.
+  await family.watch.takeCommand('sync_settings');
+  const lock = await holdDeviceLock(server, family.deviceId);
+  family.watch.client.disconnect();
+
+  await terminateConnections(server, await lock.waitForBlockedConnections());
+  await lock.release();
+  await server.clock.advance(PRESENCE_TIMEOUT_MS);
+
+  expect(await getDevice(family)).toMatchObject({ online: false });
 });
 
 test('a worker that loses its connection while it completes a job runs the next job', async ({ server }) => {

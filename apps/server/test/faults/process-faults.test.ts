@@ -2,16 +2,16 @@ import { afterAll, beforeAll, expect, test as baseTest } from 'vitest';
 import { PRESENCE_TIMEOUT_MS } from '../../src/features/devices/presence.service';
 import { findFreePort } from '../find-free-port';
 import { sendCommand } from '../remote-control';
-import { bindWatch, createFamilyAdmin, getDevice, type FamilyWithWatch } from '../scenarios';
+import { bindWatch, createFamilyAdmin, createFamilyWithWatch, getDevice, type FamilyWithWatch } from '../scenarios';
 import { createServerBundle, startServerProcess, type ServerBundle } from '../server-process';
-import { startTestServer, TEST_SETTINGS, type TestServer } from '../test-server';
+import { startTestServer, type TestServer } from '../test-server';
+import { buildChildEnvironment, CHILD_APPLICATION_NAME, CHILD_ENTRY_POINT } from './child-server';
 import { listProcessIds, terminateConnections } from './database-faults';
-import { listStoredKeys, startWatchLoad } from './watch-load';
+import { listStoredKeys, startFamilyLoad } from './family-load';
 
-const WATCH_COUNT = 8;
-const CHILD_APPLICATION_NAME = 'child-server';
+const FAMILY_COUNT = 8;
 
-// The watches connect to a child process, where the fault occurs. `server` shares its database and serves the phones.
+// The fault occurs in a child process, which serves the watches and the phones of the load. `server` shares its database.
 const test = baseTest.extend<{ server: TestServer }>({
   server: async ({}, provide) => {
     const server = await startTestServer({ startTime: new Date() });
@@ -23,30 +23,24 @@ const test = baseTest.extend<{ server: TestServer }>({
 let bundle: ServerBundle;
 
 beforeAll(async () => {
-  bundle = await createServerBundle('test/faults/server-entry.ts');
+  bundle = await createServerBundle(CHILD_ENTRY_POINT);
 });
 afterAll(() => bundle.remove());
 
 function startChildServer(server: TestServer, port: number) {
-  const databaseUrl = new URL(server.databaseUrl);
-  databaseUrl.searchParams.set('application_name', CHILD_APPLICATION_NAME);
-  return startServerProcess(bundle, {
-    ...TEST_SETTINGS,
-    DATABASE_URL: databaseUrl.toString(),
-    MEDIA_DIRECTORY: server.mediaDirectory,
-    PORT: String(port),
-  });
+  return startServerProcess(bundle, buildChildEnvironment(server, port));
 }
 
+/** The admin uses `server`, which has no fault. */
 async function bindWatchThroughServer(server: TestServer, watchServerUrl: string): Promise<FamilyWithWatch> {
   return bindWatch({ ...server, url: watchServerUrl }, await createFamilyAdmin(server));
 }
 
-async function startLoadOnServer(server: TestServer, watchServerUrl: string) {
+async function startLoadOnServer(server: TestServer, childServerUrl: string) {
   const families = await Promise.all(
-    Array.from({ length: WATCH_COUNT }, () => bindWatchThroughServer(server, watchServerUrl)),
+    Array.from({ length: FAMILY_COUNT }, () => createFamilyWithWatch({ ...server, url: childServerUrl })),
   );
-  const load = startWatchLoad(families, new Date());
+  const load = startFamilyLoad(families, new Date());
   await load.waitForProgress();
   return load;
 }
@@ -57,7 +51,7 @@ async function cutChildConnections(server: TestServer) {
   await terminateConnections(server, processIds);
 }
 
-test('after SIGKILL under load and a restart, every acknowledged uplink is stored once', async ({ server }) => {
+test('after SIGKILL under load and a restart, everything acknowledged is stored once', async ({ server }) => {
   const port = await findFreePort();
   const childServer = await startChildServer(server, port);
   const load = await startLoadOnServer(server, childServer.url);
@@ -82,7 +76,7 @@ test('the watch of a killed process goes offline after PRESENCE_TIMEOUT_MS', asy
   expect(await getDevice(family)).toMatchObject({ online: false });
 });
 
-test('after three connection cuts under load, every acknowledged uplink is stored once', async ({ server }) => {
+test('after three connection cuts under load, everything acknowledged is stored once', async ({ server }) => {
   const childServer = await startChildServer(server, await findFreePort());
   const load = await startLoadOnServer(server, childServer.url);
 

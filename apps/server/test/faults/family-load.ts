@@ -1,21 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import type { Uplink } from '@family-safety/contract/watch-protocol';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
+import { buildTextInput } from '../chat';
 import { TOWN_CENTER } from '../factories';
 import type { FamilyWithWatch } from '../scenarios';
 import type { TestServer } from '../test-server';
 
-export interface WatchLoad {
-  /** One key for each acknowledged uplink, in the format of `listStoredKeys`. */
+const RECOVERY_TIMEOUT_MS = 40_000;
+const MESSAGE_RETRY_INTERVAL_MS = 250;
+
+export interface FamilyLoad {
+  /** One key for each acknowledged uplink and message from a phone, in the format of `listStoredKeys`. */
   acknowledgedKeys: string[];
-  /** Waits until each watch has had at least one more report, message and SOS acknowledged. */
+  /** Waits until at least one more whole iteration has been acknowledged. */
   waitForProgress(): Promise<void>;
-  /** Sends no further uplink, and waits until those that were sent have been acknowledged. */
+  /** Starts no further iteration, and waits until the current one has been acknowledged. */
   finish(): Promise<void>;
 }
 
-/** In each iteration, every watch sends a report, a message and an SOS at once, and waits for their acknowledgements. */
-export function startWatchLoad(families: FamilyWithWatch[], startTime: Date): WatchLoad {
+/**
+ * In each iteration, every watch sends a report, a message and an SOS, and every admin a message, all at once.
+ * The next iteration starts when all have been acknowledged.
+ */
+export function startFamilyLoad(families: FamilyWithWatch[], startTime: Date): FamilyLoad {
   const acknowledgedKeys: string[] = [];
   let iteration = 1;
   let isRunning = true;
@@ -37,8 +44,19 @@ export function startWatchLoad(families: FamilyWithWatch[], startTime: Date): Wa
     ]);
   }
 
+  /** Repeats a failed request with the same message id, as the app's outbox does. */
+  async function sendAdminMessage({ admin, deviceId, devicePath }: FamilyWithWatch): Promise<void> {
+    const input = buildTextInput(randomUUID());
+    await vi.waitFor(() => admin.post(`${devicePath}/messages`, input), {
+      timeout: RECOVERY_TIMEOUT_MS,
+      interval: MESSAGE_RETRY_INTERVAL_MS,
+    });
+    acknowledgedKeys.push(`${deviceId} chat ${input.body}`);
+  }
+
   async function runLoad(): Promise<void> {
-    for (; isRunning; iteration += 1) await Promise.all(families.map(sendUplinks));
+    for (; isRunning; iteration += 1)
+      await Promise.all([...families.map(sendUplinks), ...families.map(sendAdminMessage)]);
   }
 
   const finished = runLoad();
@@ -46,7 +64,7 @@ export function startWatchLoad(families: FamilyWithWatch[], startTime: Date): Wa
     acknowledgedKeys,
     async waitForProgress() {
       // The iteration in progress may have been acknowledged in part.
-      await expect.poll(() => iteration, { timeout: 40_000 }).toBeGreaterThan(iteration + 1);
+      await expect.poll(() => iteration, { timeout: RECOVERY_TIMEOUT_MS }).toBeGreaterThan(iteration + 1);
     },
     async finish() {
       isRunning = false;
@@ -55,7 +73,7 @@ export function startWatchLoad(families: FamilyWithWatch[], startTime: Date): Wa
   };
 }
 
-/** One key for each stored point, message from a watch and SOS press. */
+/** One key for each stored point, text message and SOS press. */
 export async function listStoredKeys({ database }: TestServer): Promise<string[]> {
   const { rows } = await database.$client.query<{ key: string }>(`
     SELECT device_id || ' location ' || (extract(epoch FROM recorded_at) * 1000)::bigint AS key FROM location_points
