@@ -41,8 +41,14 @@ async function postThroughProxy<Body>(serverUrl: string, routePath: string, body
   return (await response.json()) as Body;
 }
 
-test('the bundle contains no workspace source but that of the server and the contract', async () => {
+/** Returns the paths of the bundled files, relative to `bundle.directory`. */
+async function listBundledSources(): Promise<string[]> {
   const { sources } = JSON.parse(await readFile(`${bundle.scriptPath}.map`, 'utf8')) as { sources: string[] };
+  return sources;
+}
+
+test('the bundle contains no workspace source but that of the server and the contract', async () => {
+  const sources = await listBundledSources();
 
   const sourceDirectories = sources
     .filter((source) => !source.includes('node_modules'))
@@ -50,6 +56,15 @@ test('the bundle contains no workspace source but that of the server and the con
     .map((sourcePath) => sourcePath.split(path.sep, 3).join('/'));
 
   expect(new Set(sourceDirectories)).toEqual(new Set(['apps/server/src', 'packages/contract/src']));
+});
+
+// The server's own `dependencies` stay external. Any further package may be absent after `npm ci --omit=dev`.
+test("the bundle contains no package but the contract's dependency libphonenumber-js", async () => {
+  const sources = await listBundledSources();
+
+  const packageNames = sources.flatMap((source) => /node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1] ?? []);
+
+  expect(new Set(packageNames)).toEqual(new Set(['libphonenumber-js']));
 });
 
 test('a parent signs in with the code that the server mails over TLS', async () => {
