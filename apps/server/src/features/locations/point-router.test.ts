@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import type { LocationPointRow } from './locations.tables';
-import { createPointRouter, type PointBatch } from './point-router';
+import { createPointRouter, SATURATION_DEVICE_COUNT, type PointBatch } from './point-router';
 
 const PRIORITY_SOURCE = 'gps';
 
@@ -33,10 +33,10 @@ test("a priority point is stored before another device's routine point", async (
   expect(storedPoints.map((point) => point.deviceId)).toEqual(['2', '1']);
 });
 
-test('priority points share a batch while the routine writers are saturated', async () => {
+test('priority points share a batch while more than SATURATION_DEVICE_COUNT devices have queued points', async () => {
   const { router, storeBatch } = createRouter();
-  for (let pointCount = 0; pointCount <= 1000; pointCount += 1)
-    void router.enqueue(buildPoint({ deviceId: '1', isPriority: false }));
+  for (let deviceIndex = 0; deviceIndex < SATURATION_DEVICE_COUNT; deviceIndex += 1)
+    void router.enqueue(buildPoint({ deviceId: `routine-${deviceIndex}`, isPriority: false }));
 
   void router.enqueue(buildPoint({ deviceId: '2', isPriority: true }));
   await vi.advanceTimersByTimeAsync(99);
@@ -44,6 +44,17 @@ test('priority points share a batch while the routine writers are saturated', as
   await vi.runAllTimersAsync();
 
   expect(storeBatch.mock.calls.filter(([batch]) => batch.isPriority)).toHaveLength(1);
+});
+
+test("one device's backlog does not delay another device's priority point", async () => {
+  const { router, storeBatch } = createRouter();
+  for (let pointCount = 0; pointCount < 2 * SATURATION_DEVICE_COUNT; pointCount += 1)
+    void router.enqueue(buildPoint({ deviceId: '1', isPriority: false }));
+
+  void router.enqueue(buildPoint({ deviceId: '2', isPriority: true }));
+  await vi.advanceTimersByTimeAsync(0);
+
+  expect(storeBatch).toHaveBeenCalledWith(expect.objectContaining({ isPriority: true }));
 });
 
 test('a device whose routine point has been stored can use the priority writer', async () => {

@@ -6,7 +6,13 @@ const MAX_BATCH_SIZE = 1000;
 /** Without it, a busy writer continuously commits small batches, which leaves no CPU time for alerts. */
 const ROUTINE_LINGER_MS = 50;
 
-/** While the routine writers are saturated, a transaction for each priority point would lower the throughput. */
+/**
+ * The writers are saturated while more devices than this have queued points. A count of points would let the backlog
+ * of a few devices delay the priority points of all others.
+ */
+export const SATURATION_DEVICE_COUNT = 1000;
+
+/** While the writers are saturated, a transaction for each priority point would lower the throughput. */
 const SATURATED_PRIORITY_LINGER_MS = 100;
 
 type Writer = BatchQueue<LocationPointRow>;
@@ -41,7 +47,7 @@ export function createPointRouter({ isPriorityPoint, storeBatch }: PointRouterOp
   }
 
   function getPriorityLingerMs(): number {
-    const isSaturated = lowIdWriter.countItems() + highIdWriter.countItems() > MAX_BATCH_SIZE;
+    const isSaturated = assignmentsByDeviceId.size > SATURATION_DEVICE_COUNT;
     return isSaturated ? SATURATED_PRIORITY_LINGER_MS : 0;
   }
 
