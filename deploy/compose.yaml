@@ -53,6 +53,16 @@ services:
     image: caddy:2
     environment:
       PUBLIC_URL: ${PUBLIC_URL:?Set it in deploy/.env}
+    # Caddy would serve only the path of its site address, which for a trailing slash is `/`.
+    command:
+      - sh
+      - -c
+      - |
+        export PUBLIC_URL="$${PUBLIC_URL%/}"
+        case "$$PUBLIC_URL" in
+          https://*/*) echo "Invalid PUBLIC_URL: expected no path, received $$PUBLIC_URL" >&2; exit 1 ;;
+        esac
+        exec caddy run --config /etc/caddy/Caddyfile
     ports: ['80:80', '443:443']
     volumes:
       - ./Caddyfile:/etc/caddy/Caddyfile:ro

@@ -37,6 +37,13 @@ test.for([
   expect(() => parseProductionConfig({ ...validEnvironment, [name]: value })).toThrow(name);
 });
 
+test.for([
+  ['https://family.example.org/', 'https://family.example.org'],
+  ['https://example.org/family/', 'https://example.org/family'],
+])('PUBLIC_URL=%s is normalized to %s', ([publicUrl, expectedUrl]) => {
+  expect(parseProductionConfig({ ...validEnvironment, PUBLIC_URL: publicUrl }).PUBLIC_URL).toBe(expectedUrl);
+});
+
 test('an S3 bucket without credentials is refused', () => {
   const environment = { ...validEnvironment, S3_ENDPOINT: 'https://s3.example.org', S3_BUCKET: 'media' };
 

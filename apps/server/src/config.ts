@@ -56,7 +56,10 @@ export type ServerConfig = v.InferOutput<typeof ServerConfigSchema>;
 
 const ProductionConfigSchema = v.object({
   ...ServerConfigSchema.entries,
-  PUBLIC_URL: createUrlSchema(/^https:/, 'expected an https:// URL'),
+  PUBLIC_URL: v.pipe(
+    createUrlSchema(/^https:/, 'expected an https:// URL'),
+    v.transform((url) => url.replace(/\/$/, '')),
+  ),
   SECRET_KEY: v.pipe(
     ServerConfigSchema.entries.SECRET_KEY,
     v.excludes('example', 'expected a secret of your own, such as the output of `openssl rand -hex 32`'),
