@@ -5,6 +5,7 @@ import { expect } from 'vitest';
 import { buildPosition, TOWN_CENTER } from '../../../test/factories';
 import { createZone, getDevice, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
+import { NEARBY_PLACE_COUNT } from './addresses.queries';
 import type { MapFeature } from './map-feature';
 import { replaceMapData } from './map-import.service';
 
@@ -30,6 +31,15 @@ test.beforeEach(({ server }) => replaceMapData(server.database, [MAIN_STREET, SI
 async function getAddress(family: FamilyWithWatch, report: object) {
   await family.watch.reportLocation(report);
   return (await getDevice(family)).lastLocation?.address;
+}
+
+/** "Street 0" is at the town center, and each following one is a meter further from it. */
+function buildStreets(streetCount: number): MapFeature[] {
+  return Array.from({ length: streetCount }, (_, index) => ({
+    name: `Street ${index}`,
+    kind: 'street',
+    vertices: [buildPosition(index)],
+  }));
 }
 
 function searchPlaces({ admin, devicePath }: FamilyWithWatch, query: string) {
@@ -76,6 +86,21 @@ test('a search lists a street once, by the section nearest to the watch', async 
   await family.watch.reportLocation(PARK_CENTER);
 
   expect(await searchPlaces(family, 'pho')).toMatchObject([{ lat: expect.closeTo(buildPosition(2000).lat, 5) }]);
+});
+
+test('a search with many matches lists the 20 nearest, in order of distance', async ({ server, family }) => {
+  const streets = buildStreets(30);
+  await replaceMapData(server.database, streets.toReversed());
+  await family.watch.reportLocation(TOWN_CENTER);
+
+  expect(await searchPlaces(family, 's')).toMatchObject(streets.slice(0, 20).map(({ name }) => ({ name })));
+});
+
+test('a search finds a match beyond the nearby places', async ({ server, family }) => {
+  await replaceMapData(server.database, [...buildStreets(NEARBY_PLACE_COUNT), PARK]);
+  await family.watch.reportLocation(TOWN_CENTER);
+
+  expect(await searchPlaces(family, 'lotus')).toMatchObject([{ name: 'Lotus Park' }]);
 });
 
 test('a search says when no map data has been imported', async ({ server, family }) => {

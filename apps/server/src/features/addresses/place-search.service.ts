@@ -2,7 +2,7 @@ import type { Place, PlaceSearchResult } from '@family-safety/contract/places';
 import { requireDevicePermission, type DeviceRequest } from '../../authorization/require-permission';
 import type { Database } from '../../database/database';
 import { findNewestPoint } from '../locations/locations.queries';
-import { hasMapData, listMatchingPlaces } from './addresses.queries';
+import { hasMapData, listAllMatches, listNearbyMatches, type PlaceMatch } from './addresses.queries';
 import { extractSearchWords } from './search-words';
 import type { TownIndex } from './town-index';
 
@@ -20,6 +20,12 @@ function isSamePlace(first: Place, second: Place): boolean {
   return first.name === second.name && first.kind === second.kind && first.townName === second.townName;
 }
 
+function buildResults(matches: PlaceMatch[], townIndex: TownIndex): Place[] {
+  const candidates = matches.map((match) => ({ ...match, townName: townIndex.findAddress(match).placeName }));
+  const distinctPlaces = candidates.filter((place) => candidates.find((other) => isSamePlace(place, other)) === place);
+  return distinctPlaces.slice(0, MAX_RESULT_COUNT);
+}
+
 export async function searchPlaces(
   { database, townIndex }: PlaceSearchDependencies,
   request: DeviceRequest,
@@ -31,8 +37,9 @@ export async function searchPlaces(
   if (searchWords.length === 0) return { items: [], isAvailable };
 
   const origin = await findNewestPoint(database, request.deviceId);
-  const rows = await listMatchingPlaces(database, searchWords, origin, MAX_CANDIDATE_COUNT);
-  const candidates = rows.map((row) => ({ ...row, townName: townIndex.findAddress(row).placeName }));
-  const distinctPlaces = candidates.filter((place) => candidates.find((other) => isSamePlace(place, other)) === place);
-  return { items: distinctPlaces.slice(0, MAX_RESULT_COUNT), isAvailable };
+  const search = { searchWords, origin, maxCount: MAX_CANDIDATE_COUNT };
+  // A common prefix has too many matches to sort, but the nearby ones fill the list.
+  const nearbyResults = buildResults(await listNearbyMatches(database, search), townIndex);
+  if (nearbyResults.length === MAX_RESULT_COUNT) return { items: nearbyResults, isAvailable };
+  return { items: buildResults(await listAllMatches(database, search), townIndex), isAvailable };
 }
