@@ -1,20 +1,20 @@
 import { isLocationCurrent } from '@family-safety/contract/locations';
+import type { FindAddress } from '../addresses/address';
 import { serializeAlertLocation } from '../alerts/alert-location';
 import type { NewAlert } from '../alerts/raise-alerts';
 import type { DeviceDetails } from '../devices/device-details.queries';
 import type { SafeZoneRow } from '../zones/zones.tables';
-import type { GetPlaceName } from './load-place-names';
 
 export interface MissedArrival extends DeviceDetails {
   zone: SafeZoneRow;
   deadline: Date;
 }
 
-export function buildMissedAlert(
+export async function buildMissedAlert(
   { device, lastPoint, currentZone, zone, deadline }: MissedArrival,
-  getPlaceName: GetPlaceName,
+  findAddress: FindAddress,
   now: Date,
-): NewAlert {
+): Promise<NewAlert> {
   const location = serializeAlertLocation(lastPoint, deadline);
   const isReporting = lastPoint !== null && isLocationCurrent(lastPoint.recordedAt, device.reportIntervalMin, now);
   return {
@@ -27,7 +27,7 @@ export function buildMissedAlert(
       location,
       isReporting,
       currentZoneName: isReporting && currentZone ? currentZone.name : null,
-      placeName: isReporting ? getPlaceName(lastPoint) : null,
+      placeName: isReporting ? (await findAddress(lastPoint)).placeName : null,
     },
     occurredAt: deadline,
   };

@@ -12,7 +12,7 @@ import type { DeviceRow } from '../devices/devices.tables';
 import type { BoundWatch } from '../devices/watch-identity';
 import {
   closeOpenCommand,
-  insertCommand,
+  insertCommands,
   markCommandsSent,
   markOverdueCommandsExpired,
   setCommandResult,
@@ -35,24 +35,35 @@ function buildUpdateEvent(familyId: string, command: CommandRow): ServerEvent {
   return { type: 'family_event', familyId, event: { type: 'command_updated', command: serializeCommand(command) } };
 }
 
+/** Queues the same command for each of `devices`. The result omits a command whose `id` is already in use. */
+export async function queueCommands(
+  transaction: Transaction,
+  devices: CommandTarget[],
+  { now, ...fields }: NewCommand,
+): Promise<CommandRow[]> {
+  if (devices.length === 0) return [];
+  const expiresAt = addMilliseconds(now, COMMAND_TIMEOUT_MS);
+  const queuedCommands = await insertCommands(
+    transaction,
+    devices.map((device) => ({ deviceId: device.id, ...fields, createdAt: now, expiresAt })),
+  );
+  const events = devices.flatMap(({ id, familyId, imei }): ServerEvent[] => {
+    const command = queuedCommands.find(({ deviceId }) => deviceId === id);
+    if (!command) return [];
+    return [buildUpdateEvent(familyId, command), { type: 'downlink_pending', imei, sourceName: 'commands' }];
+  });
+  publishEvents(transaction, events);
+  return queuedCommands;
+}
+
 export async function queueCommand(
   transaction: Transaction,
   device: CommandTarget,
-  { now, ...fields }: NewCommand,
+  newCommand: NewCommand,
 ): Promise<CommandRow> {
-  const expiresAt = addMilliseconds(now, COMMAND_TIMEOUT_MS);
-  const command = await insertCommand(transaction, {
-    deviceId: device.id,
-    ...fields,
-    createdAt: now,
-    expiresAt,
-  });
+  const [command] = await queueCommands(transaction, [device], newCommand);
   if (!command)
-    throw new AppError('id_conflict', `Command id already used for another command: id=${String(fields.id)}`);
-  publishEvents(transaction, [
-    buildUpdateEvent(device.familyId, command),
-    { type: 'downlink_pending', imei: device.imei, sourceName: 'commands' },
-  ]);
+    throw new AppError('id_conflict', `Command id already used for another command: id=${String(newCommand.id)}`);
   return command;
 }
 

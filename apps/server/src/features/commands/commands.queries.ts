@@ -14,13 +14,12 @@ export interface CommandKey {
   commandId: string;
 }
 
-/** Returns undefined if `command.id` is already in use. */
-export async function insertCommand(
+/** Omits a command whose `id` is already in use. */
+export function insertCommands(
   database: Queryable,
-  command: typeof commands.$inferInsert,
-): Promise<CommandRow | undefined> {
-  const [insertedCommand] = await database.insert(commands).values(command).onConflictDoNothing().returning();
-  return insertedCommand;
+  newCommands: (typeof commands.$inferInsert)[],
+): Promise<CommandRow[]> {
+  return database.insert(commands).values(newCommands).onConflictDoNothing().returning();
 }
 
 const getCommandQuery = cachePreparedQuery((database) =>
@@ -52,14 +51,17 @@ export async function countOpenCommands(database: Queryable, deviceId: string): 
   return database.$count(commands, and(eq(commands.deviceId, deviceId), isOpen));
 }
 
-export async function hasAutomaticLocateSince(database: Queryable, deviceId: string, since: Date): Promise<boolean> {
+export async function findDeviceIdsWithAutomaticLocate(
+  database: Queryable,
+  deviceIds: string[],
+  since: Date,
+): Promise<Set<string>> {
   const isAutomaticLocate = and(eq(commands.type, 'locate'), isNull(commands.requestedBy));
-  return (
-    (await database.$count(
-      commands,
-      and(eq(commands.deviceId, deviceId), isAutomaticLocate, gt(commands.createdAt, since)),
-    )) > 0
-  );
+  const rows = await database
+    .select({ deviceId: commands.deviceId })
+    .from(commands)
+    .where(and(inArray(commands.deviceId, deviceIds), isAutomaticLocate, gt(commands.createdAt, since)));
+  return new Set(rows.map(({ deviceId }) => deviceId));
 }
 
 /**

@@ -8,11 +8,11 @@ import type { DeviceRow } from '../devices/devices.tables';
 import { requireBoundDevice } from '../devices/require-bound-device';
 import { isDeviceOnline } from '../devices/serialize-device';
 import { hasUnresolvedSos } from '../sos/sos.queries';
-import { queueCommand, type CommandTarget } from './command-lifecycle.service';
+import { queueCommand, queueCommands, type CommandTarget } from './command-lifecycle.service';
 import {
   countOpenCommands,
   findCommand,
-  hasAutomaticLocateSince,
+  findDeviceIdsWithAutomaticLocate,
   listNewestCommands,
   type CommandKey,
 } from './commands.queries';
@@ -66,15 +66,22 @@ export function requestCommand(
   });
 }
 
-/** Asks the watch for a location, at most once per `AUTOMATIC_LOCATE_INTERVAL_MS`. The caller holds the device lock. */
-export async function requestAutomaticLocate(
+/** Asks each watch for a location, at most once per `AUTOMATIC_LOCATE_INTERVAL_MS`. The caller holds the device locks. */
+export async function requestAutomaticLocates(
   transaction: Transaction,
-  device: CommandTarget,
+  devices: CommandTarget[],
   now: Date,
 ): Promise<void> {
+  if (devices.length === 0) return;
+  const deviceIds = devices.map(({ id }) => id);
   const intervalStart = addMilliseconds(now, -AUTOMATIC_LOCATE_INTERVAL_MS);
-  if (await hasAutomaticLocateSince(transaction, device.id, intervalStart)) return;
-  await queueCommand(transaction, device, { type: 'locate', requestedBy: null, now });
+  const throttledDeviceIds = await findDeviceIdsWithAutomaticLocate(transaction, deviceIds, intervalStart);
+  const targets = devices.filter(({ id }) => !throttledDeviceIds.has(id));
+  await queueCommands(transaction, targets, { type: 'locate', requestedBy: null, now });
+}
+
+export function requestAutomaticLocate(transaction: Transaction, device: CommandTarget, now: Date): Promise<void> {
+  return requestAutomaticLocates(transaction, [device], now);
 }
 
 export async function listCommands(database: Database, request: DeviceRequest): Promise<Command[]> {
