@@ -16,25 +16,34 @@ function addressFamilyPush({ familyId, exceptUserId, title, body, data }: Family
 
 export async function registerNotifications(context: ServerContext): Promise<void> {
   const { httpServer, database, clock, jobs, scheduler, retention, addShutdownStep } = context;
-  const dispatcher = createPushDispatcher(context);
+  const urgentDispatcher = createPushDispatcher(context, { isUrgent: true });
+  const routineDispatcher = createPushDispatcher(context, { isUrgent: false });
 
-  async function deliverPushes(pushes: AddressedPush[]): Promise<void> {
+  async function deliverUrgentPush(push: FamilyPush): Promise<void> {
+    await createDeliveries(database, [addressFamilyPush(push)], clock.now());
+    await urgentDispatcher.dispatch();
+  }
+
+  async function deliverRoutinePushes(pushes: AddressedPush[]): Promise<void> {
     await createDeliveries(database, pushes, clock.now());
-    await dispatcher.dispatch();
+    await routineDispatcher.dispatch();
   }
 
   // The jobs of one poll share their queries. Run separately, they would occupy the whole pool and delay new alerts.
-  const pushQueue = createBatchQueue(MAX_JOBS_PER_BATCH, deliverPushes);
+  const pushQueue = createBatchQueue(MAX_JOBS_PER_BATCH, deliverRoutinePushes);
   const alertQueue = createBatchQueue<string[]>(MAX_JOBS_PER_BATCH, async (alertIdLists) =>
-    deliverPushes(buildAlertPushes(await listChildAlerts(database, alertIdLists.flat()))),
+    deliverRoutinePushes(buildAlertPushes(await listChildAlerts(database, alertIdLists.flat()))),
   );
 
-  registerNotificationRoutes(httpServer, database, dispatcher);
-  scheduler.addTask('dispatchDuePushes', () => dispatcher.dispatch());
+  registerNotificationRoutes(httpServer, database, urgentDispatcher);
+  scheduler.addTask('dispatchUrgentPushes', () => urgentDispatcher.dispatch());
+  scheduler.addTask('dispatchRoutinePushes', () => routineDispatcher.dispatch());
   scheduler.addTask('processDueReceipts', (now) => processDueReceipts(context, now));
   retention.addTask('deleteOldDeliveries', (now) => deleteOldDeliveries(database, now));
-  addShutdownStep(() => dispatcher.stop());
-  await jobs.addWorker(URGENT_PUSH_JOB, (push) => deliverPushes([addressFamilyPush(push)]));
+  addShutdownStep(async () => {
+    await Promise.all([urgentDispatcher.stop(), routineDispatcher.stop()]);
+  });
+  await jobs.addWorker(URGENT_PUSH_JOB, deliverUrgentPush);
   await jobs.addWorker(PUSH_JOB, (push) => pushQueue.enqueue(addressFamilyPush(push)));
   await jobs.addWorker(ALERT_PUSH_JOB, ({ alertIds }) => alertQueue.enqueue(alertIds));
 }

@@ -1,55 +1,82 @@
-import { and, desc, eq, gt, inArray, lte, notInArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, notInArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/database';
 import { pushDeliveries, pushTickets, type PushDeliveryRow, type PushTicketRow } from './notifications.tables';
 
-const MAX_CLAIM_COUNT = 300;
+const MAX_TICKETS_PER_CLAIM = 300;
 
-export type NewPushDelivery = typeof pushDeliveries.$inferInsert;
+export type NewPushDelivery = Omit<typeof pushDeliveries.$inferInsert, 'id' | 'attemptCount' | 'lastAttemptAt'>;
 
+/** Drizzle's `insert` blocks the event loop for thousands of rows, and can exceed PostgreSQL's 65,535 parameters. */
 export async function insertDeliveries(database: Queryable, deliveries: NewPushDelivery[]): Promise<void> {
-  if (deliveries.length > 0) await database.insert(pushDeliveries).values(deliveries);
+  await database.execute(sql`
+    INSERT INTO push_deliveries (session_id, family_id, device_id, content, tag, is_urgent, expires_at, next_attempt_at)
+    SELECT * FROM json_to_recordset(${JSON.stringify(deliveries)})
+      AS delivery("sessionId" uuid, "familyId" uuid, "deviceId" uuid, content jsonb, tag text, "isUrgent" boolean,
+                  "expiresAt" timestamptz, "nextAttemptAt" timestamptz)`);
+}
+
+/** Runs `subquery` once. With `IN`, the planner may run it for each row, and it then locks more rows than its limit. */
+function isSelectedBy(column: SQLWrapper, subquery: SQLWrapper): SQL {
+  return sql`${column} = ANY(ARRAY${subquery})`;
+}
+
+/** Matches the same deliveries as `condition`, and locks them in id order, so that two updates cannot deadlock. */
+function lockInIdOrder(database: Queryable, condition: SQL | undefined): SQL {
+  const { id } = pushDeliveries;
+  return isSelectedBy(
+    id,
+    database.select({ id }).from(pushDeliveries).where(condition).orderBy(id).for('no key update'),
+  );
 }
 
 /** Ends the retries of the deliveries with one of `tags`. Every delivery still gets its first attempt. */
 export async function expireDeliveriesByTag(database: Queryable, tags: string[], now: Date): Promise<void> {
-  await database
-    .update(pushDeliveries)
-    .set({ expiresAt: now })
-    .where(
-      and(inArray(pushDeliveries.tag, tags), gt(pushDeliveries.attemptCount, 0), gt(pushDeliveries.expiresAt, now)),
-    );
+  const isReplaced = and(
+    inArray(pushDeliveries.tag, tags),
+    gt(pushDeliveries.attemptCount, 0),
+    gt(pushDeliveries.expiresAt, now),
+  );
+  await database.update(pushDeliveries).set({ expiresAt: now }).where(lockInIdOrder(database, isReplaced));
 }
 
-/** Leases the due deliveries, urgent ones first. If the process crashes, they are due again at `leaseEndsAt`. */
+export async function countDeliveriesAttemptedAfter(database: Queryable, cutoff: Date): Promise<number> {
+  return database.$count(pushDeliveries, gt(pushDeliveries.lastAttemptAt, cutoff));
+}
+
+export interface DeliveryLease {
+  now: Date;
+  leaseEndsAt: Date;
+  exceptIds: string[];
+}
+
+/** Leases the due deliveries, oldest first. If the process crashes, they are due again at `leaseEndsAt`. */
 export function claimDueDeliveries(
   database: Queryable,
-  { now, leaseEndsAt, exceptIds }: { now: Date; leaseEndsAt: Date; exceptIds: string[] },
+  { now, leaseEndsAt, exceptIds }: DeliveryLease,
+  { isUrgent, maxCount }: { isUrgent: boolean; maxCount: number },
 ): Promise<PushDeliveryRow[]> {
   const dueIds = database
     .select({ id: pushDeliveries.id })
     .from(pushDeliveries)
-    .where(and(lte(pushDeliveries.nextAttemptAt, now), notInArray(pushDeliveries.id, exceptIds)))
-    .orderBy(desc(pushDeliveries.isUrgent), pushDeliveries.nextAttemptAt)
-    .limit(MAX_CLAIM_COUNT)
+    .where(
+      and(
+        eq(pushDeliveries.isUrgent, isUrgent),
+        lte(pushDeliveries.nextAttemptAt, now),
+        notInArray(pushDeliveries.id, exceptIds),
+      ),
+    )
+    .orderBy(pushDeliveries.nextAttemptAt)
+    .limit(maxCount)
     .for('update', { skipLocked: true });
   return database
     .update(pushDeliveries)
-    .set({ nextAttemptAt: leaseEndsAt, attemptCount: sql`${pushDeliveries.attemptCount} + 1` })
-    .where(inArray(pushDeliveries.id, dueIds))
+    .set({ lastAttemptAt: now, nextAttemptAt: leaseEndsAt, attemptCount: sql`${pushDeliveries.attemptCount} + 1` })
+    .where(isSelectedBy(pushDeliveries.id, dueIds))
     .returning();
 }
 
-/** Returns false if the delivery no longer exists. */
-export async function scheduleNextAttempt(
-  database: Queryable,
-  deliveryId: string,
-  nextAttemptAt: Date | null,
-): Promise<boolean> {
-  const { rowCount } = await database
-    .update(pushDeliveries)
-    .set({ nextAttemptAt })
-    .where(eq(pushDeliveries.id, deliveryId));
-  return rowCount === 1;
+export async function scheduleNextAttempt(database: Queryable, deliveryId: string, nextAttemptAt: Date): Promise<void> {
+  await database.update(pushDeliveries).set({ nextAttemptAt }).where(eq(pushDeliveries.id, deliveryId));
 }
 
 export async function deleteDeliveries(database: Queryable, deliveryIds: string[]): Promise<void> {
@@ -60,9 +87,17 @@ export async function deleteDeliveriesExpiredBefore(database: Queryable, cutoff:
   await database.delete(pushDeliveries).where(lte(pushDeliveries.expiresAt, cutoff));
 }
 
-export async function markDeliveryAccepted(transaction: Transaction, ticket: PushTicketRow): Promise<void> {
-  const hasDelivery = await scheduleNextAttempt(transaction, ticket.deliveryId, null);
-  if (hasDelivery) await transaction.insert(pushTickets).values(ticket);
+/** Skips the ticket of a delivery that no longer exists. */
+export async function markDeliveriesAccepted(transaction: Transaction, tickets: PushTicketRow[]): Promise<void> {
+  const deliveryIds = tickets.map(({ deliveryId }) => deliveryId);
+  const updatedRows = await transaction
+    .update(pushDeliveries)
+    .set({ nextAttemptAt: null })
+    .where(lockInIdOrder(transaction, inArray(pushDeliveries.id, deliveryIds)))
+    .returning({ id: pushDeliveries.id });
+  if (updatedRows.length === 0) return;
+  const updatedIds = new Set(updatedRows.map(({ id }) => id));
+  await transaction.insert(pushTickets).values(tickets.filter(({ deliveryId }) => updatedIds.has(deliveryId)));
 }
 
 /** Returns the tickets whose receipts are due, and postpones them to `nextDueAt`. */
@@ -75,13 +110,13 @@ export function claimDueTickets(
     .select({ id: pushTickets.id })
     .from(pushTickets)
     .where(lte(pushTickets.receiptDueAt, now))
-    .limit(MAX_CLAIM_COUNT)
+    .limit(MAX_TICKETS_PER_CLAIM)
     .for('update', { skipLocked: true });
   return database
     .update(pushTickets)
     .set({ receiptDueAt: nextDueAt })
     .from(pushDeliveries)
-    .where(and(inArray(pushTickets.id, dueIds), eq(pushDeliveries.id, pushTickets.deliveryId)))
+    .where(and(isSelectedBy(pushTickets.id, dueIds), eq(pushDeliveries.id, pushTickets.deliveryId)))
     .returning({
       ticketId: pushTickets.id,
       token: pushTickets.token,

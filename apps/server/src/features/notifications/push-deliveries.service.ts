@@ -1,14 +1,17 @@
 import { addMilliseconds, SECOND_MS } from '@family-safety/contract/time';
 import { AppError } from '../../app-error';
 import { requireFamilyPermission } from '../../authorization/require-permission';
-import { runTransaction, type Database } from '../../database/database';
+import { lockKey, runTransaction, type Database } from '../../database/database';
+import { SetMultimap } from '../../set-multimap';
 import type { SessionClaims } from '../auth/session-token';
 import type { PushDeliveryRow } from './notifications.tables';
 import {
   claimDueDeliveries,
+  countDeliveriesAttemptedAfter,
   deleteDeliveries,
   expireDeliveriesByTag,
   insertDeliveries,
+  type DeliveryLease,
   type NewPushDelivery,
 } from './push-deliveries.queries';
 import { getPushTag, isPushEnabled, isUrgentPush, PUSH_POLICIES, type PushContent } from './push-policy';
@@ -16,6 +19,14 @@ import { listPushRecipients, type PushRecipient } from './push-tokens.queries';
 
 /** Longer than the request timeout of the push sender. */
 const ATTEMPT_LEASE_MS = 30 * SECOND_MS;
+
+/**
+ * For all processes together. Expo allows a project 600 messages a second, and refuses an SOS like any other beyond
+ * that. This leaves room for urgent pushes even if latency makes the messages of two seconds reach Expo within one.
+ */
+export const MAX_ROUTINE_PUSHES_PER_SECOND = 250;
+
+const MAX_URGENT_PUSHES_PER_CLAIM = 300;
 
 const TEST_PUSH: PushContent = {
   kind: 'test',
@@ -57,9 +68,12 @@ export async function createDeliveries(database: Database, pushes: AddressedPush
   );
   if (recipients.length === 0) return;
 
+  const recipientsByFamilyId = new SetMultimap<string, PushRecipient>();
+  for (const recipient of recipients) recipientsByFamilyId.add(recipient.familyId, recipient);
   const deliveries = pushes.flatMap(({ familyId, exceptUserId, content }) =>
-    recipients
-      .filter((recipient) => recipient.familyId === familyId && recipient.userId !== exceptUserId)
+    recipientsByFamilyId
+      .get(familyId)
+      .filter((recipient) => recipient.userId !== exceptUserId)
       .map((recipient) => buildDelivery(recipient, content, now)),
   );
   const tags = pushes.flatMap(({ content }) => getPushTag(content) ?? []);
@@ -89,10 +103,30 @@ function isDeliverable(delivery: PushDeliveryRow, recipient: PushRecipient, now:
   );
 }
 
+function claimUrgentDeliveries(database: Database, lease: DeliveryLease): Promise<PushDeliveryRow[]> {
+  return claimDueDeliveries(database, lease, { isUrgent: true, maxCount: MAX_URGENT_PUSHES_PER_CLAIM });
+}
+
+/** The urgent attempts of the last second also count against `MAX_ROUTINE_PUSHES_PER_SECOND`. */
+function claimRoutineDeliveries(database: Database, lease: DeliveryLease): Promise<PushDeliveryRow[]> {
+  return runTransaction(database, async (transaction) => {
+    // Without the lock, two processes can read the same `attemptCount` and exceed the limit together.
+    lockKey(transaction, 'routine-push-claim');
+    const attemptCount = await countDeliveriesAttemptedAfter(transaction, addMilliseconds(lease.now, -SECOND_MS));
+    const maxCount = MAX_ROUTINE_PUSHES_PER_SECOND - attemptCount;
+    return maxCount > 0 ? claimDueDeliveries(transaction, lease, { isUrgent: false, maxCount }) : [];
+  });
+}
+
 /** Reads the membership, token and settings again for every attempt, and deletes the deliveries that they exclude. */
-export async function claimAttempts(database: Database, exceptIds: string[], now: Date): Promise<PushAttempt[]> {
-  const leaseEndsAt = addMilliseconds(now, ATTEMPT_LEASE_MS);
-  const deliveries = await claimDueDeliveries(database, { now, leaseEndsAt, exceptIds });
+export async function claimAttempts(
+  database: Database,
+  { isUrgent, exceptIds }: { isUrgent: boolean; exceptIds: string[] },
+  now: Date,
+): Promise<PushAttempt[]> {
+  const lease = { now, leaseEndsAt: addMilliseconds(now, ATTEMPT_LEASE_MS), exceptIds };
+  const claimDeliveries = isUrgent ? claimUrgentDeliveries : claimRoutineDeliveries;
+  const deliveries = await claimDeliveries(database, lease);
   if (deliveries.length === 0) return [];
 
   const recipients = await listPushRecipients(

@@ -4,7 +4,7 @@ import { createBatchQueue } from '../../batch-queue';
 import type { ServerContext } from '../../server-context';
 import { buildPushMessage } from './build-push-message';
 import { claimAttempts, type PushAttempt } from './push-deliveries.service';
-import { recordTicket } from './push-results.service';
+import { recordTickets } from './push-results.service';
 
 const SHUTDOWN_TIMEOUT_MS = 3 * SECOND_MS;
 
@@ -27,21 +27,11 @@ async function sendAttempts(dependencies: Dependencies, attempts: PushAttempt[])
     }),
   );
   const tickets = await pushSender.send(messages);
-  for (const [index, attempt] of attempts.entries()) {
-    const ticket = tickets[index];
-    if (!ticket) throw new Error(`Missing push ticket: index=${index}, ticketCount=${tickets.length}`);
-    await recordTicket(dependencies, attempt, ticket, clock.now());
-  }
+  await recordTickets(dependencies, attempts, tickets, clock.now());
 }
 
-/** One token can fail a whole request, so each urgent attempt has its own. */
-function groupByRequest(attempts: PushAttempt[]): PushAttempt[][] {
-  const urgentGroups = attempts.filter(({ delivery }) => delivery.isUrgent).map((attempt) => [attempt]);
-  const otherAttempts = attempts.filter(({ delivery }) => !delivery.isUrgent);
-  return otherAttempts.length === 0 ? urgentGroups : [...urgentGroups, otherAttempts];
-}
-
-export function createPushDispatcher(dependencies: Dependencies): PushDispatcher {
+/** A dispatcher sends either the urgent deliveries or the routine ones, so that neither waits for the other's claim. */
+export function createPushDispatcher(dependencies: Dependencies, { isUrgent }: { isUrgent: boolean }): PushDispatcher {
   const { clock, database, logger } = dependencies;
   const openRequests = new Map<PushAttempt[], Promise<void>>();
   let isStopped = false;
@@ -56,9 +46,12 @@ export function createPushDispatcher(dependencies: Dependencies): PushDispatcher
   // Claims run one at a time, and the `dispatch` calls that arrive during one claim share the next.
   const claimQueue = createBatchQueue<null>(Infinity, async () => {
     if (isStopped) return;
-    const openDeliveryIds = [...openRequests.keys()].flat().map(({ delivery }) => delivery.id);
-    const attempts = await claimAttempts(database, openDeliveryIds, clock.now());
-    groupByRequest(attempts).forEach(startRequest);
+    const exceptIds = [...openRequests.keys()].flat().map(({ delivery }) => delivery.id);
+    const attempts = await claimAttempts(database, { isUrgent, exceptIds }, clock.now());
+    if (attempts.length === 0) return;
+    // One token can fail a whole request, so each urgent attempt has its own.
+    const attemptGroups = isUrgent ? attempts.map((attempt) => [attempt]) : [attempts];
+    attemptGroups.forEach(startRequest);
   });
 
   return {

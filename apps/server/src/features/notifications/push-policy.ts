@@ -12,7 +12,7 @@ interface PushPolicy {
   lifetimeMs: number;
   /** The setting with which a member disables the push. Without one, the push is always sent. */
   setting?: keyof NotificationSettings;
-  /** An urgent push has a separate job queue, and one request for each token. */
+  /** An urgent push has a separate job queue and dispatcher, no rate limit, and one request for each token. */
   isUrgent?: boolean;
 }
 

@@ -1,12 +1,13 @@
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@family-safety/contract/time';
 import { runTransaction, type Database } from '../../database/database';
 import type { ServerContext } from '../../server-context';
+import type { PushTicketRow } from './notifications.tables';
 import {
   claimDueTickets,
   deleteDeliveries,
   deleteDeliveriesExpiredBefore,
   deleteTicket,
-  markDeliveryAccepted,
+  markDeliveriesAccepted,
   scheduleNextAttempt,
 } from './push-deliveries.queries';
 import type { PushAttempt } from './push-deliveries.service';
@@ -40,18 +41,30 @@ async function recordFailure(
   await scheduleNextAttempt(database, delivery.id, addMilliseconds(now, retryDelayMs));
 }
 
-export function recordTicket(
+function buildTicketRow({ delivery, token, sentAt }: PushAttempt, ticketId: string): PushTicketRow {
+  const receiptDueAt = addMilliseconds(sentAt, RECEIPT_DELAY_MS);
+  return { id: ticketId, deliveryId: delivery.id, token, sentAt, receiptDueAt };
+}
+
+/** `tickets` has one entry for each of `attempts`, in order. */
+export async function recordTickets(
   dependencies: Dependencies,
-  attempt: PushAttempt,
-  ticket: PushTicket,
+  attempts: PushAttempt[],
+  tickets: PushTicket[],
   now: Date,
 ): Promise<void> {
-  if (ticket.status !== 'accepted') return recordFailure(dependencies, attempt, ticket, now);
-  const { delivery, token, sentAt } = attempt;
-  const receiptDueAt = addMilliseconds(sentAt, RECEIPT_DELAY_MS);
-  return runTransaction(dependencies.database, (transaction) =>
-    markDeliveryAccepted(transaction, { id: ticket.ticketId, deliveryId: delivery.id, token, sentAt, receiptDueAt }),
-  );
+  const acceptedTickets: PushTicketRow[] = [];
+  for (const [index, attempt] of attempts.entries()) {
+    const ticket = tickets[index];
+    if (!ticket) throw new Error(`Missing push ticket: index=${index}, ticketCount=${tickets.length}`);
+    if (ticket.status === 'accepted') {
+      acceptedTickets.push(buildTicketRow(attempt, ticket.ticketId));
+    } else {
+      await recordFailure(dependencies, attempt, ticket, now);
+    }
+  }
+  if (acceptedTickets.length === 0) return;
+  await runTransaction(dependencies.database, (transaction) => markDeliveriesAccepted(transaction, acceptedTickets));
 }
 
 /** A receipt that is not available is requested again after `RECEIPT_DELAY_MS`. */
