@@ -1,10 +1,14 @@
 import { EventEmitter } from 'node:events';
+import { SECOND_MS } from '@family-safety/contract/time';
 import type pg from 'pg';
 import { connectClient } from '../database/connect-client';
 import type { Logger } from '../logger';
 import { EVENT_CHANNEL, type ServerEvent, type ServerEventOfType } from './events';
 
+const LISTEN_TIMEOUT_MS = 10 * SECOND_MS;
+
 export interface EventListener {
+  /** An error in `handleEvent` is an interruption, which closes every socket. A handler that queries must catch its own. */
   subscribe<Type extends ServerEvent['type']>(
     type: Type,
     handleEvent: (event: ServerEventOfType<Type>) => unknown,
@@ -36,14 +40,19 @@ export function createEventListener(databaseUrl: string, logger: Logger): EventL
 
   async function openConnection(): Promise<void> {
     if (listeningClient) return;
-    const client = await connectClient(databaseUrl);
+    const client = await connectClient(databaseUrl, { query_timeout: LISTEN_TIMEOUT_MS });
     client.on('notification', dispatchEvents);
     client.on('error', (error) => {
       if (listeningClient !== client) return;
       listeningClient = null;
       reportInterruption(error);
     });
-    await client.query(`LISTEN ${EVENT_CHANNEL}`);
+    try {
+      await client.query(`LISTEN ${EVENT_CHANNEL}`);
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
     listeningClient = client;
   }
 
