@@ -1,5 +1,7 @@
 import pg from 'pg';
 
+const LOCK_NOT_AVAILABLE_CODE = '55P03';
+
 /** Returns the row of a statement that always yields exactly one, such as `INSERT … RETURNING`. */
 export function getSingleRow<Row>(rows: Row[]): Row {
   const [row] = rows;
@@ -10,4 +12,10 @@ export function getSingleRow<Row>(rows: Row[]): Row {
 /** Drizzle wraps the driver's error in `cause`. */
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   return error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.constraint === constraintName;
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  return (
+    error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.code === LOCK_NOT_AVAILABLE_CODE
+  );
 }
