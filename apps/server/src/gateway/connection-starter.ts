@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createBatchQueue } from '../batch-queue';
-import { connectKnownWatches, connectWatch } from '../features/devices/presence.service';
-import type { BoundWatch, WatchIdentity } from '../features/devices/watch-identity';
+import { connectKnownWatches, connectWatch, type AuthenticatingConnection } from '../features/devices/presence.service';
+import type { BoundWatch } from '../features/devices/watch-identity';
 import type { ServerContext } from '../server-context';
 import type { DownlinkSource } from './downlink-sources';
 
@@ -14,7 +14,7 @@ const MAX_CONCURRENT_OPERATIONS = 2;
  */
 export interface ConnectionStarter {
   /** Resolves with null for an unbound watch, and rejects for a wrong secret. */
-  authenticate(identity: WatchIdentity): Promise<BoundWatch | null>;
+  authenticate(connection: AuthenticatingConnection): Promise<BoundWatch | null>;
   /** Calls `sendDownlinks` with the sources that have stored something for `watch`, if there are any. */
   deliverBacklog(watch: BoundWatch, sendDownlinks: (sources: DownlinkSource[]) => Promise<void>): Promise<void>;
 }
@@ -26,18 +26,18 @@ export function createConnectionStarter({
 }: Pick<ServerContext, 'database' | 'clock' | 'downlinks'>): ConnectionStarter {
   const limitAuthentication = pLimit(MAX_CONCURRENT_OPERATIONS);
   const limitDelivery = pLimit(MAX_CONCURRENT_OPERATIONS);
-  const identityQueue = createBatchQueue(MAX_BATCH_SIZE, (identities: WatchIdentity[]) =>
-    connectKnownWatches(database, identities, clock.now()),
+  const authenticationQueue = createBatchQueue(MAX_BATCH_SIZE, (connections: AuthenticatingConnection[]) =>
+    connectKnownWatches(database, connections, clock.now()),
   );
   const backlogQueue = createBatchQueue(MAX_BATCH_SIZE, (deviceIds: string[]) =>
     downlinks.findPendingSources(deviceIds),
   );
 
   return {
-    async authenticate(identity) {
-      const knownWatches = await identityQueue.enqueue(identity);
-      const watch = knownWatches.find(({ connectionId }) => connectionId === identity.connectionId);
-      return watch ?? limitAuthentication(() => connectWatch(database, identity, clock.now()));
+    async authenticate(connection) {
+      const knownWatches = await authenticationQueue.enqueue(connection);
+      const watch = knownWatches.find(({ connectionId }) => connectionId === connection.identity.connectionId);
+      return watch ?? limitAuthentication(() => connectWatch(database, connection, clock.now()));
     },
 
     async deliverBacklog({ deviceId }, sendDownlinks) {

@@ -113,7 +113,7 @@ export class WatchConnection {
   /** The delivery is not awaited, so that no uplink waits for a backlog of downlinks. */
   private startDelivery(): void {
     this.sendBindCommand();
-    if (!this.watch) return;
+    if (!this.watch || this.isClosed) return;
     this.dependencies.starter
       .deliverBacklog(this.watch, (sources) => this.sendPendingDownlinks(sources))
       .catch((error: unknown) => this.handleError(error));
@@ -121,7 +121,7 @@ export class WatchConnection {
 
   private async authenticate(): Promise<void> {
     const { starter, clock } = this.dependencies;
-    this.watch = await starter.authenticate(this.identity);
+    this.watch = await starter.authenticate(this);
     this.isAuthenticated = true;
     this.transport.send({ type: 'authenticated', isBound: this.watch !== null, serverTime: clock.now().toISOString() });
     this.startDelivery();

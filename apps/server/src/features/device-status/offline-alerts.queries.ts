@@ -33,16 +33,15 @@ export async function setOfflineAlertIds(transaction: Transaction, alertIds: str
     .where(and(eq(alerts.deviceId, devices.id), inArray(alerts.id, alertIds)));
 }
 
-/** Returns undefined if retention has deleted the alert. */
-export async function recordOutageEnd(
+/** The result omits the alerts that retention has deleted. */
+export function recordOutageEnds(
   transaction: Transaction,
-  alertId: string,
+  alertIds: string[],
   backOnlineAt: Date,
-): Promise<AlertRow | undefined> {
-  const [alert] = await transaction
+): Promise<AlertRow[]> {
+  return transaction
     .update(alerts)
     .set({ payload: sql`${alerts.payload} || ${JSON.stringify({ backOnlineAt })}::jsonb` })
-    .where(eq(alerts.id, alertId))
+    .where(inArray(alerts.id, alertIds))
     .returning();
-  return alert;
 }

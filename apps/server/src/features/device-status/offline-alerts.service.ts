@@ -1,12 +1,12 @@
 import { addMilliseconds, MINUTE_MS } from '@family-safety/contract/time';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
-import { publishFamilyEvent } from '../../realtime/events';
+import { publishEvents } from '../../realtime/events';
 import type { JobQueue } from '../../scheduler/job-queue';
 import { serializeAlertLocation } from '../alerts/alert-location';
 import { raiseAlerts, type NewAlert } from '../alerts/raise-alerts';
 import { serializeAlert } from '../alerts/serialize-alert';
 import { listDeviceDetailsByIds, type DeviceDetails } from '../devices/device-details.queries';
-import { lockOfflineDevices, recordOutageEnd, setOfflineAlertIds } from './offline-alerts.queries';
+import { lockOfflineDevices, recordOutageEnds, setOfflineAlertIds } from './offline-alerts.queries';
 
 export const OFFLINE_ALERT_DELAY_MS = 10 * MINUTE_MS;
 
@@ -45,9 +45,20 @@ export function raiseOfflineAlerts(database: Database, jobs: JobQueue, now: Date
   });
 }
 
-/** Records the end of the outage in its alert, and sends the updated alert to the family. */
-export async function closeOfflineAlert(transaction: Transaction, alertId: string, backOnlineAt: Date): Promise<void> {
-  const alert = await recordOutageEnd(transaction, alertId, backOnlineAt);
-  if (!alert) return;
-  publishFamilyEvent(transaction, alert.familyId, { type: 'alert_updated', alert: serializeAlert(alert) });
+/** Records the end of each outage in its alert, and sends the updated alerts to their families. */
+export async function closeOfflineAlerts(
+  transaction: Transaction,
+  alertIds: string[],
+  backOnlineAt: Date,
+): Promise<void> {
+  if (alertIds.length === 0) return;
+  const alerts = await recordOutageEnds(transaction, alertIds, backOnlineAt);
+  publishEvents(
+    transaction,
+    alerts.map((alert) => ({
+      type: 'family_event',
+      familyId: alert.familyId,
+      event: { type: 'alert_updated', alert: serializeAlert(alert) },
+    })),
+  );
 }

@@ -2,7 +2,7 @@ import { addMilliseconds, SECOND_MS } from '@family-safety/contract/time';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { publishEvents } from '../../realtime/events';
-import { closeOfflineAlert } from '../device-status/offline-alerts.service';
+import { closeOfflineAlerts } from '../device-status/offline-alerts.service';
 import { lockAuthenticatedDevice } from './authenticate-watch';
 import { publishDeviceChanges } from './device-events';
 import type { DeviceRow } from './devices.tables';
@@ -39,9 +39,22 @@ function listUnboundConnectionIds(connections: ConnectionState[]): string[] {
   return connections.filter(({ watch }) => !watch).map(({ identity }) => identity.connectionId);
 }
 
+export interface AuthenticatingConnection {
+  identity: WatchIdentity;
+  /**
+   * Can become true during the authentication. A closed connection still gets its binding, for the uplinks that it has
+   * received. It does not become current, because the watch may already have connected to another process.
+   */
+  isClosed: boolean;
+}
+
 interface NewConnection {
   device: DeviceRow;
   connectionId: string;
+}
+
+function buildBoundWatch({ device: { id, familyId, imei }, connectionId }: NewConnection): BoundWatch {
+  return { connectionId, imei, deviceId: id, familyId };
 }
 
 /** Makes each connection the current one of its device, whose row the caller has locked. */
@@ -51,18 +64,12 @@ async function setWatchesOnline(
   now: Date,
 ): Promise<BoundWatch[]> {
   if (connections.length === 0) return [];
-  const watches = connections.map(({ device: { id, familyId, imei }, connectionId }) => ({
-    connectionId,
-    imei,
-    deviceId: id,
-    familyId,
-  }));
+  const watches = connections.map(buildBoundWatch);
   await replaceConnections(transaction, watches, { now, onlineUntil: addMilliseconds(now, PRESENCE_TIMEOUT_MS) });
 
   const previousRows = connections.map(({ device }) => device);
-  for (const { offlineAlertId } of previousRows) {
-    if (offlineAlertId) await closeOfflineAlert(transaction, offlineAlertId, now);
-  }
+  const offlineAlertIds = previousRows.flatMap(({ offlineAlertId }) => offlineAlertId ?? []);
+  await closeOfflineAlerts(transaction, offlineAlertIds, now);
   publishEvents(
     transaction,
     previousRows.flatMap(({ imei, connectionId }) =>
@@ -83,29 +90,42 @@ export async function setWatchOnline(
 }
 
 /**
- * Connects, in one transaction, the first of `identities` that has each bound watch's secret. The others, which are
- * unbound, repeated or have a wrong secret, are absent from the result and need `connectWatch`.
+ * Connects, in one transaction, the first open one of `connections` that has each bound watch's secret, and authenticates
+ * the closed ones. The others, which are unbound, repeated or have a wrong secret, are absent from the result and need
+ * `connectWatch`.
  */
-export function connectKnownWatches(database: Database, identities: WatchIdentity[], now: Date): Promise<BoundWatch[]> {
+export function connectKnownWatches(
+  database: Database,
+  connections: AuthenticatingConnection[],
+  now: Date,
+): Promise<BoundWatch[]> {
   return runTransaction(database, async (transaction) => {
-    const boundDevices = await lockBoundDevicesByImei(
-      transaction,
-      identities.map(({ imei }) => imei),
-    );
-    const connections = boundDevices.flatMap((device) => {
-      const identity = identities.find(
-        ({ imei, secretHash }) => imei === device.imei && secretHash === device.secretHash,
-      );
-      return identity ? [{ device, connectionId: identity.connectionId }] : [];
-    });
-    return setWatchesOnline(transaction, connections, now);
+    const imeis = connections.map(({ identity }) => identity.imei);
+    const openConnections: NewConnection[] = [];
+    const closedConnections: NewConnection[] = [];
+    for (const device of await lockBoundDevicesByImei(transaction, imeis)) {
+      const matches = connections
+        .filter(({ identity }) => identity.imei === device.imei && identity.secretHash === device.secretHash)
+        .map(({ identity, isClosed }) => ({ device, connectionId: identity.connectionId, isClosed }));
+      const firstOpenMatch = matches.find(({ isClosed }) => !isClosed);
+      if (firstOpenMatch) openConnections.push(firstOpenMatch);
+      closedConnections.push(...matches.filter(({ isClosed }) => isClosed));
+    }
+    const onlineWatches = await setWatchesOnline(transaction, openConnections, now);
+    return [...onlineWatches, ...closedConnections.map(buildBoundWatch)];
   });
 }
 
 /** Authenticates a new connection. Returns null if the connection is unbound. */
-export function connectWatch(database: Database, identity: WatchIdentity, now: Date): Promise<BoundWatch | null> {
+export function connectWatch(
+  database: Database,
+  connection: AuthenticatingConnection,
+  now: Date,
+): Promise<BoundWatch | null> {
+  const { identity } = connection;
   return runTransaction(database, async (transaction) => {
     const device = await lockAuthenticatedDevice(transaction, identity, now);
+    if (connection.isClosed) return device && buildBoundWatch({ device, connectionId: identity.connectionId });
     if (!device) {
       await insertClaim(transaction, identity, addMilliseconds(now, PRESENCE_TIMEOUT_MS));
       return null;

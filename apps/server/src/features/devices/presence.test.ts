@@ -1,12 +1,20 @@
+import { addMilliseconds } from '@family-safety/contract/time';
 import { CLOSE_CODES } from '@family-safety/contract/transport';
 import { generateWatchCredentials } from '@family-safety/watch-client/credentials';
 import { expect } from 'vitest';
 import { openRawWatch } from '../../../test/raw-watch';
 import { findTablesContaining, runNextRetention } from '../../../test/scan-storage';
-import { disconnectWatch, getDevice } from '../../../test/scenarios';
+import { createFamilyWithWatch, disconnectWatch, getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import { TestWatch } from '../../../test/test-watch';
-import { connectWatch, disconnectWatches, HEARTBEAT_INTERVAL_MS, PRESENCE_TIMEOUT_MS } from './presence.service';
+import { OFFLINE_ALERT_DELAY_MS, raiseOfflineAlerts } from '../device-status/offline-alerts.service';
+import {
+  connectKnownWatches,
+  connectWatch,
+  disconnectWatches,
+  HEARTBEAT_INTERVAL_MS,
+  PRESENCE_TIMEOUT_MS,
+} from './presence.service';
 import { createWatchIdentity } from './watch-identity';
 
 test('a disconnection reaches the family as offline', async ({ family }) => {
@@ -60,16 +68,17 @@ test('a newer connection of the same watch supersedes the older one', async ({ s
 
 test('the close of a connection that is no longer current leaves the watch online', async ({ server, family }) => {
   const identity = createWatchIdentity(family.watch.client.credentials);
-  const watch = await connectWatch(server.database, identity, server.clock.now());
+  const watch = await connectWatch(server.database, { identity, isClosed: false }, server.clock.now());
   await new TestWatch(server, family.watch.client.credentials).connect();
 
-  await disconnectWatches(server.database, [{ identity, watch, lastSeenAt: server.clock.now() }]);
+  await disconnectWatches(server.database, [{ identity, watch, lastSeenAtMs: server.clock.now().getTime() }]);
 
   expect(await getDevice(family)).toMatchObject({ online: true });
 });
 
 test('a watch whose connection no process renews reaches the family as offline', async ({ server, family }) => {
-  await connectWatch(server.database, createWatchIdentity(family.watch.client.credentials), server.clock.now());
+  const identity = createWatchIdentity(family.watch.client.credentials);
+  await connectWatch(server.database, { identity, isClosed: false }, server.clock.now());
   const socket = await family.admin.openSocket();
 
   await server.clock.advance(PRESENCE_TIMEOUT_MS);
@@ -79,9 +88,45 @@ test('a watch whose connection no process renews reaches the family as offline',
   });
 });
 
+test('a closed connection gets its binding, and leaves the watch offline', async ({ server, family }) => {
+  await disconnectWatch(family);
+  const identity = createWatchIdentity(family.watch.client.credentials);
+
+  const watch = await connectWatch(server.database, { identity, isClosed: true }, server.clock.now());
+
+  expect(watch).toMatchObject({ deviceId: family.deviceId });
+  expect(await getDevice(family)).toMatchObject({ online: false });
+});
+
+test('a closed connection with a wrong secret gets no binding', async ({ server, family }) => {
+  const identity = createWatchIdentity({ ...generateWatchCredentials(), imei: family.watch.imei });
+
+  const watches = await connectKnownWatches(server.database, [{ identity, isClosed: true }], server.clock.now());
+
+  expect(watches).toEqual([]);
+});
+
+test('a batch of reconnections sends each family its own closed offline alert', async ({ server, family }) => {
+  const families = [family, await createFamilyWithWatch(server)];
+  await Promise.all(families.map(disconnectWatch));
+  const now = addMilliseconds(server.clock.now(), OFFLINE_ALERT_DELAY_MS);
+  await raiseOfflineAlerts(server.database, server.jobs, now);
+  const sockets = await Promise.all(families.map(({ admin }) => admin.openSocket()));
+  const connections = families.map(({ watch }) => ({
+    identity: createWatchIdentity(watch.client.credentials),
+    isClosed: false,
+  }));
+
+  await connectKnownWatches(server.database, connections, now);
+
+  expect(await Promise.all(sockets.map((socket) => socket.takeEvent('alert_updated')))).toMatchObject(
+    families.map(({ deviceId }) => ({ alert: { deviceId, payload: { backOnlineAt: now.toISOString() } } })),
+  );
+});
+
 test('retention deletes a claim that no process renews', async ({ server }) => {
   const identity = createWatchIdentity(generateWatchCredentials());
-  await connectWatch(server.database, identity, server.clock.now());
+  await connectWatch(server.database, { identity, isClosed: false }, server.clock.now());
   expect(await findTablesContaining(server, [identity.imei])).toEqual(['public.imei_claims']);
 
   await runNextRetention(server);
