@@ -75,10 +75,17 @@ export class ReconnectingSocket<Frame> {
   /** Closes the connection without calling `onClose`, and stays disconnected until `start`. */
   stop(): void {
     clearTimeout(this.timer);
+    this.timer = undefined;
     const { socket } = this;
     this.socket = null;
     this.isOpen = false;
     socket?.close();
+  }
+
+  /** Replaces the rest of the backoff delay. Does nothing while a connection is open or opening, or after `stop`. */
+  rescheduleReconnection(delayMs: number): void {
+    const isBackingOff = this.socket === null && this.timer !== undefined;
+    if (isBackingOff) this.setTimer(delayMs, () => this.start());
   }
 
   /** Returns false, and drops `frame`, if the connection is not open. */

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@family-safety/contract/time';
 import { CLOSE_CODES } from '@family-safety/contract/transport';
 import { MAX_UNACKNOWLEDGED_REPORTS, type Uplink } from '@family-safety/contract/watch-protocol';
 import { MAX_BACKOFF_DELAY_MS } from '@family-safety/socket-client/backoff';
@@ -5,7 +6,12 @@ import { createSocketFactory } from '@family-safety/socket-client/test/create-so
 import type { FakeSocket } from '@family-safety/socket-client/test/fake-socket';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { generateWatchCredentials } from './credentials';
-import { SERVER_ERROR_RETRY_DELAY_MS, SOS_RESEND_INTERVAL_MS, WatchClient } from './watch-client';
+import {
+  SERVER_ERROR_RETRY_DELAY_MS,
+  SOS_RESEND_INTERVAL_MS,
+  SUPERSEDED_RECONNECT_DELAY_MS,
+  WatchClient,
+} from './watch-client';
 
 beforeEach(() => {
   vi.useFakeTimers();
@@ -109,11 +115,53 @@ test('a disconnected client has no pending timer', () => {
   expect(vi.getTimerCount()).toBe(0);
 });
 
-test('a superseded client does not reconnect', () => {
+test('a superseded client waits longer than the maximum backoff delay', () => {
   const { sockets } = connectClient();
 
   sockets[0].emitClose(CLOSE_CODES.superseded);
   vi.advanceTimersByTime(MAX_BACKOFF_DELAY_MS);
+
+  expect(sockets).toHaveLength(1);
+});
+
+test('a superseded client reconnects after 60 s', () => {
+  const { sockets } = connectClient();
+
+  sockets[0].emitClose(CLOSE_CODES.superseded);
+  vi.advanceTimersByTime(SUPERSEDED_RECONNECT_DELAY_MS);
+
+  expect(sockets).toHaveLength(2);
+});
+
+test('a superseded client with an unacknowledged SOS reconnects within 1 s', () => {
+  const { client, sockets } = connectClient();
+  void client.send({ type: 'sos', id: 'sos' });
+
+  sockets[0].emitClose(CLOSE_CODES.superseded);
+  vi.advanceTimersByTime(SECOND_MS);
+
+  expect(sockets).toHaveLength(2);
+});
+
+test.for([CLOSE_CODES.superseded, CLOSE_CODES.reconnect])(
+  'a new SOS ends the delay after close code %i',
+  (closeCode) => {
+    const { client, sockets } = connectClient();
+    sockets[0].emitClose(closeCode);
+
+    void client.send({ type: 'sos', id: 'sos' });
+    vi.advanceTimersByTime(0);
+
+    expect(sockets).toHaveLength(2);
+  },
+);
+
+test('an SOS opens no connection after disconnect', () => {
+  const { client, sockets } = connectClient();
+  client.disconnect();
+
+  void client.send({ type: 'sos', id: 'sos' });
+  vi.advanceTimersByTime(SECOND_MS);
 
   expect(sockets).toHaveLength(1);
 });

@@ -18,6 +18,9 @@ const HEARTBEAT_INTERVAL_MS = 60 * SECOND_MS;
 export const SERVER_ERROR_RETRY_DELAY_MS = 2 * SECOND_MS;
 export const SOS_RESEND_INTERVAL_MS = 5 * SECOND_MS;
 
+/** The superseding connection can be one that this watch abandoned. If it is open, reconnecting supersedes it in turn. */
+export const SUPERSEDED_RECONNECT_DELAY_MS = 60 * SECOND_MS;
+
 export interface WatchClientOptions {
   serverUrl: string;
   credentials: WatchCredentials;
@@ -73,6 +76,7 @@ export class WatchClient extends EventEmitter<WatchClientEvents> {
   /** Queues `uplink`, also while disconnected, and resolves with the server's final answer. */
   send(uplink: Uplink): Promise<UplinkResult> {
     const result = this.uplinkQueue.add(uplink);
+    if (uplink.type === 'sos') this.socket.rescheduleReconnection(0);
     this.flushUplinks();
     return result;
   }
@@ -115,8 +119,9 @@ export class WatchClient extends EventEmitter<WatchClientEvents> {
 
   private handleClose(closeCode: number): void {
     this.isConnected = false;
-    // Reconnecting would supersede the newer connection in turn.
-    if (closeCode === CLOSE_CODES.superseded) this.socket.stop();
+    if (closeCode === CLOSE_CODES.superseded && !this.uplinkQueue.hasSos()) {
+      this.socket.rescheduleReconnection(SUPERSEDED_RECONNECT_DELAY_MS);
+    }
     this.emit('close', closeCode);
   }
 
