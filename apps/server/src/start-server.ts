@@ -67,7 +67,7 @@ async function createContext(
     addShutdownStep,
     retention: await startRetention(jobs, clock, logger),
     httpServer,
-    appConnections: new AppConnections(events),
+    appConnections: new AppConnections(events, logger),
     addSocketRoute: createSocketRoutes(httpServer, clock, scheduler, events),
     uplinks: new UplinkRouter(),
     downlinks: new DownlinkSources(),

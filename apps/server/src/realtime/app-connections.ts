@@ -2,7 +2,9 @@ import type { AppEvent } from '@family-safety/contract/app-socket';
 import { CLOSE_CODES } from '@family-safety/contract/transport';
 import type { WebSocket } from '@fastify/websocket';
 import type { SessionClaims } from '../features/auth/session-token';
+import type { Logger } from '../logger';
 import { SetMultimap } from '../set-multimap';
+import { closeAfterError } from './close-after-error';
 import type { EventListener } from './event-listener';
 import { sendJsonFrame } from './json-socket';
 
@@ -29,7 +31,10 @@ export class AppConnections {
   private readonly byUserId = new SetMultimap<string, AppConnection>();
   private readonly byFamilyId = new SetMultimap<string, AppConnection>();
 
-  constructor(events: EventListener) {
+  constructor(
+    events: EventListener,
+    private readonly logger: Logger,
+  ) {
     events.subscribe('family_event', ({ familyId, event }) => this.sendToFamily(familyId, event));
     events.subscribe('user_event', ({ userId, event }) => sendToConnections(this.byUserId.get(userId), event));
     events.subscribe('session_event', ({ userId, sessionId, event }) =>
@@ -74,15 +79,22 @@ export class AppConnections {
   ): Promise<void> {
     const connections = this.byUserId.get(userId).filter((connection) => connection.sessionId === sessionId);
     for (const connection of connections) {
-      connection.sessionEventsSent = connection.sessionEventsSent.then(async () => {
-        const event = await loadEvent();
-        if (event) sendToConnections([connection], event);
-      });
+      connection.sessionEventsSent = connection.sessionEventsSent
+        .then(async () => {
+          const event = await loadEvent();
+          if (event) sendToConnections([connection], event);
+        })
+        .catch((error: unknown) => closeAfterError(connection.socket, error, this.logger));
     }
     await Promise.all(connections.map((connection) => connection.sessionEventsSent));
   }
 
   sendToFamily(familyId: string, event: AppEvent): void {
     sendToConnections(this.byFamilyId.get(familyId), event);
+  }
+
+  /** The family's apps reconnect and refetch, which replaces an event that could not be sent. */
+  closeFamilySockets(familyId: string): void {
+    for (const { socket } of this.byFamilyId.get(familyId)) socket.close(CLOSE_CODES.reconnect);
   }
 }

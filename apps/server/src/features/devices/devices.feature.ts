@@ -19,6 +19,7 @@ function forwardDeviceChanges({
   database,
   findAddress,
   clock,
+  logger,
   addShutdownStep,
 }: ServerContext): void {
   const changeQueue = createBatchQueue<string>(MAX_DEVICES_PER_LOAD, async (deviceIds) => {
@@ -26,9 +27,14 @@ function forwardDeviceChanges({
       appConnections.sendToFamily(device.familyId, { type: 'device_updated', device });
     }
   });
-  events.subscribe('devices_changed', ({ devices }) => {
+  events.subscribe('devices_changed', async ({ devices }) => {
     const subscribedDevices = devices.filter(([familyId]) => appConnections.hasFamily(familyId));
-    return Promise.all(subscribedDevices.map(([, deviceId]) => changeQueue.enqueue(deviceId)));
+    try {
+      await Promise.all(subscribedDevices.map(([, deviceId]) => changeQueue.enqueue(deviceId)));
+    } catch (error) {
+      logger.error({ err: error }, 'Forwarding device changes failed');
+      for (const [familyId] of subscribedDevices) appConnections.closeFamilySockets(familyId);
+    }
   });
   addShutdownStep(() => changeQueue.drain());
 }
