@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer, type Socket } from 'node:net';
+import { SECOND_MS } from '@family-safety/contract/time';
 import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
 import { resolveWireId } from '../../features/devices/authenticate-watch';
 import { findDeviceTimeZone } from '../../features/devices/find-device-time-zone';
 import { deriveShortId } from '../../features/devices/watch-identity';
@@ -21,6 +23,8 @@ const MAX_CONCURRENT_WRITES = 2;
 const IMEI_LENGTH = 15;
 
 export const MAX_UNIDENTIFIED_SOCKETS = 1000;
+
+export const SHUTDOWN_TIMEOUT_MS = 5 * SECOND_MS;
 
 function buildDependencies(context: ServerContext, connections: WatchConnections): SetrackerDependencies {
   const { database, fileStorage, jobs, clock, logger, transcoder } = context;
@@ -97,6 +101,8 @@ export async function startSetrackerGateway(context: ServerContext, connections:
   context.addShutdownStep(async () => {
     server.close();
     for (const socket of sockets) socket.destroy();
-    await Promise.all([...sockets].map((socket) => socket.finished));
+    const framesHandled = Promise.all([...sockets].map((socket) => socket.finished));
+    // During a database outage, the location pipeline retries a report until its own shutdown step, which runs later.
+    await pTimeout(framesHandled, { milliseconds: SHUTDOWN_TIMEOUT_MS, message: false });
   });
 }
