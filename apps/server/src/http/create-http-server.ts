@@ -53,6 +53,8 @@ export async function createHttpServer({
     genReqId: () => randomUUID(),
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 2 * MINUTE_MS,
+    // Above Caddy's idle timeout of 2 minutes. A proxy answers 502 if the server closes a connection as it is reused.
+    keepAliveTimeout: 3 * MINUTE_MS,
     trustProxy: config.TRUSTED_PROXIES,
     frameworkErrors: sendErrorResponse,
     exposeHeadRoutes: false,

@@ -146,3 +146,9 @@ test.for([APP_SOCKET_PATH, WATCH_SOCKET_PATH])(
     await expect(openRawSocket(server.url + socketPath)).rejects.toThrow('403');
   },
 );
+
+test("an idle connection stays open for longer than Caddy's 120 s", async ({ server }) => {
+  const response = await fetch(`${server.url}/liveness`);
+
+  expect(response.headers.get('Keep-Alive')).toBe('timeout=180');
+});
