@@ -4,7 +4,7 @@ import { configDefaults, defineConfig } from 'vitest/config';
 const ISOLATED_TESTS = ['apps/server/src/**/{expo-push-sender,sentry-error-reporter,log-privacy}.test.ts'];
 
 /** These need a program that `npm test` does not require, and have configurations of their own. */
-const SEPARATE_TESTS = ['**/ffmpeg-transcoder.test.ts', '**/s3-file-storage.test.ts'];
+const SEPARATE_TESTS = ['**/ffmpeg-transcoder.test.ts', '**/s3-file-storage.test.ts', '**/deploy-files.test.ts'];
 
 const COMMON_OPTIONS = {
   setupFiles: 'vitest.setup.ts',
