@@ -1,3 +1,4 @@
+import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
 const LOCK_NOT_AVAILABLE_CODE = '55P03';
@@ -15,7 +16,6 @@ export function isConstraintViolation(error: unknown, constraintName: string): b
 }
 
 export function isLockTimeout(error: unknown): boolean {
-  return (
-    error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.code === LOCK_NOT_AVAILABLE_CODE
-  );
+  const driverError = error instanceof DrizzleQueryError ? error.cause : error;
+  return driverError instanceof pg.DatabaseError && driverError.code === LOCK_NOT_AVAILABLE_CODE;
 }

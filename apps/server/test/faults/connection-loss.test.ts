@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import * as v from 'valibot';
 import { expect } from 'vitest';
 import { DatabaseConnectionError, openDatabase, runTransaction } from '../../src/database/database';
-import { retryWhileDisconnected } from '../../src/database/retry-while-disconnected';
+import { retryWhileUnavailable } from '../../src/database/retry-while-unavailable';
 import { PRESENCE_TIMEOUT_MS } from '../../src/features/devices/presence.service';
 import { createLogger } from '../../src/logger';
 import { buildPosition } from '../factories';
@@ -70,7 +70,7 @@ test('an aborted signal ends the retries of a transaction that cannot connect', 
   await droppedDatabase.drop();
   const database = openDatabase(droppedDatabase.url, 1, createLogger('silent'));
 
-  const result = retryWhileDisconnected(() => runTransaction(database, () => Promise.resolve()), AbortSignal.abort());
+  const result = retryWhileUnavailable(() => runTransaction(database, () => Promise.resolve()), AbortSignal.abort());
 
   await expect(result).rejects.toThrow(DatabaseConnectionError);
 });

@@ -10,6 +10,7 @@ import {
   sendStatement,
   type Database,
 } from '../../src/database/database';
+import { retryWhileUnavailable } from '../../src/database/retry-while-unavailable';
 import { createLogger } from '../../src/logger';
 import { createTestDatabase } from '../test-database';
 import { startDatabaseProxy } from './database-proxy';
@@ -70,6 +71,22 @@ test('PostgreSQL releases the locks of a transaction whose COMMIT never arrives'
 
   await expect(isolatedResult).rejects.toThrow(DatabaseConnectionError);
   await expect(runTransaction(otherDatabase, (transaction) => lockKey(transaction, 'device'))).resolves.toBeUndefined();
+});
+
+test('retryWhileUnavailable repeats a transaction after lock_timeout', async () => {
+  const database = await connectPool(testDatabase.url, { lock_timeout: 1 });
+  const client = await connectClient(testDatabase.url);
+  onTestFinished(() => client.end());
+  await client.query('SELECT pg_advisory_lock(1)');
+  const operation = vi.fn(() =>
+    runTransaction(database, (transaction) =>
+      sendStatement(transaction, { text: 'SELECT pg_advisory_xact_lock(1)' }),
+    ).finally(() => client.query('SELECT pg_advisory_unlock_all()')),
+  );
+
+  await retryWhileUnavailable(operation, new AbortController().signal);
+
+  expect(operation).toHaveBeenCalledTimes(2);
 });
 
 test('a transaction without a response gives a DatabaseConnectionError after query_timeout', async () => {

@@ -1,7 +1,7 @@
 import type { BatchQueue } from '../../batch-queue';
 import type { Clock } from '../../clock';
 import type { Database } from '../../database/database';
-import { retryWhileDisconnected } from '../../database/retry-while-disconnected';
+import { retryWhileUnavailable } from '../../database/retry-while-unavailable';
 import type { JobQueue } from '../../scheduler/job-queue';
 import { ZoneCache } from '../zones/zone-cache';
 import type { LocationPointRow } from './locations.tables';
@@ -34,7 +34,7 @@ export function createLocationPipeline({
   // If a batch failed and a later one committed, the resent points would be late, and late points raise no zone alert.
   function storeBatch(batch: PointBatch): Promise<void> {
     const dependencies = { database: batch.isPriority ? priorityDatabase : database, jobs, zoneCache };
-    return retryWhileDisconnected(() => storePointBatch(dependencies, batch, clock.now()), shutdown.signal);
+    return retryWhileUnavailable(() => storePointBatch(dependencies, batch, clock.now()), shutdown.signal);
   }
   const router = createPointRouter({ storeBatch, isPriorityPoint: (point) => zoneCache.predictZoneCrossing(point) });
 
