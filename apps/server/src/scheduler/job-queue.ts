@@ -3,12 +3,14 @@ import { SECOND_MS } from '@family-safety/contract/time';
 import pTimeout from 'p-timeout';
 import PgBoss from 'pg-boss';
 import * as v from 'valibot';
-import { CONNECTION_OPTIONS, sendStatement, type Transaction } from '../database/database';
+import { CONNECTION_OPTIONS, POOL_TIMEOUTS, sendStatement, type Transaction } from '../database/database';
 import type { Logger } from '../logger';
 import { publishEvents } from '../realtime/events';
 import { runJobWorker } from './job-worker';
 
 const RETRY_OPTIONS = { retryLimit: 8, retryDelay: 1, retryBackoff: true, expireInSeconds: 60 };
+/** The next hour's job is the retry. pg-boss ignores `expireInMinutes` for a scheduled job. */
+const SCHEDULED_JOB_OPTIONS = { retryLimit: 0, expireInSeconds: 50 * 60 };
 const SHUTDOWN_TIMEOUT_MS = 10 * SECOND_MS;
 
 export interface JobType<Data> {
@@ -43,6 +45,7 @@ function createInsertExecutor(transaction: Transaction): PgBoss.Db {
 export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
   const boss = new PgBoss({
     ...CONNECTION_OPTIONS,
+    ...POOL_TIMEOUTS,
     connectionString: databaseUrl,
     max: 2,
     maintenanceIntervalSeconds: 5,
@@ -78,7 +81,7 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
 
     wakeWorker: (jobName) => void urgentJobs.emit(jobName),
 
-    schedule: ({ name }, cronExpression) => boss.schedule(name, cronExpression, {}, { expireInMinutes: 50 }),
+    schedule: ({ name }, cronExpression) => boss.schedule(name, cronExpression, {}, SCHEDULED_JOB_OPTIONS),
 
     async stop() {
       shutdown.abort();
