@@ -80,10 +80,6 @@ export async function requestAutomaticLocates(
   await queueCommands(transaction, targets, { type: 'locate', requestedBy: null, now });
 }
 
-export function requestAutomaticLocate(transaction: Transaction, device: CommandTarget, now: Date): Promise<void> {
-  return requestAutomaticLocates(transaction, [device], now);
-}
-
 export async function listCommands(database: Database, request: DeviceRequest): Promise<Command[]> {
   await requireDevicePermission(database, request, 'view');
   const newestCommands = await listNewestCommands(database, request.deviceId, MAX_LISTED_COMMANDS);

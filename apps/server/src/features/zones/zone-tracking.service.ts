@@ -1,7 +1,7 @@
 import type { Transaction } from '../../database/database';
 import type { JobQueue } from '../../scheduler/job-queue';
 import { raiseAlerts, type NewAlert } from '../alerts/raise-alerts';
-import { requestAutomaticLocate } from '../commands/commands.service';
+import { requestAutomaticLocates } from '../commands/commands.service';
 import type { DeviceMovement } from '../locations/device-movement';
 import { serializeLocationPoint } from '../locations/serialize-location-point';
 import { invalidateZones } from './invalidate-zones';
@@ -76,7 +76,6 @@ export async function applyMovementsToZones(
     );
     await raiseAlerts(transaction, jobs, alerts, now);
   }
-  for (const { device, hasUncertainZone } of results) {
-    if (hasUncertainZone) await requestAutomaticLocate(transaction, device, now);
-  }
+  const uncertainDevices = results.filter(({ hasUncertainZone }) => hasUncertainZone).map(({ device }) => device);
+  await requestAutomaticLocates(transaction, uncertainDevices, now);
 }
