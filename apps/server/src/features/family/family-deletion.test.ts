@@ -1,4 +1,4 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { startActiveCall } from '../../../test/call-scenarios';
 import { createMarkedFamily } from '../../../test/marked-family';
 import {
@@ -72,6 +72,17 @@ describe('family deletion', () => {
 
     expect(await findStoredMediaIds(server, mediaIds)).toEqual([]);
     expect(await findTablesContaining(server, mediaIds)).toEqual([]);
+  });
+
+  test('a file that cannot be deleted does not keep the other files', async ({ server }) => {
+    const { admin, mediaIds } = await createMarkedFamily(server);
+    await runNextRetention(server);
+    vi.spyOn(server.fileStorage, 'delete').mockRejectedValueOnce(new Error('EACCES'));
+
+    await admin.delete('/v1/family');
+    await runNextRetention(server);
+
+    expect(await findStoredMediaIds(server, mediaIds)).toHaveLength(1);
   });
 
   test('another family keeps its rows', async ({ server, family }) => {

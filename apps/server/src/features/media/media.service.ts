@@ -3,6 +3,7 @@ import { addMilliseconds, HOUR_MS } from '@family-safety/contract/time';
 import { AppError } from '../../app-error';
 import { findDeviceAccess } from '../../authorization/authorization.queries';
 import { lockKey, type Database, type Transaction } from '../../database/database';
+import type { Logger } from '../../logger';
 import type { FileStorage } from './file-storage';
 import {
   attachMediaFile,
@@ -77,7 +78,11 @@ export async function discardUnattachedMedia(dependencies: MediaDependencies, fi
   }
 }
 
-export async function deleteDetachedMedia(dependencies: MediaDependencies, now: Date): Promise<void> {
+export async function deleteDetachedMedia(dependencies: MediaDependencies, logger: Logger, now: Date): Promise<void> {
   const files = await listDetachedMediaFiles(dependencies.database, addMilliseconds(now, -ATTACHMENT_TIMEOUT_MS));
-  for (const { id } of files) await deleteMedia(dependencies, id);
+  for (const { id } of files) {
+    await deleteMedia(dependencies, id).catch((error: unknown) =>
+      logger.error({ err: error }, 'Deleting a media file failed'),
+    );
+  }
 }
