@@ -48,6 +48,12 @@ export async function clearUserRewardNotes(transaction: Transaction, userId: str
 
 /** Removes `userId` from the array and JSON columns, which no foreign key covers. */
 export async function removeUserReferences(transaction: Transaction, userId: string): Promise<void> {
+  // This reads every SOS, so it precedes the row locks, for which a further press of an SOS would wait.
+  const sosRows = await transaction
+    .select({ id: alerts.id })
+    .from(alerts)
+    .where(and(IS_SOS, sql`strpos(${alerts.payload}::text, ${userId}) > 0`));
+  const sosIds = sosRows.map(({ id }) => id);
   await transaction
     .update(alerts)
     .set({ readBy: sql`array_remove(${alerts.readBy}, ${userId})` })
@@ -56,7 +62,7 @@ export async function removeUserReferences(transaction: Transaction, userId: str
   await transaction
     .update(alerts)
     .set({ payload: sql`replace(${alerts.payload}::text, ${userId}, ${randomUUID()})::jsonb` })
-    .where(and(IS_SOS, sql`strpos(${alerts.payload}::text, ${userId}) > 0`));
+    .where(inArray(alerts.id, sosIds));
   await transaction
     .update(calls)
     .set({ declinedUserIds: sql`array_remove(${calls.declinedUserIds}, ${userId})` })
