@@ -8,3 +8,13 @@ export async function createTestPhoto(sidePx = 64): Promise<Blob> {
     .toBuffer();
   return new Blob([bytes], { type: 'image/jpeg' });
 }
+
+/** Enlarged noise, which takes about 2 bits per pixel as a JPEG, like a real photo. */
+export async function createNoisePhoto(width: number, height: number): Promise<Blob> {
+  const noise = { type: 'gaussian', mean: 128, sigma: 40 } as const;
+  const smallImage = sharp({
+    create: { width: width / 4, height: height / 4, channels: 3, background: 'gray', noise },
+  });
+  const bytes = await smallImage.resize(width, height).jpeg().toBuffer();
+  return new Blob([bytes], { type: 'image/jpeg' });
+}
