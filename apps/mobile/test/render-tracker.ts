@@ -9,3 +9,10 @@ export function trackRenders(root: typeof screen.root) {
   const initialProps = new Set(listProps());
   return () => listProps().filter((props) => !initialProps.has(props)).length;
 }
+
+/** Returns a function that tells whether `element` itself, and not only a descendant, has rendered since this call. */
+export function trackOwnRender(element: typeof screen.root) {
+  const getOutputProps = () => element.children[0].props;
+  const initialProps = getOutputProps();
+  return () => getOutputProps() !== initialProps;
+}

@@ -1,5 +1,4 @@
 import type { Alert } from '@family-safety/contract/alerts';
-import type { Device } from '@family-safety/contract/devices';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
@@ -21,6 +20,7 @@ import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
 import { CallTile } from '../calls/call-tile';
 import { ChatTile } from '../chat/chat-tile';
+import type { DeviceSummary } from '../devices/device-summary';
 import { openDeviceMap } from '../devices/open-device-map';
 import { DirectionsButton } from '../locations/directions-button';
 import { AlertLocationCard } from './alert-location-card';
@@ -28,7 +28,7 @@ import { describeAlert } from './describe-alert';
 import { useAlertSummary } from './use-alert-summary';
 import { useMarkReadWhenShown } from './use-mark-read-when-shown';
 
-export function AlertDetails({ alert, device }: { alert: Alert; device: Device }): ReactNode {
+export function AlertDetails({ alert, device }: { alert: Alert; device: DeviceSummary }): ReactNode {
   const { getCalendarDate, formatRelativeDay, formatTime } = useDateFormatter(device.timeZone);
   const { isNarrow } = useTextSpace();
   const now = useNow();

@@ -1,12 +1,12 @@
 import type { Alert } from '@family-safety/contract/alerts';
-import type { Device } from '@family-safety/contract/devices';
 import { createDateFormatter } from '../../formatting/date-formatter';
 import type { LocaleSettings } from '../../platform/locale-settings';
+import type { DeviceSummary } from '../devices/device-summary';
 
 /** `calendarDate` and `timeText` are in the time zone of `device`. */
 export interface LocalizedAlert {
   alert: Alert;
-  device: Device;
+  device: DeviceSummary;
   calendarDate: string;
   timeText: string;
 }
@@ -15,7 +15,7 @@ export type AlertListItem =
   | { type: 'day'; key: string; calendarDate: string; timeZone: string }
   | { type: 'alert'; key: string; localizedAlert: LocalizedAlert; isFirstOfDay: boolean; isLastOfDay: boolean };
 
-function localizeAlerts(alerts: Alert[], devices: Device[], localeSettings: LocaleSettings): LocalizedAlert[] {
+function localizeAlerts(alerts: Alert[], devices: DeviceSummary[], localeSettings: LocaleSettings): LocalizedAlert[] {
   const childrenByDeviceId = new Map(
     devices.map((device) => [
       device.id,
@@ -34,7 +34,7 @@ function localizeAlerts(alerts: Alert[], devices: Device[], localeSettings: Loca
 /** Puts a day item before each day's `alerts`, which are newest first. Omits alerts of a watch not in `devices`. */
 export function buildAlertListItems(
   alerts: Alert[],
-  devices: Device[],
+  devices: DeviceSummary[],
   localeSettings: LocaleSettings,
 ): AlertListItem[] {
   // The dates of children in different time zones can interleave. The sort is stable, so each day keeps its order.

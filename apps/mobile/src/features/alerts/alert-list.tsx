@@ -1,5 +1,4 @@
 import type { AlertFilter } from '@family-safety/contract/alerts';
-import type { Device } from '@family-safety/contract/devices';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -14,6 +13,7 @@ import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { useNow } from '../../formatting/use-now';
 import { NextPageFooter } from '../../paging/next-page-footer';
 import { usePagedItems } from '../../paging/use-paged-items';
+import type { DeviceSummary } from '../devices/device-summary';
 import { buildAlertListItems, type AlertListItem } from './alert-list-items';
 import { AlertRow } from './alert-row';
 import { AlertsEmptyState } from './alerts-empty-state';
@@ -27,7 +27,7 @@ const AUTOSCROLL_THRESHOLD = 100;
 interface AlertListProps {
   filter: AlertFilter;
   /** The watches that `filter` includes. */
-  devices: Device[];
+  devices: DeviceSummary[];
 }
 
 export function AlertList({ filter, devices }: AlertListProps): ReactNode {

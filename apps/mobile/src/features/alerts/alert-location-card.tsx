@@ -13,7 +13,7 @@ import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
 import { usePlatformServices } from '../../platform/platform-services';
 import { formatCoordinates } from '../devices/describe-location';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { describeAccuracy } from '../locations/describe-accuracy';
 import { calculateLocationBounds } from '../locations/location-bounds';
 import { AccuracyCircle, ZoneCircle } from '../locations/map-circles';
@@ -26,7 +26,7 @@ const MIN_VISIBLE_RADIUS_M = 100;
 /** The pin extends above its position, which is at the edge of the bounds when the zone is far to the south. */
 const MAP_PADDING = { top: 64, bottom: 0 };
 
-interface AlertLocationCardProps extends DeviceProps {
+interface AlertLocationCardProps extends DeviceSummaryProps {
   location: LocationPoint;
   /** The zone to outline on the map. */
   zoneId?: string;

@@ -1,4 +1,3 @@
-import type { Device } from '@family-safety/contract/devices';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -6,8 +5,9 @@ import type { ReactNode } from 'react';
 import { Button } from '../../design/button';
 import { EmptyState } from '../../design/empty-state';
 import { IconIllustration } from '../../design/illustrations/icon-illustration';
+import type { DeviceSummary } from '../devices/device-summary';
 
-export function AlertsEmptyState({ devices }: { devices: Device[] }): ReactNode {
+export function AlertsEmptyState({ devices }: { devices: DeviceSummary[] }): ReactNode {
   return (
     <EmptyState
       illustration={<IconIllustration icon={Bell} tone="primary" />}

@@ -67,6 +67,18 @@ describe('the list', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  test('a low-battery alert loses its forecast when the watch reports a higher level', async () => {
+    const { server } = await renderAlerts([buildAlert('low_battery')], {
+      'GET /v1/devices': { items: [buildDevice({ batteryPct: 12 })] },
+      'GET /v1/devices/*/battery-forecast': { emptyAt: '2027-01-12T06:00:00Z' },
+    });
+    await screen.findByText(/should last until/);
+
+    await server.emitEvent({ type: 'device_updated', device: buildDevice({ batteryPct: 30 }) });
+
+    expect(screen.getByText('14% left')).toBeOnTheScreen();
+  });
+
   test('alerts are grouped by day', async () => {
     await renderAlerts([SCHOOL_ENTRY, HOME_EXIT]);
 

@@ -1,10 +1,10 @@
-import type { Device } from '@family-safety/contract/devices';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LargeHeader } from '../../design/headers';
 import { Screen, ScrollScreen } from '../../design/screen';
 import { SegmentedControl } from '../../design/segmented-control';
 import { spacing } from '../../design/tokens';
+import type { DeviceSummary } from '../devices/device-summary';
 import { NoWatchState } from '../devices/no-watch-state';
 import { useBoundDevices } from '../devices/use-bound-devices';
 import { AlertList } from './alert-list';
@@ -27,7 +27,7 @@ export function AlertsScreen(): ReactNode {
   );
 }
 
-function FilterableAlerts({ devices }: { devices: Device[] }): ReactNode {
+function FilterableAlerts({ devices }: { devices: DeviceSummary[] }): ReactNode {
   const [selectedValue, setSelectedValue] = useState(ALL_CHILDREN_OPTION.value);
   const selectedDevice = devices.find(({ id }) => id === selectedValue);
   const includedDevices = useMemo(() => (selectedDevice ? [selectedDevice] : devices), [selectedDevice, devices]);

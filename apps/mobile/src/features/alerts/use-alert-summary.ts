@@ -2,6 +2,9 @@ import type { Alert } from '@family-safety/contract/alerts';
 import type { Device } from '@family-safety/contract/devices';
 import { HOUR_MS } from '@family-safety/contract/time';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
+import { useAppSelector } from '../../store/hooks';
+import type { DeviceSummary } from '../devices/device-summary';
+import { selectDevice } from '../devices/devices.selectors';
 import { useBatteryEmptyTime } from '../devices/use-battery-empty-time';
 import { useFormatMember } from '../family/use-format-member';
 import { summarizeAlert } from './summarize-alert';
@@ -15,9 +18,14 @@ function isAboutCurrentDischarge(alert: Alert, { batteryPct, lastSeenAt }: Devic
   return batteryPct <= alert.payload.batteryPct && ageMs < MAX_LOW_BATTERY_DURATION_MS;
 }
 
-export function useAlertSummary(alert: Alert, device: Device): string | undefined {
-  const formatter = useDateFormatter(device.timeZone);
+export function useAlertSummary(alert: Alert, { id, timeZone }: DeviceSummary): string | undefined {
+  const formatter = useDateFormatter(timeZone);
   const formatMember = useFormatMember();
-  const batteryEmptyAt = useBatteryEmptyTime(isAboutCurrentDischarge(alert, device) ? device : null);
+  // Null for every other alert, so that a report renders only a summary that can have a forecast.
+  const dischargingDevice = useAppSelector((state) => {
+    const device = selectDevice(state, id);
+    return device && isAboutCurrentDischarge(alert, device) ? device : null;
+  });
+  const batteryEmptyAt = useBatteryEmptyTime(dischargingDevice);
   return summarizeAlert(alert, { formatter, formatMember, batteryEmptyAt });
 }

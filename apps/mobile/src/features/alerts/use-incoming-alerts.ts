@@ -5,7 +5,8 @@ import { formatAge } from '../../formatting/durations';
 import { openTab } from '../../navigation/open-tab';
 import { api } from '../../store/api';
 import { useAppDispatch } from '../../store/hooks';
-import { useListDevicesQuery } from '../devices/devices.api';
+import { findChildName } from '../devices/find-child-name';
+import { useDeviceSummaries } from '../devices/use-device-summaries';
 import { describeAlert } from './describe-alert';
 import { useAlertBatches } from './use-alert-batches';
 import { useOpenAlert } from './use-open-alert';
@@ -18,11 +19,11 @@ export function useIncomingAlerts(): void {
   const showToast = useShowToast();
   const openAlert = useOpenAlert();
   const isAlertsTabOpen = usePathname() === ALERTS_TAB_PATH;
-  const { data: devices } = useListDevicesQuery();
+  const { devices } = useDeviceSummaries();
 
   function showAlertsToast(alerts: Alert[]): void {
     const newestAlert = alerts.reduce((newest, alert) => (alert.occurredAt >= newest.occurredAt ? alert : newest));
-    const childName = devices?.find(({ id }) => id === newestAlert.deviceId)?.childName ?? 'Your child';
+    const childName = findChildName(devices, newestAlert.deviceId);
     const { icon, tone, title } = describeAlert(newestAlert, childName);
     const isSingleAlert = alerts.length === 1;
     const countText = isSingleAlert ? 'New alert' : `${alerts.length} new alerts`;

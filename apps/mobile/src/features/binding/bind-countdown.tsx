@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Text } from '../../design/text';
 import { formatTimer } from '../../formatting/durations';
 import { useNow } from '../../formatting/use-now';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 
 /** The time that the watch has left to confirm. The server, not this countdown, ends the request. */
-export function BindCountdown({ device }: DeviceProps): ReactNode {
+export function BindCountdown({ device }: DeviceSummaryProps): ReactNode {
   const { bindExpiresAt } = device;
   const now = useNow(SECOND_MS);
   if (bindExpiresAt === null) return null;

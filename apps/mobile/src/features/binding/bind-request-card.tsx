@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { IconTile } from '../../design/icon-tile';
 import { ListCard } from '../../design/list-card';
 import { ListRow } from '../../design/list-row';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { BindCountdown } from './bind-countdown';
 import { describeBindFailure, describePendingAction, describeWatch } from './describe-bind-request';
 
 /** Summarizes a pending or failed bind request, and opens its status. */
-export function BindRequestCard({ device }: DeviceProps): ReactNode {
+export function BindRequestCard({ device }: DeviceSummaryProps): ReactNode {
   const openStatus = (): void => router.push(`/bind/${device.id}`);
   return (
     <ListCard>

@@ -1,4 +1,4 @@
-import type { BindFailureReason, Device } from '@family-safety/contract/devices';
+import type { BindFailureReason } from '@family-safety/contract/devices';
 import { removeSeparators } from '@family-safety/contract/text';
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import type { LucideIcon } from 'lucide-react-native';
@@ -6,6 +6,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import X from 'lucide-react-native/icons/x';
+import type { DeviceSummary } from '../devices/device-summary';
 
 interface FailureDescription {
   icon: LucideIcon;
@@ -44,23 +45,23 @@ const CODE_TIMEOUT_DESCRIPTION: FailureDescription = {
     "If no code appeared, check the IMEI and that the SIM card has data. Some newer watches only work with their maker's app.",
 };
 
-export function describeBindFailure(device: Device): FailureDescription {
+export function describeBindFailure(device: DeviceSummary): FailureDescription {
   const reason = device.bindFailureReason ?? 'timeout';
   const isCodeTimeout = reason === 'timeout' && getCapabilities(device).bindMethod === 'code';
   return isCodeTimeout ? CODE_TIMEOUT_DESCRIPTION : FAILURE_DESCRIPTIONS[reason];
 }
 
-export function describePendingAction(device: Device): string {
+export function describePendingAction(device: DeviceSummary): string {
   if (getCapabilities(device).bindMethod === 'prompt') return 'Confirm on the watch';
   return device.isBindCodeSent ? 'Type the code from the watch' : 'Waiting for it to connect';
 }
 
 /** Whether `device` is a replacement request, or the result of one. */
-export function isReplacementDevice({ replacesDeviceId, replacementRequestId }: Device): boolean {
+export function isReplacementDevice({ replacesDeviceId, replacementRequestId }: DeviceSummary): boolean {
   return replacesDeviceId !== null || replacementRequestId !== null;
 }
 
-export function describeWatch(device: Device): string {
+export function describeWatch(device: DeviceSummary): string {
   return `${device.childName}'s ${isReplacementDevice(device) ? 'new watch' : 'watch'}`;
 }
 

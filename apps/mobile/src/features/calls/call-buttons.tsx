@@ -5,12 +5,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../design/theme';
 import { radius, spacing } from '../../design/tokens';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { CallIconButton } from './call-icon-button';
 import { useIsCallDisabled } from './use-is-call-disabled';
 import { useStartCall } from './use-start-call';
 
-export function CallButtons({ device }: DeviceProps): ReactNode {
+export function CallButtons({ device }: DeviceSummaryProps): ReactNode {
   const startCall = useStartCall();
   const { hasInAppCalls } = getCapabilities(device);
   const sharedProps = {

@@ -5,7 +5,8 @@ import { ModalPortal } from '../../design/modal-host';
 import { usePlatformServices } from '../../platform/platform-services';
 import { useAppSocket } from '../../realtime/app-socket-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useListDevicesQuery } from '../devices/devices.api';
+import { useDevice } from '../devices/use-device';
+import { useDeviceSummaries } from '../devices/use-device-summaries';
 import { CallOutcomeScreen } from './call-outcome-screen';
 import { CallScreen } from './call-screen';
 import { callClosed, selectCallRequest, selectCallScreen, type CallRequest } from './call.slice';
@@ -18,9 +19,9 @@ export function CallLayer(): ReactNode {
   useIncomingCalls();
   const dispatch = useAppDispatch();
   const request = useAppSelector(selectCallRequest);
-  const { data: devices, isFetching } = useListDevicesQuery(undefined, { skip: request === null });
-  const device = devices?.find(({ id }) => id === request?.deviceId);
-  const isDeviceRemoved = request !== null && devices !== undefined && !isFetching && !device;
+  const { devices, query } = useDeviceSummaries({ skip: request === null });
+  const device = useDevice(request?.deviceId);
+  const isDeviceRemoved = request !== null && devices !== undefined && !query.isFetching && !device;
 
   useEffect(() => {
     if (isDeviceRemoved) dispatch(callClosed());

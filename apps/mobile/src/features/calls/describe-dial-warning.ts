@@ -1,6 +1,6 @@
 import type { Contact } from '@family-safety/contract/contacts';
-import type { Device } from '@family-safety/contract/devices';
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
+import type { DeviceSummary } from '../devices/device-summary';
 
 interface DialConditions {
   /** Undefined if the watch's settings have failed to load. */
@@ -21,7 +21,7 @@ function joinContactNames(contacts: Contact[]): string {
 
 /** Says why the user's phone call to `device.simNumber` may not ring the watch. Null if no reason is known. */
 export function describeDialWarning(
-  device: Device,
+  device: DeviceSummary,
   { contacts, isQuietNow, hasRecentSos, userPhone }: DialConditions,
 ): string | null {
   const { hasCallerAllowList, hasCallsInQuietHours, maxContacts } = getCapabilities(device);

@@ -1,13 +1,13 @@
-import type { Device } from '@family-safety/contract/devices';
 import { SOS_UNMUTE_DURATION_MS } from '@family-safety/contract/sos';
 import { useNow } from '../../formatting/use-now';
 import { useGetProfileQuery } from '../account/account.api';
+import type { DeviceSummary } from '../devices/device-summary';
 import { useIsQuietNow } from '../quiet-hours/use-is-quiet-now';
 import { useGetWatchSettingsQuery } from '../watch-settings/watch-settings.api';
 import { describeDialWarning } from './describe-dial-warning';
 
 /** Null during the first requests, so that no warning appears only to disappear with their responses. */
-export function useDialWarning(device: Device, sosPressedAt?: string): string | null {
+export function useDialWarning(device: DeviceSummary, sosPressedAt?: string): string | null {
   const settingsQuery = useGetWatchSettingsQuery(device.id);
   const profileQuery = useGetProfileQuery();
   const isQuietNow = useIsQuietNow(device);

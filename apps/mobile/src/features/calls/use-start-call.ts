@@ -1,11 +1,11 @@
 import type { CallKind } from '@family-safety/contract/calls';
-import type { Device } from '@family-safety/contract/devices';
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import { router } from 'expo-router';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useShowToast, type Toast } from '../../design/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { DeviceSummary } from '../devices/device-summary';
 import { useHasPermission } from '../family/use-has-permission';
 import { callOpened, selectCallDeviceId } from './call.slice';
 import { useDialNumber } from './use-dial-number';
@@ -24,14 +24,14 @@ function buildMissingNumberToast(deviceId: string, canEditChild: boolean): Toast
  * Returns a function that opens the call screen and calls the watch. During a call it returns to that call.
  * For a watch without in-app calls, it dials the SIM number.
  */
-export function useStartCall(): (device: Device, kind: CallKind) => void {
+export function useStartCall(): (device: DeviceSummary, kind: CallKind) => void {
   const dispatch = useAppDispatch();
   const dialNumber = useDialNumber();
   const showToast = useShowToast();
   const canEditChild = useHasPermission('manage_devices');
   const callDeviceId = useAppSelector(selectCallDeviceId);
 
-  function startInAppCall({ id: deviceId, childName }: Device, kind: CallKind): void {
+  function startInAppCall({ id: deviceId, childName }: DeviceSummary, kind: CallKind): void {
     dispatch(callOpened({ deviceId, kind }));
     if (callDeviceId !== undefined && callDeviceId !== deviceId) {
       showToast({ tone: 'primary', icon: Phone, title: `End this call to call ${childName}` });

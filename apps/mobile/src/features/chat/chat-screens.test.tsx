@@ -1,5 +1,5 @@
 import { MESSAGE_PAGE_SIZE, type Message } from '@family-safety/contract/chat';
-import { DAY_MS, SECOND_MS } from '@family-safety/contract/time';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
 import { buildDevice, buildFamily, buildId, buildInstant, DEVICE_ID, OTHER_USER_ID } from '../../../test/factories';
@@ -292,4 +292,14 @@ describe('a refused microphone', () => {
 
     expect(screen.getByText('10:24 · Sent')).toBeOnTheScreen();
   });
+});
+
+test("while the phone is offline, the header shows the age of the watch's newest report", async () => {
+  const { server, services } = await renderChat([]);
+  const lastSeenAt = buildInstant(-5 * MINUTE_MS);
+  await server.emitEvent({ type: 'device_updated', device: buildDevice({ lastSeenAt }) });
+
+  await services.networkMonitor.setValue(false);
+
+  expect(screen.getByText('Last seen 5 min ago')).toBeOnTheScreen();
 });

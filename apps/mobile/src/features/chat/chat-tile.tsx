@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { ActionTile } from '../../design/action-tile';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useUnreadMessageCount } from './use-unread-message-count';
 
-export function ChatTile({ device }: DeviceProps): ReactNode {
+export function ChatTile({ device }: DeviceSummaryProps): ReactNode {
   const unreadCount = useUnreadMessageCount(device.id);
   return (
     <ActionTile

@@ -1,4 +1,3 @@
-import type { Device } from '@family-safety/contract/devices';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { CONTROL_HEIGHT, spacing } from '../../design/tokens';
 import type { DateFormatter } from '../../formatting/date-formatter';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
+import type { DeviceSummary } from '../devices/device-summary';
 import { MessageRow } from './message-row';
 import { OutboxRow } from './outbox-row';
 import type { ThreadItem } from './thread-items';
@@ -20,7 +20,7 @@ import type { OlderMessages } from './use-thread-messages';
 const AUTOSCROLL_THRESHOLD = 120;
 
 interface MessageListProps {
-  device: Device;
+  device: DeviceSummary;
   /** Newest first. */
   items: ThreadItem[];
   olderMessages: OlderMessages;
@@ -72,7 +72,7 @@ export function MessageList({ device, items, olderMessages, children }: MessageL
 
 interface ItemRowProps {
   item: ThreadItem;
-  device: Device;
+  device: DeviceSummary;
   formatter: DateFormatter;
 }
 

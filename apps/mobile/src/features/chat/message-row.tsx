@@ -1,5 +1,4 @@
 import type { Message, MessageStatus } from '@family-safety/contract/chat';
-import type { Device } from '@family-safety/contract/devices';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
@@ -10,6 +9,7 @@ import type { DateFormatter } from '../../formatting/date-formatter';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/session.slice';
 import { ChildAvatar } from '../devices/child-avatar';
+import type { DeviceSummary } from '../devices/device-summary';
 import { MemberAvatar } from '../family/member-avatar';
 import { useMediaSource } from '../media/use-media-source';
 import { Bubble, BubbleStatus, BubbleText, MAX_CAPTION_FONT_SCALE, OwnMessageLayout } from './bubble';
@@ -24,7 +24,7 @@ const STATUS_TEXTS: Record<MessageStatus, string> = { sent: 'Sent', delivered: '
 
 interface MessageRowProps {
   message: Message;
-  device: Device;
+  device: DeviceSummary;
   formatter: DateFormatter;
 }
 

@@ -1,4 +1,3 @@
-import type { Device } from '@family-safety/contract/devices';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
@@ -13,23 +12,28 @@ import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
 import { CallButtons } from '../calls/call-buttons';
 import { ChildAvatar } from '../devices/child-avatar';
+import type { DeviceSummary } from '../devices/device-summary';
+import { selectDevice } from '../devices/devices.selectors';
 
 /** In a narrower window, the avatar would leave too little width for the title. */
 const MIN_WINDOW_WIDTH_FOR_AVATAR = 360;
 
 /** While the phone is offline, `device.online` can be out of date. */
-function describePresence(device: Device, isPhoneOffline: boolean, now: Date): { text: string; color: ColorName } {
+function usePresence(device: DeviceSummary): { text: string; color: ColorName } {
+  const now = useNow();
+  // Each report changes `lastSeenAt`, so it is selected only while it is shown.
+  const lastSeenAt = useAppSelector((state) =>
+    selectIsOffline(state) ? selectDevice(state, device.id)?.lastSeenAt : null,
+  );
   if (device.poweredOff) return { text: 'Watch switched off', color: 'warning' };
-  if (isPhoneOffline && device.lastSeenAt !== null) {
-    return { text: `Last seen ${formatAge(device.lastSeenAt, now)}`, color: 'textMuted' };
-  }
+  if (lastSeenAt) return { text: `Last seen ${formatAge(lastSeenAt, now)}`, color: 'textMuted' };
   return device.online ? { text: 'Watch online', color: 'success' } : { text: 'Watch offline', color: 'warning' };
 }
 
-export function ThreadHeader({ device, hasBackButton }: { device: Device; hasBackButton: boolean }): ReactNode {
+export function ThreadHeader({ device, hasBackButton }: { device: DeviceSummary; hasBackButton: boolean }): ReactNode {
   const { colors } = useTheme();
   const { width: windowWidth } = useWindowDimensions();
-  const presence = describePresence(device, useAppSelector(selectIsOffline), useNow());
+  const presence = usePresence(device);
   return (
     <View style={styles.header}>
       {hasBackButton && (

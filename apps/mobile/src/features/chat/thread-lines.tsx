@@ -10,7 +10,7 @@ import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
 import { useIsCallDisabled } from '../calls/use-is-call-disabled';
 import { useStartCall } from '../calls/use-start-call';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { PillButton } from './pill-button';
 
 export function PointsLine({ text, note }: { text: string; note: string | null }): ReactNode {
@@ -26,7 +26,7 @@ export function PointsLine({ text, note }: { text: string; note: string | null }
   );
 }
 
-interface CallLineProps extends DeviceProps {
+interface CallLineProps extends DeviceSummaryProps {
   text: string;
   timeText: string;
   message: Message;

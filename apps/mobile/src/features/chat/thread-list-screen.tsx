@@ -1,4 +1,3 @@
-import type { Device } from '@family-safety/contract/devices';
 import type { ReactNode } from 'react';
 import { LargeHeader } from '../../design/headers';
 import { ListCard } from '../../design/list-card';
@@ -7,6 +6,7 @@ import { Skeleton } from '../../design/skeleton';
 import { ErrorState } from '../../errors/error-state';
 import type { QueryStatus } from '../../errors/query-status';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
+import type { DeviceSummary } from '../devices/device-summary';
 import { useListThreadsQuery } from './chat.api';
 import { ThreadRow, ThreadRowSkeleton } from './thread-row';
 
@@ -23,7 +23,7 @@ export function ThreadListFallback({ query }: { query: QueryStatus }): ReactNode
 }
 
 /** The rows keep the order of Home, so that a new message never moves the row under the user's finger. */
-export function ThreadListScreen({ devices }: { devices: Device[] }): ReactNode {
+export function ThreadListScreen({ devices }: { devices: DeviceSummary[] }): ReactNode {
   const query = useListThreadsQuery();
   const threads = query.data;
   return (

@@ -1,5 +1,4 @@
 import type { Message, Thread } from '@family-safety/contract/chat';
-import type { Device } from '@family-safety/contract/devices';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,13 +12,14 @@ import { useNow } from '../../formatting/use-now';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/session.slice';
 import { ChildAvatar } from '../devices/child-avatar';
+import type { DeviceSummary } from '../devices/device-summary';
 import { describeMessage } from './describe-message';
 import { selectDraft, selectOutboxEntries } from './outbox.slice';
 
 const AVATAR_SIZE = 52;
 const FAILURE_PREVIEW = "A message wasn't sent";
 
-function usePreview({ id, childName }: Device, lastMessage: Message | null): string {
+function usePreview({ id, childName }: DeviceSummary, lastMessage: Message | null): string {
   const userId = useAppSelector(selectUserId);
   const draft = useAppSelector((state) => selectDraft(state, id));
   const entries = useAppSelector(selectOutboxEntries).filter(({ deviceId }) => deviceId === id);
@@ -41,7 +41,7 @@ function MessageTime({ createdAt, timeZone }: { createdAt: string; timeZone: str
   );
 }
 
-export function ThreadRow({ device, thread }: { device: Device; thread?: Thread }): ReactNode {
+export function ThreadRow({ device, thread }: { device: DeviceSummary; thread?: Thread }): ReactNode {
   const { lastMessage = null, unreadCount = 0 } = thread ?? {};
   const preview = usePreview(device, lastMessage);
   const previewColor = unreadCount > 0 ? 'text' : 'textMuted';

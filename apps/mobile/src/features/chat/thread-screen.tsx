@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../design/theme';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { Composer } from './composer';
 import { ThreadContent } from './thread-content';
 import { ThreadHeader } from './thread-header';
 import { VoicePlayerProvider } from './voice-player';
 
 /** A watch's thread, as a pushed screen or as the content of the Chat tab. */
-export function ThreadScreen({ device }: DeviceProps): ReactNode {
+export function ThreadScreen({ device }: DeviceSummaryProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isTab = use(BottomTabBarHeightContext) !== undefined;

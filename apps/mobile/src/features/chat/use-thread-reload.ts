@@ -1,13 +1,13 @@
 import { useEffect, useRef } from 'react';
 import { useAppDispatch } from '../../store/hooks';
-import { useListDevicesQuery } from '../devices/devices.api';
+import { useDeviceSummaries } from '../devices/use-device-summaries';
 import { useGetFamilyQuery } from '../family/family.api';
 import { reloadThreads } from './reload-threads';
 
 /** Reloads every thread when a member has left, because the app can have missed the event of an account's erasure. */
 export function useThreadReload(): void {
   const dispatch = useAppDispatch();
-  const { data: devices } = useListDevicesQuery();
+  const { devices } = useDeviceSummaries();
   const members = useGetFamilyQuery().data?.members;
   const previousMemberIdsRef = useRef<string[]>([]);
 

@@ -31,9 +31,9 @@ import { ChildSkeleton } from './child-skeleton';
 import { describeChildAge } from './describe-child-age';
 import { BatteryChip, PresenceChips } from './device-chips';
 import { DeviceRoute, type DeviceProps } from './device-route';
-import { useListDevicesQuery } from './devices.api';
 import { EncryptionNotice } from './encryption-notice';
 import { openDeviceMap } from './open-device-map';
+import { useDeviceSummaries } from './use-device-summaries';
 import { useLocationDescription } from './use-location-description';
 import { WatchCondition } from './watch-condition';
 import { WatchDetails } from './watch-details';
@@ -43,7 +43,7 @@ export function ChildScreen(): ReactNode {
 }
 
 function ChildOverview({ device }: DeviceProps): ReactNode {
-  const devicesQuery = useListDevicesQuery();
+  const { query: devicesQuery } = useDeviceSummaries();
   return (
     <ScrollScreen header={<ChildHeader device={device} />} onRefresh={devicesQuery.refetch}>
       <StaleDataBanner query={devicesQuery} />

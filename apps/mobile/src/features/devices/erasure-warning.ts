@@ -1,11 +1,11 @@
-import type { Device } from '@family-safety/contract/devices';
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { Fact } from '../../design/fact-list';
+import type { DeviceSummary } from './device-summary';
 import { useBoundDevices } from './use-bound-devices';
 
 /** Returns null if unbinding `device` now also erases the settings on its watch. */
-export function getErasureWarning(device: Device): Fact | null {
+export function getErasureWarning(device: DeviceSummary): Fact | null {
   if (device.online || getCapabilities(device).hasErasureOnReconnect) return null;
   return {
     icon: WifiOff,

@@ -1,17 +1,9 @@
-import type { Device } from '@family-safety/contract/devices';
 import { useMemo } from 'react';
-import type { QueryStatus } from '../../errors/query-status';
-import { useListDevicesQuery } from './devices.api';
-
-interface BoundDevices {
-  /** Undefined until the list has loaded. */
-  devices: Device[] | undefined;
-  query: QueryStatus;
-}
+import { useDeviceSummaries, type DeviceSummaries } from './use-device-summaries';
 
 /** The family's watches, without pending and failed bind requests. */
-export function useBoundDevices(): BoundDevices {
-  const query = useListDevicesQuery();
-  const devices = useMemo(() => query.data?.filter(({ bindState }) => bindState === 'bound'), [query.data]);
-  return { devices, query };
+export function useBoundDevices(): DeviceSummaries {
+  const { devices, query } = useDeviceSummaries();
+  const boundDevices = useMemo(() => devices?.filter(({ bindState }) => bindState === 'bound'), [devices]);
+  return { devices: boundDevices, query };
 }

@@ -1,4 +1,3 @@
-import type { Device } from '@family-safety/contract/devices';
 import { router, type Href } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -11,11 +10,11 @@ import { ListRow } from '../../design/list-row';
 import { ModalSheet } from '../../design/modal-sheet';
 import { useShowToast } from '../../design/toast';
 import { ConfirmRequestSheet } from '../../forms/confirm-request-sheet';
-import type { DeviceProps } from './device-route';
+import type { DeviceSummary, DeviceSummaryProps } from './device-summary';
 import { useDeleteDeviceMutation } from './devices.api';
 import { getErasureWarning } from './erasure-warning';
 
-interface SheetProps extends DeviceProps {
+interface SheetProps extends DeviceSummaryProps {
   onClose: () => void;
 }
 
@@ -23,7 +22,7 @@ export function WatchActionsSheet({
   device,
   pendingReplacement,
   onClose,
-}: SheetProps & { pendingReplacement: Device | undefined }): ReactNode {
+}: SheetProps & { pendingReplacement: DeviceSummary | undefined }): ReactNode {
   const [isConfirmingUnbind, setIsConfirmingUnbind] = useState(false);
   if (isConfirmingUnbind) return <UnbindSheet device={device} onClose={onClose} />;
 
@@ -64,7 +63,7 @@ export function WatchActionsSheet({
   );
 }
 
-function describeUnbinding(device: Device): string {
+function describeUnbinding(device: DeviceSummary): string {
   const consequence = `This erases ${device.childName}'s records for good: locations, safe zones, chat, photos, health and points. To keep them, choose Replace watch instead.`;
   const warning = getErasureWarning(device);
   return warning ? `${consequence}\n\n${warning.title}. ${warning.subtitle}` : consequence;

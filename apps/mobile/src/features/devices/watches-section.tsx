@@ -1,4 +1,4 @@
-import { MAX_DEVICES_PER_FAMILY, type Device } from '@family-safety/contract/devices';
+import { MAX_DEVICES_PER_FAMILY } from '@family-safety/contract/devices';
 import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,31 +13,32 @@ import { describeImei } from '../binding/describe-bind-request';
 import { useHasPermission } from '../family/use-has-permission';
 import { ChildAvatar } from './child-avatar';
 import { isDeviceLimitReached } from './device-limit';
-import { useListDevicesQuery } from './devices.api';
+import type { DeviceSummary } from './device-summary';
+import { useDeviceSummaries } from './use-device-summaries';
 import { WatchActionsSheet } from './watch-actions-sheet';
 
 export function WatchesSection(): ReactNode {
-  const { data: devices, error, refetch } = useListDevicesQuery();
+  const { devices, query } = useDeviceSummaries();
   if (devices) return <WatchList devices={devices} />;
-  if (!error) return <ListSkeleton label="Loading your watches" rowCount={1} />;
+  if (!query.error) return <ListSkeleton label="Loading your watches" rowCount={1} />;
   return (
     <Banner
       tone="warning"
       icon={CircleAlert}
       message="We couldn't load your watches"
-      action={{ label: 'Retry', onPress: () => void refetch() }}
+      action={{ label: 'Retry', onPress: () => void query.refetch() }}
     />
   );
 }
 
-function WatchList({ devices }: { devices: Device[] }): ReactNode {
+function WatchList({ devices }: { devices: DeviceSummary[] }): ReactNode {
   const canManage = useHasPermission('manage_devices');
   const [selectedDeviceId, setSelectedDeviceId] = useState<string>();
   const boundDevices = devices.filter(({ bindState }) => bindState === 'bound');
   const selectedDevice = boundDevices.find(({ id }) => id === selectedDeviceId);
   if (boundDevices.length === 0 && !canManage) return null;
 
-  function findPendingReplacement(device: Device): Device | undefined {
+  function findPendingReplacement(device: DeviceSummary): DeviceSummary | undefined {
     return devices.find(({ replacesDeviceId, bindState }) => replacesDeviceId === device.id && bindState === 'pending');
   }
 

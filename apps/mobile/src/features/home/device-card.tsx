@@ -7,15 +7,18 @@ import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { CallTile } from '../calls/call-tile';
 import { ChatTile } from '../chat/chat-tile';
 import { BatteryChip, PresenceChips } from '../devices/device-chips';
-import type { DeviceProps } from '../devices/device-route';
 import { openDeviceMap } from '../devices/open-device-map';
+import { useDevice } from '../devices/use-device';
 import { WatchCondition } from '../devices/watch-condition';
 import { StepsChip } from '../health/steps-chip';
 import { FindTile } from '../remote-control/find-tile';
 import { LocationCard } from './location-card';
 
-/** Memoized: an event replaces one `device` in the cached list, so the other cards and their maps do not render again. */
-export const DeviceCard = memo(function DeviceCard({ device }: DeviceProps): ReactNode {
+/** Memoized, so that a change to the list, such as another watch going offline, does not render this card's map. */
+export const DeviceCard = memo(function DeviceCard({ deviceId }: { deviceId: string }): ReactNode {
+  const device = useDevice(deviceId);
+  if (!device) return null;
+
   return (
     <LocationCard device={device} onPress={() => router.push(`/devices/${device.id}`)}>
       <ChipRow>

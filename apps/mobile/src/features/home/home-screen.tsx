@@ -1,4 +1,4 @@
-import { MAX_DEVICES_PER_FAMILY, type Device } from '@family-safety/contract/devices';
+import { MAX_DEVICES_PER_FAMILY } from '@family-safety/contract/devices';
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,6 +13,7 @@ import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
 import { BindRequestCard } from '../binding/bind-request-card';
 import { isDeviceLimitReached } from '../devices/device-limit';
+import type { DeviceSummary } from '../devices/device-summary';
 import { NoWatchState } from '../devices/no-watch-state';
 import { useHasPermission } from '../family/use-has-permission';
 import { NotificationsOffBanner } from '../notifications/notifications-off-banner';
@@ -62,7 +63,7 @@ function HomeContent({ query }: { query: HomeQuery }): ReactNode {
   return <HomeSkeleton />;
 }
 
-function DeviceList({ devices }: { devices: Device[] }): ReactNode {
+function DeviceList({ devices }: { devices: DeviceSummary[] }): ReactNode {
   const canBind = useHasPermission('manage_devices');
   const boundDevices = devices.filter(({ bindState }) => bindState === 'bound');
   const bindRequests = canBind ? devices.filter(({ bindState }) => bindState !== 'bound') : [];
@@ -77,7 +78,7 @@ function DeviceList({ devices }: { devices: Device[] }): ReactNode {
         <BindRequestCard key={device.id} device={device} />
       ))}
       {boundDevices.map((device) => (
-        <DeviceCard key={device.id} device={device} />
+        <DeviceCard key={device.id} deviceId={device.id} />
       ))}
     </>
   );

@@ -1,14 +1,14 @@
-import type { Device } from '@family-safety/contract/devices';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { useTheme } from '../../design/theme';
 import { MIN_TOUCH_TARGET, radius, shadows, spacing } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
 import { ChildAvatar } from '../devices/child-avatar';
+import type { DeviceSummary } from '../devices/device-summary';
 
 export interface ChildSelection {
-  devices: Device[];
-  selectedDevice: Device;
+  devices: DeviceSummary[];
+  selectedDevice: DeviceSummary;
   onSelect: (deviceId: string) => void;
 }
 

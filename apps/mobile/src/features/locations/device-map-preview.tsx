@@ -31,7 +31,7 @@ export function DeviceMapPreview({ device }: { device: Device }): ReactNode {
       >
         {currentZone && <ZoneCircle zone={currentZone} />}
         <AccuracyCircle location={lastLocation} />
-        <DeviceMarker device={device} />
+        <DeviceMarker deviceId={device.id} />
       </map.View>
     </View>
   );

@@ -1,26 +1,27 @@
-import type { Device } from '@family-safety/contract/devices';
 import { memo, type ReactNode } from 'react';
 import { formatAge } from '../../formatting/durations';
 import { useNow } from '../../formatting/use-now';
 import { hasCurrentLocation } from '../devices/describe-location';
+import { useDevice } from '../devices/use-device';
 import { ChildPin } from './map-pin';
 
 interface DeviceMarkerProps {
-  device: Device;
+  deviceId: string;
   isSelected?: boolean;
   onSelect?: (deviceId: string) => void;
 }
 
-/** The pin at a child's last location. It is memoized, so that a report from one watch renders no other marker. */
+/** The pin at a child's last location. Memoized, because each report of the selected watch renders the map. */
 export const DeviceMarker = memo(function DeviceMarker({
-  device,
+  deviceId,
   isSelected = false,
   onSelect,
 }: DeviceMarkerProps): ReactNode {
   const now = useNow();
-  const location = device.lastLocation;
-  if (!location) return null;
+  const device = useDevice(deviceId);
+  if (!device?.lastLocation) return null;
 
+  const location = device.lastLocation;
   const age = formatAge(location.recordedAt, now);
   return (
     <ChildPin

@@ -1,3 +1,4 @@
+import type { Device } from '@family-safety/contract/devices';
 import type { LocationPoint } from '@family-safety/contract/locations';
 import { router, useFocusEffect } from 'expo-router';
 import Locate from 'lucide-react-native/icons/locate';
@@ -29,6 +30,7 @@ const MAX_SHEET_HEIGHT_FRACTION = 0.48;
 const PIN_CLEARANCE = 48;
 
 interface LiveMapProps extends ChildSelection {
+  selectedDevice: Device;
   /** The last location of `selectedDevice`. */
   location: LocationPoint;
   header: ReactNode;
@@ -82,13 +84,8 @@ export function LiveMap({
         <AccuracyCircle location={location} />
         {/* The child's pin would overlap the label of `currentZone`, which the headline names. */}
         {zones?.map((zone) => zone.id !== selectedDevice.currentZone?.id && <ZoneLabel key={zone.id} zone={zone} />)}
-        {devices.map((device) => (
-          <DeviceMarker
-            key={device.id}
-            device={device}
-            isSelected={device.id === selectedDevice.id}
-            onSelect={followDevice}
-          />
+        {devices.map(({ id }) => (
+          <DeviceMarker key={id} deviceId={id} isSelected={id === selectedDevice.id} onSelect={followDevice} />
         ))}
       </map.View>
       <MapOverlay onHeightChange={setHeaderHeight}>{header}</MapOverlay>

@@ -7,8 +7,10 @@ import { useTextSpace } from '../../design/use-text-space';
 import { ErrorState } from '../../errors/error-state';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { usePlatformServices } from '../../platform/platform-services';
+import type { DeviceProps } from '../devices/device-route';
 import { NoWatchState } from '../devices/no-watch-state';
 import { useBoundDevices } from '../devices/use-bound-devices';
+import { useDevice } from '../devices/use-device';
 import { HistoryScreen } from '../history/history-screen';
 import type { ChildSelection } from './child-selector';
 import { LiveMap } from './live-map';
@@ -28,11 +30,11 @@ function selectMode(mode: MapMode): void {
   router.setParams({ mode });
 }
 
-/** Shows the child that the `deviceId` search parameter names, or else the first child. */
+/** Shows the child and the mode that the search parameters name, by default the first child's live location. */
 export function MapScreen(): ReactNode {
-  const { deviceId } = useLocalSearchParams<{ deviceId?: string }>();
+  const params = useLocalSearchParams<{ deviceId?: string; mode?: string }>();
   const { devices, query } = useBoundDevices();
-  const selectedDevice = devices?.find(({ id }) => id === deviceId) ?? devices?.[0];
+  const selectedDevice = devices?.find(({ id }) => id === params.deviceId) ?? devices?.[0];
   const banner = <StaleDataBanner query={query} />;
 
   if (!devices && query.error) {
@@ -51,17 +53,30 @@ export function MapScreen(): ReactNode {
       </ScrollScreen>
     );
   }
-  return <ChildLocation devices={devices} selectedDevice={selectedDevice} onSelect={selectDevice} banner={banner} />;
+
+  const mode = params.mode === 'history' ? 'history' : 'live';
+  const selection = { devices, selectedDevice, onSelect: selectDevice };
+  const header = <MapTabHeader {...selection} mode={mode} onModeChange={selectMode} />;
+  return <SelectedChild selection={selection} mode={mode} header={header} banner={banner} />;
 }
 
-/** Shows History if the `mode` search parameter is `history`, and else the live location. */
-function ChildLocation(props: ChildSelection & { banner: ReactNode }): ReactNode {
+interface SelectedChildProps {
+  selection: ChildSelection;
+  mode: MapMode;
+  header: ReactNode;
+  banner: ReactNode;
+}
+
+/** Subscribes to the selected watch below `MapScreen`, so that its reports render neither `header` nor `banner`. */
+function SelectedChild(props: SelectedChildProps): ReactNode {
+  const device = useDevice(props.selection.selectedDevice.id);
+  return device && <ChildLocation {...props} device={device} />;
+}
+
+function ChildLocation({ device, selection, mode, header, banner }: SelectedChildProps & DeviceProps): ReactNode {
   const { map } = usePlatformServices();
   const { isShort } = useTextSpace();
-  const device = props.selectedDevice;
   const refresh = useLocationRefresh(device);
-  const mode = useLocalSearchParams<{ mode?: string }>().mode === 'history' ? 'history' : 'live';
-  const header = <MapTabHeader {...props} mode={mode} onModeChange={selectMode} />;
   if (mode === 'history') return <HistoryScreen key={device.id} device={device} header={header} />;
 
   // With large text, the details would push "Refresh location" below the edge of the screen.
@@ -75,13 +90,13 @@ function ChildLocation(props: ChildSelection & { banner: ReactNode }): ReactNode
 
   if (!map || !device.lastLocation) {
     return (
-      <LocationWithoutMap device={device} header={header} banner={props.banner}>
+      <LocationWithoutMap device={device} header={header} banner={banner}>
         {content}
       </LocationWithoutMap>
     );
   }
   return (
-    <LiveMap {...props} header={header} location={device.lastLocation}>
+    <LiveMap {...selection} selectedDevice={device} location={device.lastLocation} header={header} banner={banner}>
       {content}
     </LiveMap>
   );

@@ -10,7 +10,7 @@ import { Screen } from '../../design/screen';
 import { spacing } from '../../design/tokens';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { DeviceRoute, type DeviceProps } from '../devices/device-route';
-import { useListDevicesQuery } from '../devices/devices.api';
+import { useDeviceSummaries } from '../devices/use-device-summaries';
 import { useHasPermission } from '../family/use-has-permission';
 import { BalanceCard } from './balance-card';
 import { CelebrationSheet } from './celebration-sheet';
@@ -38,7 +38,7 @@ function RewardsOverview({ device }: DeviceProps): ReactNode {
 
 function RewardsContent({ device, summary }: DeviceProps & { summary: RewardSummary }): ReactNode {
   const summaryQuery = useGetRewardSummaryQuery(device.id);
-  const devicesQuery = useListDevicesQuery();
+  const { query: devicesQuery } = useDeviceSummaries();
   const canManageRewards = useHasPermission('manage_rewards');
   const [sentPoints, setSentPoints] = useState<number | null>(null);
   return (

@@ -4,6 +4,7 @@ import type { SosAlert } from '@family-safety/contract/sos';
 import type { DateFormatter } from '../../formatting/date-formatter';
 import { formatAge } from '../../formatting/durations';
 import { formatCoordinates } from '../devices/describe-location';
+import { findChildName } from '../devices/find-child-name';
 import { describeAccuracy } from '../locations/describe-accuracy';
 
 /** During an SOS, a location ages as fast as that of a watch that reports every minute. */
@@ -30,7 +31,7 @@ export interface SosLocationDescription {
 
 export function buildSos(alert: SosAlert, devices: Device[] | undefined): Sos {
   const device = devices?.find(({ id }) => id === alert.deviceId);
-  return { alert, device, childName: device?.childName ?? 'Your child' };
+  return { alert, device, childName: findChildName(devices, alert.deviceId) };
 }
 
 /** "Pressed at 16:42 · just now", or "Pressed 3 times, last at 16:45 · just now" */

@@ -3,7 +3,7 @@ import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useAppDispatch } from '../../store/hooks';
 import { useGetAlertQuery } from '../alerts/alerts.api';
 import { callScreenHidden } from '../calls/call.slice';
-import { useBoundDevices } from '../devices/use-bound-devices';
+import { useListDevicesQuery } from '../devices/devices.api';
 import { buildSos } from './describe-sos';
 import { ResolvedSos } from './resolved-sos';
 import { SosCard } from './sos-card';
@@ -24,7 +24,7 @@ export function SosScreen(): ReactNode {
   const { alertId, tappedAt, deviceId } = useLocalSearchParams<SosParams>();
   const alertQuery = useGetAlertQuery(alertId);
   const unresolvedSos = useFamilySos();
-  const { devices } = useBoundDevices();
+  const { data: devices } = useListDevicesQuery();
   const isFocused = useIsFocused();
   const openings = use(SosOpeningsContext);
   const dispatch = useAppDispatch();

@@ -1,10 +1,12 @@
 import { SECOND_MS } from '@family-safety/contract/time';
 import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 import { getErrorCode } from '../../errors/api-error';
 import type { QueryStatus } from '../../errors/query-status';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
-import { useListDevicesQuery } from '../devices/devices.api';
+import { selectDevice } from '../devices/devices.selectors';
+import { useDeviceSummaries } from '../devices/use-device-summaries';
 import { buildSos, type Sos } from './describe-sos';
 import { useListUnresolvedSosQuery } from './sos.api';
 
@@ -26,8 +28,12 @@ function useAutomaticRetry({ error, isFetching, refetch }: QueryStatus): void {
 export function useFamilySos(): Sos[] {
   const alertsQuery = useListUnresolvedSosQuery();
   const alerts = alertsQuery.data ?? [];
-  const devicesQuery = useListDevicesQuery(undefined, { skip: alerts.length === 0 });
+  const { query: devicesQuery } = useDeviceSummaries({ skip: alerts.length === 0 });
+  const sosDevices = useAppSelector(
+    (state) => alerts.flatMap(({ deviceId }) => selectDevice(state, deviceId) ?? []),
+    shallowEqual,
+  );
   useAutomaticRetry(alertsQuery);
   useAutomaticRetry(devicesQuery);
-  return alerts.map((alert) => buildSos(alert, devicesQuery.data));
+  return alerts.map((alert) => buildSos(alert, sosDevices));
 }

@@ -3,13 +3,14 @@ import { usePathname } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useShowToast } from '../../design/toast';
 import { useAppEvent } from '../../realtime/use-app-event';
-import { devicesApi } from '../devices/devices.api';
+import { useAppSelector } from '../../store/hooks';
+import { selectDeviceSummaries } from '../devices/devices.selectors';
+import { findChildName } from '../devices/find-child-name';
 import { useFormatMember } from '../family/use-format-member';
-import { buildSos } from './describe-sos';
 
 /** Explains why a card or banner has gone. The SOS screen shows the outcome itself. */
 export function useResolutionToast(): void {
-  const { data: devices } = devicesApi.endpoints.listDevices.useQueryState();
+  const devices = useAppSelector(selectDeviceSummaries);
   const formatMember = useFormatMember();
   const pathname = usePathname();
   const showToast = useShowToast();
@@ -20,7 +21,7 @@ export function useResolutionToast(): void {
     showToast({
       icon: ShieldCheck,
       tone: 'success',
-      title: formatSosOutcome(outcome, buildSos(alert, devices).childName),
+      title: formatSosOutcome(outcome, findChildName(devices, alert.deviceId)),
       message: `Resolved by ${formatMember(userId)}`,
     });
   });

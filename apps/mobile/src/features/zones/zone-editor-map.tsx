@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { calculateBounds } from '../../platform/map-geometry';
 import type { MapBounds, MapPadding } from '../../platform/map-view';
 import type { DeviceProps } from '../devices/device-route';
-import { useBoundDevices } from '../devices/use-bound-devices';
+import { useListDevicesQuery } from '../devices/devices.api';
 import { ZoneCircle } from '../locations/map-circles';
 import { ZonePin } from '../locations/map-pin';
 import { useMap } from '../locations/use-map';
@@ -26,7 +26,7 @@ interface ZoneEditorMapProps extends DeviceProps, ZoneControlProps {
 /** What the map shows while the zone has no center: the area around a known position of the family, or the world. */
 function useFallbackBounds(device: Device): MapBounds {
   const { currentData: zones } = useListZonesQuery(device.id);
-  const { devices } = useBoundDevices();
+  const { data: devices } = useListDevicesQuery();
   const position = device.lastLocation ?? zones?.[0] ?? devices?.find(({ lastLocation }) => lastLocation)?.lastLocation;
   return position ? calculateBounds([{ ...position, radiusM: NEIGHBORHOOD_RADIUS_M }]) : WORLD_BOUNDS;
 }

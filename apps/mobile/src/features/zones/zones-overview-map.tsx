@@ -40,7 +40,7 @@ export function ZonesOverviewMap({ device, zones }: DeviceProps & { zones: SafeZ
             )}
           </Fragment>
         ))}
-        <DeviceMarker device={device} />
+        <DeviceMarker deviceId={device.id} />
       </map.View>
     </View>
   );
