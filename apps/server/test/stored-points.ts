@@ -3,9 +3,9 @@ import { listPointsAfter } from '../src/features/locations/history.queries';
 import type { LocationPointRow } from '../src/features/locations/locations.tables';
 import type { TestServer } from './test-server';
 
-/** All of the device's points, archived or not, oldest first. */
+/** The device's points, archived or not, oldest first. It reads one page, which has at most 8 archived hours. */
 export function listStoredPoints({ database }: TestServer, deviceId: string): Promise<LocationPointRow[]> {
-  return listPointsAfter(database, deviceId, undefined, Number.MAX_SAFE_INTEGER);
+  return listPointsAfter(database, deviceId, new Date(0), Number.MAX_SAFE_INTEGER);
 }
 
 /** Inserts `pointCount` points that are 100 ms apart. */

@@ -24,7 +24,8 @@ export interface JobType<Data> {
 export interface JobQueue {
   /** The jobs become visible when `transaction` commits. */
   enqueue<Data extends object>(transaction: Transaction, jobType: JobType<Data>, dataItems: Data[]): Promise<void>;
-  addWorker<Data>(jobType: JobType<Data>, handleJob: (data: Data) => Promise<void>): Promise<void>;
+  /** `signal` aborts when the server starts to shut down. */
+  addWorker<Data>(jobType: JobType<Data>, handleJob: (data: Data, signal: AbortSignal) => Promise<void>): Promise<void>;
   /** Handles an `urgent_job_enqueued` event. */
   wakeWorker(jobName: string): void;
   /** Enqueues one job, with empty data, at each time that matches `cronExpression`. */
@@ -72,7 +73,7 @@ export async function startJobQueue(databaseUrl: string, logger: Logger): Promis
 
     async addWorker({ name, dataSchema }, handleJob) {
       await boss.createQueue(name);
-      const handleData = async (data: unknown): Promise<void> => handleJob(v.parse(dataSchema, data));
+      const handleData = async (data: unknown): Promise<void> => handleJob(v.parse(dataSchema, data), shutdown.signal);
       const onUrgentJob = (wake: () => void): void => void urgentJobs.on(name, wake);
       runningWorkers.push(
         runJobWorker({ boss, logger, jobName: name, handleJob: handleData, onUrgentJob }, shutdown.signal),

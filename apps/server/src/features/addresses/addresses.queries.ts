@@ -37,7 +37,7 @@ export async function listNearbyNames(database: Queryable, positions: Coordinate
 export interface PlaceSearch {
   /** A place matches if it has a word starting with each of these. */
   searchWords: string[];
-  /** The nearest match comes first. Without `origin`, the matches are ordered by name. */
+  /** The nearest match comes first. Without `origin`, any of the matches are returned, ordered by name. */
   origin: Coordinates | undefined;
   maxCount: number;
 }

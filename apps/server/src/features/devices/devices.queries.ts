@@ -31,6 +31,11 @@ export async function lockDeviceRow(transaction: Transaction, deviceId: string):
   return device;
 }
 
+export async function listDeviceIds(database: Queryable): Promise<string[]> {
+  const rows = await database.select({ id: devices.id }).from(devices).orderBy(devices.id);
+  return rows.map(({ id }) => id);
+}
+
 /** Oldest device first. */
 export function listFamilyDeviceRows(database: Queryable, familyId: string): Promise<DeviceRow[]> {
   return database

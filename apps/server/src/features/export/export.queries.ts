@@ -37,11 +37,12 @@ export async function* readLocationPages(
   database: Database,
   deviceId: string,
 ): AsyncGenerator<Omit<LocationPointRow, 'deviceId'>[]> {
-  let cursor: Date | undefined;
+  let cursor = new Date(0);
   while ((await database.$count(devices, eq(devices.id, deviceId))) > 0) {
     const points = await listPointsAfter(database, deviceId, cursor, EXPORT_PAGE_SIZE);
-    if (points.length === 0) return;
+    const lastPoint = points.at(-1);
+    if (!lastPoint) return;
     yield points.map(({ deviceId: _deviceId, ...point }) => point);
-    cursor = points.at(-1)?.recordedAt;
+    cursor = lastPoint.recordedAt;
   }
 }

@@ -1,8 +1,17 @@
 import { MAX_POINTS_PER_HOUR } from '@family-safety/contract/locations';
-import { sql } from 'drizzle-orm';
 import type { Database } from '../../database/database';
-import { devices } from '../devices/devices.tables';
-import { mapPointColumns, POINT_COLUMNS_SQL, POINTS_JSON_AGGREGATE } from './point-sql';
+import {
+  IS_SAMPLE_COLUMN,
+  mapPointColumns,
+  POINT_COLUMNS_SQL,
+  POINTS_JSON_AGGREGATE,
+  SAMPLES_JSON_AGGREGATE,
+} from './point-sql';
+
+/** A smaller hour is sampled quickly enough on request, and its `samples_json` would repeat nearly every point. */
+export const MIN_POINTS_FOR_STORED_SAMPLES = 120;
+
+const HOUR_START_SQL = "date_bin('1 hour', recorded_at, 'epoch')";
 
 /**
  * Moves the hours before that of the device's newest point to `location_archives`. They are complete, because a watch
@@ -13,28 +22,22 @@ export async function archiveDevicePoints(database: Database, deviceId: string):
     name: 'archive_device_points',
     text: `
       WITH complete_hours AS (
-        SELECT date_bin('1 hour', recorded_at, 'epoch') AS hour_start FROM location_points
+        SELECT ${HOUR_START_SQL} AS hour_start FROM location_points
         WHERE device_id = $1
           AND recorded_at < (SELECT date_bin('1 hour', last_recorded_at, 'epoch') FROM devices WHERE id = $1)
         GROUP BY hour_start HAVING count(*) <= ${MAX_POINTS_PER_HOUR}
+      ), new_hours AS (
+        SELECT hour_start FROM complete_hours
+        WHERE NOT EXISTS (SELECT FROM location_archives WHERE device_id = $1 AND hour_start = complete_hours.hour_start)
       ), moved_points AS (
-        DELETE FROM location_points USING complete_hours
-        WHERE device_id = $1 AND recorded_at >= hour_start AND recorded_at < hour_start + interval '1 hour'
-          AND NOT EXISTS (SELECT FROM location_archives WHERE device_id = $1 AND hour_start = complete_hours.hour_start)
-        RETURNING *
+        DELETE FROM location_points WHERE device_id = $1 AND ${HOUR_START_SQL} = ANY(ARRAY(TABLE new_hours))
+        RETURNING *, ${HOUR_START_SQL} AS hour_start
       )
-      INSERT INTO location_archives (device_id, hour_start, ${POINT_COLUMNS_SQL}, points_json)
-      SELECT $1, hour_start, ${mapPointColumns('array_agg')}, ${POINTS_JSON_AGGREGATE}
-      FROM moved_points GROUP BY hour_start`,
+      INSERT INTO location_archives (device_id, hour_start, ${POINT_COLUMNS_SQL}, points_json, samples_json)
+      SELECT $1, hour_start, ${mapPointColumns('array_agg')}, ${POINTS_JSON_AGGREGATE},
+             CASE WHEN count(*) >= ${MIN_POINTS_FOR_STORED_SAMPLES} THEN ${SAMPLES_JSON_AGGREGATE} END
+      FROM (SELECT *, ${IS_SAMPLE_COLUMN} FROM moved_points) AS points
+      GROUP BY hour_start`,
     values: [deviceId],
   });
-}
-
-/** The order is random, so that a device whose statement always fails does not always precede the same others. */
-export async function archivePoints(database: Database): Promise<void> {
-  const deviceRows = await database
-    .select({ id: devices.id })
-    .from(devices)
-    .orderBy(sql`random()`);
-  for (const { id } of deviceRows) await archiveDevicePoints(database, id);
 }

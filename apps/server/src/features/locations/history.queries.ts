@@ -1,45 +1,45 @@
+// Each statement reads both tables, so it sees every point once while the archive job moves them.
+// The statement provides the device id as `$1`, and `range_start` and the exclusive `range_end` as columns.
 import { MAX_POINTS_PER_HOUR, type LocationSource } from '@family-safety/contract/locations';
 import { addMilliseconds } from '@family-safety/contract/time';
-import type { QueryConfig } from 'pg';
 import type { Queryable } from '../../database/database';
 import type { TimeRange } from '../../local-time';
 import type { LocationPointRow } from './locations.tables';
-import { ARCHIVED_POINTS_SQL, buildPointsSql, POINTS_JSON_AGGREGATE, UNARCHIVED_POINTS_SQL } from './point-sql';
+import {
+  IS_SAMPLE_COLUMN,
+  mapPointColumns,
+  POINT_COLUMNS_SQL,
+  POINTS_JSON_AGGREGATE,
+  SAMPLES_JSON_AGGREGATE,
+  TUPLES_JSON_AGGREGATE,
+} from './point-sql';
 import { splitIntoHours } from './split-range';
 
-/** A third of the shortest report interval, so that no scheduled report replaces another. */
-const SAMPLE_INTERVAL = '20 seconds';
+const ARCHIVED_HOURS_PER_PAGE = 8;
 
-const ALL_TIME: TimeRange = { start: new Date(0), end: new Date('9999-01-01') };
-const RANGES_SQL = 'unnest($2::timestamptz[], $3::timestamptz[]) AS ranges(range_start, range_end)';
+type PointTuple = [number, number, number, number, number | null, LocationSource, boolean];
 
-function buildParameters(deviceId: string, ranges: TimeRange[]): unknown[] {
-  return [deviceId, ranges.map(({ start }) => start), ranges.map(({ end }) => end)];
-}
+const IS_IN_RANGE = 'recorded_at >= range_start AND recorded_at < range_end';
 
 /**
- * Runs the statement `text` for each of `ranges`, and returns the points oldest first. PostgreSQL converts
- * `recorded_at`, because pg's timestamp parser is slower, and Drizzle's row mapping would double the time.
+ * The first `limit` points of the range in `direction`. A resent point can be in both tables, and the archived one
+ * counts. PostgreSQL unnests every archived hour of the range, whatever the `limit`.
  */
-async function queryPoints(
-  database: Queryable,
-  deviceId: string,
-  ranges: TimeRange[],
-  { name, text }: QueryConfig,
-): Promise<LocationPointRow[]> {
-  type Row = [number, number, number, number, number | null, LocationSource, boolean];
-  const { rows } = await database.$client.query<Row>({
-    name,
-    text: `
-      SELECT round(date_part('epoch', recorded_at) * 1000), lat, lng, accuracy_m, battery_pct, source,
-             is_accuracy_assumed
-      FROM ${RANGES_SQL}, LATERAL (${text}) AS points`,
-    values: buildParameters(deviceId, ranges),
-    rowMode: 'array',
-  });
-  // With an outer ORDER BY, PostgreSQL would send no row before it has read every range.
-  rows.sort((first, second) => first[0] - second[0]);
-  return rows.map(([recordedAtMs, lat, lng, accuracyM, batteryPct, source, isAccuracyAssumed]) => ({
+function buildPointsSql(direction: 'ASC' | 'DESC', limit: number): string {
+  return `
+    SELECT DISTINCT ON (recorded_at) * FROM (
+      SELECT ${mapPointColumns('unnest')}, true AS is_archived FROM location_archives
+      WHERE device_id = $1 AND hour_start > range_start - interval '1 hour' AND hour_start < range_end
+      UNION ALL (
+        SELECT ${POINT_COLUMNS_SQL}, false FROM location_points
+        WHERE device_id = $1 AND ${IS_IN_RANGE} ORDER BY recorded_at ${direction} LIMIT ${limit}
+      )
+    ) AS candidates
+    WHERE ${IS_IN_RANGE} ORDER BY recorded_at ${direction}, is_archived DESC LIMIT ${limit}`;
+}
+
+function buildPoints(deviceId: string, tuples: PointTuple[] | null): LocationPointRow[] {
+  return (tuples ?? []).map(([recordedAtMs, lat, lng, accuracyM, batteryPct, source, isAccuracyAssumed]) => ({
     deviceId,
     recordedAt: new Date(recordedAtMs),
     lat,
@@ -51,68 +51,99 @@ async function queryPoints(
   }));
 }
 
-/** The first `limit` points after `cursor`, oldest first. */
-export function listPointsAfter(
+/** Up to `limit` of the points that follow `cursor`, oldest first. The result is empty only if no point follows. */
+export async function listPointsAfter(
   database: Queryable,
   deviceId: string,
-  cursor: Date | undefined,
+  cursor: Date,
   limit: number,
 ): Promise<LocationPointRow[]> {
-  const range = cursor ? { ...ALL_TIME, start: addMilliseconds(cursor, 1) } : ALL_TIME;
-  return queryPoints(database, deviceId, [range], { text: buildPointsSql('ASC', limit) });
+  const { rows } = await database.$client.query<{ tuples: PointTuple[] | null }>({
+    text: `
+      WITH time_range AS (
+        SELECT $2::timestamptz AS range_start, coalesce((
+          SELECT hour_start FROM location_archives WHERE device_id = $1 AND hour_start >= $2
+          ORDER BY hour_start OFFSET ${ARCHIVED_HOURS_PER_PAGE} LIMIT 1
+        ), 'infinity') AS range_end
+      )
+      SELECT ${TUPLES_JSON_AGGREGATE} AS tuples FROM time_range, LATERAL (${buildPointsSql('ASC', limit)}) AS points`,
+    values: [deviceId, addMilliseconds(cursor, 1)],
+  });
+  return rows.flatMap(({ tuples }) => buildPoints(deviceId, tuples));
 }
 
-/** The newest of the points that were recorded up to `until`. */
+/** The newest point that was recorded up to `until`. It reads two archived hours, as the later may have no such point. */
 export async function findPointUntil(
   database: Queryable,
   deviceId: string,
   until: Date,
 ): Promise<LocationPointRow | undefined> {
-  const [point] = await queryPoints(database, deviceId, [{ ...ALL_TIME, end: addMilliseconds(until, 1) }], {
+  const { rows } = await database.$client.query<{ tuples: PointTuple[] | null }>({
     name: 'find_point_until',
-    text: buildPointsSql('DESC', 1),
+    text: `
+      WITH time_range AS (
+        SELECT $2::timestamptz AS range_end, coalesce((
+          SELECT hour_start FROM location_archives WHERE device_id = $1 AND hour_start < $2
+          ORDER BY hour_start DESC OFFSET 1 LIMIT 1
+        ), '-infinity') AS range_start
+      )
+      SELECT ${TUPLES_JSON_AGGREGATE} AS tuples FROM time_range, LATERAL (${buildPointsSql('DESC', 1)}) AS points`,
+    values: [deviceId, addMilliseconds(until, 1)],
   });
-  return point;
+  return rows.flatMap(({ tuples }) => buildPoints(deviceId, tuples))[0];
 }
 
+const AGGREGATES_BY_COLUMN = { points_json: POINTS_JSON_AGGREGATE, samples_json: SAMPLES_JSON_AGGREGATE };
+
 /**
- * The most accurate point of each `SAMPLE_INTERVAL`, oldest first. A faster report rate adds no work for the caller.
- * PostgreSQL sorts each hour separately, so that Node parses one hour meanwhile.
+ * Returns `column` for each of `hours` that has points, oldest first. Where the archive has no value for exactly those
+ * points, PostgreSQL computes it from the first `MAX_POINTS_PER_HOUR`, so that a long day does not block the event loop.
  */
-export function listSampledPoints(
+async function listHourAggregates<Value>(
+  database: Queryable,
+  deviceId: string,
+  hours: TimeRange[],
+  column: keyof typeof AGGREGATES_BY_COLUMN,
+): Promise<Value[]> {
+  const { rows } = await database.$client.query<{ value: Value | null }>({
+    name: `list_hour_${column}`,
+    text: `
+      SELECT coalesce((
+        SELECT ${column} FROM location_archives
+        WHERE device_id = $1 AND hour_start = range_start AND range_end = range_start + interval '1 hour'
+          AND NOT EXISTS (SELECT FROM location_points WHERE device_id = $1 AND ${IS_IN_RANGE})
+      ), (
+        SELECT ${AGGREGATES_BY_COLUMN[column]}
+        FROM (SELECT *, ${IS_SAMPLE_COLUMN} FROM (${buildPointsSql('ASC', MAX_POINTS_PER_HOUR)}) AS points) AS points
+      )) AS value
+      FROM unnest($2::timestamptz[], $3::timestamptz[]) WITH ORDINALITY AS hours(range_start, range_end, hour_number)
+      ORDER BY hour_number`,
+    values: [deviceId, hours.map(({ start }) => start), hours.map(({ end }) => end)],
+  });
+  // pg's result stays reachable until a major garbage collection, which megabytes in `rows` would cause every 10 calls.
+  return rows
+    .splice(0)
+    .map(({ value }) => value)
+    .filter((value) => value !== null);
+}
+
+/** The samples, oldest first. A faster report rate adds no work for the caller. */
+export async function listSampledPoints(
   database: Queryable,
   deviceId: string,
   range: TimeRange,
 ): Promise<LocationPointRow[]> {
-  return queryPoints(database, deviceId, splitIntoHours(range), {
-    name: 'list_sampled_points',
-    text: `
-      SELECT DISTINCT ON (interval_start) date_bin('${SAMPLE_INTERVAL}', recorded_at, 'epoch') AS interval_start, *
-      FROM (${ARCHIVED_POINTS_SQL} UNION ALL ${UNARCHIVED_POINTS_SQL}) AS candidates
-      ORDER BY interval_start, accuracy_m, recorded_at`,
-  });
+  const tupleLists = await listHourAggregates<PointTuple[]>(database, deviceId, splitIntoHours(range), 'samples_json');
+  return buildPoints(deviceId, tupleLists.flat());
 }
 
-/**
- * Returns a chunk for each hour that has points, oldest first: the `POINTS_JSON_AGGREGATE` of its first
- * `MAX_POINTS_PER_HOUR`. PostgreSQL provides the JSON, so that a long day does not block the event loop. One string of
- * megabytes would cause a major garbage collection at every second request.
- */
+/** A chunk is the `POINTS_JSON_AGGREGATE` of one hour. Each half has a connection, because one uses only one core. */
 export async function listPointJsonChunks(database: Queryable, deviceId: string, range: TimeRange): Promise<string[]> {
-  const { rows } = await database.$client.query<{ start: Date; chunk: string | null }>({
-    name: 'list_point_json_chunks',
-    text: `
-      SELECT range_start AS start, coalesce(
-        (
-          SELECT points_json FROM location_archives
-          WHERE device_id = $1 AND hour_start = range_start AND range_end = range_start + interval '1 hour'
-            AND NOT EXISTS (${UNARCHIVED_POINTS_SQL})
-        ),
-        (SELECT ${POINTS_JSON_AGGREGATE} FROM (${buildPointsSql('ASC', MAX_POINTS_PER_HOUR)}) AS points)
-      ) AS chunk
-      FROM ${RANGES_SQL}`,
-    values: buildParameters(deviceId, splitIntoHours(range)),
-  });
-  rows.sort((first, second) => first.start.getTime() - second.start.getTime());
-  return rows.flatMap(({ chunk }) => chunk ?? []);
+  const hours = splitIntoHours(range);
+  const middleIndex = Math.ceil(hours.length / 2);
+  const halves = [hours.slice(0, middleIndex), hours.slice(middleIndex)];
+  const chunkLists = await Promise.all(
+    halves.map((half) => listHourAggregates<string>(database, deviceId, half, 'points_json')),
+  );
+  return chunkLists.flat();
 }

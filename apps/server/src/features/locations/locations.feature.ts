@@ -1,17 +1,11 @@
-import * as v from 'valibot';
 import { openDatabase } from '../../database/database';
-import type { JobType } from '../../scheduler/job-queue';
 import type { ServerContext } from '../../server-context';
-import { archivePoints } from './archive.queries';
+import { ARCHIVE_CRON_EXPRESSION, ARCHIVE_JOB, archivePoints } from './archive-job';
 import { createLocationPipeline } from './location-pipeline';
 import { deletePointsBefore } from './locations.queries';
 import { registerLocationRoutes } from './locations.routes';
 import { parseLocationReport } from './parse-location-report';
 import { calculateRetentionCutoff } from './retention-cutoff';
-
-const ARCHIVE_JOB: JobType<object> = { name: 'archive-locations', dataSchema: v.object({}) };
-/** Hourly, when a watch with the longest report interval has reported in the new hour. */
-const ARCHIVE_CRON_EXPRESSION = '20 * * * *';
 
 export async function registerLocations({
   config,
@@ -43,6 +37,6 @@ export async function registerLocations({
     },
   );
   retention.addTask('deleteOldPoints', (now) => deletePointsBefore(database, calculateRetentionCutoff(now)));
-  await jobs.addWorker(ARCHIVE_JOB, () => archivePoints(database));
+  await jobs.addWorker(ARCHIVE_JOB, (_data, signal) => archivePoints({ database, logger }, signal));
   await jobs.schedule(ARCHIVE_JOB, ARCHIVE_CRON_EXPRESSION);
 }

@@ -1,7 +1,7 @@
 import { addMilliseconds, HOUR_MS } from '@family-safety/contract/time';
 import { and, desc, eq, inArray, lt, lte } from 'drizzle-orm';
 import type { Database, Queryable } from '../../database/database';
-import { devices } from '../devices/devices.tables';
+import { listDeviceIds } from '../devices/devices.queries';
 import { locationArchives, locationPoints, type LocationPointRow } from './locations.tables';
 
 const DEVICES_PER_DELETE = 100;
@@ -19,9 +19,9 @@ export async function findNewestPoint(database: Queryable, deviceId: string): Pr
 /** Deletes in chunks of devices: each statement is a short transaction that uses the primary key. */
 export async function deletePointsBefore(database: Database, cutoff: Date): Promise<void> {
   const hourCutoff = addMilliseconds(cutoff, -HOUR_MS);
-  const remainingDevices = await database.select({ id: devices.id }).from(devices);
-  while (remainingDevices.length > 0) {
-    const deviceIds = remainingDevices.splice(-DEVICES_PER_DELETE).map((device) => device.id);
+  const remainingDeviceIds = await listDeviceIds(database);
+  while (remainingDeviceIds.length > 0) {
+    const deviceIds = remainingDeviceIds.splice(-DEVICES_PER_DELETE);
     await database
       .delete(locationPoints)
       .where(and(inArray(locationPoints.deviceId, deviceIds), lt(locationPoints.recordedAt, cutoff)));

@@ -7,9 +7,19 @@ import type { Database } from '../../database/database';
 import type { HttpServer } from '../../http/http-server';
 import { listDayLocationChunks } from './locations.service';
 
+/** Empties `parts`, because a stream keeps its source reachable until a major garbage collection. */
+function* takeParts(parts: string[]): Generator<string | undefined> {
+  while (parts.length > 0) yield parts.shift();
+}
+
+/** `itemChunks` are ASCII. Joined to one string, they would cause a major garbage collection at every second request. */
 function sendSerializedList(reply: FastifyReply, itemChunks: string[]): FastifyReply {
-  const separatedChunks = itemChunks.flatMap((chunk) => [',', chunk]).slice(1);
-  return reply.type('application/json; charset=utf-8').send(Readable.from(['{"items":[', ...separatedChunks, ']}']));
+  const parts = ['{"items":[', ...itemChunks.flatMap((chunk) => [',', chunk]).slice(1), ']}'];
+  const byteCount = parts.reduce((sum, part) => sum + part.length, 0);
+  return reply
+    .type('application/json; charset=utf-8')
+    .header('content-length', byteCount)
+    .send(Readable.from(takeParts(parts)));
 }
 
 export function registerLocationRoutes(server: HttpServer, database: Database): void {

@@ -1,5 +1,15 @@
 import type { LocationSource } from '@family-safety/contract/locations';
-import { boolean, doublePrecision, integer, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  doublePrecision,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
 import { deviceHistories } from '../devices/devices.tables';
 
@@ -40,8 +50,9 @@ export const locationArchives = pgTable(
     batteryPct: smallint().array().notNull(),
     source: text().array().notNull(),
     isAccuracyAssumed: boolean().array().notNull(),
-    /** The result of `POINTS_JSON_AGGREGATE`. A migration that changes that format sets this to NULL. */
+    // These two hold aggregates from point-sql.ts. A read computes a NULL value, so a change of format can clear them.
     pointsJson: text(),
+    samplesJson: json(),
   },
   (table) => [primaryKey({ columns: [table.deviceId, table.hourStart] })],
 );

@@ -1,5 +1,7 @@
-// The SQL for reading a device's points from both of their tables. The enclosing statement provides the device id as
-// `$1`, and `range_start` and `range_end`, which is exclusive.
+// SQL that the archive and the history reads share. The enclosing statement provides the device id as `$1`.
+
+/** A third of the shortest report interval, so that no scheduled report replaces another. */
+const SAMPLE_INTERVAL = '20 seconds';
 
 const POINT_COLUMNS = ['recorded_at', 'lat', 'lng', 'accuracy_m', 'battery_pct', 'source', 'is_accuracy_assumed'];
 export const POINT_COLUMNS_SQL = POINT_COLUMNS.join();
@@ -7,29 +9,6 @@ export const POINT_COLUMNS_SQL = POINT_COLUMNS.join();
 /** A select list that applies `functionName` to each column of a point. */
 export function mapPointColumns(functionName: 'array_agg' | 'unnest'): string {
   return POINT_COLUMNS.map((column) => `${functionName}(${column}) AS ${column}`).join();
-}
-
-export const ARCHIVED_POINTS_SQL = `
-  SELECT * FROM (
-    SELECT hour_start, ${mapPointColumns('unnest')} FROM location_archives
-    WHERE device_id = $1 AND hour_start > range_start - interval '1 hour' AND hour_start < range_end
-  ) AS archived_points
-  WHERE recorded_at >= range_start AND recorded_at < range_end`;
-
-export const UNARCHIVED_POINTS_SQL = `
-  SELECT NULL::timestamptz AS hour_start, ${POINT_COLUMNS_SQL} FROM location_points
-  WHERE device_id = $1 AND recorded_at >= range_start AND recorded_at < range_end`;
-
-/** The first `limit` points in `direction`. A resent point can be in both tables, and the archived one counts. */
-export function buildPointsSql(direction: 'ASC' | 'DESC', limit: number): string {
-  return `
-    SELECT DISTINCT ON (recorded_at) * FROM (
-      (${ARCHIVED_POINTS_SQL} ORDER BY hour_start ${direction}, recorded_at ${direction} LIMIT ${limit})
-      UNION ALL
-      (${UNARCHIVED_POINTS_SQL} ORDER BY recorded_at ${direction} LIMIT ${limit})
-    ) AS candidates
-    ORDER BY recorded_at ${direction}, hour_start NULLS LAST
-    LIMIT ${limit}`;
 }
 
 /** Comma-separated JSON objects with the fields of `serializeLocationPoint`'s result. No value needs escaping. */
@@ -40,3 +19,17 @@ export const POINTS_JSON_AGGREGATE = `
     '","lat":', lat, ',"lng":', lng, ',"accuracyM":', accuracy_m, ',"source":"', source,
     CASE WHEN is_accuracy_assumed THEN '","isAccuracyAssumed":true}' ELSE '"}' END
   ), ',' ORDER BY recorded_at)`;
+
+/** A JSON array with a tuple of `POINT_COLUMNS` for each point. `recorded_at` is in Unix milliseconds. */
+export const TUPLES_JSON_AGGREGATE = `
+  json_agg(json_build_array(
+    round(date_part('epoch', recorded_at) * 1000), lat, lng, accuracy_m, battery_pct, source, is_accuracy_assumed
+  ) ORDER BY recorded_at)`;
+
+/** A sample is the most accurate point of its `SAMPLE_INTERVAL`. */
+export const IS_SAMPLE_COLUMN = `
+  row_number() OVER (
+    PARTITION BY date_bin('${SAMPLE_INTERVAL}', recorded_at, 'epoch') ORDER BY accuracy_m, recorded_at
+  ) = 1 AS is_sample`;
+
+export const SAMPLES_JSON_AGGREGATE = `${TUPLES_JSON_AGGREGATE} FILTER (WHERE is_sample)`;

@@ -13,6 +13,7 @@ export const mediaFiles = pgTable(
     byteCount: integer().notNull(),
     createdAt: timestamptz().notNull(),
   },
-  (table) => [index().on(table.deviceId)],
+  // With `byteCount`, the quota check reads only the index, instead of a heap page for each of the family's files.
+  (table) => [index().on(table.deviceId, table.byteCount)],
 );
 export type MediaFileRow = typeof mediaFiles.$inferSelect;

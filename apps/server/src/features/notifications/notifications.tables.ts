@@ -45,6 +45,8 @@ export const pushDeliveries = pgTable(
     content: jsonb().$type<PushContent>().notNull(),
     tag: text(),
     isUrgent: boolean().notNull(),
+    /** Among the routine deliveries, these are sent first. */
+    isZoneAlert: boolean().notNull().default(false),
     expiresAt: timestamptz().notNull(),
     attemptCount: integer().notNull().default(0),
     lastAttemptAt: timestamptz(),
@@ -57,8 +59,8 @@ export const pushDeliveries = pgTable(
     index().on(table.deviceId),
     index().on(table.tag),
     index().on(table.lastAttemptAt),
-    index()
-      .on(table.isUrgent, table.nextAttemptAt)
+    index('push_deliveries_due_index')
+      .on(table.isUrgent, table.isZoneAlert.desc().nullsFirst(), table.nextAttemptAt)
       .where(sql`next_attempt_at IS NOT NULL`),
   ],
 );

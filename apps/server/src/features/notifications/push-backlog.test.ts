@@ -2,8 +2,9 @@ import type { Family } from '@family-safety/contract/family';
 import { SECOND_MS } from '@family-safety/contract/time';
 import { eq } from 'drizzle-orm';
 import { expect, onTestFinished, vi } from 'vitest';
+import { buildPosition } from '../../../test/factories';
 import { listPushes, registerPushToken, waitForPush, waitForPushJobs } from '../../../test/push';
-import { addFamilyMember, type FamilyWithWatch } from '../../../test/scenarios';
+import { addFamilyMember, createZone, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import { pressSos } from '../../../test/sos';
 import { startTestServer, type TestServer } from '../../../test/test-server';
@@ -61,6 +62,20 @@ test.for([
   await server.clock.advance(delayMs);
 
   expect(listPushes(server, token)).toHaveLength(pushCount);
+});
+
+test('a zone alert is sent before a backlog of other routine pushes', async ({ server, family }) => {
+  const token = await registerPushToken(family.admin);
+  await createZone(family);
+  await family.watch.reportLocation(buildPosition(0));
+  await createChatDeliveries(server, family, 3 * MAX_ROUTINE_PUSHES_PER_SECOND);
+  await server.clock.advance(1);
+  await family.watch.reportLocation(buildPosition(1000));
+  await waitForPushJobs(server);
+
+  await server.clock.advance(SECOND_MS);
+
+  expect(listPushes(server, token, 'zone_exit')).toHaveLength(1);
 });
 
 test('the rate limit holds while the planner estimates an empty table', async ({ server, family }) => {

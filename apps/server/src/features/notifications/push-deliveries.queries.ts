@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte, notInArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lte, notInArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../database/database';
 import { pushDeliveries, pushTickets, type PushDeliveryRow, type PushTicketRow } from './notifications.tables';
 
@@ -9,10 +9,11 @@ export type NewPushDelivery = Omit<typeof pushDeliveries.$inferInsert, 'id' | 'a
 /** Drizzle's `insert` blocks the event loop for thousands of rows, and can exceed PostgreSQL's 65,535 parameters. */
 export async function insertDeliveries(database: Queryable, deliveries: NewPushDelivery[]): Promise<void> {
   await database.execute(sql`
-    INSERT INTO push_deliveries (session_id, family_id, device_id, content, tag, is_urgent, expires_at, next_attempt_at)
+    INSERT INTO push_deliveries (session_id, family_id, device_id, content, tag, is_urgent, is_zone_alert, expires_at,
+                                 next_attempt_at)
     SELECT * FROM json_to_recordset(${JSON.stringify(deliveries)})
       AS delivery("sessionId" uuid, "familyId" uuid, "deviceId" uuid, content jsonb, tag text, "isUrgent" boolean,
-                  "expiresAt" timestamptz, "nextAttemptAt" timestamptz)`);
+                  "isZoneAlert" boolean, "expiresAt" timestamptz, "nextAttemptAt" timestamptz)`);
 }
 
 /** Runs `subquery` once. With `IN`, the planner may run it for each row, and it then locks more rows than its limit. */
@@ -49,7 +50,7 @@ export interface DeliveryLease {
   exceptIds: string[];
 }
 
-/** Leases the due deliveries, oldest first. If the process crashes, they are due again at `leaseEndsAt`. */
+/** Leases the due deliveries. If the process crashes, they are due again at `leaseEndsAt`. */
 export function claimDueDeliveries(
   database: Queryable,
   { now, leaseEndsAt, exceptIds }: DeliveryLease,
@@ -65,7 +66,7 @@ export function claimDueDeliveries(
         notInArray(pushDeliveries.id, exceptIds),
       ),
     )
-    .orderBy(pushDeliveries.nextAttemptAt)
+    .orderBy(desc(pushDeliveries.isZoneAlert), pushDeliveries.nextAttemptAt)
     .limit(maxCount)
     .for('update', { skipLocked: true });
   return database

@@ -55,6 +55,7 @@ function buildDelivery({ sessionId, familyId }: PushRecipient, content: PushCont
     content,
     tag: getPushTag(content),
     isUrgent: isUrgentPush(content.kind),
+    isZoneAlert: PUSH_POLICIES[content.kind].channel === 'places',
     expiresAt: addMilliseconds(now, PUSH_POLICIES[content.kind].lifetimeMs),
     nextAttemptAt: now,
   };

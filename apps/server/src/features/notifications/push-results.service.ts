@@ -54,17 +54,17 @@ export async function recordTickets(
   now: Date,
 ): Promise<void> {
   const acceptedTickets: PushTicketRow[] = [];
+  const failures: [PushAttempt, PushFailure][] = [];
   for (const [index, attempt] of attempts.entries()) {
     const ticket = tickets[index];
     if (!ticket) throw new Error(`Missing push ticket: index=${index}, ticketCount=${tickets.length}`);
-    if (ticket.status === 'accepted') {
-      acceptedTickets.push(buildTicketRow(attempt, ticket.ticketId));
-    } else {
-      await recordFailure(dependencies, attempt, ticket, now);
-    }
+    if (ticket.status === 'accepted') acceptedTickets.push(buildTicketRow(attempt, ticket.ticketId));
+    else failures.push([attempt, ticket]);
   }
-  if (acceptedTickets.length === 0) return;
-  await runTransaction(dependencies.database, (transaction) => markDeliveriesAccepted(transaction, acceptedTickets));
+  // The accepted tickets are first, because an error would otherwise cause those messages to be sent again.
+  if (acceptedTickets.length > 0)
+    await runTransaction(dependencies.database, (transaction) => markDeliveriesAccepted(transaction, acceptedTickets));
+  for (const [attempt, failure] of failures) await recordFailure(dependencies, attempt, failure, now);
 }
 
 /** A receipt that is not available is requested again after `RECEIPT_DELAY_MS`. */
