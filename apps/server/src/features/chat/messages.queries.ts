@@ -1,5 +1,6 @@
 import { MESSAGE_STATUSES, type MessageStatus } from '@family-safety/contract/chat';
 import { and, desc, eq, getTableColumns, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable } from '../../database/database';
 import { devices } from '../devices/devices.tables';
 import type { BoundWatch } from '../devices/watch-identity';
@@ -18,9 +19,36 @@ function matchMessage({ deviceId, id }: MessageKey): SQL | undefined {
   return and(eq(messages.deviceId, deviceId), eq(messages.id, id));
 }
 
+const getInsertQuery = cachePreparedQuery((database) =>
+  database
+    .insert(messages)
+    .values({
+      deviceId: sql.placeholder('deviceId'),
+      id: sql.placeholder('id'),
+      senderType: sql.placeholder('senderType'),
+      senderUserId: sql.placeholder('senderUserId'),
+      kind: sql.placeholder('kind'),
+      body: sql.placeholder('body'),
+      mediaId: sql.placeholder('mediaId'),
+      durationS: sql.placeholder('durationS'),
+      // Drizzle's array encoder fails for a placeholder without a value.
+      waveform: sql`${sql.placeholder('waveform')}`,
+      points: sql.placeholder('points'),
+      createdAt: sql.placeholder('createdAt'),
+    })
+    .onConflictDoNothing()
+    .returning(STORED_MESSAGE_COLUMNS)
+    .prepare('insert_message'),
+);
+
+const EMPTY_CONTENT = { body: null, mediaId: null, durationS: null, waveform: null, points: null };
+
 /** Returns undefined if the thread already has a message with that `id`. */
-export async function insertMessage(database: Queryable, message: NewMessageRow): Promise<StoredMessage | undefined> {
-  const [row] = await database.insert(messages).values(message).onConflictDoNothing().returning(STORED_MESSAGE_COLUMNS);
+export async function insertMessage(
+  database: Queryable,
+  message: Omit<NewMessageRow, 'sequence' | 'status' | 'sentConnectionId'>,
+): Promise<StoredMessage | undefined> {
+  const [row] = await getInsertQuery(database).execute({ ...EMPTY_CONTENT, ...message });
   return row;
 }
 
@@ -85,11 +113,16 @@ export async function advanceMessageStatus(
   return row;
 }
 
-export async function findSecretHash(database: Queryable, deviceId: string): Promise<string | null> {
-  const [device] = await database
+const getSecretHashQuery = cachePreparedQuery((database) =>
+  database
     .select({ secretHash: devices.secretHash })
     .from(devices)
-    .where(eq(devices.id, deviceId));
+    .where(eq(devices.id, sql.placeholder('deviceId')))
+    .prepare('find_secret_hash'),
+);
+
+export async function findSecretHash(database: Queryable, deviceId: string): Promise<string | null> {
+  const [device] = await getSecretHashQuery(database).execute({ deviceId });
   return device?.secretHash ?? null;
 }
 

@@ -8,7 +8,7 @@ import { lockDeviceRow } from '../devices/devices.queries';
 import { requireBoundDevice } from '../devices/require-bound-device';
 import { measureVoiceClip } from '../media/measure-voice-clip';
 import { attachMedia, discardUnattachedMedia, storeMedia, type MediaDependencies } from '../media/media.service';
-import type { MediaFileRow } from '../media/media.tables';
+import type { NewMediaFile } from '../media/media.tables';
 import { sanitizePhoto } from '../media/sanitize-photo';
 import { enqueuePushes } from '../notifications/enqueue-push';
 import { appendMessage, type MessageContent, type MessageEnvelope } from './append-message';
@@ -40,7 +40,7 @@ export function postMessage(
   { database, jobs }: Pick<ChatDependencies, 'database' | 'jobs'>,
   envelope: MessageEnvelope,
   content: MessageContent,
-  mediaFile?: MediaFileRow,
+  mediaFile?: NewMediaFile,
 ): Promise<Message> {
   return runTransaction(database, async (transaction) => {
     const device = await lockDeviceRow(transaction, envelope.deviceId);
@@ -60,7 +60,7 @@ async function postMediaMessage(
   dependencies: ChatDependencies,
   envelope: MessageEnvelope,
   content: MessageContent,
-  upload: Upload,
+  upload: Upload | Promise<Upload>,
 ): Promise<Message> {
   const mediaFile = await storeMedia(dependencies, upload, envelope.now);
   return postMessage(dependencies, envelope, content, mediaFile).finally(() =>
@@ -82,5 +82,5 @@ export async function postPhotoMessage(
   envelope: MessageEnvelope,
   upload: Upload,
 ): Promise<Message> {
-  return postMediaMessage(dependencies, envelope, { kind: 'photo' }, await sanitizePhoto(upload, CHAT_PHOTO_SIDE_PX));
+  return postMediaMessage(dependencies, envelope, { kind: 'photo' }, sanitizePhoto(upload, CHAT_PHOTO_SIDE_PX));
 }

@@ -9,7 +9,7 @@ import { lockDeviceRow, updateDeviceRow } from './devices.queries';
 
 async function replacePhoto(transaction: Transaction, deviceId: string, photoMediaId: string | null): Promise<void> {
   const device = await lockDeviceRow(transaction, deviceId);
-  if (device.photoMediaId) await detachMediaFile(transaction, device.photoMediaId);
+  if (device.photoMediaId) detachMediaFile(transaction, device.photoMediaId);
   await updateDeviceRow(transaction, deviceId, { photoMediaId });
   publishDeviceChanges(transaction, [device]);
 }
@@ -21,7 +21,7 @@ export async function setChildPhoto(
   now: Date,
 ): Promise<void> {
   const { id: deviceId, familyId } = await requireDevicePermission(dependencies.database, request, 'manage_devices');
-  const mediaFile = await storeMedia(dependencies, await sanitizePhoto(upload, CHILD_PHOTO_SIDE_PX), now);
+  const mediaFile = await storeMedia(dependencies, sanitizePhoto(upload, CHILD_PHOTO_SIDE_PX), now);
   await runTransaction(dependencies.database, async (transaction) => {
     await replacePhoto(transaction, deviceId, mediaFile.id);
     await attachMedia(transaction, mediaFile, { deviceId, familyId });

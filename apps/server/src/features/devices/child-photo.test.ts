@@ -8,7 +8,7 @@ import { expect } from 'vitest';
 import { addFamilyMember, createFamilyWithWatch, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import { createTestPhoto } from '../../../test/test-photo';
-import { insertMediaFile } from '../media/media.queries';
+import { mediaFiles } from '../media/media.tables';
 
 async function uploadPhoto({ admin, devicePath }: FamilyWithWatch) {
   const device = await admin.put<Device>(`${devicePath}/photo`, await createTestPhoto());
@@ -82,7 +82,7 @@ test("a photo beyond the family's quota is refused", async ({ server, family }) 
     byteCount: MAX_MEDIA_BYTES_PER_FAMILY / 4,
     createdAt: server.clock.now(),
   };
-  await Promise.all(Array.from({ length: 4 }, () => insertMediaFile(server.database, storedFile)));
+  await server.database.insert(mediaFiles).values(Array(4).fill(storedFile));
 
   const response = await family.admin.request('PUT', `${family.devicePath}/photo`, await createTestPhoto());
 

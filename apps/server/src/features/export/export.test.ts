@@ -50,9 +50,9 @@ async function downloadArchive(user: TestUser) {
 }
 
 async function addMediaFile(server: TestServer, { deviceId }: FamilyWithWatch, bytes: Buffer<ArrayBuffer>) {
-  const { id } = await storeMedia(server, { contentType: 'image/jpeg', bytes }, server.clock.now());
-  await runTransaction(server.database, (transaction) => attachMediaFile(transaction, id, deviceId));
-  return id;
+  const file = await storeMedia(server, { contentType: 'image/jpeg', bytes }, server.clock.now());
+  await runTransaction(server.database, (transaction) => attachMediaFile(transaction, file, deviceId));
+  return file.id;
 }
 
 test('every table is exported or listed as internal', async ({ server }) => {

@@ -3,13 +3,12 @@ import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import { sendStatement, type Queryable, type Transaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { devices } from '../devices/devices.tables';
-import { mediaFiles, type MediaFileRow } from './media.tables';
+import { mediaFiles, type MediaFileRow, type NewMediaFile } from './media.tables';
 
-export async function insertMediaFile(
-  database: Queryable,
-  mediaFile: typeof mediaFiles.$inferInsert,
-): Promise<MediaFileRow> {
-  return getSingleRow(await database.insert(mediaFiles).values(mediaFile).returning());
+/** Returns the id of the new row. */
+export async function insertEmptyMediaFile(database: Queryable, now: Date): Promise<string> {
+  const row = { contentType: 'application/octet-stream', byteCount: 0, createdAt: now };
+  return getSingleRow(await database.insert(mediaFiles).values(row).returning({ id: mediaFiles.id })).id;
 }
 
 export async function findMediaFile(database: Queryable, mediaId: string): Promise<MediaFileRow | undefined> {
@@ -32,16 +31,24 @@ export async function isMediaFileDetached(database: Queryable, mediaId: string):
   return mediaFile !== undefined;
 }
 
-export function attachMediaFile(transaction: Transaction, mediaId: string, deviceId: string): void {
+export function attachMediaFile(
+  transaction: Transaction,
+  { id, contentType, byteCount }: NewMediaFile,
+  deviceId: string,
+): void {
   sendStatement(transaction, {
     name: 'attach_media_file',
-    text: 'UPDATE media_files SET device_id = $2 WHERE id = $1',
-    values: [mediaId, deviceId],
+    text: 'UPDATE media_files SET device_id = $2, content_type = $3, byte_count = $4 WHERE id = $1',
+    values: [id, deviceId, contentType, byteCount],
   });
 }
 
-export async function detachMediaFile(database: Queryable, mediaId: string): Promise<void> {
-  await database.update(mediaFiles).set({ deviceId: null }).where(eq(mediaFiles.id, mediaId));
+export function detachMediaFile(transaction: Transaction, mediaId: string): void {
+  sendStatement(transaction, {
+    name: 'detach_media_file',
+    text: 'UPDATE media_files SET device_id = NULL WHERE id = $1',
+    values: [mediaId],
+  });
 }
 
 const getMediaBytesQuery = cachePreparedQuery((database) =>

@@ -9,12 +9,12 @@ import {
   attachMediaFile,
   deleteMediaFileRow,
   findMediaFile,
-  insertMediaFile,
+  insertEmptyMediaFile,
   isMediaFileDetached,
   listDetachedMediaFiles,
   sumFamilyMediaBytes,
 } from './media.queries';
-import type { MediaFileRow } from './media.tables';
+import type { MediaFileRow, NewMediaFile } from './media.tables';
 
 // A new file is detached until `attachMedia` commits, so retention leaves recent files alone.
 const ATTACHMENT_TIMEOUT_MS = HOUR_MS;
@@ -24,21 +24,24 @@ export interface MediaDependencies {
   fileStorage: FileStorage;
 }
 
-/** Stores `upload` as a detached file. The row precedes the file, so that no failure leaves an untracked file. */
+/**
+ * Stores `upload` as a detached file. The row precedes the file, so that no failure leaves an untracked file. It is
+ * inserted while a promised `upload` is being encoded, and left to retention if that fails.
+ */
 export async function storeMedia(
   { database, fileStorage }: MediaDependencies,
-  { contentType, bytes }: Upload,
+  upload: Upload | Promise<Upload>,
   now: Date,
-): Promise<MediaFileRow> {
-  const mediaFile = await insertMediaFile(database, { contentType, byteCount: bytes.byteLength, createdAt: now });
-  await fileStorage.write(mediaFile.id, bytes);
-  return mediaFile;
+): Promise<NewMediaFile> {
+  const [id, { contentType, bytes }] = await Promise.all([insertEmptyMediaFile(database, now), upload]);
+  await fileStorage.write(id, bytes);
+  return { id, contentType, byteCount: bytes.byteLength };
 }
 
 /** Makes a stored file available to the family of `deviceId`, within that family's quota. */
 export async function attachMedia(
   transaction: Transaction,
-  mediaFile: MediaFileRow,
+  mediaFile: NewMediaFile,
   { deviceId, familyId }: { deviceId: string; familyId: string },
 ): Promise<void> {
   lockKey(transaction, `media:${familyId}`);
@@ -49,7 +52,7 @@ export async function attachMedia(
       `Media quota reached: usedByteCount=${usedByteCount}, byteCount=${mediaFile.byteCount}`,
     );
   }
-  attachMediaFile(transaction, mediaFile.id, deviceId);
+  attachMediaFile(transaction, mediaFile, deviceId);
 }
 
 export async function getMemberMedia(database: Database, userId: string, mediaId: string): Promise<MediaFileRow> {
@@ -72,7 +75,7 @@ async function deleteMedia({ database, fileStorage }: MediaDependencies, mediaId
 }
 
 /** Ends an upload. A refused or repeated one counts towards no quota, so its files must not wait for retention. */
-export async function discardUnattachedMedia(dependencies: MediaDependencies, files: MediaFileRow[]): Promise<void> {
+export async function discardUnattachedMedia(dependencies: MediaDependencies, files: NewMediaFile[]): Promise<void> {
   for (const { id } of files) {
     if (await isMediaFileDetached(dependencies.database, id)) await deleteMedia(dependencies, id);
   }

@@ -17,3 +17,5 @@ export const mediaFiles = pgTable(
   (table) => [index().on(table.deviceId, table.byteCount)],
 );
 export type MediaFileRow = typeof mediaFiles.$inferSelect;
+/** The content type and size of a new file reach its row when it is attached. */
+export type NewMediaFile = Pick<MediaFileRow, 'id' | 'contentType' | 'byteCount'>;

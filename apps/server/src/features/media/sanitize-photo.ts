@@ -39,7 +39,8 @@ export async function sanitizePhoto({ contentType, bytes }: Upload, maxSidePx: n
   const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PHOTO_PIXELS })
     .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: '#ffffff' })
-    .jpeg({ quality: 82 })
+    // Optimised Huffman tables save 4% of the size, and take 30% of the time.
+    .jpeg({ quality: 82, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
     .catch(async (error: unknown) => {
       // sharp's errors have no code that distinguishes an exceeded limit from corrupt data.

@@ -8,7 +8,7 @@ import { test } from '../../../test/server-test';
 import { createTestPhoto } from '../../../test/test-photo';
 import type { TestServer } from '../../../test/test-server';
 import { createTestVoiceClip } from '../../../test/test-voice-clip';
-import { insertMediaFile } from './media.queries';
+import { mediaFiles } from './media.tables';
 
 const photo = await createTestPhoto();
 const voiceClip = await createTestVoiceClip();
@@ -27,7 +27,7 @@ async function fillQuota({ database, clock }: TestServer, { deviceId }: FamilyWi
     byteCount: (5 * 1024 ** 3) / 4,
     createdAt: clock.now(),
   };
-  for (let rowCount = 0; rowCount < 4; rowCount += 1) await insertMediaFile(database, row);
+  await database.insert(mediaFiles).values([row, row, row, row]);
 }
 
 test.for<[string, (family: FamilyWithWatch) => Promise<unknown>]>([

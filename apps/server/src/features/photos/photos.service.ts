@@ -13,7 +13,7 @@ import { lockDeviceRow } from '../devices/devices.queries';
 import { buildMediaUrl } from '../media/media-url';
 import { detachMediaFile } from '../media/media.queries';
 import { attachMedia, discardUnattachedMedia, storeMedia, type MediaDependencies } from '../media/media.service';
-import type { MediaFileRow } from '../media/media.tables';
+import type { NewMediaFile } from '../media/media.tables';
 import { sanitizePhoto, type SanitizedPhoto } from '../media/sanitize-photo';
 import { deletePhotoRow, insertPhoto, listNewestPhotos, type PhotoDetails, type PhotoKey } from './photos.queries';
 
@@ -56,9 +56,9 @@ async function storeThumbnail(
   dependencies: MediaDependencies,
   photo: SanitizedPhoto,
   now: Date,
-): Promise<MediaFileRow | undefined> {
+): Promise<NewMediaFile | undefined> {
   if (photo.longerSidePx <= THUMBNAIL_SIDE_PX) return undefined;
-  return storeMedia(dependencies, await sanitizePhoto(photo, THUMBNAIL_SIDE_PX), now);
+  return storeMedia(dependencies, sanitizePhoto(photo, THUMBNAIL_SIDE_PX), now);
 }
 
 /** Stores the result of a `photo` command, and completes the command. A repeated upload changes nothing. */
@@ -70,10 +70,10 @@ export async function savePhoto(
 ): Promise<void> {
   const { resultMediaId } = await requirePhotoCommand(dependencies.database, { deviceId, commandId }, now);
   if (resultMediaId !== null) return;
-  const photo = await sanitizePhoto(upload, PHOTO_SIDE_PX);
+  const pendingPhoto = sanitizePhoto(upload, PHOTO_SIDE_PX);
   const [photoFile, thumbnailFile] = await Promise.all([
-    storeMedia(dependencies, photo, now),
-    storeThumbnail(dependencies, photo, now),
+    storeMedia(dependencies, pendingPhoto, now),
+    pendingPhoto.then((photo) => storeThumbnail(dependencies, photo, now)),
   ]);
   const files = thumbnailFile ? [photoFile, thumbnailFile] : [photoFile];
 
@@ -110,8 +110,8 @@ export function deletePhoto(database: Database, request: DeviceRequest & PhotoKe
     const { familyId } = await requireDevicePermission(transaction, request, 'delete_photos');
     const photo = await deletePhotoRow(transaction, request);
     if (!photo) throw new AppError('not_found', `Photo not found: photoId=${request.photoId}`);
-    await detachMediaFile(transaction, photo.mediaId);
-    await detachMediaFile(transaction, photo.thumbnailMediaId);
+    detachMediaFile(transaction, photo.mediaId);
+    detachMediaFile(transaction, photo.thumbnailMediaId);
     publishPhotosUpdate(transaction, familyId, photo.deviceId);
   });
 }
