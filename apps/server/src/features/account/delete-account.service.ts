@@ -1,7 +1,7 @@
 import { findFamilyAccess, lockFamilyAccess } from '../../authorization/authorization.queries';
 import { runTransaction, type Transaction } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
-import { deleteFinishedJobsReferencing, deleteJobsReferencing, type JobQueue } from '../../scheduler/job-queue';
+import { deleteFinishedJobsReferencing, type JobQueue } from '../../scheduler/job-queue';
 import { deleteUserSessions } from '../auth/sessions.queries';
 import { deleteAccountChallenges } from '../auth/sign-in.queries';
 import { applyDeparture, type DepartureDependencies, type DepartureRequest } from '../family/departure.service';
@@ -26,6 +26,7 @@ async function leaveFamilyIfMember(
     succession: isFamilyAbandoned ? { deleteFamily: true } : succession,
     now,
   });
+  if (isFamilyAbandoned || succession.deleteFamily) return;
 
   // The text of the family's recent pushes can contain the user's name.
   await deleteSentPushesWithMemberName(transaction, access.familyId);
@@ -45,7 +46,6 @@ async function closeAccount(
   );
   await deleteAccountChallenges(transaction, authId);
   if (phone !== null) await deleteAccountChallenges(transaction, phone);
-  deleteJobsReferencing(transaction, userId);
   await markUserDeleted(transaction, userId, now);
 }
 

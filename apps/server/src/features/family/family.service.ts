@@ -1,34 +1,39 @@
-import { MAX_MEMBERS_PER_FAMILY, type Family } from '@family-safety/contract/family';
-import { hasPermission } from '@family-safety/contract/permissions';
+import { MAX_MEMBERS_PER_FAMILY, type Family, type Member } from '@family-safety/contract/family';
+import { hasPermission, type Role } from '@family-safety/contract/permissions';
 import { AppError } from '../../app-error';
-import { findMembership, lockFamilyAccess } from '../../authorization/authorization.queries';
+import { findFamilyAccess, lockFamilyAccess } from '../../authorization/authorization.queries';
 import { lockFamilyWithPermission, requireFamilyPermission } from '../../authorization/require-permission';
 import { runTransaction, type Database, type Queryable, type Transaction } from '../../database/database';
 import { publishEvents, publishFamilyEvent } from '../../realtime/events';
 import type { JobQueue } from '../../scheduler/job-queue';
-import { findUserById, getUser } from '../account/account.queries';
+import { findUserById } from '../account/account.queries';
+import type { UserRow } from '../account/account.tables';
 import { enqueuePushes } from '../notifications/enqueue-push';
 import { getFamilyRow, insertFamily, insertMembership, listMembers, updateFamilyRow } from './family.queries';
 import type { FamilyRow, MembershipRow } from './family.tables';
 import { generateInvite, resolveInviteCode, type InviteAttempt } from './invites.service';
 import { MEMBER_JOINED_MAIL_JOB } from './member-joined-mail';
 
-export async function getFamily(database: Queryable, userId: string): Promise<Family> {
-  const { familyId, role } = await requireFamilyPermission(database, userId, 'view');
-  const { inviteCode, inviteExpiresAt, ...family } = await getFamilyRow(database, familyId);
+function serializeFamily({ inviteCode, inviteExpiresAt, ...family }: FamilyRow, role: Role, members: Member[]): Family {
   const invite = hasPermission(role, 'manage_members')
     ? { inviteCode, inviteExpiresAt: inviteExpiresAt.toISOString() }
     : {};
-  return { ...family, ...invite, role, members: await listMembers(database, familyId) };
+  return { ...family, ...invite, role, members };
 }
 
-async function requireNoMembership(transaction: Transaction, userId: string): Promise<void> {
+export async function getFamily(database: Queryable, userId: string): Promise<Family> {
+  const { familyId, role } = await requireFamilyPermission(database, userId, 'view');
+  const [family, members] = await Promise.all([getFamilyRow(database, familyId), listMembers(database, familyId)]);
+  return serializeFamily(family, role, members);
+}
+
+async function lockUserWithoutFamily(transaction: Transaction, userId: string): Promise<UserRow> {
   lockFamilyAccess(transaction, userId);
+  const [user, access] = await Promise.all([findUserById(transaction, userId), findFamilyAccess(transaction, userId)]);
   // The account can have been deleted while this request waited for the lock.
-  if (!(await findUserById(transaction, userId)))
-    throw new AppError('unauthenticated', `Account deleted: userId=${userId}`);
-  if (await findMembership(transaction, userId))
-    throw new AppError('already_in_family', `User already has a family: userId=${userId}`);
+  if (!user) throw new AppError('unauthenticated', `Account deleted: userId=${userId}`);
+  if (access) throw new AppError('already_in_family', `User already has a family: userId=${userId}`);
+  return user;
 }
 
 async function addMember(transaction: Transaction, membership: MembershipRow): Promise<void> {
@@ -45,7 +50,7 @@ export function createFamily(
   { userId, name, now }: { userId: string; name: string; now: Date },
 ): Promise<Family> {
   return runTransaction(database, async (transaction) => {
-    await requireNoMembership(transaction, userId);
+    await lockUserWithoutFamily(transaction, userId);
     const invite = await generateInvite(transaction, now);
     const family = await insertFamily(transaction, { name, adminUserId: userId, ...invite });
     await addMember(transaction, { userId, familyId: family.id, role: 'admin', joinedAt: now });
@@ -57,9 +62,9 @@ export function createFamily(
 async function announceNewMember(
   transaction: Transaction,
   jobs: JobQueue,
-  { family, userId, members }: { family: FamilyRow; userId: string; members: Family['members'] },
+  { family, user, members }: { family: FamilyRow; user: UserRow; members: Member[] },
 ): Promise<void> {
-  const { displayName } = await getUser(transaction, userId);
+  const { id: userId, displayName } = user;
   publishFamilyEvent(transaction, family.id, { type: 'member_joined', userId, displayName });
   await enqueuePushes(transaction, jobs, [
     {
@@ -80,7 +85,7 @@ async function announceNewMember(
 export async function joinFamily(database: Database, jobs: JobQueue, attempt: InviteAttempt): Promise<Family> {
   const { userId, inviteCode, now } = attempt;
   const joinedFamily = await runTransaction(database, async (transaction) => {
-    await requireNoMembership(transaction, userId);
+    const user = await lockUserWithoutFamily(transaction, userId);
     const family = await resolveInviteCode(transaction, attempt);
     // Throwing here would roll back the recorded failure.
     if (!family) return null;
@@ -89,9 +94,9 @@ export async function joinFamily(database: Database, jobs: JobQueue, attempt: In
     if (members.length >= MAX_MEMBERS_PER_FAMILY) {
       throw new AppError('member_limit_reached', `Member limit reached: memberCount=${members.length}`);
     }
-    await announceNewMember(transaction, jobs, { family, userId, members });
+    await announceNewMember(transaction, jobs, { family, user, members });
     await addMember(transaction, { userId, familyId: family.id, role: 'member', joinedAt: now });
-    return getFamily(transaction, userId);
+    return serializeFamily(family, 'member', await listMembers(transaction, family.id));
   });
   if (!joinedFamily)
     throw new AppError('invite_code_invalid', `Invite code unknown or expired: inviteCode=${inviteCode}`);

@@ -38,13 +38,11 @@ export async function countInviteFailuresSince(
   since: Date,
 ): Promise<{ userFailureCount: number; addressFailureCount: number }> {
   const isRecent = gt(inviteFailures.createdAt, since);
-  return {
-    userFailureCount: await database.$count(inviteFailures, and(isRecent, eq(inviteFailures.userId, userId))),
-    addressFailureCount: await database.$count(
-      inviteFailures,
-      and(isRecent, eq(inviteFailures.clientAddress, clientAddress)),
-    ),
-  };
+  const [userFailureCount, addressFailureCount] = await Promise.all([
+    database.$count(inviteFailures, and(isRecent, eq(inviteFailures.userId, userId))),
+    database.$count(inviteFailures, and(isRecent, eq(inviteFailures.clientAddress, clientAddress))),
+  ]);
+  return { userFailureCount, addressFailureCount };
 }
 
 export async function deleteInviteFailuresBefore(database: Queryable, cutoff: Date): Promise<void> {
