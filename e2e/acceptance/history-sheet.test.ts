@@ -66,6 +66,7 @@ test('a replay lowers a sheet that is still rising', async ({ server, openApp })
   }, expectedTop);
 
   await expect.poll(() => measureTop(handle)).toBeGreaterThan(expectedTop - 10);
+  await expect.poll(() => measureSettledTop(handle)).toBeCloseTo(expectedTop, 0);
 });
 
 test('a replay lowers the raised sheet', async ({ server, openApp }) => {

@@ -10,7 +10,7 @@ import {
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { shallowEqual } from 'react-redux';
 import { deleteAllRows } from '../database/delete-all-rows';
-import { devicesApi } from '../features/devices/devices.api';
+import { selectDevices } from '../features/devices/devices.selectors';
 import type { PlatformServices } from '../platform/platform-services';
 import { api } from './api';
 import { foregroundChanged, selectIsForeground, selectLastUpdatedAtMs } from './connectivity.slice';
@@ -33,10 +33,8 @@ const upsertQueryEntries = api.util.upsertQueryEntries as (
   options: { keepRequestState: boolean },
 ) => UnknownAction;
 
-const selectDevicesResult = devicesApi.endpoints.listDevices.select();
-
 function selectDeviceIds(state: RootState): string[] | undefined {
-  return selectDevicesResult(state).data?.map(({ id }) => id);
+  return selectDevices(state)?.map(({ id }) => id);
 }
 
 /** Omits data that was only restored. */

@@ -19,7 +19,7 @@ import { MONDAY_TO_FRIDAY } from '../../formatting/weekdays';
 import { FormTextField } from '../../forms/form-text-field';
 import { TimeButton } from '../../forms/time-button';
 import { useValidatedForm } from '../../forms/use-validated-form';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { formatUpcomingTime } from '../watch-settings/format-upcoming-time';
 import { ItemEditorGuard, type ItemEditorProps } from '../watch-settings/item-editor-guard';
 import { ItemEditorLayout } from '../watch-settings/item-editor-layout';
@@ -29,7 +29,7 @@ import type { ItemKey } from '../watch-settings/watch-settings.api';
 
 const NEW_ALARM: AlarmInput = { time: '07:00', days: MONDAY_TO_FRIDAY, label: '', enabled: true };
 
-export function AlarmEditorScreen({ device }: DeviceProps): ReactNode {
+export function AlarmEditorScreen({ device }: DeviceSummaryProps): ReactNode {
   return <ItemEditorGuard device={device} title="Alarm" selectItems={({ alarms }) => alarms} editor={AlarmEditor} />;
 }
 

@@ -9,7 +9,7 @@ import { ListRow } from '../../design/list-row';
 import type { DateFormatter } from '../../formatting/date-formatter';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { formatUpcomingTime } from '../watch-settings/format-upcoming-time';
 import { useGetWatchSettingsQuery } from '../watch-settings/watch-settings.api';
 
@@ -20,7 +20,7 @@ function summarizeAlarms(settings: WatchSettings, maxAlarms: number, now: Date, 
 }
 
 /** The row of a child's page that leads to the alarms and quiet hours. */
-export function AlarmsRow({ device }: DeviceProps): ReactNode {
+export function AlarmsRow({ device }: DeviceSummaryProps): ReactNode {
   const { currentData: settings } = useGetWatchSettingsQuery(device.id);
   const formatter = useDateFormatter(device.timeZone);
   const now = useNow();

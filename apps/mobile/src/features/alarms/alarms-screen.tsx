@@ -16,7 +16,7 @@ import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { ListRow } from '../../design/list-row';
 import { ModalSheet } from '../../design/modal-sheet';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useHasPermission } from '../family/use-has-permission';
 import { QuietHoursSection } from '../quiet-hours/quiet-hours-section';
 import { describeListLimit } from '../watch-settings/describe-list-limit';
@@ -26,7 +26,7 @@ import { AlarmsSection } from './alarms-section';
 
 const TITLE = 'Alarms & quiet hours';
 
-export function AlarmsScreen({ device }: DeviceProps): ReactNode {
+export function AlarmsScreen({ device }: DeviceSummaryProps): ReactNode {
   return (
     <SettingsLoader device={device} title={TITLE}>
       {(settings) => <Schedule device={device} settings={settings} />}
@@ -59,7 +59,7 @@ function Schedule({ device, settings }: SettingsProps): ReactNode {
   );
 }
 
-function EmptySchedule({ device, canEdit }: DeviceProps & { canEdit: boolean }): ReactNode {
+function EmptySchedule({ device, canEdit }: DeviceSummaryProps & { canEdit: boolean }): ReactNode {
   return (
     <EmptyState
       illustration={<IconIllustration icon={AlarmClock} tone="sleep" />}

@@ -14,7 +14,7 @@ import { Touchable } from '../../design/touchable';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { formatWeekdays } from '../../formatting/weekdays';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useHasPermission } from '../family/use-has-permission';
 import { EnabledToggle } from '../watch-settings/enabled-toggle';
 import { LimitNote } from '../watch-settings/list-notes';
@@ -50,7 +50,7 @@ export function AlarmsSection({ device, settings }: SettingsProps): ReactNode {
   );
 }
 
-interface AlarmListRowProps extends DeviceProps {
+interface AlarmListRowProps extends DeviceSummaryProps {
   alarm: Alarm;
   canEdit: boolean;
   isOverLimit: boolean;

@@ -1,11 +1,10 @@
-import type { Device } from '@family-safety/contract/devices';
 import { Portal } from '@gorhom/portal';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ModalPortal } from '../../design/modal-host';
 import { usePlatformServices } from '../../platform/platform-services';
 import { useAppSocket } from '../../realtime/app-socket-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useDevice } from '../devices/use-device';
+import type { DeviceSummary } from '../devices/device-summary';
 import { useDeviceSummaries } from '../devices/use-device-summaries';
 import { CallOutcomeScreen } from './call-outcome-screen';
 import { CallScreen } from './call-screen';
@@ -20,7 +19,7 @@ export function CallLayer(): ReactNode {
   const dispatch = useAppDispatch();
   const request = useAppSelector(selectCallRequest);
   const { devices, query } = useDeviceSummaries({ skip: request === null });
-  const device = useDevice(request?.deviceId);
+  const device = devices?.find(({ id }) => id === request?.deviceId);
   const isDeviceRemoved = request !== null && devices !== undefined && !query.isFetching && !device;
 
   useEffect(() => {
@@ -31,7 +30,7 @@ export function CallLayer(): ReactNode {
 }
 
 /** The call lasts at most as long as this component is mounted. */
-function OpenCall({ request, device }: { request: CallRequest; device: Device }): ReactNode {
+function OpenCall({ request, device }: { request: CallRequest; device: DeviceSummary }): ReactNode {
   const { callTransport, foregroundMonitor } = usePlatformServices();
   const appSocket = useAppSocket();
   const dispatch = useAppDispatch();

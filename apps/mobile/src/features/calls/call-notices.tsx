@@ -3,12 +3,12 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { Banner } from '../../design/banner';
 import { usePlatformServices } from '../../platform/platform-services';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useCallState, type PhoneCallProps } from './use-call-state';
 import { useDialWatch } from './use-dial-watch';
 
 /** The problems that do not end a call. */
-export function CallNotices({ device, phoneCall }: DeviceProps & PhoneCallProps): ReactNode {
+export function CallNotices({ device, phoneCall }: DeviceSummaryProps & PhoneCallProps): ReactNode {
   const { externalApps } = usePlatformServices();
   const { phase, cameraProblem } = useCallState(phoneCall);
   const dialWatch = useDialWatch(device);

@@ -9,7 +9,7 @@ import { radius, spacing } from '../../design/tokens';
 import { useNow } from '../../formatting/use-now';
 import { usePlatformServices } from '../../platform/platform-services';
 import { useAppDispatch } from '../../store/hooks';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useFormatMember } from '../family/use-format-member';
 import { callColors } from './call-colors';
 import { CallFrame } from './call-frame';
@@ -23,7 +23,7 @@ const OUTCOME_TIMEOUT_MS = 30 * SECOND_MS;
 
 const CALL_LABELS = { retry: 'Try again', call_again: 'Call again', call_back: 'Call back' };
 
-interface CallOutcomeScreenProps extends DeviceProps {
+interface CallOutcomeScreenProps extends DeviceSummaryProps {
   kind: CallKind;
   outcome: CallOutcome;
 }

@@ -5,14 +5,14 @@ import { Text } from '../../design/text';
 import { radius, spacing } from '../../design/tokens';
 import { usePulse } from '../../design/use-pulse';
 import { ChildAvatar } from '../devices/child-avatar';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { callColors } from './call-colors';
 
 // Window heights, divided by the font scale. Below them, the avatar shrinks and then gives its room to the text.
 const COMPACT_HEIGHT = 660;
 const TEXT_ONLY_HEIGHT = 380;
 
-interface CallPortraitProps extends DeviceProps {
+interface CallPortraitProps extends DeviceSummaryProps {
   isRinging?: boolean;
   /** The lines under the child's name. */
   children: ReactNode;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../design/text';
 import { spacing } from '../../design/tokens';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { callColors } from './call-colors';
 import { CallControls, IncomingCallControls } from './call-controls';
 import { CallFrame } from './call-frame';
@@ -16,7 +16,7 @@ import { SelfView, WatchVideo } from './call-videos';
 import { callScreenHidden, selectIsAwaitingAnswer, type CallRequest } from './call.slice';
 import { useCallState, type PhoneCallProps } from './use-call-state';
 
-interface CallScreenProps extends DeviceProps, PhoneCallProps {
+interface CallScreenProps extends DeviceSummaryProps, PhoneCallProps {
   request: CallRequest;
 }
 

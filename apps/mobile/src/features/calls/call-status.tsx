@@ -5,7 +5,7 @@ import { Text } from '../../design/text';
 import { formatTimer } from '../../formatting/durations';
 import { useNow } from '../../formatting/use-now';
 import { useAppSelector } from '../../store/hooks';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { selectIsAwaitingAnswer } from './call.slice';
 import { useCallState, type PhoneCallProps } from './use-call-state';
 
@@ -16,7 +16,7 @@ const PHASE_TEXTS = {
   closed: 'Call ended',
 };
 
-interface CallStatusProps extends DeviceProps, PhoneCallProps {
+interface CallStatusProps extends DeviceSummaryProps, PhoneCallProps {
   /** Selects a shorter text that grows less, because a minimized call covers other content. */
   isMinimized?: boolean;
 }

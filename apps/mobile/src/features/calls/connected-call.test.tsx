@@ -19,6 +19,15 @@ async function toggleSwitch(name: string) {
 }
 
 describe('a connected call', () => {
+  test('closes when its watch is removed', async () => {
+    const { server } = await connectCall();
+    const muteSwitch = screen.getByRole('switch', { name: 'Mute' });
+
+    await server.emitEvent({ type: 'device_removed', deviceId: DEVICE_ID });
+
+    expect(muteSwitch).not.toBeOnTheScreen();
+  });
+
   test('shows its duration', async () => {
     await connectCall();
 

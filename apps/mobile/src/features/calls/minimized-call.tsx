@@ -9,7 +9,7 @@ import { MIN_TOUCH_TARGET, radius, shadows, spacing } from '../../design/tokens'
 import { Touchable } from '../../design/touchable';
 import { useAppDispatch } from '../../store/hooks';
 import { ChildAvatar } from '../devices/child-avatar';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { callColors } from './call-colors';
 import { CallStatus } from './call-status';
 import { callScreenChanged } from './call.slice';
@@ -22,7 +22,7 @@ const BAR_CLEARANCE = 84;
 const MIN_WINDOW_WIDTH_WITH_AVATAR = 360;
 
 /** Floats over the app, so that a parent can follow the map during a call. It can be dragged up and down. */
-export function MinimizedCall({ device, phoneCall }: DeviceProps & PhoneCallProps): ReactNode {
+export function MinimizedCall({ device, phoneCall }: DeviceSummaryProps & PhoneCallProps): ReactNode {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
   const Icon = useCallState(phoneCall).cameraFacing ? Video : Phone;

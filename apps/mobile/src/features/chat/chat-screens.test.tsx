@@ -294,6 +294,14 @@ describe('a refused microphone', () => {
   });
 });
 
+test('the header says when the watch goes offline', async () => {
+  const { server } = await renderChat([]);
+
+  await server.emitEvent({ type: 'device_updated', device: buildDevice({ online: false }) });
+
+  expect(screen.getByText('Watch offline')).toBeOnTheScreen();
+});
+
 test("while the phone is offline, the header shows the age of the watch's newest report", async () => {
   const { server, services } = await renderChat([]);
   const lastSeenAt = buildInstant(-5 * MINUTE_MS);

@@ -1,7 +1,7 @@
 import { MESSAGE_PAGE_SIZE } from '@family-safety/contract/chat';
 import { SAVE_DELAY_MS } from '../../store/offline-cache.listeners';
 import type { AppThunk } from '../../store/store';
-import { devicesApi } from '../devices/devices.api';
+import { selectDevices } from '../devices/devices.selectors';
 import { chatApi, truncateCachedThread } from './chat.api';
 
 /** Replaces a thread's cached messages with the server's newest page. */
@@ -18,7 +18,6 @@ function reloadThread(deviceId: string): AppThunk<Promise<void>> {
 /** Removes the messages of a deleted account from every thread's cache, including the offline cache. */
 export function reloadThreads(): AppThunk {
   return (dispatch, getState) => {
-    const { data: devices = [] } = devicesApi.endpoints.listDevices.select()(getState());
-    for (const { id } of devices) void dispatch(reloadThread(id));
+    for (const { id } of selectDevices(getState()) ?? []) void dispatch(reloadThread(id));
   };
 }

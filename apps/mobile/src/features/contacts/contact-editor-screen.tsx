@@ -21,7 +21,7 @@ import { describeError } from '../../errors/describe-error';
 import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { FormTextField } from '../../forms/form-text-field';
 import { useValidatedForm } from '../../forms/use-validated-form';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { ItemEditorGuard, type ItemEditorProps } from '../watch-settings/item-editor-guard';
 import { ItemEditorLayout } from '../watch-settings/item-editor-layout';
 import { useSaveItem } from '../watch-settings/use-save-item';
@@ -33,7 +33,7 @@ function buildNewContact(contacts: Contact[]): ContactInput {
   return { name: '', phone: '', relation: '', isSos: contacts.length === 0 };
 }
 
-export function ContactEditorScreen({ device }: DeviceProps): ReactNode {
+export function ContactEditorScreen({ device }: DeviceSummaryProps): ReactNode {
   return (
     <ItemEditorGuard device={device} title="Contact" selectItems={({ contacts }) => contacts} editor={ContactEditor} />
   );
@@ -88,7 +88,7 @@ function ContactEditor({ device, settings, item: contact }: ItemEditorProps<Cont
   );
 }
 
-interface SosFieldProps extends DeviceProps {
+interface SosFieldProps extends DeviceSummaryProps {
   form: UseFormReturn<ContactInput>;
   otherContacts: Contact[];
 }

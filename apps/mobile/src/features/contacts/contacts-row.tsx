@@ -4,7 +4,7 @@ import ContactIcon from 'lucide-react-native/icons/contact';
 import type { ReactNode } from 'react';
 import { IconTile } from '../../design/icon-tile';
 import { ListRow } from '../../design/list-row';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useGetWatchSettingsQuery } from '../watch-settings/watch-settings.api';
 
 function summarizeContacts(contacts: Contact[]): string {
@@ -15,7 +15,7 @@ function summarizeContacts(contacts: Contact[]): string {
 }
 
 /** The row of a child's page that leads to the watch's contacts. */
-export function ContactsRow({ device }: DeviceProps): ReactNode {
+export function ContactsRow({ device }: DeviceSummaryProps): ReactNode {
   const { currentData: settings } = useGetWatchSettingsQuery(device.id);
   return (
     <ListRow

@@ -17,14 +17,14 @@ import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { ListCard } from '../../design/list-card';
 import { ListRow } from '../../design/list-row';
 import { SectionHeader } from '../../design/section-header';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useHasPermission } from '../family/use-has-permission';
 import { LimitNote, SectionNote } from '../watch-settings/list-notes';
 import { SettingsListLayout } from '../watch-settings/settings-list-layout';
 import { SettingsLoader } from '../watch-settings/settings-loader';
 import { SosOrderRow } from './sos-order-row';
 
-export function ContactsScreen({ device }: DeviceProps): ReactNode {
+export function ContactsScreen({ device }: DeviceSummaryProps): ReactNode {
   const canEdit = useHasPermission('manage_watch_settings');
   const { maxContacts, hasCallsInQuietHours } = getCapabilities(device);
   const title = `${device.childName}'s contacts`;
@@ -65,7 +65,7 @@ function ContactList({
   device,
   contacts,
   canEdit,
-}: DeviceProps & { contacts: Contact[]; canEdit: boolean }): ReactNode {
+}: DeviceSummaryProps & { contacts: Contact[]; canEdit: boolean }): ReactNode {
   const { maxContacts, hasCallerAllowList, hasCallsInQuietHours, hasCallOnEverySos } = getCapabilities(device);
   const sosCount = countSosContacts(contacts);
   const otherContacts = contacts.filter((contact) => !contact.isSos);

@@ -14,10 +14,10 @@ import { RadioGroup, RadioOption } from '../../design/radio-option';
 import { ScrollTarget } from '../../design/scroll-target';
 import { Text } from '../../design/text';
 import { ErrorBanner } from '../../errors/error-banner';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useMoveContactToFrontMutation } from '../watch-settings/watch-settings.api';
 
-interface SosOrderProps extends DeviceProps {
+interface SosOrderProps extends DeviceSummaryProps {
   /** The whole list, because a contact's index selects the color of its avatar. */
   contacts: Contact[];
 }

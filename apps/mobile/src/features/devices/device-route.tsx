@@ -9,7 +9,10 @@ import { IconIllustration } from '../../design/illustrations/icon-illustration';
 import { ScrollScreen } from '../../design/screen';
 import { ListSkeleton } from '../../design/skeleton';
 import { ErrorState } from '../../errors/error-state';
+import type { DeviceSummary, DeviceSummaryProps } from './device-summary';
 import { useListDevicesQuery } from './devices.api';
+import { useDevice } from './use-device';
+import { useDeviceSummaries } from './use-device-summaries';
 
 export interface DeviceProps {
   device: Device;
@@ -17,18 +20,32 @@ export interface DeviceProps {
 
 type SkeletonComponent = ComponentType<{ label: string }>;
 
-interface DeviceRouteProps {
-  screen: ComponentType<DeviceProps>;
+interface DeviceRouteProps<ScreenProps> {
+  screen: ComponentType<ScreenProps>;
   skeleton?: SkeletonComponent;
 }
 
-/** Renders `screen` with the device that the route's `deviceId` names, or the reason why there is none. */
-export function DeviceRoute({ screen: DeviceScreen, skeleton = ListSkeleton }: DeviceRouteProps): ReactNode {
+function useRouteDeviceSummary(): DeviceSummary | undefined {
   const { deviceId } = useLocalSearchParams<{ deviceId: string }>();
-  const { device } = useListDevicesQuery(undefined, {
-    selectFromResult: ({ data }) => ({ device: data?.find(({ id }) => id === deviceId) }),
-  });
-  if (device) return <DeviceScreen device={device} />;
+  return useDeviceSummaries().devices?.find(({ id }) => id === deviceId);
+}
+
+/** Renders `screen` with the device that the route's `deviceId` names, or the reason why there is none. */
+export function DeviceRoute({ screen: DeviceScreen, skeleton }: DeviceRouteProps<DeviceProps>): ReactNode {
+  const device = useDevice(useRouteDeviceSummary()?.id);
+  return device ? <DeviceScreen device={device} /> : <MissingDeviceScreen skeleton={skeleton} />;
+}
+
+/** Like `DeviceRoute`, but a location report does not render `screen`. */
+export function DeviceSummaryRoute({
+  screen: DeviceScreen,
+  skeleton,
+}: DeviceRouteProps<DeviceSummaryProps>): ReactNode {
+  const device = useRouteDeviceSummary();
+  return device ? <DeviceScreen device={device} /> : <MissingDeviceScreen skeleton={skeleton} />;
+}
+
+function MissingDeviceScreen({ skeleton = ListSkeleton }: { skeleton?: SkeletonComponent }): ReactNode {
   return (
     <ScrollScreen header={<StackHeader title="Watch" />}>
       <MissingDevice skeleton={skeleton} />

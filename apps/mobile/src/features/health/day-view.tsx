@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import { useNumberFormatter } from '../../formatting/use-number-formatter';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { DayRing, ProgressRing } from './day-ring';
 import { calculateSleepMin, RECOMMENDED_EXERCISE_MIN, type DayTotals } from './health-week';
 import { MetricCard } from './metric-card';
 import { buildSleepSegments, SleepStageRows } from './sleep-stages';
 import { StepGoalChip } from './step-goal-chip';
 
-interface DayViewProps extends DeviceProps {
+interface DayViewProps extends DeviceSummaryProps {
   day: DayTotals;
   isToday: boolean;
 }

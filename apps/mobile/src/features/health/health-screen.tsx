@@ -16,7 +16,8 @@ import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
-import { DeviceRoute, type DeviceProps } from '../devices/device-route';
+import { DeviceSummaryRoute } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { SettingsSyncBanner } from '../watch-settings/settings-sync-banner';
 import { useGetWatchSettingsQuery } from '../watch-settings/watch-settings.api';
 import { DayView } from './day-view';
@@ -28,15 +29,15 @@ import { StepGoalChip } from './step-goal-chip';
 import { useHealthPeriod, type HealthPeriod } from './use-health-period';
 import { WeekView } from './week-view';
 
-interface PeriodProps extends DeviceProps {
+interface PeriodProps extends DeviceSummaryProps {
   period: HealthPeriod;
 }
 
 export function HealthScreen(): ReactNode {
-  return <DeviceRoute screen={HealthOverview} />;
+  return <DeviceSummaryRoute screen={HealthOverview} />;
 }
 
-function HealthOverview({ device }: DeviceProps): ReactNode {
+function HealthOverview({ device }: DeviceSummaryProps): ReactNode {
   const period = useHealthPeriod(device);
   const currentWeekQuery = useListRecentHealthDaysQuery(device.id);
   const earlierWeekQuery = useListHealthDaysQuery(

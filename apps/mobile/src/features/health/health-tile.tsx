@@ -3,10 +3,10 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { StatTile } from '../../design/stat-tile';
 import { useNumberFormatter } from '../../formatting/use-number-formatter';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useStepsToday } from './use-steps-today';
 
-export function HealthTile({ device }: DeviceProps): ReactNode {
+export function HealthTile({ device }: DeviceSummaryProps): ReactNode {
   const steps = useStepsToday(device) ?? null;
   const formatNumber = useNumberFormatter();
   return (

@@ -6,11 +6,11 @@ import { Chip } from '../../design/chip';
 import { MIN_TOUCH_TARGET } from '../../design/tokens';
 import { Touchable } from '../../design/touchable';
 import { useNumberFormatter } from '../../formatting/use-number-formatter';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useHasPermission } from '../family/use-has-permission';
 
 /** Shows the step goal. For an admin, it opens the editor. */
-export function StepGoalChip({ device }: DeviceProps): ReactNode {
+export function StepGoalChip({ device }: DeviceSummaryProps): ReactNode {
   const canEdit = useHasPermission('manage_devices');
   const formatNumber = useNumberFormatter();
   const goalText = formatNumber(device.stepGoal);

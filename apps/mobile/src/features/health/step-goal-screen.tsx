@@ -18,7 +18,8 @@ import { FormTextField } from '../../forms/form-text-field';
 import { createTypedIntegerSchema } from '../../forms/typed-integer-schema';
 import { useCloseScreen } from '../../forms/use-close-screen';
 import { useValidatedForm } from '../../forms/use-validated-form';
-import { DeviceRoute, type DeviceProps } from '../devices/device-route';
+import { DeviceSummaryRoute } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useUpdateDeviceMutation } from '../devices/devices.api';
 import { PermissionGuard } from '../family/permission-guard';
 import { calculateDailyAverage } from './health-week';
@@ -31,12 +32,12 @@ const StepGoalFormSchema = v.object({ stepGoal: createTypedIntegerSchema(StepGoa
 export function StepGoalScreen(): ReactNode {
   return (
     <PermissionGuard permission="manage_devices">
-      <DeviceRoute screen={StepGoalForm} />
+      <DeviceSummaryRoute screen={StepGoalForm} />
     </PermissionGuard>
   );
 }
 
-function StepGoalForm({ device }: DeviceProps): ReactNode {
+function StepGoalForm({ device }: DeviceSummaryProps): ReactNode {
   const [updateDevice] = useUpdateDeviceMutation();
   const closeScreen = useCloseScreen();
   const formatNumber = useNumberFormatter();

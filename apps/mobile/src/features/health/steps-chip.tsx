@@ -2,10 +2,10 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { Chip } from '../../design/chip';
 import { useNumberFormatter } from '../../formatting/use-number-formatter';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useStepsToday } from './use-steps-today';
 
-export function StepsChip({ device }: DeviceProps): ReactNode {
+export function StepsChip({ device }: DeviceSummaryProps): ReactNode {
   const steps = useStepsToday(device);
   const formatNumber = useNumberFormatter();
   if (steps === undefined) return null;

@@ -1,8 +1,8 @@
-import type { Device } from '@family-safety/contract/devices';
 import { DAYS_PER_WEEK, type HealthRange } from '@family-safety/contract/health';
 import { useState } from 'react';
 import { addCalendarDays } from '../../formatting/date-formatter';
 import { useToday } from '../../formatting/use-today';
+import type { DeviceSummary } from '../devices/device-summary';
 import { getWeekRange } from './health-week';
 
 export type PeriodUnit = 'day' | 'week';
@@ -23,7 +23,7 @@ export interface HealthPeriod {
 }
 
 /** The day or week on screen, in the watch's time zone. */
-export function useHealthPeriod({ timeZone }: Device): HealthPeriod {
+export function useHealthPeriod({ timeZone }: DeviceSummary): HealthPeriod {
   const today = useToday(timeZone);
   const [unit, setUnit] = useState<PeriodUnit>('week');
   // Null selects `today`, also after midnight.

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
 import { useNumberFormatter } from '../../formatting/use-number-formatter';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { abbreviateSteps, describeTargetDays, formatMinutes } from './health-descriptions';
 import {
   calculateAverage,
@@ -24,7 +24,7 @@ interface WeekProps {
   onSelectDate: (date: string) => void;
 }
 
-export function WeekView({ device, ...weekProps }: DeviceProps & WeekProps): ReactNode {
+export function WeekView({ device, ...weekProps }: DeviceSummaryProps & WeekProps): ReactNode {
   const { week } = weekProps;
   // A week can hold the sleep and exercise totals of the child's previous watch.
   const { hasSleepAndExercise } = getCapabilities(device);
@@ -53,7 +53,7 @@ function summarizeActivity(
     : { title: `${name} a day`, value: average };
 }
 
-function WeekSteps({ device, week, today, onSelectDate }: DeviceProps & WeekProps): ReactNode {
+function WeekSteps({ device, week, today, onSelectDate }: DeviceSummaryProps & WeekProps): ReactNode {
   const { colors } = useTheme();
   const formatNumber = useNumberFormatter();
   const bars = week.map(({ date, steps }) => ({

@@ -130,6 +130,14 @@ describe('a report', () => {
 });
 
 describe('the selected child', () => {
+  test('is replaced by the first child when its watch is removed', async () => {
+    const { server } = await renderMap([MAI, BAO], { url: `/map?deviceId=${BAO.id}` });
+
+    await server.emitEvent({ type: 'device_removed', deviceId: BAO.id });
+
+    expect(screen.getByRole('heading', { name: 'Mai is near Lotus Town' })).toBeOnTheScreen();
+  });
+
   test('is the one that deviceId names', async () => {
     await renderMap([MAI, BAO], { url: `/map?deviceId=${BAO.id}` });
 

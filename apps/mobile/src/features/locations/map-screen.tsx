@@ -21,7 +21,7 @@ import { MapSkeleton } from './map-skeleton';
 import { MapTabHeader, type MapMode } from './map-tab-header';
 import { useLocationRefresh } from './use-location-refresh';
 
-function selectDevice(deviceId: string): void {
+function showDevice(deviceId: string): void {
   playSelectionHaptic();
   router.setParams({ deviceId });
 }
@@ -55,7 +55,7 @@ export function MapScreen(): ReactNode {
   }
 
   const mode = params.mode === 'history' ? 'history' : 'live';
-  const selection = { devices, selectedDevice, onSelect: selectDevice };
+  const selection = { devices, selectedDevice, onSelect: showDevice };
   const header = <MapTabHeader {...selection} mode={mode} onModeChange={selectMode} />;
   return <SelectedChild selection={selection} mode={mode} header={header} banner={banner} />;
 }

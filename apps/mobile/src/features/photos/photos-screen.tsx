@@ -17,12 +17,12 @@ import { StaleDataBanner } from '../../errors/stale-data-banner';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { NextPageFooter } from '../../paging/next-page-footer';
 import { usePagedItems } from '../../paging/use-paged-items';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { GalleryViewer } from './gallery-viewer';
 import { COLUMN_COUNT, PhotoGridSkeleton, PhotoTile, TILE_MARGIN } from './photo-tile';
 import { useListPhotosInfiniteQuery } from './photos.api';
 
-export function PhotosScreen({ device }: DeviceProps): ReactNode {
+export function PhotosScreen({ device }: DeviceSummaryProps): ReactNode {
   const query = useListPhotosInfiniteQuery(device.id);
   const refreshControl = useRefreshControl(query.refetch);
   const insets = useSafeAreaInsets();
@@ -82,7 +82,7 @@ function GalleryFallback({
   device,
   query,
   hasLoaded,
-}: DeviceProps & { query: QueryStatus; hasLoaded: boolean }): ReactNode {
+}: DeviceSummaryProps & { query: QueryStatus; hasLoaded: boolean }): ReactNode {
   if (!hasLoaded && query.error !== undefined) return <ErrorState title="We couldn't load the photos" query={query} />;
   if (!hasLoaded) return <PhotoGridSkeleton rowCount={4} />;
   return (

@@ -7,13 +7,13 @@ import { Banner } from '../../design/banner';
 import { Button } from '../../design/button';
 import { StatusLine } from '../../design/status-line';
 import { MIN_TOUCH_TARGET, spacing } from '../../design/tokens';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { GalleryViewer } from './gallery-viewer';
 import { COLUMN_COUNT, PhotoGridSkeleton, PhotoTile, PhotoTileRow } from './photo-tile';
 import { useListPhotosInfiniteQuery } from './photos.api';
 
 /** The first row of the gallery, and a link to the rest. */
-export function RecentPhotos({ device: { id: deviceId, timeZone } }: DeviceProps): ReactNode {
+export function RecentPhotos({ device: { id: deviceId, timeZone } }: DeviceSummaryProps): ReactNode {
   const { currentData, isError, refetch } = useListPhotosInfiniteQuery(deviceId);
   const [openPhotoId, setOpenPhotoId] = useState<string | null>(null);
   const photos = currentData?.pages[0]?.items;

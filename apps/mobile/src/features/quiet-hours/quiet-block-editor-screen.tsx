@@ -13,7 +13,7 @@ import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { MONDAY_TO_FRIDAY } from '../../formatting/weekdays';
 import { TimeButton } from '../../forms/time-button';
 import { useValidatedForm } from '../../forms/use-validated-form';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { ItemEditorGuard, type ItemEditorProps } from '../watch-settings/item-editor-guard';
 import { ItemEditorLayout } from '../watch-settings/item-editor-layout';
 import { DaysField, EnabledField } from '../watch-settings/schedule-fields';
@@ -35,7 +35,7 @@ function describeQuietDuration(start: string, end: string): string {
   return end < start ? `Quiet for ${duration}, into the next day` : `Quiet for ${duration}`;
 }
 
-export function QuietBlockEditorScreen({ device }: DeviceProps): ReactNode {
+export function QuietBlockEditorScreen({ device }: DeviceSummaryProps): ReactNode {
   return (
     <ItemEditorGuard
       device={device}

@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { Chip } from '../../design/chip';
 import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useNow } from '../../formatting/use-now';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { formatUpcomingTime } from '../watch-settings/format-upcoming-time';
 import { useGetWatchSettingsQuery } from '../watch-settings/watch-settings.api';
 
 /** Shows nothing outside quiet hours. */
-export function QuietChip({ device }: DeviceProps): ReactNode {
+export function QuietChip({ device }: DeviceSummaryProps): ReactNode {
   const { currentData: settings } = useGetWatchSettingsQuery(device.id);
   const formatter = useDateFormatter(device.timeZone);
   const now = useNow();

@@ -2,10 +2,10 @@ import { getCapabilities } from '@family-safety/contract/watch-capabilities';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import type { ReactNode } from 'react';
 import { Banner } from '../../design/banner';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { SectionNote } from '../watch-settings/list-notes';
 
-export function QuietHoursNote({ device }: DeviceProps): ReactNode {
+export function QuietHoursNote({ device }: DeviceSummaryProps): ReactNode {
   return getCapabilities(device).hasCallsInQuietHours ? (
     <SectionNote>Games are off and unknown callers are muted. Contacts, family calls and SOS still work.</SectionNote>
   ) : (

@@ -15,7 +15,7 @@ import { useDateFormatter } from '../../formatting/use-date-formatter';
 import { useLocaleSettings } from '../../formatting/use-locale-settings';
 import { useNow } from '../../formatting/use-now';
 import { formatWeekday, formatWeekdays, listWeekdays } from '../../formatting/weekdays';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useHasPermission } from '../family/use-has-permission';
 import { EnabledToggle } from '../watch-settings/enabled-toggle';
 import { LimitNote } from '../watch-settings/list-notes';
@@ -70,7 +70,11 @@ function UpcomingQuietDay({ settings: { quietBlocks, timeZone } }: { settings: W
   );
 }
 
-function QuietBlockRow({ device, block, canEdit }: DeviceProps & { block: QuietBlock; canEdit: boolean }): ReactNode {
+function QuietBlockRow({
+  device,
+  block,
+  canEdit,
+}: DeviceSummaryProps & { block: QuietBlock; canEdit: boolean }): ReactNode {
   const { formatTimeOfDay } = useDateFormatter();
   const hours = `${formatTimeOfDay(block.start)} – ${formatTimeOfDay(block.end)}`;
   const days = formatWeekdays(block.days, useLocaleSettings());

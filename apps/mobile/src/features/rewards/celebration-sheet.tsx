@@ -9,11 +9,11 @@ import { Halo } from '../../design/illustrations/halo';
 import { ModalSheet } from '../../design/modal-sheet';
 import { Text } from '../../design/text';
 import { useTheme } from '../../design/theme';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { describeRewardDelivery } from './describe-watch-rewards';
 import { formatPoints } from './format-points';
 
-interface CelebrationSheetProps extends DeviceProps {
+interface CelebrationSheetProps extends DeviceSummaryProps {
   points: number;
   onClose: () => void;
 }

@@ -1,8 +1,8 @@
-import type { Device } from '@family-safety/contract/devices';
 import { getCapabilities } from '@family-safety/contract/watch-capabilities';
+import type { DeviceSummary } from '../devices/device-summary';
 
 /** What the watch does with the points that were just sent. */
-export function describeRewardDelivery(device: Device): string {
+export function describeRewardDelivery(device: DeviceSummary): string {
   if (getCapabilities(device).hasRewardScreen) {
     return device.online
       ? 'The watch is celebrating too.'
@@ -13,7 +13,7 @@ export function describeRewardDelivery(device: Device): string {
     : 'The watch is offline. It will get the new total when it is back online.';
 }
 
-export function describeGoalVisibility(device: Device): string {
+export function describeGoalVisibility(device: DeviceSummary): string {
   return getCapabilities(device).hasRewardScreen
     ? `${device.childName} sees the goal on the watch, and how many points are still to go.`
     : `This watch can't show a goal, so choose it together with ${device.childName}.`;

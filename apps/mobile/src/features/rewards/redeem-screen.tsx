@@ -19,7 +19,8 @@ import { FormTextField } from '../../forms/form-text-field';
 import { createTypedIntegerSchema } from '../../forms/typed-integer-schema';
 import { useCloseScreen } from '../../forms/use-close-screen';
 import { useValidatedForm } from '../../forms/use-validated-form';
-import { DeviceRoute, type DeviceProps } from '../devices/device-route';
+import { DeviceSummaryRoute } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { PermissionGuard } from '../family/permission-guard';
 import { formatPoints } from './format-points';
 import { RewardSummaryLoader } from './reward-summary-loader';
@@ -37,12 +38,12 @@ const header = <StackHeader title="Redeem points" />;
 export function RedeemScreen(): ReactNode {
   return (
     <PermissionGuard permission="manage_rewards">
-      <DeviceRoute screen={RedemptionEditor} />
+      <DeviceSummaryRoute screen={RedemptionEditor} />
     </PermissionGuard>
   );
 }
 
-function RedemptionEditor({ device }: DeviceProps): ReactNode {
+function RedemptionEditor({ device }: DeviceSummaryProps): ReactNode {
   return (
     <RewardSummaryLoader deviceId={device.id} header={header}>
       {({ goal }) => <RedeemForm device={device} goal={goal} />}
@@ -50,7 +51,7 @@ function RedemptionEditor({ device }: DeviceProps): ReactNode {
   );
 }
 
-function RedeemForm({ device, goal }: DeviceProps & { goal: RewardGoal | null }): ReactNode {
+function RedeemForm({ device, goal }: DeviceSummaryProps & { goal: RewardGoal | null }): ReactNode {
   // Fixed at mount like `defaultValues`, so that `completesGoal` is never on while its toggle is hidden.
   const [reachedGoal] = useState(goal && device.pointsBalance >= goal.points ? goal : null);
   const [redeemPoints] = useRedeemPointsMutation();

@@ -16,7 +16,8 @@ import { FormTextField } from '../../forms/form-text-field';
 import { createTypedIntegerSchema } from '../../forms/typed-integer-schema';
 import { useCloseScreen } from '../../forms/use-close-screen';
 import { useValidatedForm } from '../../forms/use-validated-form';
-import { DeviceRoute, type DeviceProps } from '../devices/device-route';
+import { DeviceSummaryRoute } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { PermissionGuard } from '../family/permission-guard';
 import { describeGoalVisibility } from './describe-watch-rewards';
 import { RewardSummaryLoader } from './reward-summary-loader';
@@ -32,12 +33,12 @@ const TITLE = 'Points goal';
 export function RewardGoalScreen(): ReactNode {
   return (
     <PermissionGuard permission="manage_rewards">
-      <DeviceRoute screen={GoalEditor} />
+      <DeviceSummaryRoute screen={GoalEditor} />
     </PermissionGuard>
   );
 }
 
-function GoalEditor({ device }: DeviceProps): ReactNode {
+function GoalEditor({ device }: DeviceSummaryProps): ReactNode {
   return (
     <RewardSummaryLoader deviceId={device.id} header={<StackHeader title={TITLE} />}>
       {({ goal }) => <GoalForm device={device} savedGoal={goal} />}
@@ -45,7 +46,7 @@ function GoalEditor({ device }: DeviceProps): ReactNode {
   );
 }
 
-function GoalForm({ device, savedGoal }: DeviceProps & { savedGoal: RewardGoal | null }): ReactNode {
+function GoalForm({ device, savedGoal }: DeviceSummaryProps & { savedGoal: RewardGoal | null }): ReactNode {
   const [setRewardGoal] = useSetRewardGoalMutation();
   const [deleteRewardGoal] = useDeleteRewardGoalMutation();
   const [isRemoving, setIsRemoving] = useState(false);

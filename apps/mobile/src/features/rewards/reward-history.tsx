@@ -16,7 +16,7 @@ import { ErrorState } from '../../errors/error-state';
 import { TimeZoneNote } from '../../formatting/time-zone-note';
 import { NextPageFooter } from '../../paging/next-page-footer';
 import { usePagedItems } from '../../paging/use-paged-items';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { RewardEntryRow } from './reward-entry-row';
 import { useListRewardEntriesInfiniteQuery } from './rewards.api';
 
@@ -27,7 +27,7 @@ function FormScrollView(props: ScrollViewProps): ReactNode {
   return <KeyboardAwareScrollView {...props} bottomOffset={FOCUSED_FIELD_MARGIN} />;
 }
 
-interface RewardHistoryProps extends DeviceProps {
+interface RewardHistoryProps extends DeviceSummaryProps {
   onRefresh: () => Promise<unknown>;
   /** The cards that scroll above the history. */
   children: ReactNode;
@@ -67,7 +67,7 @@ export function RewardHistory({ device, onRefresh, children }: RewardHistoryProp
   );
 }
 
-function HistoryFallback({ device }: DeviceProps): ReactNode {
+function HistoryFallback({ device }: DeviceSummaryProps): ReactNode {
   const query = useListRewardEntriesInfiniteQuery(device.id);
   if (query.currentData) {
     return (

@@ -9,7 +9,8 @@ import { StackHeader } from '../../design/headers';
 import { Screen } from '../../design/screen';
 import { spacing } from '../../design/tokens';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
-import { DeviceRoute, type DeviceProps } from '../devices/device-route';
+import { DeviceSummaryRoute } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useDeviceSummaries } from '../devices/use-device-summaries';
 import { useHasPermission } from '../family/use-has-permission';
 import { BalanceCard } from './balance-card';
@@ -20,10 +21,10 @@ import { useGetRewardSummaryQuery } from './rewards.api';
 import { SendPointsCard } from './send-points-card';
 
 export function RewardsScreen(): ReactNode {
-  return <DeviceRoute screen={RewardsOverview} />;
+  return <DeviceSummaryRoute screen={RewardsOverview} />;
 }
 
-function RewardsOverview({ device }: DeviceProps): ReactNode {
+function RewardsOverview({ device }: DeviceSummaryProps): ReactNode {
   const header = <StackHeader title={`${device.childName}'s rewards`} />;
   return (
     <RewardSummaryLoader deviceId={device.id} header={header}>
@@ -36,7 +37,7 @@ function RewardsOverview({ device }: DeviceProps): ReactNode {
   );
 }
 
-function RewardsContent({ device, summary }: DeviceProps & { summary: RewardSummary }): ReactNode {
+function RewardsContent({ device, summary }: DeviceSummaryProps & { summary: RewardSummary }): ReactNode {
   const summaryQuery = useGetRewardSummaryQuery(device.id);
   const { query: devicesQuery } = useDeviceSummaries();
   const canManageRewards = useHasPermission('manage_rewards');
@@ -56,7 +57,7 @@ function RewardsContent({ device, summary }: DeviceProps & { summary: RewardSumm
   );
 }
 
-function AdminActions({ device, goal }: DeviceProps & { goal: RewardGoal | null }): ReactNode {
+function AdminActions({ device, goal }: DeviceSummaryProps & { goal: RewardGoal | null }): ReactNode {
   return (
     <View style={styles.actions}>
       <Button

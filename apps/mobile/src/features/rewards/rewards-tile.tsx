@@ -3,10 +3,10 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { StatTile } from '../../design/stat-tile';
 import { useNumberFormatter } from '../../formatting/use-number-formatter';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { getPointsUnit } from './format-points';
 
-export function RewardsTile({ device }: DeviceProps): ReactNode {
+export function RewardsTile({ device }: DeviceSummaryProps): ReactNode {
   const formatNumber = useNumberFormatter();
   return (
     <StatTile

@@ -21,7 +21,7 @@ import { createTypedIntegerSchema } from '../../forms/typed-integer-schema';
 import { useValidatedForm } from '../../forms/use-validated-form';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { formatPoints } from './format-points';
 import { PointsStepper } from './points-stepper';
 import { useSendPointsMutation } from './rewards.api';
@@ -40,7 +40,7 @@ function describeRemainingPoints(remainingPoints: number): string {
   return `You can send ${remainingPoints} more today`;
 }
 
-interface SendPointsCardProps extends DeviceProps {
+interface SendPointsCardProps extends DeviceSummaryProps {
   summary: RewardSummary;
   onSent: (points: number) => void;
 }

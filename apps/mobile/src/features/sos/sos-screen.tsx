@@ -24,7 +24,10 @@ export function SosScreen(): ReactNode {
   const { alertId, tappedAt, deviceId } = useLocalSearchParams<SosParams>();
   const alertQuery = useGetAlertQuery(alertId);
   const unresolvedSos = useFamilySos();
-  const { data: devices } = useListDevicesQuery();
+  const alert = unresolvedSos.find((sos) => sos.alert.id === alertId)?.alert ?? alertQuery.currentData;
+  const { device } = useListDevicesQuery(undefined, {
+    selectFromResult: ({ data }) => ({ device: data?.find(({ id }) => id === (alert?.deviceId ?? deviceId)) }),
+  });
   const isFocused = useIsFocused();
   const openings = use(SosOpeningsContext);
   const dispatch = useAppDispatch();
@@ -35,11 +38,10 @@ export function SosScreen(): ReactNode {
   });
   useEffect(() => handleTap(), [alertId, tappedAt]);
 
-  const alert = unresolvedSos.find((sos) => sos.alert.id === alertId)?.alert ?? alertQuery.currentData;
-  if (!alert) return <UnloadedSos alertQuery={alertQuery} device={devices?.find(({ id }) => id === deviceId)} />;
+  if (!alert) return <UnloadedSos alertQuery={alertQuery} device={device} />;
   if (alert.type !== 'sos') return <Redirect href={`/alerts/${alert.id}`} />;
 
-  const sos = buildSos(alert, devices);
+  const sos = buildSos(alert, device && [device]);
   if (alert.payload.resolution) return <ResolvedSos sos={sos} resolution={alert.payload.resolution} />;
   // The card is in a portal, where it would also cover a screen that is pushed over this one.
   if (!isFocused) return null;

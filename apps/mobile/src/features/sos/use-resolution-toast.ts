@@ -3,14 +3,13 @@ import { usePathname } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useShowToast } from '../../design/toast';
 import { useAppEvent } from '../../realtime/use-app-event';
-import { useAppSelector } from '../../store/hooks';
-import { selectDeviceSummaries } from '../devices/devices.selectors';
 import { findChildName } from '../devices/find-child-name';
+import { useDeviceSummaries } from '../devices/use-device-summaries';
 import { useFormatMember } from '../family/use-format-member';
 
 /** Explains why a card or banner has gone. The SOS screen shows the outcome itself. */
 export function useResolutionToast(): void {
-  const devices = useAppSelector(selectDeviceSummaries);
+  const { devices } = useDeviceSummaries({ skip: true });
   const formatMember = useFormatMember();
   const pathname = usePathname();
   const showToast = useShowToast();

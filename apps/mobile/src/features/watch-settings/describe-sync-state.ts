@@ -1,10 +1,10 @@
-import type { Device } from '@family-safety/contract/devices';
 import type { SyncState } from '@family-safety/contract/watch-settings';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { Tone } from '../../design/theme';
+import type { DeviceSummary } from '../devices/device-summary';
 
 interface SyncDescription {
   icon: LucideIcon;
@@ -12,7 +12,10 @@ interface SyncDescription {
   text: string;
 }
 
-export function describeSyncState(syncState: SyncState, { childName, online, poweredOff }: Device): SyncDescription {
+export function describeSyncState(
+  syncState: SyncState,
+  { childName, online, poweredOff }: DeviceSummary,
+): SyncDescription {
   if (syncState === 'synced') return { icon: CircleCheck, tone: 'success', text: 'All settings are on the watch' };
   if (syncState === 'refused') {
     return { icon: CircleAlert, tone: 'danger', text: `${childName}'s watch didn't accept the latest changes.` };

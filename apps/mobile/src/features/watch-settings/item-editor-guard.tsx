@@ -1,7 +1,7 @@
 import type { WatchSettings } from '@family-safety/contract/watch-settings';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactNode } from 'react';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { PermissionGuard } from '../family/permission-guard';
 import { SettingsLoader, type SettingsProps } from './settings-loader';
 
@@ -10,7 +10,7 @@ export interface ItemEditorProps<Item> extends SettingsProps {
   item: Item | undefined;
 }
 
-interface ItemEditorGuardProps<Item> extends DeviceProps {
+interface ItemEditorGuardProps<Item> extends DeviceSummaryProps {
   title: string;
   selectItems: (settings: WatchSettings) => Item[];
   editor: ComponentType<ItemEditorProps<Item>>;

@@ -2,11 +2,11 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactNode } from 'react';
 import { IconTile } from '../../design/icon-tile';
 import { ListRow } from '../../design/list-row';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useHasPermission } from '../family/use-has-permission';
 import { formatReportInterval, ReportIntervalSheet } from './report-interval-sheet';
 
-export function ReportIntervalRow({ device }: DeviceProps): ReactNode {
+export function ReportIntervalRow({ device }: DeviceSummaryProps): ReactNode {
   const canEdit = useHasPermission('manage_devices');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (

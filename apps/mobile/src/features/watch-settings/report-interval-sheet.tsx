@@ -11,7 +11,7 @@ import { RadioGroup, RadioOption } from '../../design/radio-option';
 import { Text } from '../../design/text';
 import type { Tone } from '../../design/theme';
 import { ErrorBanner } from '../../errors/error-banner';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useUpdateDeviceMutation } from '../devices/devices.api';
 
 type ReportIntervalMin = (typeof REPORT_INTERVALS_MIN)[number];
@@ -26,7 +26,7 @@ export function formatReportInterval(intervalMin: number): string {
   return intervalMin === 1 ? 'Every minute' : `Every ${intervalMin} minutes`;
 }
 
-export function ReportIntervalSheet({ device, onClose }: DeviceProps & { onClose: () => void }): ReactNode {
+export function ReportIntervalSheet({ device, onClose }: DeviceSummaryProps & { onClose: () => void }): ReactNode {
   const [updateDevice, { isLoading, error }] = useUpdateDeviceMutation();
   const [reportIntervalMin, setReportIntervalMin] = useState(
     REPORT_INTERVALS_MIN.find((intervalMin) => intervalMin === device.reportIntervalMin),

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { ScrollScreen } from '../../design/screen';
 import { StatusLine } from '../../design/status-line';
 import { StaleDataBanner } from '../../errors/stale-data-banner';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useHasPermission } from '../family/use-has-permission';
 import { SettingsSyncBanner } from './settings-sync-banner';
 import { useGetWatchSettingsQuery } from './watch-settings.api';
 
-interface SettingsListLayoutProps extends DeviceProps {
+interface SettingsListLayoutProps extends DeviceSummaryProps {
   header: ReactNode;
   footer?: ReactNode;
   /** An empty screen shows the sync state only while the watch lacks the current version. */

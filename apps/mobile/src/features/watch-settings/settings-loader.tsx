@@ -5,14 +5,14 @@ import { ScrollScreen } from '../../design/screen';
 import { ListSkeleton, SkeletonBlock } from '../../design/skeleton';
 import { radius } from '../../design/tokens';
 import { ErrorState } from '../../errors/error-state';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useGetWatchSettingsQuery } from './watch-settings.api';
 
-export interface SettingsProps extends DeviceProps {
+export interface SettingsProps extends DeviceSummaryProps {
   settings: WatchSettings;
 }
 
-interface SettingsLoaderProps extends DeviceProps {
+interface SettingsLoaderProps extends DeviceSummaryProps {
   /** The title of the loading and error states. */
   title: string;
   children: (settings: WatchSettings) => ReactNode;

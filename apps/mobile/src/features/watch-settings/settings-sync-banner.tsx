@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { Banner } from '../../design/banner';
 import { useShowErrorToast } from '../../errors/use-show-error-toast';
-import type { DeviceProps } from '../devices/device-route';
+import type { DeviceSummaryProps } from '../devices/device-summary';
 import { useHasPermission } from '../family/use-has-permission';
 import { describeSyncState } from './describe-sync-state';
 import { useGetWatchSettingsQuery, useResendSettingsMutation } from './watch-settings.api';
 
 /** Also visible in the `synced` state, so that pressing a switch does not move the controls below the banner. */
-export function SettingsSyncBanner({ device }: DeviceProps): ReactNode {
+export function SettingsSyncBanner({ device }: DeviceSummaryProps): ReactNode {
   const { currentData: settings } = useGetWatchSettingsQuery(device.id);
   const [resendSettings, { isLoading: isResending }] = useResendSettingsMutation();
   const canEdit = useHasPermission('manage_watch_settings');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ThreadScreen } from '../../../features/chat/thread-screen';
-import { DeviceRoute } from '../../../features/devices/device-route';
+import { DeviceSummaryRoute } from '../../../features/devices/device-route';
 
 export default function ThreadRoute(): ReactNode {
-  return <DeviceRoute screen={ThreadScreen} />;
+  return <DeviceSummaryRoute screen={ThreadScreen} />;
 }

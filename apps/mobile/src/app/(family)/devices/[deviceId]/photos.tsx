@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { DeviceRoute } from '../../../../features/devices/device-route';
+import { DeviceSummaryRoute } from '../../../../features/devices/device-route';
 import { PhotosScreen } from '../../../../features/photos/photos-screen';
 
 export default function PhotosRoute(): ReactNode {
-  return <DeviceRoute screen={PhotosScreen} />;
+  return <DeviceSummaryRoute screen={PhotosScreen} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { AlarmEditorScreen } from '../../../../../features/alarms/alarm-editor-screen';
-import { DeviceRoute } from '../../../../../features/devices/device-route';
+import { DeviceSummaryRoute } from '../../../../../features/devices/device-route';
 
 export default function NewAlarmRoute(): ReactNode {
-  return <DeviceRoute screen={AlarmEditorScreen} />;
+  return <DeviceSummaryRoute screen={AlarmEditorScreen} />;
 }

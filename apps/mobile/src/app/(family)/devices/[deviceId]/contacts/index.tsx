@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ContactsScreen } from '../../../../../features/contacts/contacts-screen';
-import { DeviceRoute } from '../../../../../features/devices/device-route';
+import { DeviceSummaryRoute } from '../../../../../features/devices/device-route';
 
 export default function ContactsRoute(): ReactNode {
-  return <DeviceRoute screen={ContactsScreen} />;
+  return <DeviceSummaryRoute screen={ContactsScreen} />;
 }

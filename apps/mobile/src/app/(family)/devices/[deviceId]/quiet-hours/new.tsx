@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { DeviceRoute } from '../../../../../features/devices/device-route';
+import { DeviceSummaryRoute } from '../../../../../features/devices/device-route';
 import { QuietBlockEditorScreen } from '../../../../../features/quiet-hours/quiet-block-editor-screen';
 
 export default function NewQuietBlockRoute(): ReactNode {
-  return <DeviceRoute screen={QuietBlockEditorScreen} />;
+  return <DeviceSummaryRoute screen={QuietBlockEditorScreen} />;
 }

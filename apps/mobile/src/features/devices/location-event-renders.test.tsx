@@ -2,28 +2,31 @@ import type { Device } from '@family-safety/contract/devices';
 import { SECOND_MS } from '@family-safety/contract/time';
 import { screen } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
-import { LargeHeader } from '../src/design/headers';
-import { SettingsScreen } from '../src/features/account/settings-screen';
-import { AlertsScreen } from '../src/features/alerts/alerts-screen';
-import { ChatTabScreen } from '../src/features/chat/chat-tab-screen';
-import { HomeScreen } from '../src/features/home/home-screen';
-import { LocationCard } from '../src/features/home/location-card';
-import { ChildPin } from '../src/features/locations/map-pin';
-import { MapScreen } from '../src/features/locations/map-screen';
-import { MapSheet } from '../src/features/locations/map-sheet';
-import { MapTabHeader } from '../src/features/locations/map-tab-header';
-import { SosBanner } from '../src/features/sos/sos-banner';
-import { SosLayer } from '../src/features/sos/sos-layer';
-import { FamilyLayout } from '../src/navigation/family-layout';
-import { RootLayout } from '../src/navigation/root-layout';
-import { TabsLayout } from '../src/navigation/tabs-layout';
-import { advanceTime } from './advance-time';
-import { buildZoneAlert } from './alert-factory';
-import { buildDevice, buildId, buildInstant, buildLocation } from './factories';
-import { buildMessage } from './message-factory';
-import { renderApp, type RenderAppOptions } from './render-app';
-import { trackOwnRender, trackRenders } from './render-tracker';
-import { LIST_ROUTE, OPENED_SOS } from './sos-scenarios';
+import { advanceTime } from '../../../test/advance-time';
+import { buildZoneAlert } from '../../../test/alert-factory';
+import { placeCall } from '../../../test/call-scenarios';
+import { buildCurrentZone, buildDevice, buildId, buildInstant, buildLocation } from '../../../test/factories';
+import { buildMessage } from '../../../test/message-factory';
+import { renderApp, type RenderAppOptions } from '../../../test/render-app';
+import { trackOwnRender, trackRenders } from '../../../test/render-tracker';
+import { LIST_ROUTE, OPENED_SOS } from '../../../test/sos-scenarios';
+import { LargeHeader } from '../../design/headers';
+import { FamilyLayout } from '../../navigation/family-layout';
+import { RootLayout } from '../../navigation/root-layout';
+import { TabsLayout } from '../../navigation/tabs-layout';
+import { SettingsScreen } from '../account/settings-screen';
+import { AlertsScreen } from '../alerts/alerts-screen';
+import { CallScreen } from '../calls/call-screen';
+import { ChatTabScreen } from '../chat/chat-tab-screen';
+import { ThreadScreen } from '../chat/thread-screen';
+import { HomeScreen } from '../home/home-screen';
+import { LocationCard } from '../home/location-card';
+import { ChildPin } from '../locations/map-pin';
+import { MapScreen } from '../locations/map-screen';
+import { MapSheet } from '../locations/map-sheet';
+import { MapTabHeader } from '../locations/map-tab-header';
+import { SosBanner } from '../sos/sos-banner';
+import { SosLayer } from '../sos/sos-layer';
 
 /** The Map tab selects Mai, the first child. */
 const MAI = buildDevice();
@@ -52,7 +55,14 @@ function buildLocationEvent(device: Device) {
   const lastLocation = buildLocation({ deviceId: device.id, lat: 10.8, recordedAt });
   return {
     type: 'device_updated',
-    device: { ...device, lastLocation, lastSeenAt: recordedAt, batteryPct: 61 },
+    device: {
+      ...device,
+      lastLocation,
+      lastSeenAt: recordedAt,
+      currentZone: buildCurrentZone(),
+      batteryPct: 61,
+      isCharging: true,
+    },
   } as const;
 }
 
@@ -99,18 +109,24 @@ describe('a location event', () => {
     expect(countRenders()).toBe(0);
   });
 
-  test.each([
-    ['card', HomeScreen, LocationCard],
-    ['marker', MapScreen, ChildPin],
-  ])("renders only its own watch's %s", async (_description, tabScreen, component) => {
-    const server = await renderAllTabs([MAI, BAO]);
-    const countMaiRenders = trackRenders(getDeviceElement(tabScreen, component, MAI));
-    const countBaoRenders = trackRenders(getDeviceElement(tabScreen, component, BAO));
+  test("does not render the watch's open thread", async () => {
+    const responses = { 'GET /v1/devices/*/messages': { items: [buildMessage()], nextCursor: null } };
+    const { server } = await renderApp({ url: `/chat/${MAI.id}`, responses });
+    await advanceTime(SECOND_MS);
+    const countRenders = trackRenders(screen.UNSAFE_getByType(ThreadScreen));
 
     await server.emitEvent(buildLocationEvent(MAI));
 
-    expect(countMaiRenders()).toBeGreaterThan(0);
-    expect(countBaoRenders()).toBe(0);
+    expect(countRenders()).toBe(0);
+  });
+
+  test("does not render the watch's call", async () => {
+    const { server } = await placeCall({ responses: { 'GET /v1/devices': { items: [MAI] } } });
+    const countRenders = trackRenders(screen.UNSAFE_getByType(CallScreen));
+
+    await server.emitEvent(buildLocationEvent(MAI));
+
+    expect(countRenders()).toBe(0);
   });
 
   test("does not render the banner of another watch's SOS", async () => {
