@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '@family-safety/contract/time';
+import { eq } from 'drizzle-orm';
 import { describe, expect, onTestFinished } from 'vitest';
 import { advanceUptime } from '../../../test/advance-uptime';
 import { buildPosition, type ZoneRequestBody } from '../../../test/factories';
@@ -11,6 +12,7 @@ import { createLogger } from '../../logger';
 import { createTownIndex } from '../addresses/town-index';
 import { RECONNECT_GRACE_PERIOD_MS } from '../device-status/server-availability';
 import { lockDeviceRow } from '../devices/devices.queries';
+import { safeZones } from '../zones/zones.tables';
 import { checkDeadlines } from './arrivals.service';
 
 const SCHOOL = buildPosition(0);
@@ -33,6 +35,13 @@ function advanceToLocalTime(server: TestServer, timeOfDay: string, dayOffset = 0
 async function createSchool(server: TestServer, family: FamilyWithWatch, input: Partial<ZoneRequestBody> = {}) {
   await advanceToLocalTime(server, '07:44', 1);
   return createZone(family, { arrivalDeadline: '07:45', ...input });
+}
+
+/** Bypasses the limit of zones, so that one watch fills a batch. The copies last until the end of the test. */
+async function copyZone({ database }: TestServer, zoneId: string, copyCount: number) {
+  const [zone] = await database.select().from(safeZones).where(eq(safeZones.id, zoneId));
+  await database.insert(safeZones).values(Array(copyCount).fill({ ...zone, id: undefined, sequence: undefined }));
+  onTestFinished(async () => void (await database.delete(safeZones).where(eq(safeZones.deviceId, zone.deviceId))));
 }
 
 /** Runs the check once, without advancing the clock. */
@@ -81,6 +90,21 @@ describe('at the deadline', () => {
     });
 
     expect([await listAlertTypes(family), await listAlertTypes(otherFamily)]).toEqual([['arrival_missed'], []]);
+  });
+
+  test.for([
+    { result: 'continues after 200 kept deadlines', position: SCHOOL, expectedTypes: ['arrival_missed'] },
+    { result: 'ends after 200 alerts', position: HOME, expectedTypes: [] },
+  ])('a run $result', async ({ position, expectedTypes }, { server, family }) => {
+    const earlierFamily = await createFamilyWithWatch(server);
+    await createSchool(server, family, { arrivalDeadline: '07:46' });
+    const zone = await createZone(earlierFamily, { arrivalDeadline: '07:45' });
+    await earlierFamily.watch.reportLocation(position);
+    await copyZone(server, zone.id, 199);
+
+    await checkDeadlinesAt(server, '07:46');
+
+    expect(await listAlertTypes(family)).toEqual(expectedTypes);
   });
 
   test('a child inside raises no alert', async ({ server, family }) => {
