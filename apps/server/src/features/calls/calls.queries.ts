@@ -1,4 +1,5 @@
-import { and, arrayContains, desc, eq, getTableColumns, inArray, isNull, lte, ne, not, or } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, getTableColumns, inArray, isNull, lte, ne, not, or, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { devices } from '../devices/devices.tables';
@@ -15,8 +16,16 @@ export async function updateCallRow(database: Queryable, callId: string, update:
   return getSingleRow(await database.update(calls).set(update).where(eq(calls.id, callId)).returning());
 }
 
+const getCallQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(calls)
+    .where(eq(calls.id, sql.placeholder('callId')))
+    .prepare('find_call'),
+);
+
 export async function findCall(database: Queryable, callId: string): Promise<CallRow | undefined> {
-  const [call] = await database.select().from(calls).where(eq(calls.id, callId));
+  const [call] = await getCallQuery(database).execute({ callId });
   return call;
 }
 
@@ -37,12 +46,17 @@ export function listNewestCalls(database: Queryable, deviceId: string, maxCount:
     .limit(maxCount);
 }
 
-export function listOpenCallsOfUser(database: Queryable, userId: string): Promise<CallRow[]> {
-  return database
+const getUserCallsQuery = cachePreparedQuery((database) =>
+  database
     .select()
     .from(calls)
-    .where(and(eq(calls.userId, userId), isOpen))
-    .orderBy(calls.deviceId);
+    .where(and(eq(calls.userId, sql.placeholder('userId')), isOpen))
+    .orderBy(calls.deviceId)
+    .prepare('list_open_calls_of_user'),
+);
+
+export function listOpenCallsOfUser(database: Queryable, userId: string): Promise<CallRow[]> {
+  return getUserCallsQuery(database).execute({ userId });
 }
 
 export function listCallsRingingUser(database: Queryable, userId: string): Promise<CallRow[]> {

@@ -1,11 +1,13 @@
 import type { WatchProtocol } from '@family-safety/contract/devices';
-import { and, eq, gt, inArray, lte, ne, or, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, or, sql } from 'drizzle-orm';
+import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import { lockKey, type Queryable, type Transaction } from '../../database/database';
 import { families } from '../family/family.tables';
 import { devices, imeiClaims, type DeviceRow } from './devices.tables';
 import { deriveShortId } from './watch-identity';
 
-const isActive = inArray(devices.bindState, ['pending', 'bound']);
+// With parameters instead of literals, a cached plan could not use the partial indexes.
+const isActive = sql`${devices.bindState} IN ('pending', 'bound')`;
 
 /** Serializes the creation and completion of bind requests for `imei`, and for every IMEI with the same short id. */
 export function lockImei(transaction: Transaction, imei: string): void {
@@ -24,10 +26,25 @@ export async function lockActiveDevice(transaction: Transaction, imei: string): 
   return device;
 }
 
+const getWireIdQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(devices)
+    .where(
+      and(
+        or(
+          eq(devices.imei, sql.placeholder('wireId')),
+          eq(sql`substr(${devices.imei}, 5, 10)`, sql.placeholder('wireId')),
+        ),
+        isActive,
+      ),
+    )
+    .prepare('list_active_devices_by_wire_id'),
+);
+
 /** The pending and bound devices whose IMEI or short id is `wireId`. */
 export function listActiveDevicesByWireId(database: Queryable, wireId: string): Promise<DeviceRow[]> {
-  const hasWireId = or(eq(devices.imei, wireId), eq(sql`substr(${devices.imei}, 5, 10)`, wireId));
-  return database.select().from(devices).where(and(hasWireId, isActive));
+  return getWireIdQuery(database).execute({ wireId });
 }
 
 export async function lockPendingRequest(transaction: Transaction, requestId: string): Promise<DeviceRow | undefined> {
@@ -53,8 +70,16 @@ export async function findOpenBindRequest(
   return row;
 }
 
+const getReplacementsQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(devices)
+    .where(eq(devices.replacesDeviceId, sql.placeholder('deviceId')))
+    .prepare('list_replacement_requests'),
+);
+
 export function listReplacementRequests(database: Queryable, deviceId: string): Promise<DeviceRow[]> {
-  return database.select().from(devices).where(eq(devices.replacesDeviceId, deviceId));
+  return getReplacementsQuery(database).execute({ deviceId });
 }
 
 export function lockOverdueBindRequests(transaction: Transaction, now: Date): Promise<DeviceRow[]> {

@@ -36,13 +36,18 @@ export async function listDeviceIds(database: Queryable): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** Oldest device first. */
-export function listFamilyDeviceRows(database: Queryable, familyId: string): Promise<DeviceRow[]> {
-  return database
+const getFamilyDevicesQuery = cachePreparedQuery((database) =>
+  database
     .select()
     .from(devices)
-    .where(eq(devices.familyId, familyId))
-    .orderBy(devices.createdAt, devices.colorIndex, devices.id);
+    .where(eq(devices.familyId, sql.placeholder('familyId')))
+    .orderBy(devices.createdAt, devices.colorIndex, devices.id)
+    .prepare('list_family_devices'),
+);
+
+/** Oldest device first. */
+export function listFamilyDeviceRows(database: Queryable, familyId: string): Promise<DeviceRow[]> {
+  return getFamilyDevicesQuery(database).execute({ familyId });
 }
 
 export async function updateDeviceRow(

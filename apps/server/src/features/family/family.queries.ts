@@ -53,9 +53,19 @@ export async function lockFamilyRow(transaction: Transaction, familyId: string):
   if (!family) throw new AppError('not_found', `Family not found: familyId=${familyId}`);
 }
 
+const getDeviceLockQuery = cachePreparedQuery((database) =>
+  database
+    .select()
+    .from(devices)
+    .where(eq(devices.familyId, sql.placeholder('familyId')))
+    .orderBy(devices.id)
+    .for('update')
+    .prepare('lock_family_devices'),
+);
+
 /** Locks in `id` order, as the location writers do, to avoid a deadlock with them. */
 export function lockFamilyDevices(transaction: Transaction, familyId: string): Promise<DeviceRow[]> {
-  return transaction.select().from(devices).where(eq(devices.familyId, familyId)).orderBy(devices.id).for('update');
+  return getDeviceLockQuery(transaction).execute({ familyId });
 }
 
 export async function deleteFamilyRow(database: Queryable, familyId: string): Promise<void> {

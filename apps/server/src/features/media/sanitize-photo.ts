@@ -47,5 +47,5 @@ export async function sanitizePhoto({ contentType, bytes }: Upload, maxSidePx: n
       await requirePixelLimit(bytes);
       throwDecodingError(error);
     });
-  return { contentType: 'image/jpeg', bytes: new Uint8Array(data), longerSidePx: Math.max(info.width, info.height) };
+  return { contentType: 'image/jpeg', bytes: data, longerSidePx: Math.max(info.width, info.height) };
 }
