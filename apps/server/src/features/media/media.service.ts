@@ -26,14 +26,19 @@ export interface MediaDependencies {
 
 /**
  * Stores `upload` as a detached file. The row precedes the file, so that no failure leaves an untracked file. It is
- * inserted while a promised `upload` is being encoded, and left to retention if that fails.
+ * inserted while a promised `upload` is being encoded.
  */
 export async function storeMedia(
   { database, fileStorage }: MediaDependencies,
   upload: Upload | Promise<Upload>,
   now: Date,
 ): Promise<NewMediaFile> {
-  const [id, { contentType, bytes }] = await Promise.all([insertEmptyMediaFile(database, now), upload]);
+  const [id, [encoding]] = await Promise.all([insertEmptyMediaFile(database, now), Promise.allSettled([upload])]);
+  if (encoding.status === 'rejected') {
+    await deleteMediaFileRow(database, id);
+    throw encoding.reason;
+  }
+  const { contentType, bytes } = encoding.value;
   await fileStorage.write(id, bytes);
   return { id, contentType, byteCount: bytes.byteLength };
 }

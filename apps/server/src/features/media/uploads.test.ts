@@ -44,6 +44,14 @@ test.for<[string, (family: FamilyWithWatch) => Promise<unknown>]>([
   expect(await listFilesAddedBy(server, () => upload(family))).toEqual([]);
 });
 
+test('an invalid photo leaves no row', async ({ server, family: { admin, devicePath } }) => {
+  const expectedRowCount = await server.database.$count(mediaFiles);
+
+  await admin.request('PUT', `${devicePath}/photo`, new Blob(['text'], { type: 'image/jpeg' }));
+
+  expect(await server.database.$count(mediaFiles)).toBe(expectedRowCount);
+});
+
 test('a repeated upload leaves no second file', async ({ server, family: { admin, devicePath } }) => {
   const path = `${devicePath}/voice-messages/${randomUUID()}`;
   await admin.put(path, voiceClip);
