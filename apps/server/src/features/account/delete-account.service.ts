@@ -1,7 +1,7 @@
 import { findFamilyAccess, lockFamilyAccess } from '../../authorization/authorization.queries';
 import { runTransaction, type Transaction } from '../../database/database';
 import { publishEvents } from '../../realtime/events';
-import { deleteFinishedJobsReferencing, type JobQueue } from '../../scheduler/job-queue';
+import { deleteFinishedJobsReferencing, deleteJobsReferencing, type JobQueue } from '../../scheduler/job-queue';
 import { deleteUserSessions } from '../auth/sessions.queries';
 import { deleteAccountChallenges } from '../auth/sign-in.queries';
 import { applyDeparture, type DepartureDependencies, type DepartureRequest } from '../family/departure.service';
@@ -46,6 +46,7 @@ async function closeAccount(
   );
   await deleteAccountChallenges(transaction, authId);
   if (phone !== null) await deleteAccountChallenges(transaction, phone);
+  deleteJobsReferencing(transaction, userId);
   await markUserDeleted(transaction, userId, now);
 }
 

@@ -1,7 +1,6 @@
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import type { Logger } from '../../logger';
 import { publishFamilyEvent } from '../../realtime/events';
-import { deleteJobsReferencing } from '../../scheduler/job-queue';
 import { deleteUserRow, listDeletedUsers, lockUserRow } from './account.queries';
 import {
   clearUserRewardNotes,
@@ -16,7 +15,6 @@ async function eraseUser(transaction: Transaction, userId: string): Promise<void
   const families = await listFamiliesWithUserContent(transaction, userId);
   await deleteUserMessages(transaction, userId);
   await clearUserRewardNotes(transaction, userId);
-  deleteJobsReferencing(transaction, userId);
   await removeUserReferences(transaction, userId);
   await deleteUserRow(transaction, userId);
   // The apps then replace their stored copies of that content.
