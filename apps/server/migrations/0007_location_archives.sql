@@ -1,4 +1,5 @@
 CREATE INDEX "places_position_index" ON "places" USING gist ("position");--> statement-breakpoint
+CREATE INDEX "media_files_device_id_byte_count_index" ON "media_files" USING btree ("device_id","byte_count");--> statement-breakpoint
 CREATE TABLE "location_archives" (
 	"device_id" uuid NOT NULL,
 	"hour_start" timestamp (3) with time zone NOT NULL,
@@ -19,7 +20,6 @@ DROP INDEX "push_deliveries_next_attempt_at_index";--> statement-breakpoint
 ALTER TABLE "push_deliveries" ADD COLUMN "is_zone_alert" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "push_deliveries" ADD COLUMN "last_attempt_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "location_archives" ADD CONSTRAINT "location_archives_device_id_device_histories_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."device_histories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "media_files_device_id_byte_count_index" ON "media_files" USING btree ("device_id","byte_count");--> statement-breakpoint
 CREATE INDEX "push_deliveries_last_attempt_at_index" ON "push_deliveries" USING btree ("last_attempt_at");--> statement-breakpoint
 CREATE INDEX "push_deliveries_due_index" ON "push_deliveries" USING btree ("is_urgent","is_zone_alert" DESC NULLS FIRST,"next_attempt_at") WHERE next_attempt_at IS NOT NULL;--> statement-breakpoint
 -- A day is read a third faster with lz4 than with the default, pglz. A PostgreSQL built from source may lack it.

@@ -49,10 +49,13 @@ test("the job turns each hour before the newest point's hour into one row", asyn
   await expect.poll(() => countRows(server, family)).toEqual({ archivedHourCount: 2, unarchivedPointCount: 2 });
 });
 
-test('a run ends at shutdown', async ({ server, family }) => {
+test('a run archives no device after the shutdown has begun', async ({ server, family }) => {
   await reportAt(family, ['01:00', '02:00']);
 
-  await archivePoints({ ...server, logger }, AbortSignal.abort());
+  const shutdown = new AbortController();
+  const run = archivePoints({ ...server, logger }, shutdown.signal);
+  shutdown.abort();
+  await run;
 
   expect(await countRows(server, family)).toMatchObject({ archivedHourCount: 0 });
 });
@@ -60,7 +63,7 @@ test('a run ends at shutdown', async ({ server, family }) => {
 test("one device's failure does not end a run", async ({ server, family }) => {
   const families = [family, await createFamilyWithWatch(server)];
   const [firstFamily, secondFamily] = families.sort((first, second) => (first.deviceId < second.deviceId ? -1 : 1));
-  for (const each of families) await reportAt(each, ['01:00', '02:00']);
+  for (const testFamily of families) await reportAt(testFamily, ['01:00', '02:00']);
   await server.database.execute(`ALTER TABLE location_archives ADD CHECK (device_id <> '${firstFamily.deviceId}')`);
 
   await archivePoints({ ...server, logger }, new AbortController().signal);
@@ -117,6 +120,22 @@ test("archiving does not change a dense hour's samples", async ({ server, family
 
   const samples = await listSampledPoints(server.database, family.deviceId, getDayRange('2027-01-11', 'UTC'));
   expect(samples.map(({ accuracyM }) => accuracyM)).toEqual([20, 5, 20]);
+});
+
+test.for([
+  [119, false],
+  [120, true],
+] as const)('with %i points, an hour has stored samples: %s', async ([pointCount, hasSamples], { server, family }) => {
+  await insertDenseHour(server, family.deviceId, '2027-01-11T01:00:00Z', pointCount);
+  await reportAt(family, ['02:00']);
+
+  await archiveDevicePoints(server.database, family.deviceId);
+
+  const [row] = await server.database
+    .select()
+    .from(locationArchives)
+    .where(eq(locationArchives.deviceId, family.deviceId));
+  expect(row.samplesJson !== null).toBe(hasSamples);
 });
 
 test('a page ends after 8 archived hours, and skips no later point', async ({ server, family }) => {

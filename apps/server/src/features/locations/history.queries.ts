@@ -25,7 +25,7 @@ const IS_IN_RANGE = 'recorded_at >= range_start AND recorded_at < range_end';
  * The first `limit` points of the range in `direction`. A resent point can be in both tables, and the archived one
  * counts. PostgreSQL unnests every archived hour of the range, whatever the `limit`.
  */
-function buildPointsSql(direction: 'ASC' | 'DESC', limit: number): string {
+function buildPointsSql(direction: 'ASC' | 'DESC', limit: number | 'ALL'): string {
   return `
     SELECT DISTINCT ON (recorded_at) * FROM (
       SELECT ${mapPointColumns('unnest')}, true AS is_archived FROM location_archives
@@ -93,17 +93,22 @@ export async function findPointUntil(
   return rows.flatMap(({ tuples }) => buildPoints(deviceId, tuples))[0];
 }
 
-const AGGREGATES_BY_COLUMN = { points_json: POINTS_JSON_AGGREGATE, samples_json: SAMPLES_JSON_AGGREGATE };
+const COMPUTATIONS_BY_COLUMN = {
+  points_json: `SELECT ${POINTS_JSON_AGGREGATE} FROM (${buildPointsSql('ASC', MAX_POINTS_PER_HOUR)}) AS points`,
+  samples_json: `
+    SELECT ${SAMPLES_JSON_AGGREGATE}
+    FROM (SELECT *, ${IS_SAMPLE_COLUMN} FROM (${buildPointsSql('ASC', 'ALL')}) AS points) AS flagged_points`,
+};
 
 /**
  * Returns `column` for each of `hours` that has points, oldest first. Where the archive has no value for exactly those
- * points, PostgreSQL computes it from the first `MAX_POINTS_PER_HOUR`, so that a long day does not block the event loop.
+ * points, PostgreSQL computes it, so that a long day does not block the event loop.
  */
 async function listHourAggregates<Value>(
   database: Queryable,
   deviceId: string,
   hours: TimeRange[],
-  column: keyof typeof AGGREGATES_BY_COLUMN,
+  column: keyof typeof COMPUTATIONS_BY_COLUMN,
 ): Promise<Value[]> {
   const { rows } = await database.$client.query<{ value: Value | null }>({
     name: `list_hour_${column}`,
@@ -112,15 +117,13 @@ async function listHourAggregates<Value>(
         SELECT ${column} FROM location_archives
         WHERE device_id = $1 AND hour_start = range_start AND range_end = range_start + interval '1 hour'
           AND NOT EXISTS (SELECT FROM location_points WHERE device_id = $1 AND ${IS_IN_RANGE})
-      ), (
-        SELECT ${AGGREGATES_BY_COLUMN[column]}
-        FROM (SELECT *, ${IS_SAMPLE_COLUMN} FROM (${buildPointsSql('ASC', MAX_POINTS_PER_HOUR)}) AS points) AS points
-      )) AS value
+      ), (${COMPUTATIONS_BY_COLUMN[column]})) AS value
       FROM unnest($2::timestamptz[], $3::timestamptz[]) WITH ORDINALITY AS hours(range_start, range_end, hour_number)
       ORDER BY hour_number`,
     values: [deviceId, hours.map(({ start }) => start), hours.map(({ end }) => end)],
   });
-  // pg's result stays reachable until a major garbage collection, which megabytes in `rows` would cause every 10 calls.
+  // `splice` empties `rows`, which a closure of pg keeps reachable until the next major garbage collection. A long day
+  // would otherwise move megabytes to the old generation, and cause such a collection at every tenth request.
   return rows
     .splice(0)
     .map(({ value }) => value)
@@ -137,9 +140,10 @@ export async function listSampledPoints(
   return buildPoints(deviceId, tupleLists.flat());
 }
 
-/** A chunk is the `POINTS_JSON_AGGREGATE` of one hour. Each half has a connection, because one uses only one core. */
+/** A chunk is the `POINTS_JSON_AGGREGATE` of one hour. */
 export async function listPointJsonChunks(database: Queryable, deviceId: string, range: TimeRange): Promise<string[]> {
   const hours = splitIntoHours(range);
+  // Two connections share the hours, because a PostgreSQL backend uses only one core.
   const middleIndex = Math.ceil(hours.length / 2);
   const halves = [hours.slice(0, middleIndex), hours.slice(middleIndex)];
   const chunkLists = await Promise.all(

@@ -104,6 +104,15 @@ test('sampling keeps the most accurate point of each 20 seconds', async ({ serve
   expect(points.map((point) => point.accuracyM)).toEqual([10, 30]);
 });
 
+test('sampling continues beyond 3,600 points of an hour', async ({ server, family }) => {
+  await insertDenseHour(server, family.deviceId, '2027-01-11T01:00:00Z', MAX_POINTS_PER_HOUR);
+  await family.watch.reportLocation({ t: '2027-01-11T01:59:00Z' });
+
+  const points = await listSampledPoints(server.database, family.deviceId, getDayRange('2027-01-11', 'UTC'));
+
+  expect(points.at(-1)?.recordedAt).toEqual(new Date('2027-01-11T01:59:00Z'));
+});
+
 test("the oldest day's history starts at the retention cutoff", () => {
   const { start } = getHistoryRange('2026-12-13', 'UTC', new Date('2027-01-12T10:00:00Z'));
 
