@@ -20,7 +20,7 @@ import { serializeLocationPoint } from './serialize-location-point';
 
 const logger = createLogger('silent');
 
-async function reportAt({ watch }: FamilyWithWatch, times: string[]) {
+async function reportLocations({ watch }: FamilyWithWatch, times: string[]) {
   for (const time of times) await watch.reportLocation({ t: `2027-01-11T${time}:00Z` });
 }
 
@@ -42,7 +42,7 @@ test('archiving is scheduled every hour', async ({ server }) => {
 });
 
 test("the job turns each hour before the newest point's hour into one row", async ({ server, family }) => {
-  await reportAt(family, ['01:00', '01:59', '02:30', '03:00', '03:01']);
+  await reportLocations(family, ['01:00', '01:59', '02:30', '03:00', '03:01']);
 
   await runTransaction(server.database, (transaction) => server.jobs.enqueue(transaction, ARCHIVE_JOB, [{}]));
 
@@ -50,7 +50,7 @@ test("the job turns each hour before the newest point's hour into one row", asyn
 });
 
 test('a run archives no device after the shutdown has begun', async ({ server, family }) => {
-  await reportAt(family, ['01:00', '02:00']);
+  await reportLocations(family, ['01:00', '02:00']);
 
   const shutdown = new AbortController();
   const run = archivePoints({ ...server, logger }, shutdown.signal);
@@ -63,7 +63,7 @@ test('a run archives no device after the shutdown has begun', async ({ server, f
 test("one device's failure does not end a run", async ({ server, family }) => {
   const families = [family, await createFamilyWithWatch(server)];
   const [firstFamily, secondFamily] = families.sort((first, second) => (first.deviceId < second.deviceId ? -1 : 1));
-  for (const testFamily of families) await reportAt(testFamily, ['01:00', '02:00']);
+  for (const testFamily of families) await reportLocations(testFamily, ['01:00', '02:00']);
   await server.database.execute(`ALTER TABLE location_archives ADD CHECK (device_id <> '${firstFamily.deviceId}')`);
 
   await archivePoints({ ...server, logger }, new AbortController().signal);
@@ -72,7 +72,7 @@ test("one device's failure does not end a run", async ({ server, family }) => {
 });
 
 test('an old newest point remains the live location', async ({ server, family }) => {
-  await reportAt(family, ['01:00', '02:00']);
+  await reportLocations(family, ['01:00', '02:00']);
 
   await archiveDevicePoints(server.database, family.deviceId);
 
@@ -80,7 +80,7 @@ test('an old newest point remains the live location', async ({ server, family })
 });
 
 test.for(['locations', 'timeline'])("archiving does not change a day's %s", async (resource, { server, family }) => {
-  await reportAt(family, ['01:50', '01:55', '02:00', '02:05', '03:00']);
+  await reportLocations(family, ['01:50', '01:55', '02:00', '02:05', '03:00']);
   const listPath = `${family.devicePath}/${resource}?date=2027-01-11`;
   const expectedItems = await family.admin.list(listPath);
 
@@ -91,7 +91,7 @@ test.for(['locations', 'timeline'])("archiving does not change a day's %s", asyn
 });
 
 test('concurrent runs archive each point once', async ({ server, family }) => {
-  await reportAt(family, ['01:00', '02:00', '03:00']);
+  await reportLocations(family, ['01:00', '02:00', '03:00']);
   const lock = await holdLock(server, 'SELECT FROM location_points WHERE device_id = $1 FOR UPDATE', [family.deviceId]);
   const runs = [1, 2].map(() => archiveDevicePoints(server.database, family.deviceId));
   await expect.poll(() => listBlockedStatements(server)).toHaveLength(2);
@@ -104,7 +104,7 @@ test('concurrent runs archive each point once', async ({ server, family }) => {
 
 test('an hour with more than 3,600 points is not archived', async ({ server, family }) => {
   await insertDenseHour(server, family.deviceId, '2027-01-11T01:00:00Z', MAX_POINTS_PER_HOUR + 1);
-  await reportAt(family, ['02:00']);
+  await reportLocations(family, ['02:00']);
 
   await archiveDevicePoints(server.database, family.deviceId);
 
@@ -114,7 +114,7 @@ test('an hour with more than 3,600 points is not archived', async ({ server, fam
 test("archiving does not change a dense hour's samples", async ({ server, family }) => {
   await insertDenseHour(server, family.deviceId, '2027-01-11T01:00:00Z', 3 * MIN_POINTS_FOR_STORED_SAMPLES);
   await family.watch.reportLocation({ t: '2027-01-11T01:00:39Z', acc: 5 });
-  await reportAt(family, ['02:00']);
+  await reportLocations(family, ['02:00']);
 
   await archiveDevicePoints(server.database, family.deviceId);
 
@@ -127,7 +127,7 @@ test.for([
   [120, true],
 ] as const)('with %i points, an hour has stored samples: %s', async ([pointCount, hasSamples], { server, family }) => {
   await insertDenseHour(server, family.deviceId, '2027-01-11T01:00:00Z', pointCount);
-  await reportAt(family, ['02:00']);
+  await reportLocations(family, ['02:00']);
 
   await archiveDevicePoints(server.database, family.deviceId);
 
@@ -139,7 +139,7 @@ test.for([
 });
 
 test('a page ends after 8 archived hours, and skips no later point', async ({ server, family }) => {
-  await reportAt(
+  await reportLocations(
     family,
     Array.from({ length: 10 }, (_, hour) => `0${hour}:00`),
   );
@@ -151,7 +151,7 @@ test('a page ends after 8 archived hours, and skips no later point', async ({ se
 });
 
 test('an archived hour without pointsJson is still listed', async ({ server, family }) => {
-  await reportAt(family, ['01:00', '02:00']);
+  await reportLocations(family, ['01:00', '02:00']);
   await archiveDevicePoints(server.database, family.deviceId);
 
   await server.database.update(locationArchives).set({ pointsJson: null });
