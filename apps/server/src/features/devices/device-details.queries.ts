@@ -1,4 +1,4 @@
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableName, not, sql, type SQL } from 'drizzle-orm';
 import { cachePreparedQuery } from '../../database/cache-prepared-query';
 import type { Queryable } from '../../database/database';
 import { locationPoints, type LocationPointRow } from '../locations/locations.tables';
@@ -8,8 +8,9 @@ import { devices, type DeviceRow } from './devices.tables';
 /** The rows from which the `Device` resource is built. */
 export interface DeviceDetails {
   device: DeviceRow;
+  /** The newest point, from a location report or an SOS. */
   lastPoint: LocationPointRow | null;
-  /** The smallest zone that the child is known to be in. */
+  /** The smallest zone that the child is known to be in. Null while `lastPoint` is from an SOS, which changes no zone. */
   currentZone: SafeZoneRow | null;
 }
 
@@ -18,6 +19,20 @@ interface DetailsQuery {
 }
 
 function prepareDetailsQuery(database: Queryable, statementName: string, condition: SQL): DetailsQuery {
+  // The subquery has its table's name, so the outer query's `locationPoints` columns refer to it.
+  const newestPoint = database
+    .select()
+    .from(locationPoints)
+    .where(eq(locationPoints.deviceId, devices.id))
+    // `limit(1)` would be a parameter, whose cost estimate makes PostgreSQL plan every execution again.
+    .orderBy(sql`${locationPoints.recordedAt} DESC LIMIT 1`)
+    .as(getTableName(locationPoints));
+  const isCurrentZone = and(
+    eq(safeZones.deviceId, devices.id),
+    eq(safeZones.lastInside, true),
+    not(safeZones.isUncertain),
+    eq(locationPoints.recordedAt, devices.lastRecordedAt),
+  );
   return database
     .selectDistinctOn([devices.createdAt, devices.colorIndex, devices.id], {
       device: devices,
@@ -25,14 +40,8 @@ function prepareDetailsQuery(database: Queryable, statementName: string, conditi
       currentZone: safeZones,
     })
     .from(devices)
-    .leftJoin(
-      locationPoints,
-      and(eq(locationPoints.deviceId, devices.id), eq(locationPoints.recordedAt, devices.lastRecordedAt)),
-    )
-    .leftJoin(
-      safeZones,
-      and(eq(safeZones.deviceId, devices.id), eq(safeZones.lastInside, true), not(safeZones.isUncertain)),
-    )
+    .leftJoinLateral(newestPoint, sql`true`)
+    .leftJoin(safeZones, isCurrentZone)
     .where(condition)
     .orderBy(devices.createdAt, devices.colorIndex, devices.id, safeZones.radiusM, safeZones.sequence)
     .prepare(statementName);

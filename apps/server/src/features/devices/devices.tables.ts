@@ -84,7 +84,7 @@ export const devices = pgTable(
     wornRecordedAt: timestamptz(),
     isBatteryLow: boolean().notNull().default(false),
 
-    /** The `recordedAt` of the newest location point. */
+    /** The `recordedAt` of the newest location report. The point of an SOS can be newer. */
     lastRecordedAt: timestamptz(),
     /** Incremented at every change to the device's zones, including their state. It validates the zone cache. */
     zoneVersion: integer().notNull().default(0),

@@ -14,7 +14,7 @@ export const MIN_POINTS_FOR_STORED_SAMPLES = 120;
 const HOUR_START_SQL = "date_bin('1 hour', recorded_at, 'epoch')";
 
 /**
- * Moves the hours before that of the device's newest point to `location_archives`. They are complete, because a watch
+ * Moves the hours before that of the device's newest report to `location_archives`. They are complete, because a watch
  * uploads its oldest points first. An hour with more than `MAX_POINTS_PER_HOUR` stays, which bounds the size of a row.
  */
 export async function archiveDevicePoints(database: Database, deviceId: string): Promise<void> {

@@ -2,17 +2,17 @@ import type { UplinkOfType } from '@family-safety/contract/watch-protocol';
 import pLimit from 'p-limit';
 import { openDatabase, runTransaction } from '../../database/database';
 import type { ServerContext } from '../../server-context';
-import { queueCommand } from '../commands/command-lifecycle.service';
 import type { BoundWatch } from '../devices/watch-identity';
 import { parseSosPress } from './parse-sos-press';
+import { followUpNewPress, followUpResentPress } from './sos-follow-up.service';
 import { storePress } from './sos-press.service';
 
 const SOS_CONNECTION_COUNT = 6;
 
-/** A location request has more round trips than its SOS, so without a limit they would occupy most connections. */
-const MAX_CONCURRENT_LOCATION_REQUESTS = 2;
+/** A follow-up has more round trips than its SOS, so without a limit they would occupy most connections. */
+const MAX_CONCURRENT_FOLLOW_UPS = 2;
 
-type SosReceiverDependencies = Pick<ServerContext, 'config' | 'jobs' | 'uplinks' | 'logger'>;
+type SosReceiverDependencies = Pick<ServerContext, 'config' | 'jobs' | 'logger'>;
 
 export interface SosReceiver {
   /** Resolves when the SOS has been committed. */
@@ -21,23 +21,12 @@ export interface SosReceiver {
 }
 
 /** Stores SOS uplinks through a connection pool of its own, so that they wait for no other work. */
-export async function startSosReceiver({
-  config,
-  jobs,
-  uplinks,
-  logger,
-}: SosReceiverDependencies): Promise<SosReceiver> {
+export async function startSosReceiver({ config, jobs, logger }: SosReceiverDependencies): Promise<SosReceiver> {
   const database = openDatabase(config.DATABASE_URL, SOS_CONNECTION_COUNT, logger, SOS_CONNECTION_COUNT);
   // Opens every connection now, so that no SOS waits for a handshake.
   await Promise.all(Array.from({ length: SOS_CONNECTION_COUNT }, () => database.$client.query('SELECT 1')));
   const lastResultsByDeviceId = new Map<string, Promise<void>>();
-  const limitLocationRequest = pLimit(MAX_CONCURRENT_LOCATION_REQUESTS);
-
-  async function requestLocation({ deviceId, familyId, imei }: BoundWatch, now: Date): Promise<void> {
-    await runTransaction(database, (transaction) =>
-      queueCommand(transaction, { id: deviceId, familyId, imei }, { type: 'locate', requestedBy: null, now }),
-    );
-  }
+  const limitFollowUp = pLimit(MAX_CONCURRENT_FOLLOW_UPS);
 
   function logFollowUpError(error: unknown): void {
     logger.error({ err: error }, 'Location update after an SOS failed');
@@ -46,14 +35,10 @@ export async function startSosReceiver({
   async function handleUplink(watch: BoundWatch, uplink: UplinkOfType<'sos'>, now: Date): Promise<void> {
     const press = { ...parseSosPress(uplink, now), watch, receivedAt: now };
     const isNewPress = await runTransaction(database, (transaction) => storePress(transaction, jobs, press));
-    if (!isNewPress) return;
-
-    if (press.position) {
-      // Not awaited: the location queue can be seconds behind, and the alert already holds the position.
-      const report = { type: 'location', ...press.position, isAccuracyAssumed: press.isAccuracyAssumed } as const;
-      uplinks.getRoute('location').handleUplink(watch, report, now).catch(logFollowUpError);
-    }
-    await limitLocationRequest(requestLocation, watch, now).catch(logFollowUpError);
+    const followUpPress = isNewPress ? followUpNewPress : followUpResentPress;
+    await limitFollowUp(() =>
+      runTransaction(database, (transaction) => followUpPress(transaction, watch, uplink, now)),
+    ).catch(logFollowUpError);
   }
 
   return {

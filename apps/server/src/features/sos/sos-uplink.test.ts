@@ -10,6 +10,7 @@ import type { TestServer } from '../../../test/test-server';
 import { TestWatch } from '../../../test/test-watch';
 import { runTransaction } from '../../database/database';
 import { lockDeviceRow } from '../devices/devices.queries';
+import { deleteDevicePoints } from '../locations/locations.queries';
 
 const POSITION = { lat: 10.78, lng: 106.71 };
 
@@ -129,12 +130,11 @@ test('an older press that arrives late keeps the newer time and position', async
   expect(alert.payload).toMatchObject({ pressCount: 2, pressedAt, location });
 });
 
-test('a press without a position keeps a position that is still in the location queue', async ({ server, family }) => {
-  const alert = await runTransaction(server.database, async (transaction) => {
-    await lockDeviceRow(transaction, family.deviceId);
-    await pressSos(family, POSITION);
-    return pressSos(family);
-  });
+test('a press without a position keeps a position that the history lacks', async ({ server, family }) => {
+  await pressSos(family, POSITION);
+  await deleteDevicePoints(server.database, family.deviceId);
+
+  const alert = await pressSos(family);
 
   expect(alert.payload.location).toMatchObject(POSITION);
 });

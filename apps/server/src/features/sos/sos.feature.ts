@@ -8,7 +8,7 @@ import { registerSosRoutes } from './sos.routes';
 
 export async function registerSos(context: ServerContext): Promise<void> {
   const { config, httpServer, database, jobs, mailer, uplinks, scheduler, retention, logger } = context;
-  const receiver = await startSosReceiver({ config, jobs, uplinks, logger });
+  const receiver = await startSosReceiver({ config, jobs, logger });
   context.addShutdownStep(receiver.stop);
 
   registerSosRoutes(httpServer, database, jobs);

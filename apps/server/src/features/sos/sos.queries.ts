@@ -59,6 +59,23 @@ export async function insertPress(
   return rows[0];
 }
 
+/** When `insertPress` stored the uplink. The lock keeps the device from being deleted until `transaction` ends. */
+export async function findUplinkReceiptTime(
+  transaction: Transaction,
+  deviceId: string,
+  uplinkId: string,
+): Promise<Date | undefined> {
+  const [uplink] = await transaction
+    .select({ receivedAt: sosUplinks.receivedAt })
+    .from(sosUplinks)
+    .innerJoin(devices, eq(devices.id, sosUplinks.deviceId))
+    .where(
+      and(eq(devices.id, deviceId), eq(sosUplinks.uplinkId, sql`concat(${devices.secretHash}, ${uplinkId}::text)`)),
+    )
+    .for('key share', { of: devices });
+  return uplink?.receivedAt;
+}
+
 export async function deleteSosUplinksBefore(database: Queryable, cutoff: Date): Promise<void> {
   await database.delete(sosUplinks).where(lt(sosUplinks.receivedAt, cutoff));
 }

@@ -16,7 +16,7 @@ import { calculateNextDeadline, hasScheduleChanged } from '../arrivals/arrival-s
 import { publishDeviceChanges } from '../devices/device-events';
 import { lockDeviceRow } from '../devices/devices.queries';
 import type { DeviceRow } from '../devices/devices.tables';
-import { findNewestPoint } from '../locations/locations.queries';
+import { findPointUntil } from '../locations/history.queries';
 import { invalidateZones } from './invalidate-zones';
 import { calculateZoneState, UNKNOWN_ZONE_STATE, type ZoneState } from './zone-rule';
 import {
@@ -63,7 +63,8 @@ async function initializeZoneState(
   zone: ZoneInput,
   now: Date,
 ): Promise<ZoneState> {
-  const point = await findNewestPoint(transaction, device.id);
+  // The newest point can be that of an SOS, which older reports may still follow.
+  const point = device.lastRecordedAt && (await findPointUntil(transaction, device.id, device.lastRecordedAt));
   if (!point || !isLocationCurrent(point.recordedAt, device.reportIntervalMin, now)) return UNKNOWN_ZONE_STATE;
   return calculateZoneState({ ...zone, ...UNKNOWN_ZONE_STATE }, point);
 }

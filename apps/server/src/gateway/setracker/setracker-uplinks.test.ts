@@ -61,6 +61,12 @@ describe('alarms', () => {
     expect(await admin.list('/v1/alerts')).toMatchObject([{ type: 'sos', payload: { location: TOWN_CENTER } }]);
   });
 
+  test("an SOS's position is the last location before the reply", async ({ family: { admin, watch, devicePath } }) => {
+    await watch.pressSos();
+
+    expect(await admin.get(devicePath)).toMatchObject({ lastLocation: TOWN_CENTER });
+  });
+
   test('an SOS without a GPS fix alerts without a position', async ({ family: { admin, watch } }) => {
     await watch.pressSos({ hasFix: false });
 
