@@ -49,6 +49,8 @@ function buildAlertPush(childAlert: ChildAlert): AddressedPush {
   const detail = formatAlertDetail(serializedAlert);
   return {
     familyId: alert.familyId,
+    // These pushes share no tag with those that `enqueuePushes` numbers.
+    sequence: alert.sequence,
     content: {
       kind: getPushKind(alert),
       title: formatAlertTitle(serializedAlert, childName),

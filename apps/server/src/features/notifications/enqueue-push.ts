@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import type { Transaction } from '../../database/database';
 import type { JobQueue, JobType } from '../../scheduler/job-queue';
 import type { AlertFields } from '../alerts/alerts.tables';
+import { generatePushSequences } from './push-deliveries.queries';
 import { isUrgentPush } from './push-policy';
 
 const FamilyPushSchema = v.object({
@@ -14,6 +15,8 @@ const FamilyPushSchema = v.object({
   title: v.string(),
   body: v.string(),
   data: PushDataSchema,
+  /** Set by `enqueuePushes`. The jobs of earlier versions have none. */
+  sequence: v.optional(v.number()),
 });
 export type FamilyPush = v.InferOutput<typeof FamilyPushSchema>;
 
@@ -28,10 +31,15 @@ export const ALERT_PUSH_JOB: JobType<{ alertIds: string[] }> = {
   dataSchema: v.object({ alertIds: v.array(IdSchema) }),
 };
 
-/** Sends `pushes` after `transaction` commits. Recipients, tokens and settings are read at the time of sending. */
+/**
+ * Sends `pushes` after `transaction` commits. Recipients, tokens and settings are read at the time of sending.
+ * `transaction` has to hold the lock that orders the changes of their watch or SOS, so that their sequences have that order.
+ */
 export async function enqueuePushes(transaction: Transaction, jobs: JobQueue, pushes: FamilyPush[]): Promise<void> {
-  const urgentPushes = pushes.filter(({ data }) => isUrgentPush(data.type));
-  const otherPushes = pushes.filter(({ data }) => !isUrgentPush(data.type));
+  const sequences = await generatePushSequences(transaction, pushes.length);
+  const numberedPushes = pushes.map((push, index) => ({ ...push, sequence: sequences[index] }));
+  const urgentPushes = numberedPushes.filter(({ data }) => isUrgentPush(data.type));
+  const otherPushes = numberedPushes.filter(({ data }) => !isUrgentPush(data.type));
   await jobs.enqueue(transaction, URGENT_PUSH_JOB, urgentPushes);
   await jobs.enqueue(transaction, PUSH_JOB, otherPushes);
 }

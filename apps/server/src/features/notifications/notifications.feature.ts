@@ -10,8 +10,8 @@ import { deleteOldDeliveries, processDueReceipts } from './push-results.service'
 
 const MAX_JOBS_PER_BATCH = 10;
 
-function addressFamilyPush({ familyId, exceptUserId, title, body, data }: FamilyPush): AddressedPush {
-  return { familyId, exceptUserId, content: { kind: data.type, title, body, data } };
+function addressFamilyPush({ familyId, exceptUserId, title, body, data, sequence }: FamilyPush): AddressedPush {
+  return { familyId, exceptUserId, sequence, content: { kind: data.type, title, body, data } };
 }
 
 export async function registerNotifications(context: ServerContext): Promise<void> {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, jsonb, pgSequence, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { timestamptz } from '../../database/columns';
 import { users } from '../account/account.tables';
 import { sessions } from '../auth/auth.tables';
@@ -30,6 +30,9 @@ export const notificationSettings = pgTable('notification_settings', {
   calls: boolean().notNull(),
 });
 
+/** Numbers the pushes in the transactions that cause them, because their jobs can run in any order. */
+export const pushSequence = pgSequence('push_sequence');
+
 /** One push to one session, from its creation until its receipt. */
 export const pushDeliveries = pgTable(
   'push_deliveries',
@@ -44,6 +47,10 @@ export const pushDeliveries = pgTable(
     deviceId: uuid().references(() => devices.id, { onDelete: 'cascade' }),
     content: jsonb().$type<PushContent>().notNull(),
     tag: text(),
+    /** Among a session's deliveries with the same `tag`, the greater one belongs to the newer push. */
+    sequence: bigint({ mode: 'number' })
+      .notNull()
+      .default(sql`nextval('push_sequence')`),
     isUrgent: boolean().notNull(),
     /** Among the routine deliveries, these are sent first. */
     isZoneAlert: boolean().notNull().default(false),

@@ -19,11 +19,12 @@ test.beforeEach(async ({ server }) => {
   await server.database.delete(pushDeliveries);
 });
 
-/** The deliveries are sent when the clock next advances. */
+/** The deliveries are sent when the clock next advances. They have the same sequence, so none replaces another. */
 async function createChatDeliveries(server: TestServer, { admin, deviceId }: FamilyWithWatch, pushCount: number) {
   const { id: familyId } = await admin.get<Family>('/v1/family');
   const push: AddressedPush = {
     familyId,
+    sequence: 1,
     content: { kind: 'chat', title: 'Title', body: 'Body', data: { type: 'chat', deviceId } },
   };
   await createDeliveries(server.database, Array(pushCount).fill(push), server.clock.now());

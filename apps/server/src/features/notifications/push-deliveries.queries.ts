@@ -1,4 +1,5 @@
-import { and, desc, eq, gt, inArray, lte, notInArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, exists, gt, inArray, lte, notInArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable, Transaction } from '../../database/database';
 import { pushDeliveries, pushTickets, type PushDeliveryRow, type PushTicketRow } from './notifications.tables';
 
@@ -6,14 +7,24 @@ const MAX_TICKETS_PER_CLAIM = 300;
 
 export type NewPushDelivery = Omit<typeof pushDeliveries.$inferInsert, 'id' | 'attemptCount' | 'lastAttemptAt'>;
 
+/** Returns `count` new values of `pushSequence`, in ascending order. */
+export async function generatePushSequences(transaction: Transaction, count: number): Promise<number[]> {
+  const { rows } = await transaction.execute<{ sequence: string }>(
+    sql`SELECT nextval('push_sequence') AS sequence FROM generate_series(1, ${count})`,
+  );
+  return rows.map(({ sequence }) => Number(sequence));
+}
+
 /** Drizzle's `insert` blocks the event loop for thousands of rows, and can exceed PostgreSQL's 65,535 parameters. */
 export async function insertDeliveries(database: Queryable, deliveries: NewPushDelivery[]): Promise<void> {
   await database.execute(sql`
     INSERT INTO push_deliveries (session_id, family_id, device_id, content, tag, is_urgent, is_zone_alert, expires_at,
-                                 next_attempt_at)
-    SELECT * FROM json_to_recordset(${JSON.stringify(deliveries)})
+                                 next_attempt_at, sequence)
+    SELECT "sessionId", "familyId", "deviceId", content, tag, "isUrgent", "isZoneAlert", "expiresAt", "nextAttemptAt",
+           coalesce(sequence, nextval('push_sequence'))
+    FROM json_to_recordset(${JSON.stringify(deliveries)})
       AS delivery("sessionId" uuid, "familyId" uuid, "deviceId" uuid, content jsonb, tag text, "isUrgent" boolean,
-                  "isZoneAlert" boolean, "expiresAt" timestamptz, "nextAttemptAt" timestamptz)`);
+                  "isZoneAlert" boolean, "expiresAt" timestamptz, "nextAttemptAt" timestamptz, sequence bigint)`);
 }
 
 /** Runs `subquery` once. With `IN`, the planner may run it for each row, and it then locks more rows than its limit. */
@@ -30,14 +41,36 @@ function lockInIdOrder(database: Queryable, condition: SQL | undefined): SQL {
   );
 }
 
-/** Ends the retries of the deliveries with one of `tags`. Every delivery still gets its first attempt. */
-export async function expireDeliveriesByTag(database: Queryable, tags: string[], now: Date): Promise<void> {
+/**
+ * Among the deliveries with the tags of `claimedDeliveries`, expires each for whose session a newer push with its tag has
+ * been attempted. A newer push that still waits replaces none, so that a stream of pushes cannot postpone all of them.
+ * The returned ids include every replaced one of `claimedDeliveries`, even if another claim has expired it first.
+ */
+export async function expireReplacedDeliveries(
+  database: Queryable,
+  claimedDeliveries: PushDeliveryRow[],
+  now: Date,
+): Promise<Set<string>> {
+  const claimedIds = claimedDeliveries.map(({ id }) => id);
+  const tags = claimedDeliveries.flatMap(({ tag }) => tag ?? []);
+  const newer = alias(pushDeliveries, 'newer');
+  const isNewerAttempt = and(
+    eq(newer.tag, pushDeliveries.tag),
+    eq(newer.sessionId, pushDeliveries.sessionId),
+    gt(newer.sequence, pushDeliveries.sequence),
+    gt(newer.attemptCount, 0),
+  );
   const isReplaced = and(
     inArray(pushDeliveries.tag, tags),
-    gt(pushDeliveries.attemptCount, 0),
-    gt(pushDeliveries.expiresAt, now),
+    or(gt(pushDeliveries.expiresAt, now), inArray(pushDeliveries.id, claimedIds)),
+    exists(database.select({ id: newer.id }).from(newer).where(isNewerAttempt)),
   );
-  await database.update(pushDeliveries).set({ expiresAt: now }).where(lockInIdOrder(database, isReplaced));
+  const expiredRows = await database
+    .update(pushDeliveries)
+    .set({ expiresAt: now })
+    .where(lockInIdOrder(database, isReplaced))
+    .returning({ id: pushDeliveries.id });
+  return new Set(expiredRows.map(({ id }) => id));
 }
 
 export async function countDeliveriesAttemptedAfter(database: Queryable, cutoff: Date): Promise<number> {

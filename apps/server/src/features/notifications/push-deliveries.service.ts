@@ -9,7 +9,7 @@ import {
   claimDueDeliveries,
   countDeliveriesAttemptedAfter,
   deleteDeliveries,
-  expireDeliveriesByTag,
+  expireReplacedDeliveries,
   insertDeliveries,
   type DeliveryLease,
   type NewPushDelivery,
@@ -39,6 +39,8 @@ export interface AddressedPush {
   familyId: string;
   exceptUserId?: string;
   content: PushContent;
+  /** Orders the pushes with the same tag. A push without one is numbered when its deliveries are created. */
+  sequence?: number;
 }
 
 export interface PushAttempt {
@@ -71,17 +73,13 @@ export async function createDeliveries(database: Database, pushes: AddressedPush
 
   const recipientsByFamilyId = new SetMultimap<string, PushRecipient>();
   for (const recipient of recipients) recipientsByFamilyId.add(recipient.familyId, recipient);
-  const deliveries = pushes.flatMap(({ familyId, exceptUserId, content }) =>
+  const deliveries = pushes.flatMap(({ familyId, exceptUserId, content, sequence }) =>
     recipientsByFamilyId
       .get(familyId)
       .filter((recipient) => recipient.userId !== exceptUserId)
-      .map((recipient) => buildDelivery(recipient, content, now)),
+      .map((recipient) => ({ ...buildDelivery(recipient, content, now), sequence })),
   );
-  const tags = pushes.flatMap(({ content }) => getPushTag(content) ?? []);
-  await runTransaction(database, async (transaction) => {
-    await expireDeliveriesByTag(transaction, tags, now);
-    await insertDeliveries(transaction, deliveries);
-  });
+  await insertDeliveries(database, deliveries);
 }
 
 export async function createTestDelivery(
@@ -119,7 +117,10 @@ function claimRoutineDeliveries(database: Database, lease: DeliveryLease): Promi
   });
 }
 
-/** Reads the membership, token and settings again for every attempt, and deletes the deliveries that they exclude. */
+/**
+ * Reads the membership, token and settings again for every attempt, and deletes the deliveries that they exclude or that
+ * a newer push has replaced.
+ */
 export async function claimAttempts(
   database: Database,
   { isUrgent, exceptIds }: { isUrgent: boolean; exceptIds: string[] },
@@ -130,6 +131,7 @@ export async function claimAttempts(
   const deliveries = await claimDeliveries(database, lease);
   if (deliveries.length === 0) return [];
 
+  const replacedIds = await expireReplacedDeliveries(database, deliveries, now);
   const recipients = await listPushRecipients(
     database,
     deliveries.map((delivery) => delivery.familyId),
@@ -138,7 +140,7 @@ export async function claimAttempts(
   const undeliverableIds: string[] = [];
   for (const delivery of deliveries) {
     const recipient = recipients.find(({ sessionId }) => sessionId === delivery.sessionId);
-    if (recipient && isDeliverable(delivery, recipient, now)) {
+    if (recipient && !replacedIds.has(delivery.id) && isDeliverable(delivery, recipient, now)) {
       attempts.push({ delivery, token: recipient.token, sentAt: now });
     } else {
       undeliverableIds.push(delivery.id);

@@ -1,59 +1,20 @@
-import { randomUUID } from 'node:crypto';
-import type { Family } from '@family-safety/contract/family';
-import type { PushData } from '@family-safety/contract/notifications';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import { eq } from 'drizzle-orm';
 import { describe, expect, vi } from 'vitest';
-import {
-  disableNotifications,
-  listPushes,
-  registerPushToken,
-  waitForPushJobs,
-  waitForRetriedPush,
-} from '../../../test/push';
+import { disableNotifications, listPushes, registerPushToken, waitForRetriedPush } from '../../../test/push';
+import { sendPushes, settleDeliveries } from '../../../test/push-scenarios';
 import { addFamilyMember, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import type { TestServer } from '../../../test/test-server';
-import { runTransaction } from '../../database/database';
 import { memberships } from '../family/family.tables';
-import { enqueuePushes } from './enqueue-push';
-import { pushDeliveries, pushTickets, pushTokens } from './notifications.tables';
+import { pushTickets, pushTokens } from './notifications.tables';
 
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 const UNREGISTERED = { status: 'unregistered', errorCode: 'DeviceNotRegistered' } as const;
 
-/** The pushes of one family concern the same alert and call. Resolves after their first attempts. */
-async function sendPushes(
-  server: TestServer,
-  { admin, deviceId }: FamilyWithWatch,
-  types: PushData['type'][],
-  exceptUserId?: string,
-) {
-  const { id: familyId } = await admin.get<Family>('/v1/family');
-  const ids = { deviceId, alertId: familyId, callId: randomUUID() };
-  const pushes = types.map((type) => ({
-    familyId,
-    exceptUserId,
-    title: 'Title',
-    body: 'Body',
-    data: { type, ...ids },
-  }));
-  await runTransaction(server.database, (transaction) => enqueuePushes(transaction, server.jobs, pushes));
-  await waitForPushJobs(server);
-}
-
 async function addMemberWithToken(server: TestServer, { admin }: FamilyWithWatch) {
   const member = await addFamilyMember(server, admin);
   return { member, memberToken: await registerPushToken(member) };
-}
-
-/** Advances the clock until the family has no delivery that awaits a retry or a receipt. */
-async function settleDeliveries(server: TestServer, { deviceId }: FamilyWithWatch) {
-  async function advanceAndCountDeliveries() {
-    await server.clock.advance(MINUTE_MS);
-    return server.database.$count(pushDeliveries, eq(pushDeliveries.deviceId, deviceId));
-  }
-  await expect.poll(advanceAndCountDeliveries).toBe(0);
 }
 
 function countTokens(server: TestServer, token: string) {
@@ -107,7 +68,7 @@ describe('an SOS push', () => {
   test('does not wait behind a backlog of other pushes', async ({ server, family }) => {
     const token = await registerPushToken(family.admin);
 
-    await sendPushes(server, family, [...Array<'chat'>(200).fill('chat'), 'sos']);
+    await sendPushes(server, family, [...Array<'member_joined'>(200).fill('member_joined'), 'sos']);
 
     expect(
       listPushes(server, token)
