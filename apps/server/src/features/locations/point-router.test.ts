@@ -1,9 +1,15 @@
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import type { LocationPointRow } from './locations.tables';
-import { createPointRouter, SATURATION_DEVICE_COUNT, type PointBatch } from './point-router';
+import {
+  createPointRouter,
+  MAX_PRIORITY_POINTS_PER_DEVICE,
+  SATURATION_DEVICE_COUNT,
+  type PointBatch,
+} from './point-router';
 
 const PRIORITY_SOURCE = 'gps';
+const BACKLOG_SIZE = 2500;
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -21,6 +27,11 @@ function createRouter() {
   });
   const router = createPointRouter({ storeBatch, isPriorityPoint: (point) => point.source === PRIORITY_SOURCE });
   return { router, storeBatch, storedPoints };
+}
+
+function enqueuePriorityBacklog(router: ReturnType<typeof createPointRouter>) {
+  for (let pointCount = 0; pointCount < BACKLOG_SIZE; pointCount += 1)
+    void router.enqueue(buildPoint({ deviceId: '1', isPriority: true }));
 }
 
 test("a priority point is stored before another device's routine point", async () => {
@@ -57,6 +68,55 @@ test("one device's backlog does not delay another device's priority point", asyn
   expect(storeBatch).toHaveBeenCalledWith(expect.objectContaining({ isPriority: true }));
 });
 
+test("a backlog that starts with a priority point does not delay another device's priority point", async () => {
+  const { router, storedPoints } = createRouter();
+  enqueuePriorityBacklog(router);
+
+  void router.enqueue(buildPoint({ deviceId: '2', isPriority: true }));
+  await vi.runAllTimersAsync();
+
+  expect(storedPoints.findIndex((point) => point.deviceId === '2')).toBe(MAX_PRIORITY_POINTS_PER_DEVICE);
+});
+
+test('countItems includes the points that wait to change their writer', () => {
+  const { router } = createRouter();
+
+  enqueuePriorityBacklog(router);
+
+  expect(router.countItems()).toBe(BACKLOG_SIZE);
+});
+
+test('drain waits for the points that change their writer', async () => {
+  const { router, storedPoints } = createRouter();
+  enqueuePriorityBacklog(router);
+
+  const storedPointCount = router.drain().then(() => storedPoints.length);
+  await vi.runAllTimersAsync();
+
+  expect(await storedPointCount).toBe(BACKLOG_SIZE);
+});
+
+test('a device whose backlog has been stored can use the priority writer', async () => {
+  const { router, storeBatch } = createRouter();
+  enqueuePriorityBacklog(router);
+  await vi.runAllTimersAsync();
+
+  void router.enqueue(buildPoint({ deviceId: '1', isPriority: true }));
+  await vi.runAllTimersAsync();
+
+  expect(storeBatch).toHaveBeenLastCalledWith({ points: [expect.anything()], isPriority: true });
+});
+
+test('a backlog waits for its first points while the priority writer is slow', async () => {
+  const { router, storeBatch } = createRouter();
+  storeBatch.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+
+  enqueuePriorityBacklog(router);
+  await vi.advanceTimersByTimeAsync(999);
+
+  expect(storeBatch).toHaveBeenCalledOnce();
+});
+
 test('a device whose routine point has been stored can use the priority writer', async () => {
   const { router, storeBatch } = createRouter();
   void router.enqueue(buildPoint({ deviceId: '1', isPriority: false }));
@@ -80,21 +140,27 @@ test('a device whose routine batch has failed can use the priority writer', asyn
 });
 
 test("each device's points are stored in order of arrival", async () => {
-  const arrival = fc.record({ deviceId: fc.constantFrom('1', '2', 'f'), isPriority: fc.boolean(), gapMs: fc.nat(150) });
+  const burst = fc.record({
+    deviceId: fc.constantFrom('1', '2', 'f'),
+    isPriority: fc.boolean(),
+    pointCount: fc.integer({ min: 1, max: 2 * MAX_PRIORITY_POINTS_PER_DEVICE }),
+    gapMs: fc.nat(150),
+  });
   const sortByDevice = (points: LocationPointRow[]) =>
     points.toSorted((first, second) => first.deviceId.localeCompare(second.deviceId));
 
   await fc.assert(
-    fc.asyncProperty(fc.array(arrival), async (arrivals) => {
+    fc.asyncProperty(fc.array(burst), async (bursts) => {
       const { router, storedPoints } = createRouter();
-      const points = arrivals.map((fields, arrivalIndex) => ({
-        ...buildPoint(fields),
-        recordedAt: new Date(arrivalIndex),
-      }));
+      const points: LocationPointRow[] = [];
 
-      for (const [pointIndex, point] of points.entries()) {
-        void router.enqueue(point);
-        await vi.advanceTimersByTimeAsync(arrivals[pointIndex].gapMs);
+      for (const { pointCount, gapMs, ...fields } of bursts) {
+        for (let pointIndex = 0; pointIndex < pointCount; pointIndex += 1) {
+          const point = { ...buildPoint(fields), recordedAt: new Date(points.length) };
+          points.push(point);
+          void router.enqueue(point);
+        }
+        await vi.advanceTimersByTimeAsync(gapMs);
       }
       await vi.runAllTimersAsync();
 

@@ -15,7 +15,19 @@ export const SATURATION_DEVICE_COUNT = 1000;
 /** While the writers are saturated, a transaction for each priority point would lower the throughput. */
 const SATURATED_PRIORITY_LINGER_MS = 100;
 
+/** The further points of an assignment go to a routine writer, so that a backlog delays no other device's zone alert. */
+export const MAX_PRIORITY_POINTS_PER_DEVICE = 10;
+
 type Writer = BatchQueue<LocationPointRow>;
+
+interface WriterAssignment {
+  writer: Writer;
+  lastPoint: LocationPointRow;
+  /** The points since the start of the assignment. */
+  pointCount: number;
+  /** Set when the device exceeds `MAX_PRIORITY_POINTS_PER_DEVICE`. Resolves when its priority points have been processed. */
+  priorityPointsProcessed?: Promise<void>;
+}
 
 export interface PointBatch {
   /** In order of arrival. */
@@ -37,8 +49,9 @@ function getRoutineLingerMs(queuedPointCount: number): number {
  * batch. Two routine writers let Node prepare one batch while PostgreSQL executes the other.
  */
 export function createPointRouter({ isPriorityPoint, storeBatch }: PointRouterOptions): Writer {
-  /** A device keeps its writer until its last point has been processed, which preserves the order of its points. */
-  const assignmentsByDeviceId = new Map<string, { writer: Writer; lastPoint: LocationPointRow }>();
+  /** An assignment lasts until the device's last point has been processed, which preserves the order of its points. */
+  const assignmentsByDeviceId = new Map<string, WriterAssignment>();
+  let deferredPointCount = 0;
 
   function releaseWriters(processedPoints: LocationPointRow[]): void {
     for (const point of processedPoints) {
@@ -63,21 +76,42 @@ export function createPointRouter({ isPriorityPoint, storeBatch }: PointRouterOp
   const highIdWriter = createWriter({ isPriority: false });
   const writers = [priorityWriter, lowIdWriter, highIdWriter];
 
-  function selectWriter(point: LocationPointRow): Writer {
-    if (isPriorityPoint(point)) return priorityWriter;
+  function selectRoutineWriter(deviceId: string): Writer {
     // Device ids are random UUIDs, so half of them start with a hexadecimal digit below 8.
-    return point.deviceId < '8' ? lowIdWriter : highIdWriter;
+    return deviceId < '8' ? lowIdWriter : highIdWriter;
+  }
+
+  function createAssignment(point: LocationPointRow): WriterAssignment {
+    const writer = isPriorityPoint(point) ? priorityWriter : selectRoutineWriter(point.deviceId);
+    const assignment = { writer, lastPoint: point, pointCount: 0 };
+    assignmentsByDeviceId.set(point.deviceId, assignment);
+    return assignment;
+  }
+
+  /** The calls that await the same promise resume in their order, so the points keep theirs. */
+  async function deferToRoutineWriter(point: LocationPointRow, priorityPointsProcessed: Promise<void>): Promise<void> {
+    deferredPointCount += 1;
+    await priorityPointsProcessed;
+    deferredPointCount -= 1;
+    return selectRoutineWriter(point.deviceId).enqueue(point);
   }
 
   return {
     enqueue(point) {
-      const writer = assignmentsByDeviceId.get(point.deviceId)?.writer ?? selectWriter(point);
-      assignmentsByDeviceId.set(point.deviceId, { writer, lastPoint: point });
-      return writer.enqueue(point);
+      const assignment = assignmentsByDeviceId.get(point.deviceId) ?? createAssignment(point);
+      assignment.lastPoint = point;
+      assignment.pointCount += 1;
+      if (assignment.writer !== priorityWriter || assignment.pointCount <= MAX_PRIORITY_POINTS_PER_DEVICE)
+        return assignment.writer.enqueue(point);
+
+      assignment.priorityPointsProcessed ??= priorityWriter.drain();
+      return deferToRoutineWriter(point, assignment.priorityPointsProcessed);
     },
-    countItems: () => writers.reduce((itemCount, writer) => itemCount + writer.countItems(), 0),
+    countItems: () => writers.reduce((itemCount, writer) => itemCount + writer.countItems(), deferredPointCount),
     async drain() {
-      await Promise.all(writers.map((writer) => writer.drain()));
+      // The deferred points reach their routine writers only after this.
+      await priorityWriter.drain();
+      await Promise.all([lowIdWriter.drain(), highIdWriter.drain()]);
     },
   };
 }
