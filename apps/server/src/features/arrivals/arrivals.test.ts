@@ -245,6 +245,51 @@ describe('a change', () => {
     await expect(createSchool(server, family, { arrivalPausedUntil: '9999-12-31' })).rejects.toThrow('within 365 days');
   });
 
+  test.for([
+    { change: 'moved', update: buildPosition(400) },
+    { change: 'enlarged', update: { radiusM: 500 } },
+  ])('a zone $change over the child after the deadline raises no arrival', async ({ update }, { server, family }) => {
+    const position = buildPosition(400);
+    const zone = await createSchool(server, family);
+    await family.watch.reportLocation(position);
+    await advanceUptime(server, 2 * MINUTE_MS);
+
+    await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, update);
+    await family.watch.reportLocation(position);
+
+    expect(await listAlertTypes(family)).toEqual(['arrival_missed']);
+  });
+
+  test('a zone moved without a current location raises no arrival at the next report', async ({ server, family }) => {
+    const zone = await createSchool(server, family);
+    await advanceUptime(server, 2 * MINUTE_MS);
+
+    await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, HOME);
+    await family.watch.reportLocation(HOME);
+
+    expect(await listAlertTypes(family)).toEqual(['arrival_missed']);
+  });
+
+  test('a resized zone that the child is still outside alerts on the late arrival', async ({ server, family }) => {
+    const zone = await createSchool(server, family, ALERTS_OFF);
+    await family.watch.reportLocation(HOME);
+    await advanceUptime(server, 2 * MINUTE_MS);
+
+    await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, { radiusM: 200 });
+    await family.watch.reportLocation(SCHOOL);
+
+    expect(await listAlerts(family)).toMatchObject([{ payload: { arrival: 'late' } }, { type: 'arrival_missed' }]);
+  });
+
+  test('a resized zone loses the deadline of the previous entry', async ({ server, family }) => {
+    const zone = await createSchool(server, family);
+    for (const position of [HOME, SCHOOL]) await family.watch.reportLocation(position);
+
+    await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, { radiusM: 200 });
+
+    expect(await getDevice(family)).toMatchObject({ currentZone: { enteredAt: null, expectedAt: null } });
+  });
+
   test('a removed deadline raises no alert', async ({ server, family }) => {
     const zone = await createSchool(server, family);
 

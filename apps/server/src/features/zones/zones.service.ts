@@ -12,6 +12,7 @@ import { requireDevicePermission, type DeviceRequest } from '../../authorization
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import { parseInput } from '../../parse-input';
 import { requireValidPause } from '../arrivals/arrival-pause';
+import { resetArrivalState } from '../arrivals/arrival-rule';
 import { calculateNextDeadline, hasScheduleChanged } from '../arrivals/arrival-schedule';
 import { publishDeviceChanges } from '../devices/device-events';
 import { lockDeviceRow } from '../devices/devices.queries';
@@ -95,7 +96,8 @@ async function replaceZone(
 ): Promise<SafeZoneRow> {
   requireValidPause(input.arrivalPausedUntil, now);
   const hasGeometryChanged = input.lat !== zone.lat || input.lng !== zone.lng || input.radiusM !== zone.radiusM;
-  const state = hasGeometryChanged ? await initializeZoneState(transaction, device, input, now) : {};
+  const initialState = hasGeometryChanged ? await initializeZoneState(transaction, device, input, now) : undefined;
+  const state = initialState && { ...initialState, ...resetArrivalState(zone, initialState) };
   const nextDeadlineAt = hasScheduleChanged(zone, input)
     ? calculateNextDeadline(input, device.timeZone, now)
     : zone.nextDeadlineAt;
