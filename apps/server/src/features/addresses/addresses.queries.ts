@@ -7,22 +7,29 @@ import { convertToMercatorDistance, formatMercatorPoint } from './web-mercator';
 
 const MAX_STREET_DISTANCE_M = 150;
 export const NEARBY_PLACE_COUNT = 5000;
+/** For a search without an origin. Any fixed position selects the same places whatever the order of rows. */
+const DEFAULT_ORIGIN: Coordinates = { lat: 0, lng: 0 };
 
 type NearbyNames = Record<'placeName' | 'streetName', string | null>;
 
-/** Lists, for each of `positions` in order, the smallest place that contains it and the nearest street. */
+/**
+ * Lists, for each of `positions` in order, the smallest place that contains it and the nearest street. The first name
+ * in byte order breaks a tie, so the result depends on neither the order of rows nor the database's locale.
+ */
 export async function listNearbyNames(database: Queryable, positions: Coordinates[]): Promise<NearbyNames[]> {
   const { rows } = await database.$client.query<NearbyNames>({
     name: 'list_nearby_names',
     text: `
       SELECT
-        (SELECT name
-         -- The index serves the overlap operator, but not containment of a point. Without the inner limit, the planner
-         -- expects 0.5% of all places to overlap, and spends far longer on JIT compilation than on the lookup.
-         FROM (SELECT name, outline FROM places WHERE outline && polygon(box(origin)) LIMIT 50) AS overlapping
-         WHERE outline @> origin
-         ORDER BY area(box(outline)) LIMIT 1) AS "placeName",
-        (SELECT name FROM (SELECT name, position <-> origin AS distance FROM street_points ORDER BY distance LIMIT 1) AS nearest
+        (SELECT name FROM places
+         -- The index serves operators on two polygons, but not containment of a point. With only one of these two, the
+         -- planner expects so many rows that it spends far longer on JIT compilation than on the lookup.
+         WHERE outline && polygon(box(origin)) AND outline @> polygon(box(origin))
+         ORDER BY area(box(outline)), name COLLATE "C" LIMIT 1) AS "placeName",
+        (SELECT min(name COLLATE "C")
+         -- A second sort key would exclude the index.
+         FROM (SELECT name, position <-> origin AS distance FROM street_points
+               ORDER BY distance FETCH FIRST ROW WITH TIES) AS nearest
          WHERE distance <= max_distance) AS "streetName"
       FROM unnest($1::point[], $2::float8[]) WITH ORDINALITY AS request(origin, max_distance, ordinal)
       ORDER BY ordinal`,
@@ -37,7 +44,7 @@ export async function listNearbyNames(database: Queryable, positions: Coordinate
 export interface PlaceSearch {
   /** A place matches if it has a word starting with each of these. */
   searchWords: string[];
-  /** The nearest match comes first. Without `origin`, any of the matches are returned, ordered by name. */
+  /** The nearest match comes first. Without `origin`, the matches are ordered by name. */
   origin: Coordinates | undefined;
   maxCount: number;
 }
@@ -48,39 +55,36 @@ function buildPrefixQuery(searchWords: string[]): SQL {
   return sql`${searchWords.map((word) => `${word}:*`).join(' & ')}::tsquery`;
 }
 
-function buildDistance(position: SQLWrapper, origin: Coordinates): SQL {
-  return sql`${position} <-> ${formatMercatorPoint(origin)}::point`;
+function buildDistance(origin: Coordinates): SQL {
+  return sql`position <-> ${formatMercatorPoint(origin)}::point`;
 }
 
-/** Searches only the `NEARBY_PLACE_COUNT` places nearest to `origin`, or as many arbitrary ones without `origin`. */
-export function listNearbyMatches(
+/** `source` has the columns of `places`. Every returned column is a sort key, so the order is total. */
+async function listMatches(
   database: Queryable,
-  { searchWords, origin, maxCount }: PlaceSearch,
-): Promise<PlaceMatch[]> {
-  const allPlaces = database.select().from(places);
-  const orderedPlaces = origin ? allPlaces.orderBy(buildDistance(places.position, origin)) : allPlaces;
-  const nearby = orderedPlaces.limit(NEARBY_PLACE_COUNT).as('nearby');
-  return database
-    .select({ name: nearby.name, kind: nearby.kind, lat: nearby.lat, lng: nearby.lng })
-    .from(nearby)
-    .where(sql`${nearby.searchWords} @@ ${buildPrefixQuery(searchWords)}`)
-    .orderBy(origin ? buildDistance(nearby.position, origin) : nearby.name)
-    .limit(maxCount);
-}
-
-/** Searches every place. Its duration grows with the number of matches, because it sorts them all. */
-export function listAllMatches(
-  database: Queryable,
+  source: SQLWrapper,
   { searchWords, origin, maxCount }: PlaceSearch,
 ): Promise<PlaceMatch[]> {
   // `+ 0` excludes the index on `position`, whose scan reads most of the table if the matches are far from `origin`.
-  const order = origin ? sql`(${buildDistance(places.position, origin)}) + 0` : places.name;
-  return database
-    .select({ name: places.name, kind: places.kind, lat: places.lat, lng: places.lng })
-    .from(places)
-    .where(sql`${places.searchWords} @@ ${buildPrefixQuery(searchWords)}`)
-    .orderBy(order)
-    .limit(maxCount);
+  const distanceKey = origin ? sql`(${buildDistance(origin)}) + 0,` : sql.empty();
+  const { rows } = await database.execute<PlaceMatch>(sql`
+    SELECT name, kind, lat, lng FROM ${source} AS candidates
+    WHERE search_words @@ ${buildPrefixQuery(searchWords)}
+    ORDER BY ${distanceKey} name, kind, lat, lng LIMIT ${maxCount}`);
+  return rows;
+}
+
+/** Searches only the `NEARBY_PLACE_COUNT` places nearest to `origin`, and any that are as near as the last of them. */
+export function listNearbyMatches(database: Queryable, search: PlaceSearch): Promise<PlaceMatch[]> {
+  const nearbyPlaces = sql`(
+    SELECT * FROM ${places} ORDER BY ${buildDistance(search.origin ?? DEFAULT_ORIGIN)}
+    FETCH FIRST ${NEARBY_PLACE_COUNT} ROWS WITH TIES)`;
+  return listMatches(database, nearbyPlaces, search);
+}
+
+/** Searches every place. Its duration grows with the number of matches, because it sorts them all. */
+export function listAllMatches(database: Queryable, search: PlaceSearch): Promise<PlaceMatch[]> {
+  return listMatches(database, places, search);
 }
 
 export async function hasMapData(database: Queryable): Promise<boolean> {

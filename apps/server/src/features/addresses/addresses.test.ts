@@ -1,7 +1,7 @@
 import { calculateDestination } from '@family-safety/contract/geometry';
 import type { Place } from '@family-safety/contract/places';
 import { addMilliseconds, MINUTE_MS } from '@family-safety/contract/time';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { buildPosition, TOWN_CENTER } from '../../../test/factories';
 import { createZone, getDevice, type FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
@@ -42,6 +42,10 @@ function buildStreets(streetCount: number): MapFeature[] {
   }));
 }
 
+function buildParks(names: string[]): MapFeature[] {
+  return names.map((name) => ({ ...PARK, name }));
+}
+
 function searchPlaces({ admin, devicePath }: FamilyWithWatch, query: string) {
   return admin.list<Place>(`${devicePath}/places?${new URLSearchParams({ query })}`);
 }
@@ -52,6 +56,42 @@ test("a position is named by the nearest street, although another street's verte
 
 test('a position inside a place is named by that place', async ({ family }) => {
   expect(await getAddress(family, calculateDestination(PARK_CENTER, 200, 10))).toBe('Lotus Park, Lotus Town');
+});
+
+describe.for([
+  { order: 'ascending', names: ['Ash', 'Birch'] },
+  { order: 'descending', names: ['Birch', 'Ash'] },
+])('with rows in $order order of name', ({ names }) => {
+  test('a junction is named by the first street name', async ({ server, family }) => {
+    const streets = names.map((name, index) => ({
+      ...MAIN_STREET,
+      name,
+      vertices: [TOWN_CENTER, calculateDestination(TOWN_CENTER, 100, index * 90)],
+    }));
+    await replaceMapData(server.database, streets);
+
+    expect(await getAddress(family, TOWN_CENTER)).toBe('Ash, Lotus Town');
+  });
+
+  test('a position in places of equal size is named by the first name', async ({ server, family }) => {
+    await replaceMapData(server.database, buildParks(names));
+
+    expect(await getAddress(family, PARK_CENTER)).toBe('Ash, Lotus Town');
+  });
+
+  test('a search lists equally near places by name', async ({ server, family }) => {
+    await replaceMapData(server.database, buildParks(names.map((name) => `${name} Park`)));
+    await family.watch.reportLocation(TOWN_CENTER);
+
+    expect(await searchPlaces(family, 'park')).toMatchObject([{ name: 'Ash Park' }, { name: 'Birch Park' }]);
+  });
+});
+
+test('a position in 201 places is named by the smallest', async ({ server, family }) => {
+  const parks = buildParks(Array(100).fill('Large Park'));
+  await replaceMapData(server.database, [...parks, { ...PARK, name: 'Pond', vertices: [PARK_CENTER] }, ...parks]);
+
+  expect(await getAddress(family, PARK_CENTER)).toBe('Pond, Lotus Town');
 });
 
 test('a position far from every street is named by its town', async ({ family }) => {
@@ -101,6 +141,27 @@ test('a search finds a match beyond the nearby places', async ({ server, family 
   await family.watch.reportLocation(TOWN_CENTER);
 
   expect(await searchPlaces(family, 'lotus')).toMatchObject([{ name: 'Lotus Park' }]);
+});
+
+test('a search considers every place that is as near as the last nearby one', async ({ server, family }) => {
+  const streets = buildStreets(NEARBY_PLACE_COUNT + 100).map((street) => ({ ...street, vertices: [PARK_CENTER] }));
+  await family.watch.reportLocation(TOWN_CENTER);
+  await replaceMapData(server.database, streets);
+  const expectedPlaces = await searchPlaces(family, 's');
+
+  await replaceMapData(server.database, streets.toReversed());
+
+  expect(await searchPlaces(family, 's')).toEqual(expectedPlaces);
+});
+
+test('a search without a location does not depend on the order of rows', async ({ server, family }) => {
+  const streets = buildStreets(NEARBY_PLACE_COUNT + 100);
+  await replaceMapData(server.database, streets);
+  const expectedPlaces = await searchPlaces(family, 's');
+
+  await replaceMapData(server.database, streets.toReversed());
+
+  expect(await searchPlaces(family, 's')).toEqual(expectedPlaces);
 });
 
 test('a search says when no map data has been imported', async ({ server, family }) => {
