@@ -1,4 +1,4 @@
-import { and, eq, exists, gt } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { devices } from '../devices/devices.tables';
 import { listPointsAfter } from '../locations/history.queries';
@@ -7,6 +7,11 @@ import type { RecordSet } from './record-sets';
 
 export const EXPORT_PAGE_SIZE = 500;
 
+/** A device can be deleted during a download, and its history remains until the next retention run. */
+export async function isDeviceStored(database: Database, deviceId: string): Promise<boolean> {
+  return (await database.$count(devices, eq(devices.id, deviceId))) > 0;
+}
+
 /** Yields non-empty pages. Each page is a query of its own, so a slow download holds no database connection. */
 export async function* readRecordPages<Row>(
   database: Database,
@@ -14,16 +19,12 @@ export async function* readRecordPages<Row>(
   deviceId: string,
 ): AsyncGenerator<Row[]> {
   const recordColumns: Record<string, typeof keyColumn> = columns;
-  // A device can be deleted during the download, and its history remains until the next retention run.
-  const deviceExists = exists(database.select({ id: devices.id }).from(devices).where(eq(devices.id, deviceId)));
   let lastKey: unknown;
-  for (;;) {
+  while (await isDeviceStored(database, deviceId)) {
     const rows = await database
       .select({ key: keyColumn, record: recordColumns })
       .from(table)
-      .where(
-        and(eq(table.deviceId, deviceId), deviceExists, lastKey === undefined ? undefined : gt(keyColumn, lastKey)),
-      )
+      .where(and(eq(table.deviceId, deviceId), lastKey === undefined ? undefined : gt(keyColumn, lastKey)))
       .orderBy(keyColumn)
       .limit(EXPORT_PAGE_SIZE);
     if (rows.length > 0) yield rows.map((row) => row.record as Row);
@@ -38,7 +39,7 @@ export async function* readLocationPages(
   deviceId: string,
 ): AsyncGenerator<Omit<LocationPointRow, 'deviceId'>[]> {
   let cursor = new Date(0);
-  while ((await database.$count(devices, eq(devices.id, deviceId))) > 0) {
+  while (await isDeviceStored(database, deviceId)) {
     const points = await listPointsAfter(database, deviceId, cursor, EXPORT_PAGE_SIZE);
     const lastPoint = points.at(-1);
     if (!lastPoint) return;

@@ -6,7 +6,7 @@ import { listFamilyDeviceRows } from '../devices/devices.queries';
 import type { DeviceRow } from '../devices/devices.tables';
 import type { MembershipRow } from '../family/family.tables';
 import { buildMissingFilesText, buildReadmeText } from './archive-texts';
-import { readLocationPages, readRecordPages } from './export.queries';
+import { isDeviceStored, readLocationPages, readRecordPages } from './export.queries';
 import { buildWatchProfile, getAccountProfile, getFamilyProfile } from './profiles';
 import { MEDIA_RECORDS, RECORD_SETS_BY_FILE_NAME } from './record-sets';
 import { serializeGpx, serializeJsonArray } from './serialize-pages';
@@ -51,6 +51,7 @@ async function* generateMediaEntries(
   const missingPaths: string[] = [];
   for await (const mediaFiles of readRecordPages(database, MEDIA_RECORDS, deviceId)) {
     for (const { id, contentType } of mediaFiles) {
+      if (!(await isDeviceStored(database, deviceId))) return [];
       const path = `${directory}/media/${id}.${EXTENSIONS_BY_CONTENT_TYPE[contentType] ?? 'bin'}`;
       try {
         yield { path, content: await fileStorage.read(id), isCompressible: false };
@@ -76,7 +77,9 @@ async function* generateEntries(
   const missingPaths: string[] = [];
   for (const [deviceIndex, device] of (await listFamilyDeviceRows(database, familyId)).entries()) {
     const directory = `watch-${deviceIndex + 1}`;
-    yield* generateRecordEntries(database, device, directory);
+    for (const entry of generateRecordEntries(database, device, directory)) {
+      if (await isDeviceStored(database, device.id)) yield entry;
+    }
     missingPaths.push(...(yield* generateMediaEntries(dependencies, device.id, directory)));
   }
   if (missingPaths.length > 0) yield buildTextEntry('MISSING-FILES.txt', buildMissingFilesText(missingPaths));
