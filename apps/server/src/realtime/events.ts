@@ -1,5 +1,6 @@
 import type { AppEvent } from '@family-safety/contract/app-socket';
 import type { WatchProtocol } from '@family-safety/contract/devices';
+import type { Role } from '@family-safety/contract/permissions';
 import type { WatchEvent } from '@family-safety/contract/watch-protocol';
 import { sendStatement, type Transaction } from '../database/database';
 
@@ -25,6 +26,7 @@ export type ServerEvent =
   /** A process that holds a socket of a device's family loads that device and sends `device_updated`. */
   | { type: 'devices_changed'; devices: [familyId: string, deviceId: string][] }
   | { type: 'membership_changed'; userId: string; familyId: string | null }
+  | { type: 'role_changed'; userId: string; role: Role }
   | { type: 'session_revoked'; userId: string; sessionId: string }
   /** The process that holds the watch's connection queries the named downlink source, or else all of them. */
   | { type: 'downlink_pending'; imei: string; sourceName?: DownlinkSourceName }

@@ -214,6 +214,22 @@ test("removing an admin ends that admin's download", async ({ server, family }) 
   await expect(listPaths(response)).rejects.toThrow('terminated');
 });
 
+test("demoting an admin ends that admin's download", async ({ server, family }) => {
+  const { memberPath, response } = await startSecondAdminDownload(server, family);
+
+  await family.admin.patch(memberPath, { role: 'member' });
+
+  await expect(listPaths(response)).rejects.toThrow('terminated');
+});
+
+test("confirming an admin's role keeps that admin's download", async ({ server, family }) => {
+  const { memberPath, response } = await startSecondAdminDownload(server, family);
+
+  await family.admin.patch(memberPath, { role: 'admin' });
+
+  expect(await listPaths(response)).toContain('family.json');
+});
+
 test('a download omits a watch that is removed before its turn', async ({ server, family }) => {
   await addMediaFile(server, family, Buffer.alloc(LARGE_FILE_BYTES));
   const sibling = await bindWatch(server, family.admin);

@@ -8,7 +8,7 @@ import {
   requirePermission,
 } from '../../authorization/require-permission';
 import { runTransaction, type Database } from '../../database/database';
-import { publishFamilyEvent } from '../../realtime/events';
+import { publishEvents } from '../../realtime/events';
 import { endMembership, type DepartureDependencies } from './departure.service';
 import { listMemberDetails, updateMemberRole } from './family.queries';
 import { getFamily } from './family.service';
@@ -38,7 +38,10 @@ export function changeMemberRole(
     if (member.accessLevel === 'owner' && role !== 'admin')
       throw new AppError('owner_role_fixed', `Invalid role for the owner: expected admin, received ${role}`);
     await updateMemberRole(transaction, memberUserId, role);
-    publishFamilyEvent(transaction, familyId, { type: 'family_updated' });
+    publishEvents(transaction, [
+      { type: 'role_changed', userId: memberUserId, role },
+      { type: 'family_event', familyId, event: { type: 'family_updated' } },
+    ]);
     return getFamily(transaction, userId);
   });
 }
