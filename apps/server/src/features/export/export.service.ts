@@ -5,8 +5,9 @@ import type { ServerContext } from '../../server-context';
 import { listFamilyDeviceRows } from '../devices/devices.queries';
 import type { DeviceRow } from '../devices/devices.tables';
 import type { MembershipRow } from '../family/family.tables';
+import { calculateRetentionCutoff } from '../locations/retention-cutoff';
 import { buildMissingFilesText, buildReadmeText } from './archive-texts';
-import { isDeviceStored, readLocationPages, readRecordPages } from './export.queries';
+import { isDeviceStored, readLocationPages, readRecordPages, type ExportScope } from './export.queries';
 import { buildWatchProfile, getAccountProfile, getFamilyProfile } from './profiles';
 import { MEDIA_RECORDS, RECORD_SETS_BY_FILE_NAME } from './record-sets';
 import { serializeGpx, serializeJsonArray } from './serialize-pages';
@@ -31,27 +32,32 @@ function buildJsonEntry(path: string, value: object): ZipEntry {
   return buildTextEntry(path, `${JSON.stringify(value, null, 2)}\n`);
 }
 
-function* generateRecordEntries(database: Database, device: DeviceRow, directory: string): Generator<ZipEntry> {
+function* generateRecordEntries(
+  database: Database,
+  device: DeviceRow,
+  scope: ExportScope,
+  directory: string,
+): Generator<ZipEntry> {
   yield buildJsonEntry(`${directory}/watch.json`, buildWatchProfile(device));
   for (const [fileName, recordSet] of Object.entries(RECORD_SETS_BY_FILE_NAME)) {
-    const pages = readRecordPages(database, recordSet, device.id);
+    const pages = readRecordPages(database, recordSet, scope);
     yield buildTextEntry(`${directory}/${fileName}`, serializeJsonArray(pages));
   }
-  yield buildTextEntry(`${directory}/locations.json`, serializeJsonArray(readLocationPages(database, device.id)));
-  const locationPages = readLocationPages(database, device.id);
+  yield buildTextEntry(`${directory}/locations.json`, serializeJsonArray(readLocationPages(database, scope)));
+  const locationPages = readLocationPages(database, scope);
   yield buildTextEntry(`${directory}/locations.gpx`, serializeGpx(device.childName, locationPages));
 }
 
 /** Returns the paths of the unreadable files. One lost file must not prevent every later export. */
 async function* generateMediaEntries(
   { database, fileStorage, logger }: ExportDependencies,
-  deviceId: string,
+  scope: ExportScope,
   directory: string,
 ): AsyncGenerator<ZipEntry, string[]> {
   const missingPaths: string[] = [];
-  for await (const mediaFiles of readRecordPages(database, MEDIA_RECORDS, deviceId)) {
+  for await (const mediaFiles of readRecordPages(database, MEDIA_RECORDS, scope)) {
     for (const { id, contentType } of mediaFiles) {
-      if (!(await isDeviceStored(database, deviceId))) return [];
+      if (!(await isDeviceStored(database, scope.deviceId))) return [];
       const path = `${directory}/media/${id}.${EXTENSIONS_BY_CONTENT_TYPE[contentType] ?? 'bin'}`;
       try {
         yield { path, content: await fileStorage.read(id), isCompressible: false };
@@ -77,10 +83,11 @@ async function* generateEntries(
   const missingPaths: string[] = [];
   for (const [deviceIndex, device] of (await listFamilyDeviceRows(database, familyId)).entries()) {
     const directory = `watch-${deviceIndex + 1}`;
-    for (const entry of generateRecordEntries(database, device, directory)) {
+    const scope = { deviceId: device.id, retentionCutoff: calculateRetentionCutoff(now) };
+    for (const entry of generateRecordEntries(database, device, scope, directory)) {
       if (await isDeviceStored(database, device.id)) yield entry;
     }
-    missingPaths.push(...(yield* generateMediaEntries(dependencies, device.id, directory)));
+    missingPaths.push(...(yield* generateMediaEntries(dependencies, scope, directory)));
   }
   if (missingPaths.length > 0) yield buildTextEntry('MISSING-FILES.txt', buildMissingFilesText(missingPaths));
 }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { EXPORT_PATH } from '@family-safety/contract/export';
-import { addMilliseconds, SECOND_MS } from '@family-safety/contract/time';
+import { addMilliseconds, DAY_MS, SECOND_MS } from '@family-safety/contract/time';
 import { getTableName } from 'drizzle-orm';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, onTestFinished, vi } from 'vitest';
@@ -136,6 +136,31 @@ test.for([0, EXPORT_PAGE_SIZE, 2 * EXPORT_PAGE_SIZE + 1])(
     expect(points.map((point) => new Date(point.recordedAt))).toEqual(times);
   },
 );
+
+test('a location older than 30 days is not exported', async ({ server, family: { admin, deviceId } }) => {
+  const cutoff = addMilliseconds(server.clock.now(), -30 * DAY_MS);
+  const times = [addMilliseconds(cutoff, -1), cutoff];
+  const rows = times.map((recordedAt) => ({ deviceId, recordedAt, ...TOWN_CENTER, accuracyM: 20, source: 'gps' }));
+  await server.database.insert(locationPoints).values(rows);
+
+  const { readText } = await downloadArchive(admin);
+
+  expect(JSON.parse(readText('watch-1/locations.json'))).toMatchObject([{ recordedAt: cutoff.toISOString() }]);
+});
+
+test.for([
+  { table: 'alerts', column: 'occurred_at' },
+  { table: 'calls', column: 'ended_at' },
+  { table: 'commands', column: 'created_at' },
+])('$table older than 30 days are not exported', async ({ table, column }, { server }) => {
+  const { admin } = await createMarkedFamily(server);
+  const expiredTime = addMilliseconds(server.clock.now(), -30 * DAY_MS - 1);
+  await server.database.$client.query(`UPDATE ${table} SET ${column} = $1`, [expiredTime]);
+
+  const { readText } = await downloadArchive(admin);
+
+  expect(JSON.parse(readText(`watch-1/${table}.json`))).toEqual([]);
+});
 
 test('an archived location is exported with all of its fields', async ({ server, family }) => {
   await family.watch.reportLocation({ t: '2027-01-11T03:00:00Z', lat: 10.5, lng: 106.5, acc: 9, src: 'wifi', bat: 7 });

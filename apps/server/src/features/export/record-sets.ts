@@ -19,6 +19,8 @@ export interface RecordSet<Row> {
   keyColumn: PgColumn;
   /** The exported columns. A column that is not listed never leaves the server. */
   columns: Record<keyof Row, PgColumn>;
+  /** The time by which retention deletes a row, in a table whose rows expire. */
+  retentionColumn?: PgColumn;
 }
 
 function defineRecordSet<Table extends DeviceTable, Name extends keyof Table & keyof Table['$inferSelect']>(
@@ -40,19 +42,28 @@ export const MEDIA_RECORDS = defineRecordSet(mediaFiles, mediaFiles.id, [
 /** The JSON files in the directory of each watch, apart from its profile and its locations. */
 export const RECORD_SETS_BY_FILE_NAME: Record<string, RecordSet<object>> = {
   'media.json': MEDIA_RECORDS,
-  'alerts.json': defineRecordSet(alerts, alerts.sequence, ['id', 'type', 'payload', 'readBy', 'occurredAt']),
-  'calls.json': defineRecordSet(calls, calls.sequence, [
-    'id',
-    'direction',
-    'kind',
-    'state',
-    'userId',
-    'startedAt',
-    'connectedAt',
-    'endedAt',
-    'endReason',
-  ]),
-  'commands.json': defineRecordSet(commands, commands.sequence, ['id', 'type', 'state', 'requestedBy', 'createdAt']),
+  'alerts.json': {
+    ...defineRecordSet(alerts, alerts.sequence, ['id', 'type', 'payload', 'readBy', 'occurredAt']),
+    retentionColumn: alerts.occurredAt,
+  },
+  'calls.json': {
+    ...defineRecordSet(calls, calls.sequence, [
+      'id',
+      'direction',
+      'kind',
+      'state',
+      'userId',
+      'startedAt',
+      'connectedAt',
+      'endedAt',
+      'endReason',
+    ]),
+    retentionColumn: calls.endedAt,
+  },
+  'commands.json': {
+    ...defineRecordSet(commands, commands.sequence, ['id', 'type', 'state', 'requestedBy', 'createdAt']),
+    retentionColumn: commands.createdAt,
+  },
   'health.json': defineRecordSet(healthDays, healthDays.date, [
     'date',
     'steps',
