@@ -11,6 +11,7 @@ export interface RecordedRequest {
   headers: Headers;
   /** Parsed JSON, the bytes of an upload, or undefined. */
   body: unknown;
+  signal: AbortSignal;
 }
 
 /** A JSON body, null for 204, or a function that returns either of these or a `Response`. */
@@ -23,6 +24,21 @@ export function respondWithError(code: ErrorCode) {
 /** Keeps a request pending, for a loading or busy state. */
 export function withholdResponse() {
   return new Promise(() => undefined);
+}
+
+/** Keeps the requests to `route` pending, and returns a function that answers the oldest of them. */
+export function deferResponse(server: FakeServer, route: string) {
+  const resolvers: ((body: object) => void)[] = [];
+  server.setResponse(route, () => new Promise((resolve) => resolvers.push(resolve)));
+  return async (body: object) => {
+    resolvers.shift()?.(body);
+    await advanceTime();
+  };
+}
+
+/** Keeps a request pending until the app aborts it, as its timeout does. */
+export function stallUntilAborted({ signal }: RecordedRequest) {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
 }
 
 async function readBody(request: Request) {
@@ -63,6 +79,7 @@ export class FakeServer {
       url,
       headers: request.headers,
       body: await readBody(request),
+      signal: request.signal,
     };
     this.requests.push(recordedRequest);
 

@@ -27,6 +27,8 @@ export const TAG_TYPES = [
 export const api = createApi({
   baseQuery: sendApiRequest,
   tagTypes: TAG_TYPES,
+  // The default holds every invalidation while any request is pending, and an upload can take minutes.
+  invalidationBehavior: 'immediately',
   catchSchemaFailure: (): ApiError => ({ code: 'unexpected_response' }),
   endpoints: () => ({}),
 });
