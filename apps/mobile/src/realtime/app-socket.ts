@@ -9,7 +9,7 @@ import { CLOSE_CODES } from '@family-safety/contract/transport';
 import { ReconnectingSocket, type OpenSocket } from '@family-safety/socket-client/reconnecting-socket';
 import type { Unsubscribe } from '../platform/monitors';
 import { api, TAG_TYPES } from '../store/api';
-import { connectionFailed, serverResponded } from '../store/connectivity.slice';
+import { connectionFailed, socketAuthenticated, socketClosed, socketFrameReceived } from '../store/connectivity.slice';
 import { signedOut } from '../store/session.slice';
 import type { AppDispatch } from '../store/store';
 
@@ -43,12 +43,12 @@ export class AppSocket {
   disconnect(): void {
     this.socket?.stop();
     this.socket = null;
-    this.isAuthenticated = false;
+    this.endConnection();
   }
 
   /** Replaces the connection now. After a network change, its heartbeat needs up to 30 s to find it dead. */
   reconnect(): void {
-    this.isAuthenticated = false;
+    this.endConnection();
     this.socket?.stop();
     this.socket?.start();
   }
@@ -64,11 +64,13 @@ export class AppSocket {
   }
 
   private handleEvent(event: AppEvent): void {
-    this.dispatch(serverResponded(Date.now()));
     if (event.type === 'authenticated') {
       this.isAuthenticated = true;
+      this.dispatch(socketAuthenticated(Date.now()));
       // The server does not replay the events that occurred while the socket was closed.
       this.dispatch(api.util.invalidateTags([...TAG_TYPES]));
+    } else {
+      this.dispatch(socketFrameReceived(Date.now()));
     }
     for (const listener of this.listeners) listener(event);
   }
@@ -77,6 +79,11 @@ export class AppSocket {
     if (closeCode === CLOSE_CODES.unauthenticated) this.dispatch(signedOut());
     // Only a failed attempt means "Offline". A dropped connection usually recovers within a second.
     else if (!this.isAuthenticated) this.dispatch(connectionFailed());
+    this.endConnection();
+  }
+
+  private endConnection(): void {
     this.isAuthenticated = false;
+    this.dispatch(socketClosed());
   }
 }

@@ -50,7 +50,7 @@ export const sendApiRequest: BaseQueryFn<string | FetchArgs, unknown, ApiError> 
   const result = await sendRequest(request, api, extraOptions);
   const code = result.error && classifyError(result.error);
   // A request that the app itself has aborted says nothing about the server.
-  if (!api.signal.aborted) api.dispatch(code === 'unreachable' ? connectionFailed() : serverResponded(Date.now()));
+  if (!api.signal.aborted) api.dispatch(code === 'unreachable' ? connectionFailed() : serverResponded());
   // A late answer to a previous session's request must not end the current session.
   if (code === 'unauthenticated' && token !== null && token === selectToken(getState())) api.dispatch(signedOut());
   return code ? { error: { code } } : { data: result.data };

@@ -1,19 +1,25 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+/** Times are in Unix milliseconds. */
+interface SocketConnection {
+  authenticatedAtMs: number;
+  lastFrameAtMs: number;
+}
+
 interface ConnectivityState {
   isForeground: boolean;
   hasNetwork: boolean;
   /** Whether the last request or socket connection attempt reached the server. */
   isServerReachable: boolean;
-  /** When the server was last heard from, in Unix milliseconds. Cached data is as old as this. */
-  lastUpdatedAtMs: number | null;
+  /** Null unless the socket is authenticated. */
+  socketConnection: SocketConnection | null;
 }
 
 const initialState: ConnectivityState = {
   isForeground: true,
   hasNetwork: true,
   isServerReachable: true,
-  lastUpdatedAtMs: null,
+  socketConnection: null,
 };
 
 export const connectivitySlice = createSlice({
@@ -22,21 +28,36 @@ export const connectivitySlice = createSlice({
   reducers: {
     foregroundChanged: (state, { payload }: PayloadAction<boolean>) => ({ ...state, isForeground: payload }),
     networkChanged: (state, { payload }: PayloadAction<boolean>) => ({ ...state, hasNetwork: payload }),
-    serverResponded: (state, { payload }: PayloadAction<number>) => ({
-      ...state,
-      isServerReachable: true,
-      lastUpdatedAtMs: payload,
-    }),
+    serverResponded: (state) => ({ ...state, isServerReachable: true }),
     connectionFailed: (state) => ({ ...state, isServerReachable: false }),
+    socketAuthenticated(state, { payload }: PayloadAction<number>) {
+      state.socketConnection = { authenticatedAtMs: payload, lastFrameAtMs: payload };
+      state.isServerReachable = true;
+    },
+    socketFrameReceived(state, { payload }: PayloadAction<number>) {
+      if (state.socketConnection) state.socketConnection.lastFrameAtMs = payload;
+      state.isServerReachable = true;
+    },
+    socketClosed(state) {
+      state.socketConnection = null;
+    },
   },
   selectors: {
     selectIsForeground: (state) => state.isForeground,
     selectHasNetwork: (state) => state.hasNetwork,
     selectIsOffline: (state) => !state.hasNetwork || !state.isServerReachable,
-    selectLastUpdatedAtMs: (state) => state.lastUpdatedAtMs,
+    selectSocketConnection: (state) => state.socketConnection,
   },
 });
 
-export const { foregroundChanged, networkChanged, serverResponded, connectionFailed } = connectivitySlice.actions;
-export const { selectIsForeground, selectHasNetwork, selectIsOffline, selectLastUpdatedAtMs } =
+export const {
+  foregroundChanged,
+  networkChanged,
+  serverResponded,
+  connectionFailed,
+  socketAuthenticated,
+  socketFrameReceived,
+  socketClosed,
+} = connectivitySlice.actions;
+export const { selectIsForeground, selectHasNetwork, selectIsOffline, selectSocketConnection } =
   connectivitySlice.selectors;

@@ -13,10 +13,11 @@ import { deleteAllRows } from '../database/delete-all-rows';
 import { selectDevices } from '../features/devices/devices.selectors';
 import type { PlatformServices } from '../platform/platform-services';
 import { api } from './api';
-import { foregroundChanged, selectIsForeground, selectLastUpdatedAtMs } from './connectivity.slice';
+import { foregroundChanged, selectIsForeground, socketAuthenticated, socketClosed } from './connectivity.slice';
+import { selectDataTimeMs } from './data-times.selectors';
 import { isAccessEnding, selectHasAccessEnded } from './family-access';
 import { OfflineCache, type QueryResult } from './offline-cache';
-import { localDataErased, queryRestored } from './offline-cache.slice';
+import { dataTimesRecorded, localDataErased, type DataTimesMs } from './offline-cache.slice';
 import { PERSISTED_ENDPOINTS, type RetentionScope } from './persisted-endpoints';
 import { selectIsSessionRestored, sessionRestored } from './session.slice';
 import type { AppDispatch, RootState } from './store';
@@ -39,12 +40,9 @@ function selectDeviceIds(state: RootState): string[] | undefined {
 
 /** Omits data that was only restored. */
 function selectFetchedResults(state: RootState): QueryResult[] {
-  const lastContactMs = selectLastUpdatedAtMs(state);
   return Object.entries(state.api.queries).flatMap(([cacheKey, query]) => {
     if (query?.fulfilledTimeStamp === undefined || !(query.endpointName in PERSISTED_ENDPOINTS)) return [];
-    // Socket events keep a result current, until a refetch is pending or has failed.
-    const isCurrent = query.status === QueryStatus.fulfilled && lastContactMs !== null;
-    const updatedAtMs = isCurrent ? lastContactMs : query.fulfilledTimeStamp;
+    const updatedAtMs = selectDataTimeMs(state, cacheKey) ?? query.fulfilledTimeStamp;
     return [
       { cacheKey, endpointName: query.endpointName, argument: query.originalArgs, data: query.data, updatedAtMs },
     ];
@@ -70,9 +68,28 @@ function startRestoring(startListening: StartListening, cache: OfflineCache): vo
         const result = query.endpointName in PERSISTED_ENDPOINTS && cache.readResult(cacheKey);
         if (!result) continue;
         const entry = { endpointName: query.endpointName, arg: query.originalArgs, value: result.data };
-        listenerApi.dispatch(queryRestored({ cacheKey, updatedAtMs: result.updatedAtMs }));
+        listenerApi.dispatch(dataTimesRecorded({ [cacheKey]: result.updatedAtMs }));
         listenerApi.dispatch(upsertQueryEntries([entry], { keepRequestState: true }));
       }
+    },
+  });
+}
+
+/** A refetch or the end of the socket connection removes the timestamps from which a query's data time is derived. */
+function startRecordingDataTimes(startListening: StartListening): void {
+  startListening({
+    predicate: (action, state, previousState) =>
+      haveQueriesChanged(action, state, previousState) || isAnyOf(socketAuthenticated, socketClosed)(action),
+    effect(_action, listenerApi) {
+      const previousState = listenerApi.getOriginalState();
+      const state = listenerApi.getState();
+      const lostTimesMs: DataTimesMs = {};
+      for (const [cacheKey, query] of Object.entries(state.api.queries)) {
+        if (query?.data === undefined) continue;
+        const previousTimeMs = selectDataTimeMs(previousState, cacheKey) ?? 0;
+        if (previousTimeMs > (selectDataTimeMs(state, cacheKey) ?? 0)) lostTimesMs[cacheKey] = previousTimeMs;
+      }
+      if (Object.keys(lostTimesMs).length > 0) listenerApi.dispatch(dataTimesRecorded(lostTimesMs));
     },
   });
 }
@@ -139,6 +156,7 @@ export function createOfflineCacheMiddleware(services: PlatformServices): Middle
   startErasing(startAppListening, services);
   startPruning(startAppListening, cache);
   startRestoring(startAppListening, cache);
+  startRecordingDataTimes(startAppListening);
   startSaving(startAppListening, cache);
   return middleware;
 }

@@ -1,22 +1,28 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, prepareAutoBatched, type PayloadAction } from '@reduxjs/toolkit';
+
+/** By cache key: when the query's data was last known to be current, in Unix milliseconds. */
+export type DataTimesMs = Partial<Record<string, number>>;
 
 interface OfflineCacheState {
-  /** By cache key: when the result that was last restored from the database had been current, in Unix milliseconds. */
-  restoredDataTimesMs: Record<string, number>;
+  /** Recorded when a result is restored from the database, and when socket events stop keeping it current. */
+  dataTimesMs: DataTimesMs;
 }
 
-const initialState: OfflineCacheState = { restoredDataTimesMs: {} };
+const initialState: OfflineCacheState = { dataTimesMs: {} };
 
 export const offlineCacheSlice = createSlice({
   name: 'offlineCache',
   initialState,
   reducers: {
-    queryRestored(state, { payload }: PayloadAction<{ cacheKey: string; updatedAtMs: number }>) {
-      state.restoredDataTimesMs[payload.cacheKey] = payload.updatedAtMs;
+    dataTimesRecorded: {
+      prepare: prepareAutoBatched<DataTimesMs>(),
+      reducer(state, { payload }: PayloadAction<DataTimesMs>) {
+        Object.assign(state.dataTimesMs, payload);
+      },
     },
     /** Every table of the local database has been emptied. A slice that mirrors a table resets itself on this action. */
     localDataErased: () => initialState,
   },
 });
 
-export const { queryRestored, localDataErased } = offlineCacheSlice.actions;
+export const { dataTimesRecorded, localDataErased } = offlineCacheSlice.actions;
