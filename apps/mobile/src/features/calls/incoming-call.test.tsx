@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@family-safety/contract/time';
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
 import {
@@ -25,6 +26,20 @@ describe('an incoming call', () => {
     expect(screen.getByText('Incoming video call')).toBeVisible();
     expect(audio.state.tone).toBe('ringtone');
     expect(rtc.listOpenTracks()).toEqual([]);
+  });
+
+  test.each([
+    ['a server error', respondWithError('internal_error')],
+    ['a connection error', () => Promise.reject(new TypeError('Network request failed'))],
+  ])('rings 2 seconds after its request has failed with %s', async (_cause, failedResponse) => {
+    const { server, audio } = await renderWithCalls();
+    server.setResponse('GET /v1/me/incoming-calls', failedResponse);
+    await server.emitEvent({ type: 'call_updated', call: INCOMING_CALL });
+    server.setResponse('GET /v1/me/incoming-calls', { items: [INCOMING_CALL] });
+
+    await advanceTime(2 * SECOND_MS);
+
+    expect(audio.state.tone).toBe('ringtone');
   });
 
   test('connects on Answer', async () => {

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useAutomaticRetry } from '../../errors/use-automatic-retry';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { openIncomingCall, selectIsCallInProgress, selectShownCallIds } from './call.slice';
 import { useListIncomingCallsQuery } from './calls.api';
@@ -8,7 +9,9 @@ export function useIncomingCalls(): void {
   const dispatch = useAppDispatch();
   const isCallInProgress = useAppSelector(selectIsCallInProgress);
   const shownCallIds = useAppSelector(selectShownCallIds);
-  const nextCall = useListIncomingCallsQuery().data?.find(({ id }) => !shownCallIds.includes(id));
+  const callsQuery = useListIncomingCallsQuery();
+  useAutomaticRetry(callsQuery);
+  const nextCall = callsQuery.data?.find(({ id }) => !shownCallIds.includes(id));
 
   useEffect(() => {
     if (nextCall && !isCallInProgress) dispatch(openIncomingCall(nextCall));

@@ -7,7 +7,7 @@ import { respondWithError, withholdResponse } from '../../../test/fake-server';
 import { buildSosAlert } from '../../../test/sos-factory';
 import { LIST_ROUTE, OPENED_SOS, OPENING_ROUTE, queryCard, renderWithSos, SOS } from '../../../test/sos-scenarios';
 import { pressButton } from '../../../test/user-actions';
-import { SOS_LIST_RETRY_DELAY_MS } from './use-family-sos';
+import { AUTOMATIC_RETRY_DELAY_MS } from '../../errors/use-automatic-retry';
 import { OPENING_RETRY_INTERVAL_MS } from './use-sos-openings';
 
 const RESOLVED_SOS = buildSosAlert({
@@ -38,7 +38,7 @@ test('a failed request for the unresolved SOS is repeated', async () => {
   const { server } = await renderWithSos([], { responses: { [LIST_ROUTE]: respondWithError('internal_error') } });
   server.setResponse(LIST_ROUTE, { items: [SOS] });
 
-  await advanceTime(SOS_LIST_RETRY_DELAY_MS);
+  await advanceTime(AUTOMATIC_RETRY_DELAY_MS);
 
   expect(queryCard()).toBeOnTheScreen();
 });
