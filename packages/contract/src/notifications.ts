@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import { IdSchema } from './primitives';
 
 const ALERT_PUSH_TYPES = [
-  'sos',
   'sos_resolved',
   'zone_enter',
   'zone_exit',
@@ -14,6 +13,8 @@ const ALERT_PUSH_TYPES = [
 
 /** The `data` of a push message. It selects the message's sound and priority, and the screen that a tap opens. */
 export const PushDataSchema = v.variant('type', [
+  // `pressCount` is optional, because jobs, deliveries and notifications from an earlier server version lack it.
+  v.object({ type: v.literal('sos'), deviceId: IdSchema, alertId: IdSchema, pressCount: v.optional(v.number()) }),
   v.object({ type: v.picklist(ALERT_PUSH_TYPES), deviceId: IdSchema, alertId: IdSchema }),
   v.object({ type: v.literal('chat'), deviceId: IdSchema }),
   v.object({ type: v.picklist(['call', 'missed_call']), deviceId: IdSchema, callId: IdSchema }),

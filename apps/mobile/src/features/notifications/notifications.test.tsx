@@ -146,12 +146,14 @@ describe('a tap', () => {
     expect(screen).toHavePathname('/settings');
   });
 
-  test('on an SOS passes its watch and its time to the SOS screen', async () => {
+  test('on an SOS passes its watch, its press and its time to the SOS screen', async () => {
     const { services } = await renderApp();
 
-    await services.pushNotifications.tapPush({ type: 'sos', ...IDS });
+    await services.pushNotifications.tapPush({ type: 'sos', ...IDS, pressCount: 2 });
 
-    expect(screen).toHavePathnameWithParams(`/sos/${IDS.alertId}?deviceId=${IDS.deviceId}&tappedAt=${Date.now()}`);
+    expect(screen).toHavePathnameWithParams(
+      `/sos/${IDS.alertId}?deviceId=${IDS.deviceId}&pressCount=2&tappedAt=${Date.now()}`,
+    );
   });
 
   test("that launched the app opens the push's screen above Home", async () => {

@@ -23,10 +23,14 @@ export function getPushPath(data: PushData): string {
   }
 }
 
+/** A new `tappedAt` makes the SOS screen record an opening, also when that screen is already open. */
+function buildSosQuery({ deviceId, pressCount = 1 }: Extract<PushData, { type: 'sos' }>): string {
+  return `deviceId=${deviceId}&pressCount=${pressCount}&tappedAt=${Date.now()}`;
+}
+
 export function openPushScreen(data: PushData): void {
   const path = getPushPath(data);
   if (path === SETTINGS_TAB_PATH) openTab(path);
-  // A new `tappedAt` makes the SOS screen record an opening, also when that screen is already open.
-  else if (data.type === 'sos') router.navigate(`${path}?deviceId=${data.deviceId}&tappedAt=${Date.now()}`);
+  else if (data.type === 'sos') router.navigate(`${path}?${buildSosQuery(data)}`);
   else router.navigate(path);
 }

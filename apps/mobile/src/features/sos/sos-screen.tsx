@@ -1,3 +1,4 @@
+import type { Alert } from '@family-safety/contract/alerts';
 import { Redirect, router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useAppDispatch } from '../../store/hooks';
@@ -17,11 +18,19 @@ type SosParams = {
   tappedAt?: string;
   /** Set by a notification. */
   deviceId?: string;
+  /** Set by a notification: the press that it announced. */
+  pressCount?: string;
 };
+
+/** The newest press that the user has seen, in the notification or on the card. Every SOS has a first press. */
+function getSeenPressCount(pressCountParam: string | undefined, alert: Alert | undefined): number {
+  const notifiedPressCount = Number.isSafeInteger(Number(pressCountParam)) ? Number(pressCountParam) : 1;
+  return Math.max(notifiedPressCount, alert?.type === 'sos' ? alert.payload.pressCount : 1);
+}
 
 /** The user gets here only by a tap, on a notification, the banner or the Alerts list, so arriving opens the SOS. */
 export function SosScreen(): ReactNode {
-  const { alertId, tappedAt, deviceId } = useLocalSearchParams<SosParams>();
+  const { alertId, tappedAt, deviceId, pressCount } = useLocalSearchParams<SosParams>();
   const alertQuery = useGetAlertQuery(alertId);
   const unresolvedSos = useFamilySos();
   const alert = unresolvedSos.find((sos) => sos.alert.id === alertId)?.alert ?? alertQuery.currentData;
@@ -34,7 +43,7 @@ export function SosScreen(): ReactNode {
 
   const handleTap = useEffectEvent(() => {
     dispatch(callScreenHidden());
-    openings?.openNewestPress(alertId);
+    openings?.openPress({ alertId, pressCount: getSeenPressCount(pressCount, alert) });
   });
   useEffect(() => handleTap(), [alertId, tappedAt]);
 
@@ -50,7 +59,9 @@ export function SosScreen(): ReactNode {
       sos={sos}
       unresolvedSos={unresolvedSos}
       onOpen={() => openings?.openShownPress(alert)}
-      onSelect={(otherSos) => router.setParams({ alertId: otherSos.alert.id, deviceId: otherSos.alert.deviceId })}
+      onSelect={({ alert: otherAlert }) =>
+        router.setParams({ alertId: otherAlert.id, deviceId: otherAlert.deviceId, pressCount: undefined })
+      }
       onClose={() => router.back()}
     />
   );

@@ -2,7 +2,7 @@ import { createListSchema, type List } from '@family-safety/contract/primitives'
 import { SosAlertSchema, type SosAlert, type SosOpeningInput, type SosOutcome } from '@family-safety/contract/sos';
 import { api } from '../../store/api';
 
-export interface SosOpening extends SosOpeningInput {
+export interface SosOpening extends Required<SosOpeningInput> {
   alertId: string;
 }
 

@@ -15,8 +15,8 @@ interface SosOpenings {
   isOpened: (alert: SosAlert) => boolean;
   /** Opens the press that `alert` shows, unless the user has already opened it. */
   openShownPress: (alert: SosAlert) => void;
-  /** For a link, whose alert may not have loaded yet or may be cached with an earlier press. */
-  openNewestPress: (alertId: string) => void;
+  /** For a link, whose alert may not have loaded yet. */
+  openPress: (opening: SosOpening) => void;
 }
 
 /** The layer holds the openings, because the SOS screen may be closed before the server is reachable. */
@@ -67,7 +67,7 @@ export function useSosOpenings(): SosOpenings {
 
   function isOpened({ id, payload }: SosAlert): boolean {
     const isPending = pendingOpenings.some(
-      ({ alertId, pressCount }) => alertId === id && (pressCount === undefined || pressCount === payload.pressCount),
+      ({ alertId, pressCount }) => alertId === id && pressCount >= payload.pressCount,
     );
     return isPending || payload.openedBy.some((openerId) => openerId === userId);
   }
@@ -77,6 +77,6 @@ export function useSosOpenings(): SosOpenings {
     openShownPress(alert) {
       if (!isOpened(alert)) addOpening({ alertId: alert.id, pressCount: alert.payload.pressCount });
     },
-    openNewestPress: (alertId) => addOpening({ alertId }),
+    openPress: addOpening,
   };
 }

@@ -57,7 +57,7 @@ describe('the first SOS push', () => {
       expect(await waitForPush(server, token, 'sos')).toMatchObject({
         title: 'SOS from Mai',
         priority: 'high',
-        data: { type: 'sos', deviceId: family.deviceId, alertId: alert.id },
+        data: { type: 'sos', deviceId: family.deviceId, alertId: alert.id, pressCount: 1 },
       });
     }
   });
@@ -112,6 +112,19 @@ describe('the SOS repeats', () => {
     }
 
     expect(pushCounts).toEqual([0, 1, 0, 1]);
+  });
+
+  test('carry the pressCount of the newest press', async ({ server, family, adminToken }) => {
+    await pressSos(family);
+    await server.clock.advance(MINUTE_MS);
+    await pressSos(family);
+
+    await collectPushesAfter(server, adminToken, SOS_REPEAT_INTERVAL_MS);
+
+    expect(listPushes(server, adminToken, 'sos').at(-1)).toMatchObject({
+      body: expect.stringContaining('Nobody has opened this yet'),
+      data: { pressCount: 2 },
+    });
   });
 
   test('stop for everyone when one member opens the SOS', async ({ server, family, member, adminToken }) => {

@@ -15,7 +15,7 @@ function buildSosPush(alert: SosAlert, { familyId, childName }: SosDevice, body:
     familyId,
     title: formatAlertTitle(alert, childName),
     body,
-    data: { type: 'sos', deviceId: alert.deviceId, alertId: alert.id },
+    data: { type: 'sos', deviceId: alert.deviceId, alertId: alert.id, pressCount: alert.payload.pressCount },
   };
 }
 
