@@ -10,15 +10,18 @@ function omitCompletedReplacements(devices: Device[]): Device[] {
 }
 
 function updateCachedDevices(updateDevices: (devices: Device[]) => Device[]): AppThunk {
-  return (dispatch, getState) => {
-    dispatch(
-      devicesApi.util.updateQueryData('listDevices', undefined, (devices) =>
-        omitCompletedReplacements(updateDevices(devices)),
-      ),
+  return (dispatch) => {
+    const cacheUpdate = devicesApi.util.updateQueryData('listDevices', undefined, (devices) =>
+      omitCompletedReplacements(updateDevices(devices)),
     );
-    // A response in flight may predate the event and would overwrite it, so one more fetch follows that response.
-    const { isLoading } = devicesApi.endpoints.listDevices.select()(getState());
-    if (isLoading) dispatch(devicesApi.util.invalidateTags(['Devices']));
+    dispatch(cacheUpdate);
+
+    const pendingRequest = dispatch(devicesApi.util.getRunningQueryThunk('listDevices', undefined));
+    if (!pendingRequest) return;
+    // The response may predate the update, so the update is applied again. Ignoring the response instead would let one
+    // watch's frequent reports discard every response. It may also be the newer one, so one more fetch follows.
+    void pendingRequest.then(() => dispatch(cacheUpdate));
+    dispatch(devicesApi.util.invalidateTags(['Devices']));
   };
 }
 

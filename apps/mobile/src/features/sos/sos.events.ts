@@ -5,14 +5,22 @@ import { upsertById } from '../../store/upsert-by-id';
 import { alertsApi } from '../alerts/alerts.api';
 import { sosApi } from './sos.api';
 
+/** A response in flight can predate the event, and must not overwrite it. */
+const UPSERT_OPTIONS = { ignoreEarlierFetches: true };
+
 /** Writes to the cache directly, so that the card appears without a request. */
 function cacheSosAlert(alert: SosAlert): AppThunk {
   return (dispatch, getState) => {
     const { data: cachedAlerts = [], isSuccess } = sosApi.endpoints.listUnresolvedSos.select()(getState());
     const unresolvedAlerts = upsertById(cachedAlerts, alert).filter(({ payload }) => payload.resolution === null);
-    dispatch(alertsApi.util.upsertQueryEntries([{ endpointName: 'getAlert', arg: alert.id, value: alert }]));
     dispatch(
-      sosApi.util.upsertQueryEntries([{ endpointName: 'listUnresolvedSos', arg: undefined, value: unresolvedAlerts }]),
+      alertsApi.util.upsertQueryEntries([{ endpointName: 'getAlert', arg: alert.id, value: alert }], UPSERT_OPTIONS),
+    );
+    dispatch(
+      sosApi.util.upsertQueryEntries(
+        [{ endpointName: 'listUnresolvedSos', arg: undefined, value: unresolvedAlerts }],
+        UPSERT_OPTIONS,
+      ),
     );
     // The last fetch has failed or is in flight, so the list may lack another watch's SOS.
     if (!isSuccess) dispatch(sosApi.util.invalidateTags(['Sos']));
