@@ -35,6 +35,8 @@ export interface ServerDependencies {
 /** Only registration functions take the context. They pass each route, service and task the parts that it uses. */
 export interface ServerContext extends ServerDependencies {
   database: Database;
+  /** Opens a further pool, which the caller has to end. Like `database`, it reconnects after a network failure. */
+  openPool: (maxConnectionCount: number, minConnectionCount?: number) => Database;
   httpServer: HttpServer;
   events: EventListener;
   appConnections: AppConnections;

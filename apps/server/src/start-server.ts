@@ -1,5 +1,6 @@
 import { Registry } from 'prom-client';
 import { openDatabase } from './database/database';
+import { DatabaseSockets } from './database/database-sockets';
 import { createAddressFinder } from './features/addresses/address-finder';
 import { registerFeatures } from './features/register-features';
 import { DownlinkSources } from './gateway/downlink-sources';
@@ -37,19 +38,25 @@ async function createContext(
   addShutdownStep: ServerContext['addShutdownStep'],
 ): Promise<ServerContext> {
   const { config, clock, logger, townIndex } = dependencies;
-  const database = openDatabase(config.DATABASE_URL, MAX_POOL_CONNECTIONS, logger);
+  const databaseSockets = new DatabaseSockets();
+  const openPool: ServerContext['openPool'] = (maxConnectionCount, min) =>
+    openDatabase(config.DATABASE_URL, maxConnectionCount, logger, { min, stream: databaseSockets.createSocket });
+  const database = openPool(MAX_POOL_CONNECTIONS);
   addShutdownStep(() => database.$client.end());
 
   const events = createEventListener(config.DATABASE_URL, logger);
+  // The pools' connections lead to the same host, and their queries would otherwise wait for `query_timeout`.
+  events.onNetworkFailure(() => databaseSockets.destroyAll());
   await events.connect();
   addShutdownStep(() => events.stop());
 
-  const jobs = await startJobQueue(config.DATABASE_URL, logger);
+  const jobs = await startJobQueue(config.DATABASE_URL, logger, { stream: databaseSockets.createSocket });
   addShutdownStep(() => jobs.stop());
   events.subscribe('urgent_job_enqueued', ({ jobName }) => jobs.wakeWorker(jobName));
 
   const scheduler = createScheduler(clock, logger);
   addShutdownStep(() => scheduler.stop());
+  scheduler.addTask('probeEventListener', () => events.probeConnection());
   scheduler.addTask('reconnectEventListener', () => events.connect());
 
   const metricsRegistry = new Registry();
@@ -61,6 +68,7 @@ async function createContext(
     metricsRegistry,
     queueMetrics: registerQueueMetrics(metricsRegistry, database),
     database,
+    openPool,
     events,
     jobs,
     scheduler,

@@ -57,15 +57,15 @@ function createDatabase(poolConfig: pg.PoolConfig, logger: Logger): Database {
   return drizzle({ client: pool, casing: 'snake_case' });
 }
 
-/** The pool connects on demand, and never closes the last `minConnectionCount` connections for being idle. */
+/** The pool connects on demand, and never closes the last `min` connections for being idle. */
 export function openDatabase(
   databaseUrl: string,
   maxConnectionCount: number,
   logger: Logger,
-  minConnectionCount = 1,
+  { min = 1, stream }: Pick<pg.PoolConfig, 'min' | 'stream'> = {},
 ): Database {
   return createDatabase(
-    { ...POOL_TIMEOUTS, connectionString: databaseUrl, min: minConnectionCount, max: maxConnectionCount },
+    { ...POOL_TIMEOUTS, connectionString: databaseUrl, min, max: maxConnectionCount, stream },
     logger,
   );
 }

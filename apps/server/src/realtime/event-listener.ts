@@ -1,11 +1,9 @@
 import { EventEmitter } from 'node:events';
-import { SECOND_MS } from '@family-safety/contract/time';
-import type pg from 'pg';
+import pg from 'pg';
 import { connectClient } from '../database/connect-client';
 import type { Logger } from '../logger';
-import { EVENT_CHANNEL, type ServerEvent, type ServerEventOfType } from './events';
-
-const LISTEN_TIMEOUT_MS = 10 * SECOND_MS;
+import type { ServerEvent, ServerEventOfType } from './events';
+import { runListenQuery } from './listen-query';
 
 export interface EventListener {
   /** An error in `handleEvent` is an interruption, which closes every socket. A handler that queries must catch its own. */
@@ -15,9 +13,13 @@ export interface EventListener {
   ): void;
   /** `handleInterruption` is called when this process may have missed events or failed to forward one. */
   onInterruption(handleInterruption: () => void): void;
+  /** `handleFailure` is called when the connection is lost without an error message from PostgreSQL. */
+  onNetworkFailure(handleFailure: () => void): void;
   isListening(): boolean;
   /** Opens the `LISTEN` connection unless it is open. */
   connect(): Promise<void>;
+  /** Closes the connection if PostgreSQL does not answer a query on it. */
+  probeConnection(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -38,17 +40,31 @@ export function createEventListener(databaseUrl: string, logger: Logger): EventL
     }
   }
 
+  function handleConnectionError(client: pg.Client, error: unknown): void {
+    if (listeningClient !== client) return;
+    listeningClient = null;
+    if (!(error instanceof pg.DatabaseError)) emitter.emit('networkFailure');
+    reportInterruption(error);
+  }
+
+  async function probeConnection(): Promise<void> {
+    const client = listeningClient;
+    if (!client) return;
+    try {
+      await runListenQuery(client);
+    } catch (error) {
+      handleConnectionError(client, error);
+      await client.end();
+    }
+  }
+
   async function openConnection(): Promise<void> {
     if (listeningClient) return;
-    const client = await connectClient(databaseUrl, { query_timeout: LISTEN_TIMEOUT_MS });
+    const client = await connectClient(databaseUrl);
     client.on('notification', dispatchEvents);
-    client.on('error', (error) => {
-      if (listeningClient !== client) return;
-      listeningClient = null;
-      reportInterruption(error);
-    });
+    client.on('error', (error) => handleConnectionError(client, error));
     try {
-      await client.query(`LISTEN ${EVENT_CHANNEL}`);
+      await runListenQuery(client);
     } catch (error) {
       await client.end();
       throw error;
@@ -60,8 +76,10 @@ export function createEventListener(databaseUrl: string, logger: Logger): EventL
   return {
     subscribe: (type, handleEvent) => void emitter.on(type, handleEvent),
     onInterruption: (handleInterruption) => void emitter.on('interruption', handleInterruption),
+    onNetworkFailure: (handleFailure) => void emitter.on('networkFailure', handleFailure),
     isListening: () => listeningClient !== null,
     connect: openConnection,
+    probeConnection,
     stop: async () => listeningClient?.end(),
   };
 }

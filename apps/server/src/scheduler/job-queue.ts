@@ -1,6 +1,7 @@
 import { EventEmitter, setMaxListeners } from 'node:events';
 import { SECOND_MS } from '@family-safety/contract/time';
 import pTimeout from 'p-timeout';
+import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import * as v from 'valibot';
 import { CONNECTION_OPTIONS, POOL_TIMEOUTS, sendStatement, type Transaction } from '../database/database';
@@ -43,10 +44,15 @@ function createInsertExecutor(transaction: Transaction): PgBoss.Db {
   };
 }
 
-export async function startJobQueue(databaseUrl: string, logger: Logger): Promise<JobQueue> {
+export async function startJobQueue(
+  databaseUrl: string,
+  logger: Logger,
+  poolConfig: Pick<pg.PoolConfig, 'stream'> = {},
+): Promise<JobQueue> {
   const boss = new PgBoss({
     ...CONNECTION_OPTIONS,
     ...POOL_TIMEOUTS,
+    ...poolConfig,
     connectionString: databaseUrl,
     max: 2,
     maintenanceIntervalSeconds: 5,

@@ -11,6 +11,8 @@ interface DatabaseProxy {
   countConnections(): number;
   /** The open connections discard what their clients send, and stay open. New connections work. */
   stopForwarding(): void;
+  /** The connections that `stopForwarding` has affected and that are still open. */
+  countStalledConnections(): number;
   waitForDiscardedText(text: string): Promise<unknown>;
   /** Edits what the clients send. `replacement` must have the length of `text`, because messages state their length. */
   replaceText(text: string, replacement: string): void;
@@ -56,6 +58,7 @@ export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseP
     stopForwarding() {
       stalledSockets = new Set(clientSockets);
     },
+    countStalledConnections: () => [...stalledSockets].filter((socket) => clientSockets.has(socket)).length,
     waitForDiscardedText: (text) => discardedChunks.take((chunk) => chunk.includes(text)),
     replaceText(text, replacement) {
       editChunk = (chunk) => chunk.replace(text, replacement);

@@ -1,4 +1,3 @@
-import { openDatabase } from '../../database/database';
 import type { ServerContext } from '../../server-context';
 import { ARCHIVE_CRON_EXPRESSION, ARCHIVE_JOB, archivePoints } from './archive-job';
 import { createLocationPipeline } from './location-pipeline';
@@ -8,7 +7,7 @@ import { parseLocationReport } from './parse-location-report';
 import { calculateRetentionCutoff } from './retention-cutoff';
 
 export async function registerLocations({
-  config,
+  openPool,
   logger,
   httpServer,
   database,
@@ -19,7 +18,7 @@ export async function registerLocations({
   queueMetrics,
   addShutdownStep,
 }: ServerContext): Promise<void> {
-  const priorityDatabase = openDatabase(config.DATABASE_URL, 1, logger);
+  const priorityDatabase = openPool(1);
   addShutdownStep(() => priorityDatabase.$client.end());
   // Opens the connection now, so that an exhausted `max_connections` fails the start instead of the zone alerts.
   await priorityDatabase.$client.query('SELECT 1');

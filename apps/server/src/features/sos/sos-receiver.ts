@@ -1,6 +1,6 @@
 import type { UplinkOfType } from '@family-safety/contract/watch-protocol';
 import pLimit from 'p-limit';
-import { openDatabase, runTransaction } from '../../database/database';
+import { runTransaction } from '../../database/database';
 import type { ServerContext } from '../../server-context';
 import type { BoundWatch } from '../devices/watch-identity';
 import { parseSosPress } from './parse-sos-press';
@@ -12,7 +12,7 @@ const SOS_CONNECTION_COUNT = 6;
 /** A follow-up has more round trips than its SOS, so without a limit they would occupy most connections. */
 const MAX_CONCURRENT_FOLLOW_UPS = 2;
 
-type SosReceiverDependencies = Pick<ServerContext, 'config' | 'jobs' | 'logger'>;
+type SosReceiverDependencies = Pick<ServerContext, 'openPool' | 'jobs' | 'logger'>;
 
 export interface SosReceiver {
   /** Resolves when the SOS has been committed. */
@@ -21,8 +21,8 @@ export interface SosReceiver {
 }
 
 /** Stores SOS uplinks through a connection pool of its own, so that they wait for no other work. */
-export async function startSosReceiver({ config, jobs, logger }: SosReceiverDependencies): Promise<SosReceiver> {
-  const database = openDatabase(config.DATABASE_URL, SOS_CONNECTION_COUNT, logger, SOS_CONNECTION_COUNT);
+export async function startSosReceiver({ openPool, jobs, logger }: SosReceiverDependencies): Promise<SosReceiver> {
+  const database = openPool(SOS_CONNECTION_COUNT, SOS_CONNECTION_COUNT);
   // Opens every connection now, so that no SOS waits for a handshake.
   await Promise.all(Array.from({ length: SOS_CONNECTION_COUNT }, () => database.$client.query('SELECT 1')));
   const lastResultsByDeviceId = new Map<string, Promise<void>>();

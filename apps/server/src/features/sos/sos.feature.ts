@@ -7,8 +7,8 @@ import { deleteSosUplinksBefore } from './sos.queries';
 import { registerSosRoutes } from './sos.routes';
 
 export async function registerSos(context: ServerContext): Promise<void> {
-  const { config, httpServer, database, jobs, mailer, uplinks, scheduler, retention, logger } = context;
-  const receiver = await startSosReceiver({ config, jobs, logger });
+  const { openPool, httpServer, database, jobs, mailer, uplinks, scheduler, retention, logger } = context;
+  const receiver = await startSosReceiver({ openPool, jobs, logger });
   context.addShutdownStep(receiver.stop);
 
   registerSosRoutes(httpServer, database, jobs);
