@@ -1,12 +1,12 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import * as v from 'valibot';
+import { normalizeDigits } from './text';
 
 /** Returns `text` in E.164 format, or null. A national number needs `regionCode` (ISO 3166-1 alpha-2). */
 export function parsePhoneNumber(text: string, regionCode: string | null): string | null {
   const defaultCountry = regionCode !== null && isSupportedCountry(regionCode) ? regionCode : undefined;
   // A number copied from a contacts app carries bidirectional formatting characters (category Cf).
-  const visibleText = text
-    .normalize('NFKC')
+  const visibleText = normalizeDigits(text)
     .replace(/[\p{Cf}\s]/gu, '')
     .replace(/^\(\+/, '+(');
   const phoneNumber = parsePhoneNumberFromString(visibleText, { defaultCountry, extract: false });

@@ -16,14 +16,34 @@ export function normalizeLine(text: string): string {
     .trim();
 }
 
-/** Removes the separators and invisible characters of a typed or pasted code, and converts full-width digits to ASCII. */
+/** Unicode encodes the digits of each script as 10 consecutive code points from 0 to 9. Two such ranges can be adjacent. */
+function convertDigitToAscii(digit: string): string {
+  const codePoint = digit.codePointAt(0) ?? 0;
+  let firstCodePoint = codePoint;
+  while (/\p{Nd}/u.test(String.fromCodePoint(firstCodePoint - 1))) firstCodePoint -= 1;
+  return String((codePoint - firstCodePoint) % 10);
+}
+
+/**
+ * Converts `text` to NFKC, and then what NFKC keeps: the decimal digits of every script, and Arabic's decimal separator,
+ * thousands separator and comma, become ASCII.
+ */
+export function normalizeDigits(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Nd}/gu, convertDigitToAscii)
+    .replace(/\u066b/g, '.')
+    .replace(/[\u066c\u060c]/g, ',');
+}
+
+/** Removes the separators and invisible characters of a typed or pasted code, and converts its digits to ASCII. */
 export function removeSeparators(text: string): string {
-  return text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}./]/gu, '');
+  return normalizeDigits(text).replace(/[\s\p{Pd}\p{Cf}./]/gu, '');
 }
 
 /** Parses a non-negative integer with optional group separators ("6,000", "6.000", "6 000"). Returns NaN otherwise. */
 export function parseTypedInteger(text: string): number {
-  const normalizedText = text.normalize('NFKC').trim();
+  const normalizedText = normalizeDigits(text).trim();
   const isInteger = /^(\d+|[1-9]\d{0,2}([,.'’ ]\d{3})+)$/.test(normalizedText);
   return isInteger ? Number(normalizedText.replace(/\D/g, '')) : Number.NaN;
 }

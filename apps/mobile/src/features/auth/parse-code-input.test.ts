@@ -1,12 +1,18 @@
 import fc from 'fast-check';
 import { parseCodeInput } from './parse-code-input';
 
-test.each(['123456', '123 456', ' 123-456\n', '１２３４５６', 'Your sign-in code is 123456. It works for 10 minutes.'])(
-  'pasting %j gives 123456',
-  (text) => {
-    expect(parseCodeInput(text, '')).toBe('123456');
-  },
-);
+test.each([
+  '123456',
+  '123 456',
+  ' 123-456\n',
+  '１２３４５６',
+  '١٢٣٤٥٦',
+  '۱۲۳۴۵۶',
+  '१२३४५६',
+  'Your sign-in code is 123456. It works for 10 minutes.',
+])('pasting %j gives 123456', (text) => {
+  expect(parseCodeInput(text, '')).toBe('123456');
+});
 
 test('a complete code pasted after other digits replaces them', () => {
   expect(parseCodeInput('98123 456', '98')).toBe('123456');

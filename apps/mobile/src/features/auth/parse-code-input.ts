@@ -1,7 +1,8 @@
 import { SIGN_IN_CODE_LENGTH } from '@family-safety/contract/auth';
+import { normalizeDigits } from '@family-safety/contract/text';
 
 function extractDigits(text: string): string {
-  return text.normalize('NFKC').replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
+  return normalizeDigits(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }
 
 /** Returns the code after the input has changed to `text`. A complete code pasted after `previousCode` replaces it. */

@@ -11,6 +11,7 @@ test.each([
   ['Family. Example. org', 'https://family.example.org'],
   ['HTTPS://family.example.org:443/', 'https://family.example.org'],
   ['family.example.org:8443', 'https://family.example.org:8443'],
+  ['family.example.org:٨٤٤٣', 'https://family.example.org:8443'],
   ['example.org/family/?source=mail#top', 'https://example.org/family'],
 ])('"%s" is parsed as %s', (text, expectedUrl) => {
   expect(v.parse(HttpsUrlSchema, text)).toBe(expectedUrl);

@@ -1,9 +1,10 @@
+import { normalizeDigits } from '@family-safety/contract/text';
 import * as v from 'valibot';
 
 const INVALID_ADDRESS_MESSAGE = 'Enter an address such as family.example.org';
 
 function normalizeAddress(text: string): string {
-  const address = text.normalize('NFKC').replace(/[\s\p{Cf}]/gu, '');
+  const address = normalizeDigits(text).replace(/[\s\p{Cf}]/gu, '');
   return /^[a-z]+:\//i.test(address) ? address : `https://${address}`;
 }
 

@@ -1,4 +1,5 @@
 import { LatitudeSchema, LongitudeSchema, type Coordinates } from '@family-safety/contract/geometry';
+import { normalizeDigits } from '@family-safety/contract/text';
 import * as v from 'valibot';
 
 const DECIMAL = String.raw`\d{1,3}(?:[.,]\d+)?`;
@@ -13,9 +14,7 @@ const COORDINATES_PATTERN = new RegExp(`^(${LATITUDE})(?: ?[,;] ?| )(${LONGITUDE
 const AMBIGUOUS_PATTERN = /^[\d,+-]+$/;
 
 function normalizeCoordinatesText(text: string): string {
-  return text
-    .replace(/º/g, '°')
-    .normalize('NFKC')
+  return normalizeDigits(text.replace(/º/g, '°'))
     .toUpperCase()
     .replace(/[\p{Pd}−]/gu, '-')
     .replace(/[′’]/g, "'")

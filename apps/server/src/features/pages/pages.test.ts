@@ -163,6 +163,16 @@ describe('the deletion page', () => {
     expect(hiddenFields).toHaveProperty('token');
   });
 
+  test('accepts a code in Arabic-Indic digits', async ({ server }) => {
+    const { user } = await signIn(server);
+
+    const { hiddenFields } = await submitCode(server, user.authId, (code) =>
+      code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'.charAt(Number(digit))),
+    );
+
+    expect(hiddenFields).toHaveProperty('token');
+  });
+
   test('issues no token for an incorrect code', async ({ server }) => {
     const { user } = await signIn(server);
 
