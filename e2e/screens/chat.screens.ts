@@ -69,6 +69,22 @@ test('thread, offline and failed', async ({ server, openApp }) => {
   await captureScreen(page, 'chat-delete');
 });
 
+test('a slow upload', async ({ server, openApp }) => {
+  const family = await createConversation(server);
+  const page = await openApp({ user: family.admin, path: `/chat/${family.deviceId}` });
+  await stallRequests(page, '**/v1/devices/*/voice-messages/*');
+  await holdRecordButton(page);
+  await page.mouse.up();
+  await expect(page.getByRole('button', { name: "Don't send" })).toBeVisible();
+  await captureScreen(page, 'chat-slow-upload');
+
+  await expect(async () => {
+    await page.clock.fastForward(2 * MINUTE_MS);
+    await expect(page.getByText('the connection is too slow')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  await captureScreen(page, 'chat-upload-timed-out');
+});
+
 test('photo, calls and an offline watch', async ({ server, openApp }) => {
   const family = await createFamilyWithWatch(server, { childName: 'Maximiliana Nguyễn-Featherstonehaugh' });
   await appendLine(server, family, family.admin.user.id, { type: 'call', kind: 'video', durationS: 151 });

@@ -18,7 +18,7 @@ export const outboxEntries = sqliteTable('outbox_entries', {
   id: text('id').notNull().unique(),
   deviceId: text('device_id').notNull(),
   content: text('content', { mode: 'json' }).$type<OutboxContent>().notNull(),
-  /** The attempts that the server answered with an error. */
+  /** The attempts that the server answered with an error, and the uploads that timed out. */
   failedAttemptCount: integer('failed_attempt_count').notNull().default(0),
   /** Set once the entry is no longer retried automatically. */
   errorCode: text('error_code').$type<ApiErrorCode>(),

@@ -11,6 +11,11 @@ interface OutboxState {
 
 const initialState: OutboxState = { entries: [], drafts: [] };
 
+/** A failed entry waits for the user, and does not block the entries after it. */
+function isPending({ errorCode }: OutboxEntry): boolean {
+  return errorCode === null;
+}
+
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
@@ -21,11 +26,20 @@ export const outboxSlice = createSlice({
   extraReducers: (builder) => builder.addCase(localDataErased, () => initialState),
   selectors: {
     selectOutboxEntries: (state) => state.entries,
-    /** A failed entry waits for the user, and does not block the entries after it. */
-    selectNextEntry: (state) => state.entries.find((entry) => entry.errorCode === null),
+    /** Returns the oldest pending entry if it is a clip. */
+    selectNextClip(state) {
+      const entry = state.entries.find(isPending);
+      return entry?.content.kind === 'voice' ? entry : undefined;
+    },
+    /** Returns the oldest pending text. Unless `shouldSkipClips` is set, an earlier pending clip blocks it. */
+    selectNextText(state, shouldSkipClips: boolean) {
+      const entry = state.entries.filter(isPending).find(({ content }) => content.kind === 'text' || !shouldSkipClips);
+      return entry?.content.kind === 'text' ? entry : undefined;
+    },
+    selectEntry: (state, entryId: string) => state.entries.find(({ id }) => id === entryId),
     selectDraft: (state, deviceId: string) => state.drafts.find((draft) => draft.deviceId === deviceId),
   },
 });
 
 export const { entriesLoaded, draftsLoaded } = outboxSlice.actions;
-export const { selectOutboxEntries, selectNextEntry, selectDraft } = outboxSlice.selectors;
+export const { selectOutboxEntries, selectNextClip, selectNextText, selectEntry, selectDraft } = outboxSlice.selectors;

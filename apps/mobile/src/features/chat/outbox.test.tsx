@@ -2,7 +2,7 @@ import type { TextMessageInput } from '@family-safety/contract/chat';
 import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
-import { respondWithError, type FakeResponse, type FakeServer } from '../../../test/fake-server';
+import { respondWithError, stallUntilAborted, type FakeResponse, type FakeServer } from '../../../test/fake-server';
 import { CLIP_BYTES } from '../../../test/fake-voice-audio';
 import { buildOwnMessage, respondWithStoredMessage } from '../../../test/message-factory';
 import { renderApp } from '../../../test/render-app';
@@ -11,6 +11,7 @@ import { outboxEntries } from './chat.tables';
 
 const TEXT_ROUTE = 'POST /v1/devices/*/messages';
 const VOICE_ROUTE = 'PUT /v1/devices/*/voice-messages/*';
+const SEND_ROUTE_PATTERN = /^POST.*messages$|^PUT.*voice/;
 
 function renderThread(textResponse: FakeResponse = respondWithStoredMessage) {
   return renderApp({
@@ -58,7 +59,7 @@ test('messages queued offline are sent in order after the app restarts', async (
   await restartApp();
   await advanceThroughAttempts(3);
 
-  const sendRequests = server.requests.filter(({ route }) => /^POST.*messages$|^PUT.*voice/.test(route));
+  const sendRequests = server.requests.filter(({ route }) => SEND_ROUTE_PATTERN.test(route));
   expect(sendRequests.map(({ body }) => body)).toMatchObject([{ body: 'One' }, CLIP_BYTES, { body: 'Two' }]);
   expect(services.voiceAudio.clipIds.size).toBe(0);
 });
@@ -123,6 +124,79 @@ test('a message that was deleted while offline is never sent', async () => {
   await services.networkMonitor.setValue(true);
 
   expect(listSentInputs(server)).toEqual([]);
+});
+
+async function sendStalledClip() {
+  const app = await renderThread();
+  app.server.setResponse(VOICE_ROUTE, stallUntilAborted);
+  await sendVoice();
+  return app;
+}
+
+test('a text waits 10 seconds for the upload of an earlier clip', async () => {
+  const { server } = await sendStalledClip();
+  await sendText('Hello');
+
+  await advanceTime(9 * SECOND_MS);
+  expect(listSentInputs(server)).toEqual([]);
+
+  await advanceTime(SECOND_MS);
+  expect(listSentInputs(server)).toMatchObject([{ body: 'Hello' }]);
+});
+
+test('a text does not wait for a clip whose connection fails', async () => {
+  const { server } = await renderThread();
+  server.setResponse(VOICE_ROUTE, loseResponse);
+  await sendVoice();
+
+  await sendText('Hello');
+
+  expect(listSentInputs(server)).toMatchObject([{ body: 'Hello' }]);
+});
+
+test('messages queued in airplane mode keep their order', async () => {
+  const { server, services } = await renderThread();
+  await services.networkMonitor.setValue(false);
+  await sendVoice();
+  await sendText('Hello');
+  await advanceTime(10 * MINUTE_MS);
+
+  await services.networkMonitor.setValue(true);
+  await advanceTime(SECOND_MS / 10);
+
+  const sendRequests = server.requests.filter(({ route }) => SEND_ROUTE_PATTERN.test(route));
+  expect(sendRequests.map(({ body }) => body)).toMatchObject([CLIP_BYTES, { body: 'Hello' }]);
+});
+
+test('a clip fails after 3 timeouts', async () => {
+  const { server } = await sendStalledClip();
+
+  for (let index = 0; index < 6; index += 1) await advanceTime(2 * MINUTE_MS);
+
+  expect(server.getRequests(VOICE_ROUTE)).toHaveLength(3);
+  expect(screen.getByText('Not sent · the connection is too slow')).toBeOnTheScreen();
+});
+
+test('attempts that do not reach the server never fail a clip', async () => {
+  const { server } = await renderThread();
+  server.setResponse(VOICE_ROUTE, loseResponse);
+  await sendVoice();
+
+  await advanceThroughAttempts(4);
+
+  expect(server.getRequests(VOICE_ROUTE).length).toBeGreaterThan(3);
+  expect(screen.getByText('Sending')).toBeOnTheScreen();
+});
+
+test('deleting a clip during its upload aborts the request', async () => {
+  const { server } = await sendStalledClip();
+  await advanceTime(3 * SECOND_MS);
+
+  await pressButton("Don't send");
+  await pressButton('Delete message');
+
+  expect(server.getRequests(VOICE_ROUTE).map(({ signal }) => signal.aborted)).toEqual([true]);
+  expect(screen.queryByText('Sending')).toBeNull();
 });
 
 test('a draft survives a restart', async () => {

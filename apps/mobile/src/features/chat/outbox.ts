@@ -9,7 +9,7 @@ import {
   type OutboxEntry,
   type VoiceClip,
 } from './chat.tables';
-import { draftsLoaded, entriesLoaded } from './outbox.slice';
+import { draftsLoaded, entriesLoaded, selectEntry } from './outbox.slice';
 
 function loadEntries(): AppThunk {
   return (dispatch, _getState, { localDatabase }) => {
@@ -84,7 +84,7 @@ export function retryEntry(entryId: string): AppThunk {
 /** Also deletes the entry's clip. Does nothing for an unknown `entryId`. */
 export function deleteEntry(entryId: string): AppThunk {
   return (dispatch, getState, { localDatabase, voiceAudio }) => {
-    const entry = getState().outbox.entries.find(({ id }) => id === entryId);
+    const entry = selectEntry(getState(), entryId);
     if (!entry) return;
     localDatabase.getConnection().delete(outboxEntries).where(eq(outboxEntries.id, entryId)).run();
     dispatch(loadEntries());
