@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'org.familysafety.tracker';
 const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
@@ -21,7 +22,6 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NOTIFICATION_POLICY',
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.SCHEDULE_EXACT_ALARM',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.USE_BIOMETRIC',
@@ -54,6 +54,18 @@ function assertStoreSettings(): void {
   for (const [name, value] of Object.entries(ANDROID_STORE_SETTINGS)) {
     if (!value) throw new Error(`Missing environment variable for an Android store build: ${name}`);
   }
+}
+
+/**
+ * Expo applies expo-task-manager's plugin automatically, and that adds the `fetch` mode. Only Android runs a background
+ * task, and App Review rejects an unused mode.
+ */
+function removeBackgroundFetchMode(expoConfig: ExpoConfig): ExpoConfig {
+  return withInfoPlist(expoConfig, (modConfig) => {
+    const infoPlist = modConfig.modResults;
+    infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return modConfig;
+  });
 }
 
 assertStoreSettings();
@@ -93,8 +105,12 @@ const config: ExpoConfig = {
       foregroundImage: './assets/adaptive-icon-foreground.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
     },
-    // Routes a call to a Bluetooth headset on Android 12 and later.
-    permissions: ['android.permission.BLUETOOTH_CONNECT'],
+    permissions: [
+      // Routes a call to a Bluetooth headset on Android 12 and later.
+      'android.permission.BLUETOOTH_CONNECT',
+      // WorkManager needs it to schedule the background task again after the phone restarts.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
@@ -138,4 +154,4 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+export default removeBackgroundFetchMode(config);

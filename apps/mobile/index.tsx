@@ -1,6 +1,7 @@
 import * as Sentry from '@sentry/react-native';
 import { registerRootComponent } from 'expo';
 import * as Audio from 'expo-audio';
+import * as BackgroundTask from 'expo-background-task';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import * as FileSystem from 'expo-file-system';
@@ -13,9 +14,11 @@ import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import * as TaskManager from 'expo-task-manager';
 import { Linking } from 'react-native';
 import * as Maps from 'react-native-maps';
 import { createArchiveSharing } from './src/adapters/archive-sharing';
+import { defineBackgroundTask } from './src/adapters/background-task';
 import { callTransport } from './src/adapters/call-transport';
 import { chartRenderer } from './src/adapters/chart-renderer';
 import { DateTimePicker } from './src/adapters/date-time-picker';
@@ -33,6 +36,7 @@ import { createSentryErrorReporter } from './src/adapters/sentry-error-reporter'
 import { siren } from './src/adapters/siren';
 import { createVoiceAudio } from './src/adapters/voice-audio';
 import { AppRoot } from './src/app-root';
+import { sendStoredRevocations } from './src/features/auth/send-stored-revocations';
 import type { PlatformServices } from './src/platform/platform-services';
 
 const services: PlatformServices = {
@@ -65,6 +69,10 @@ const services: PlatformServices = {
   pushNotifications: createPushNotifications(Notifications, Linking, {
     androidPackageName: Constants.expoConfig?.android?.package ?? '',
     hasCriticalAlerts: Constants.expoConfig?.extra?.hasCriticalAlerts === true,
+  }),
+  revocationTask: defineBackgroundTask(TaskManager, BackgroundTask, {
+    name: 'send-stored-revocations',
+    run: () => sendStoredRevocations(services),
   }),
 };
 

@@ -5,6 +5,7 @@ import type { PlatformServices } from '@family-safety/mobile/src/platform/platfo
 import { registerRootComponent } from 'expo';
 import { simulateFontScale } from './font-scale';
 import { archiveSharing } from './stand-ins/archive-sharing';
+import { backgroundTask } from './stand-ins/background-task';
 import { callTransport } from './stand-ins/call-transport';
 import { chartRenderer } from './stand-ins/chart-renderer';
 import { DateTimePicker } from './stand-ins/date-time-picker';
@@ -51,6 +52,7 @@ const services: PlatformServices = {
   voiceAudio,
   siren,
   pushNotifications,
+  revocationTask: backgroundTask,
 };
 
 simulateFontScale();

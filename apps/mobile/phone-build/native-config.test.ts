@@ -48,6 +48,7 @@ test('Android requests only the permissions that the app uses, and none for loca
     'android.permission.INTERNET',
     'android.permission.MODIFY_AUDIO_SETTINGS',
     'android.permission.POST_NOTIFICATIONS',
+    'android.permission.RECEIVE_BOOT_COMPLETED',
     'android.permission.RECORD_AUDIO',
     'android.permission.VIBRATE',
     'android.permission.WAKE_LOCK',

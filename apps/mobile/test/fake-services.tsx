@@ -3,6 +3,7 @@ import type { DateTimePickerProps } from '../src/platform/date-time-picker';
 import type { LocaleSettings } from '../src/platform/locale-settings';
 import type { PlatformServices } from '../src/platform/platform-services';
 import type { QrScannerViewProps } from '../src/platform/qr-scanner';
+import { createFakeBackgroundTask } from './fake-background-task';
 import { createFakeCallTransport } from './fake-call-transport';
 import { createFakeChartRenderer } from './fake-chart-renderer';
 import { createFakeLocalDatabase } from './fake-local-database';
@@ -74,6 +75,7 @@ export function createFakeServices(server: FakeServer) {
     qrScanner: { permission: createFakePermission(), View: FakeQrScannerView },
     photoPicker: { pickPhoto: jest.fn().mockResolvedValue(null) },
     pushNotifications: createFakePushNotifications(),
+    revocationTask: createFakeBackgroundTask(),
     siren: createFakeSiren(),
     voiceAudio: createFakeVoiceAudio(),
     localDatabase: createFakeLocalDatabase(),

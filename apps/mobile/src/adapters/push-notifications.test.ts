@@ -23,8 +23,10 @@ function createAdapter({ hasCriticalAlerts = false } = {}) {
     getNotificationChannelAsync: jest.fn().mockResolvedValue(null),
     getPermissionsAsync: jest.fn().mockResolvedValue(GRANTED_PERMISSIONS),
     requestPermissionsAsync: jest.fn(),
+    setAutoServerRegistrationEnabledAsync: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
+    unregisterForNotificationsAsync: jest.fn(),
   };
   const linking = { openSettings: jest.fn(), sendIntent: jest.fn().mockResolvedValue(undefined) };
   const adapter = createPushNotifications(notifications, linking, {
@@ -172,4 +174,13 @@ test("a phone without a notification settings page opens the app's settings", as
   await adapter.openSettings('app');
 
   expect(linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('unregistering on Android disables the automatic registration, also without a network', async () => {
+  const { adapter, notifications } = createAdapter();
+  notifications.unregisterForNotificationsAsync.mockRejectedValue(new Error('SERVICE_NOT_AVAILABLE'));
+
+  await expect(adapter.unregister()).rejects.toThrow('SERVICE_NOT_AVAILABLE');
+
+  expect(notifications.setAutoServerRegistrationEnabledAsync.mock.calls).toEqual(IS_ANDROID ? [[false]] : []);
 });

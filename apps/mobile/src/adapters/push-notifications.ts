@@ -18,6 +18,7 @@ type NotificationsModule = ChannelModule &
     | 'getLastNotificationResponse'
     | 'getPermissionsAsync'
     | 'requestPermissionsAsync'
+    | 'setAutoServerRegistrationEnabledAsync'
     | 'setNotificationHandler'
     | 'unregisterForNotificationsAsync'
   >;
@@ -142,7 +143,12 @@ export function createPushNotifications(
     },
     openSettings: (page) =>
       isAndroid ? openAndroidSettings(linking, androidPackageName, page) : linking.openSettings(),
-    unregister: () => notifications.unregisterForNotificationsAsync(),
+    async unregister() {
+      // Otherwise each load of the bundle, also for a background task, registers a new FCM token with Expo. `getToken`
+      // enables that again. On iOS, the native module rejects this call.
+      if (isAndroid) await notifications.setAutoServerRegistrationEnabledAsync(false);
+      await notifications.unregisterForNotificationsAsync();
+    },
     dismissNotifications: () => notifications.dismissAllNotificationsAsync(),
     subscribeToTokenChanges: createTokenSubscriber(notifications),
     subscribeToTaps: createTapSubscriber(notifications),

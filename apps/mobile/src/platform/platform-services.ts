@@ -1,6 +1,7 @@
 import type { OpenSocket } from '@family-safety/socket-client/reconnecting-socket';
 import { createContext, use, type ComponentType } from 'react';
 import type { ArchiveSharing } from './archive-sharing';
+import type { BackgroundTask } from './background-task';
 import type { CallTransport } from './call-transport';
 import type { ChartRenderer } from './chart-renderer';
 import type { DateTimePickerProps } from './date-time-picker';
@@ -48,6 +49,8 @@ export interface PlatformServices {
   voiceAudio: VoiceAudio;
   siren: Siren;
   pushNotifications: PushNotifications;
+  /** Runs `sendStoredRevocations`. */
+  revocationTask: BackgroundTask;
 }
 
 export const PlatformServicesContext = createContext<PlatformServices | null>(null);

@@ -23,7 +23,7 @@ export function PendingSignOutBanner(): ReactNode {
     <Banner
       tone="warning"
       icon={BellRing}
-      message="Your sign-out hasn't reached the server. Notifications may arrive until this app connects."
+      message="Your sign-out hasn't reached the server yet. We'll keep trying, and notifications may arrive until then."
     />
   );
 }

@@ -6,7 +6,7 @@ import { revocationRequested, signedOut } from '../../store/session.slice';
 import { selectOutboxEntries } from '../chat/outbox.slice';
 
 const UNSENT_MESSAGES_NOTE = "Messages that haven't been sent yet are deleted.";
-const OFFLINE_NOTE = "You're offline, so notifications may still arrive until you open the app with a connection.";
+const OFFLINE_NOTE = "You're offline, so notifications may still arrive for a while after this phone is back online.";
 
 /** `message` names the consequence of signing out. */
 export function SignOutSheet({ message, onCancel }: { message: string; onCancel: () => void }): ReactNode {

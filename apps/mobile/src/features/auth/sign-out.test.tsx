@@ -66,6 +66,54 @@ test("an offline sign-out invalidates the phone's push token", async () => {
   expect(services.pushNotifications.unregister).toHaveBeenCalled();
 });
 
+async function signOutInAirplaneMode() {
+  const app = await renderApp({ url: '/settings', isServerReachable: false });
+  await app.services.networkMonitor.setValue(false);
+  app.services.pushNotifications.unregister.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+  await signOut();
+  return app;
+}
+
+test('a failed invalidation of the push token is repeated when the network returns', async () => {
+  const { services } = await signOutInAirplaneMode();
+
+  await services.networkMonitor.setValue(true);
+
+  expect(services.pushNotifications.unregister).toHaveBeenCalledTimes(2);
+});
+
+test('the invalidation of the push token is repeated only until it succeeds', async () => {
+  const { services } = await signOutInAirplaneMode();
+
+  await advanceTime(3 * REVOCATION_RETRY_INTERVAL_MS);
+
+  expect(services.pushNotifications.unregister).toHaveBeenCalledTimes(2);
+});
+
+test('an offline sign-out schedules the background task', async () => {
+  const { services } = await signOutWhileUnreachable();
+
+  expect(services.revocationTask.isScheduled()).toBe(true);
+});
+
+test('a restart does not cancel the background task of a pending revocation', async () => {
+  const { services, restartApp } = await signOutWhileUnreachable();
+  const cancel = jest.spyOn(services.revocationTask, 'cancel');
+
+  await restartApp();
+
+  expect(cancel).not.toHaveBeenCalled();
+});
+
+test('a confirmed revocation cancels the background task', async () => {
+  const { server, services } = await signOutWhileUnreachable();
+
+  server.isReachable = true;
+  await advanceTime(REVOCATION_RETRY_INTERVAL_MS);
+
+  expect(services.revocationTask.isScheduled()).toBe(false);
+});
+
 test("a pending revocation does not invalidate the next session's push token", async () => {
   const { services, restartApp } = await signOutWhileUnreachable();
   const storedSession = await readStoredSession(services.secureStorage);
