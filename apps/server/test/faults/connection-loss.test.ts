@@ -9,6 +9,7 @@ import { buildPosition } from '../factories';
 import { listAlertTypes } from '../list-alerts';
 import { createZone, getDevice } from '../scenarios';
 import { test } from '../server-test';
+import { listStoredPoints } from '../stored-points';
 import { createTestDatabase } from '../test-database';
 import { holdDeviceLock, holdLock, terminateConnections } from './database-faults';
 
@@ -28,6 +29,17 @@ test('a batch that loses its connection raises its zone alert before a later bat
   await Promise.all([entryAcknowledged, exitAcknowledged]);
 
   expect(await listAlertTypes(family)).toEqual(['zone_exit', 'zone_enter']);
+});
+
+test('the position of an SOS is stored although its transaction loses its connection', async ({ server, family }) => {
+  const lock = await holdLock(server, 'LOCK TABLE location_points IN SHARE MODE', []);
+  const sosAcknowledged = family.watch.client.send({ type: 'sos', ...OUTSIDE });
+
+  await terminateConnections(server, await lock.waitForBlockedConnections());
+  await lock.release();
+  await sosAcknowledged;
+
+  expect(await listStoredPoints(server, family.deviceId)).toMatchObject([OUTSIDE]);
 });
 
 test('a watch goes offline although the update of its presence loses its connection', async ({ server, family }) => {

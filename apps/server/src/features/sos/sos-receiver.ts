@@ -1,6 +1,7 @@
 import type { UplinkOfType } from '@family-safety/contract/watch-protocol';
 import pLimit from 'p-limit';
 import { runTransaction } from '../../database/database';
+import { retryWhileUnavailable } from '../../database/retry-while-unavailable';
 import type { ServerContext } from '../../server-context';
 import type { BoundWatch } from '../devices/watch-identity';
 import { parseSosPress } from './parse-sos-press';
@@ -27,6 +28,7 @@ export async function startSosReceiver({ openPool, jobs, logger }: SosReceiverDe
   await Promise.all(Array.from({ length: SOS_CONNECTION_COUNT }, () => database.$client.query('SELECT 1')));
   const lastResultsByDeviceId = new Map<string, Promise<void>>();
   const limitFollowUp = pLimit(MAX_CONCURRENT_FOLLOW_UPS);
+  const shutdown = new AbortController();
 
   function logFollowUpError(error: unknown): void {
     logger.error({ err: error }, 'Location update after an SOS failed');
@@ -36,9 +38,9 @@ export async function startSosReceiver({ openPool, jobs, logger }: SosReceiverDe
     const press = { ...parseSosPress(uplink, now), watch, receivedAt: now };
     const isNewPress = await runTransaction(database, (transaction) => storePress(transaction, jobs, press));
     const followUpPress = isNewPress ? followUpNewPress : followUpResentPress;
-    await limitFollowUp(() =>
-      runTransaction(database, (transaction) => followUpPress(transaction, watch, uplink, now)),
-    ).catch(logFollowUpError);
+    const runFollowUp = (): Promise<void> =>
+      runTransaction(database, (transaction) => followUpPress(transaction, watch, uplink, now));
+    await limitFollowUp(retryWhileUnavailable, runFollowUp, shutdown.signal).catch(logFollowUpError);
   }
 
   return {
@@ -54,6 +56,7 @@ export async function startSosReceiver({ openPool, jobs, logger }: SosReceiverDe
       }
     },
     async stop() {
+      shutdown.abort();
       await Promise.allSettled(lastResultsByDeviceId.values());
       await database.$client.end();
     },
