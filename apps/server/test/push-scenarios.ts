@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@family-safety/contract/time';
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { runTransaction } from '../src/database/database';
-import { enqueuePushes, type FamilyPush } from '../src/features/notifications/enqueue-push';
+import { enqueuePush, type FamilyPush } from '../src/features/notifications/enqueue-push';
 import { pushDeliveries } from '../src/features/notifications/notifications.tables';
 import { waitForPushJobs } from './push';
 import type { FamilyWithWatch } from './scenarios';
@@ -30,7 +30,9 @@ export async function sendPushes(
   exceptUserId?: string,
 ): Promise<void> {
   const pushes = await buildPushes(family, types, exceptUserId);
-  await runTransaction(server.database, (transaction) => enqueuePushes(transaction, server.jobs, pushes));
+  await runTransaction(server.database, async (transaction) => {
+    for (const push of pushes) await enqueuePush(transaction, server.jobs, push);
+  });
   await waitForPushJobs(server);
 }
 

@@ -5,7 +5,7 @@ import { publishEvents, publishFamilyEvent } from '../../realtime/events';
 import type { JobQueue } from '../../scheduler/job-queue';
 import { getUser } from '../account/account.queries';
 import { appendThreadLine } from '../chat/thread-lines';
-import { enqueuePushes } from '../notifications/enqueue-push';
+import { enqueuePush } from '../notifications/enqueue-push';
 import type { LockedCall } from './call-access';
 import { serializeCall } from './serialize-call';
 
@@ -48,7 +48,7 @@ export function enqueueCallPush(
     missed_call: { title: `Missed call from ${device.childName}`, body: 'Tap to call back.' },
   }[type];
   const data = { type, deviceId: device.id, callId: call.id };
-  return enqueuePushes(transaction, jobs, [{ familyId: device.familyId, ...text, data }]);
+  return enqueuePush(transaction, jobs, { familyId: device.familyId, ...text, data });
 }
 
 /** Adds the call to the chat thread, and notifies the family if the child reached nobody. */

@@ -10,7 +10,7 @@ import { measureVoiceClip } from '../media/measure-voice-clip';
 import { attachMedia, discardUnattachedMedia, storeMedia, type MediaDependencies } from '../media/media.service';
 import type { NewMediaFile } from '../media/media.tables';
 import { sanitizePhoto } from '../media/sanitize-photo';
-import { enqueuePushes } from '../notifications/enqueue-push';
+import { enqueuePush } from '../notifications/enqueue-push';
 import { appendMessage, type MessageContent, type MessageEnvelope } from './append-message';
 import { buildMessagePush } from './message-push';
 import { findMessage } from './messages.queries';
@@ -51,7 +51,7 @@ export function postMessage(
     if (mediaFile) await attachMedia(transaction, mediaFile, { deviceId: device.id, familyId: device.familyId });
     if (envelope.userId !== null)
       publishEvents(transaction, [{ type: 'downlink_pending', imei: device.imei, sourceName: 'chat' }]);
-    await enqueuePushes(transaction, jobs, [buildMessagePush(device, message)]);
+    await enqueuePush(transaction, jobs, buildMessagePush(device, message));
     return message;
   });
 }

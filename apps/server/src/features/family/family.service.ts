@@ -8,7 +8,7 @@ import { publishEvents, publishFamilyEvent } from '../../realtime/events';
 import type { JobQueue } from '../../scheduler/job-queue';
 import { findUserById } from '../account/account.queries';
 import type { UserRow } from '../account/account.tables';
-import { enqueuePushes } from '../notifications/enqueue-push';
+import { enqueuePush } from '../notifications/enqueue-push';
 import { getFamilyRow, insertFamily, insertMembership, listMembers, updateFamilyRow } from './family.queries';
 import type { FamilyRow, MembershipRow } from './family.tables';
 import { generateInvite, resolveInviteCode, type InviteAttempt } from './invites.service';
@@ -66,15 +66,13 @@ async function announceNewMember(
 ): Promise<void> {
   const { id: userId, displayName } = user;
   publishFamilyEvent(transaction, family.id, { type: 'member_joined', userId, displayName });
-  await enqueuePushes(transaction, jobs, [
-    {
-      familyId: family.id,
-      exceptUserId: userId,
-      title: `${displayName} joined ${family.name}`,
-      body: 'They can now see where the children are.',
-      data: { type: 'member_joined' },
-    },
-  ]);
+  await enqueuePush(transaction, jobs, {
+    familyId: family.id,
+    exceptUserId: userId,
+    title: `${displayName} joined ${family.name}`,
+    body: 'They can now see where the children are.',
+    data: { type: 'member_joined' },
+  });
   await jobs.enqueue(
     transaction,
     MEMBER_JOINED_MAIL_JOB,

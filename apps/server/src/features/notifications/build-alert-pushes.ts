@@ -49,7 +49,7 @@ function buildAlertPush(childAlert: ChildAlert): AddressedPush {
   const detail = formatAlertDetail(serializedAlert);
   return {
     familyId: alert.familyId,
-    // These pushes share no tag with those that `enqueuePushes` numbers.
+    // These pushes share no tag with those that `enqueuePush` numbers.
     sequence: alert.sequence,
     content: {
       kind: getPushKind(alert),

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import type { Transaction } from '../../database/database';
 import type { JobQueue, JobType } from '../../scheduler/job-queue';
 import type { AlertFields } from '../alerts/alerts.tables';
-import { generatePushSequences } from './push-deliveries.queries';
+import { generatePushSequence } from './push-deliveries.queries';
 import { isUrgentPush } from './push-policy';
 
 const FamilyPushSchema = v.object({
@@ -15,7 +15,7 @@ const FamilyPushSchema = v.object({
   title: v.string(),
   body: v.string(),
   data: PushDataSchema,
-  /** Set by `enqueuePushes`. The jobs of earlier versions have none. */
+  /** A value of `pushSequence`, which `enqueuePush` generates if it is missing. The jobs of version 0.1.0 have none. */
   sequence: v.optional(v.number()),
 });
 export type FamilyPush = v.InferOutput<typeof FamilyPushSchema>;
@@ -32,16 +32,12 @@ export const ALERT_PUSH_JOB: JobType<{ alertIds: string[] }> = {
 };
 
 /**
- * Sends `pushes` after `transaction` commits. Recipients, tokens and settings are read at the time of sending.
- * `transaction` has to hold the lock that orders the changes of their watch or SOS, so that their sequences have that order.
+ * Sends `push` after `transaction` commits. Recipients, tokens and settings are read at the time of sending.
+ * `transaction` has to hold the lock that orders the changes of its watch or SOS, so that the sequences have that order.
  */
-export async function enqueuePushes(transaction: Transaction, jobs: JobQueue, pushes: FamilyPush[]): Promise<void> {
-  const sequences = await generatePushSequences(transaction, pushes.length);
-  const numberedPushes = pushes.map((push, index) => ({ ...push, sequence: sequences[index] }));
-  const urgentPushes = numberedPushes.filter(({ data }) => isUrgentPush(data.type));
-  const otherPushes = numberedPushes.filter(({ data }) => !isUrgentPush(data.type));
-  await jobs.enqueue(transaction, URGENT_PUSH_JOB, urgentPushes);
-  await jobs.enqueue(transaction, PUSH_JOB, otherPushes);
+export async function enqueuePush(transaction: Transaction, jobs: JobQueue, push: FamilyPush): Promise<void> {
+  const sequence = push.sequence ?? (await generatePushSequence(transaction));
+  await jobs.enqueue(transaction, isUrgentPush(push.data.type) ? URGENT_PUSH_JOB : PUSH_JOB, [{ ...push, sequence }]);
 }
 
 /** Costs a location batch one insert. An `sos` alert is excluded, because the SOS feature pushes and repeats it. */

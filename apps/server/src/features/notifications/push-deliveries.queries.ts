@@ -1,18 +1,19 @@
 import { and, desc, eq, exists, gt, inArray, lte, notInArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable, Transaction } from '../../database/database';
+import { getSingleRow } from '../../database/results';
 import { pushDeliveries, pushTickets, type PushDeliveryRow, type PushTicketRow } from './notifications.tables';
 
 const MAX_TICKETS_PER_CLAIM = 300;
 
 export type NewPushDelivery = Omit<typeof pushDeliveries.$inferInsert, 'id' | 'attemptCount' | 'lastAttemptAt'>;
 
-/** Returns `count` new values of `pushSequence`, in ascending order. */
-export async function generatePushSequences(transaction: Transaction, count: number): Promise<number[]> {
-  const { rows } = await transaction.execute<{ sequence: string }>(
-    sql`SELECT nextval('push_sequence') AS sequence FROM generate_series(1, ${count})`,
-  );
-  return rows.map(({ sequence }) => Number(sequence));
+export async function generatePushSequence(transaction: Transaction): Promise<number> {
+  const { rows } = await transaction.$client.query<{ sequence: number }>({
+    name: 'generate_push_sequence',
+    text: "SELECT nextval('push_sequence')::float8 AS sequence",
+  });
+  return getSingleRow(rows).sequence;
 }
 
 /** Drizzle's `insert` blocks the event loop for thousands of rows, and can exceed PostgreSQL's 65,535 parameters. */

@@ -6,15 +6,14 @@ import type { FamilyWithWatch } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
 import type { TestServer } from '../../../test/test-server';
 import { runTransaction } from '../../database/database';
-import { enqueuePushes, URGENT_PUSH_JOB } from './enqueue-push';
+import { getSingleRow } from '../../database/results';
+import { enqueuePush, URGENT_PUSH_JOB } from './enqueue-push';
 
 /** Enqueues a push, but withholds its job until the returned function is called. */
 async function enqueueDelayedPush(server: TestServer, family: FamilyWithWatch, type: PushData['type']) {
-  const pushes = await buildPushes(family, [type]);
+  const push = getSingleRow(await buildPushes(family, [type]));
   const enqueue = vi.fn<TestServer['jobs']['enqueue']>();
-  await runTransaction(server.database, (transaction) =>
-    enqueuePushes(transaction, { ...server.jobs, enqueue }, pushes),
-  );
+  await runTransaction(server.database, (transaction) => enqueuePush(transaction, { ...server.jobs, enqueue }, push));
   return async () => {
     await runTransaction(server.database, async (transaction) => {
       for (const [, jobType, dataItems] of enqueue.mock.calls)

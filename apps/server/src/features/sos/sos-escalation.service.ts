@@ -2,7 +2,7 @@ import { SOS_REPEAT_INTERVAL_MS } from '@family-safety/contract/sos';
 import { addMilliseconds } from '@family-safety/contract/time';
 import { runTransaction, type Database, type Transaction } from '../../database/database';
 import type { JobQueue } from '../../scheduler/job-queue';
-import { enqueuePushes } from '../notifications/enqueue-push';
+import { enqueuePush } from '../notifications/enqueue-push';
 import { enqueueSosMails } from './sos-mail';
 import { buildReminderPush, buildRepeatPush } from './sos-pushes';
 import {
@@ -23,11 +23,11 @@ async function runNextStep(transaction: Transaction, jobs: JobQueue, escalation:
   if (!alert) return deleteEscalation(transaction, deviceId);
 
   if (nextStep === 'reminder') {
-    await enqueuePushes(transaction, jobs, [buildReminderPush(alert, escalation)]);
+    await enqueuePush(transaction, jobs, buildReminderPush(alert, escalation));
     return updateEscalation(transaction, deviceId, { nextStep, dueAt: null });
   }
   if (nextStep === 'first_repeat') await enqueueSosMails(transaction, jobs, alert, escalation, now);
-  await enqueuePushes(transaction, jobs, [buildRepeatPush(alert, escalation, now)]);
+  await enqueuePush(transaction, jobs, buildRepeatPush(alert, escalation, now));
   const dueAt = addMilliseconds(now, SOS_REPEAT_INTERVAL_MS);
   return updateEscalation(transaction, deviceId, { nextStep: 'repeat', dueAt });
 }

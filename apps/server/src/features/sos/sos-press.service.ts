@@ -10,7 +10,7 @@ import { raiseAlerts, type NewAlert } from '../alerts/raise-alerts';
 import type { WatchBinding } from '../devices/watch-identity';
 import { findNewestPoint } from '../locations/locations.queries';
 import { serializeLocationPoint } from '../locations/serialize-location-point';
-import { enqueuePushes } from '../notifications/enqueue-push';
+import { enqueuePush } from '../notifications/enqueue-push';
 import { mergePress } from './merge-press';
 import type { SosPress } from './parse-sos-press';
 import { buildPressPush } from './sos-pushes';
@@ -84,6 +84,9 @@ export async function storePress(transaction: Transaction, jobs: JobQueue, press
   const alert = unresolvedAlert
     ? await renewSos(transaction, watch.familyId, unresolvedAlert, payload)
     : await raiseSos(transaction, jobs, press, payload);
-  await enqueuePushes(transaction, jobs, [buildPressPush(alert, escalation, receivedAt)]);
+  await enqueuePush(transaction, jobs, {
+    ...buildPressPush(alert, escalation, receivedAt),
+    sequence: escalation.pushSequence,
+  });
   return true;
 }

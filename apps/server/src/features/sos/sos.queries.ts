@@ -15,6 +15,12 @@ export type SosDevice = Pick<DeviceRow, 'familyId' | 'childName' | 'timeZone'>;
 
 export type Escalation = SosDevice & Pick<SosEscalationRow, 'deviceId' | 'nextStep'>;
 
+interface StoredPress extends SosDevice {
+  pressCount: number;
+  /** The `sequence` of the press's push, generated under the escalation's lock. */
+  pushSequence: number;
+}
+
 const ESCALATION_COLUMNS = {
   deviceId: sosEscalations.deviceId,
   nextStep: sosEscalations.nextStep,
@@ -36,8 +42,8 @@ export async function insertPress(
   transaction: Transaction,
   { deviceId, uplinkId, receivedAt }: typeof sosUplinks.$inferInsert,
   firstRepeatAt: Date,
-): Promise<(SosDevice & { pressCount: number }) | undefined> {
-  const { rows } = await transaction.$client.query<SosDevice & { pressCount: number }>({
+): Promise<StoredPress | undefined> {
+  const { rows } = await transaction.$client.query<StoredPress>({
     name: 'insert_sos_press',
     text: `
       WITH new_uplink AS (
@@ -52,7 +58,8 @@ export async function insertPress(
         SET press_count = sos_escalations.press_count + 1, next_step = excluded.next_step, due_at = excluded.due_at
         RETURNING device_id, press_count
       )
-      SELECT press_count AS "pressCount", family_id AS "familyId", child_name AS "childName", time_zone AS "timeZone"
+      SELECT press_count AS "pressCount", family_id AS "familyId", child_name AS "childName", time_zone AS "timeZone",
+             nextval('push_sequence')::float8 AS "pushSequence"
       FROM escalation JOIN devices ON devices.id = escalation.device_id`,
     values: [deviceId, uplinkId, receivedAt, firstRepeatAt],
   });

@@ -13,7 +13,7 @@ import type { JobQueue } from '../../scheduler/job-queue';
 import { getUser } from '../account/account.queries';
 import { addAlertReader } from '../alerts/alerts.queries';
 import { getAlert } from '../alerts/alerts.service';
-import { enqueuePushes } from '../notifications/enqueue-push';
+import { enqueuePush } from '../notifications/enqueue-push';
 import { buildResolutionPush } from './sos-pushes';
 import {
   deleteEscalation,
@@ -120,7 +120,7 @@ export function resolveSos(
     const alert = await applyMemberAction(transaction, sos, request, { resolution });
     await deleteEscalation(transaction, alert.deviceId);
     const { displayName } = await getUser(transaction, request.userId);
-    await enqueuePushes(transaction, jobs, [buildResolutionPush(alert, sos.escalation, { outcome, displayName })]);
+    await enqueuePush(transaction, jobs, buildResolutionPush(alert, sos.escalation, { outcome, displayName }));
     return alert;
   });
 }
