@@ -1,12 +1,13 @@
 import cors from '@fastify/cors';
-import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import type { FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import { AppError } from '../app-error';
 import type { HttpServer } from './http-server';
 
 const HEALTH_CHECK_PATHS = ['/liveness', '/readiness'];
 
-const HELMET_OPTIONS: FastifyHelmetOptions = {
+// Not @fastify/helmet: it stores a closure on each reply, which keeps the request until a major garbage collection.
+const setSecurityHeaders = helmet({
   // The web pages have one stylesheet and no script.
   contentSecurityPolicy: {
     useDefaults: false,
@@ -20,7 +21,7 @@ const HELMET_OPTIONS: FastifyHelmetOptions = {
   },
   // With the default, `no-referrer`, a browser posts a form with "Origin: null", which `requireAllowedOrigin` refuses.
   referrerPolicy: { policy: 'same-origin' },
-};
+});
 
 /** TLS ends at a reverse proxy, whose `X-Forwarded-Proto` sets `request.protocol` if it is in `TRUSTED_PROXIES`. */
 function requireTls(request: FastifyRequest): void {
@@ -44,7 +45,7 @@ export async function registerTransportSecurity(
   browserOrigins: string[],
 ): Promise<void> {
   const { origin: publicOrigin, protocol } = new URL(publicUrl);
-  await server.register(helmet, HELMET_OPTIONS);
+  server.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await server.register(cors, {
     origin: browserOrigins,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
