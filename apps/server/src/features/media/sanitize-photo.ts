@@ -16,6 +16,14 @@ function throwDecodingError(cause: unknown): never {
   throw new AppError('media_invalid', 'Invalid photo: the image data is truncated or corrupt', { cause });
 }
 
+/**
+ * Detaches `buffer`. V8 allocates sharp's options in the old generation, so they keep the input until a major garbage
+ * collection. Inputs that accumulate there trigger one every 130 photos of 80 kB.
+ */
+function releaseMemory(buffer: ArrayBuffer): void {
+  structuredClone(buffer, { transfer: [buffer] });
+}
+
 async function requirePixelLimit(bytes: Uint8Array): Promise<void> {
   // `metadata` reads only the header, so it needs no pixel limit.
   const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata().catch(throwDecodingError);
@@ -36,12 +44,14 @@ export async function sanitizePhoto({ contentType, bytes }: Upload, maxSidePx: n
       `Invalid photo: expected JPEG, PNG or WebP with a matching Content-Type; contentType=${contentType}, detectedType=${detectedType}`,
     );
   }
-  const { data, info } = await sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PHOTO_PIXELS })
+  const input = new Uint8Array(bytes);
+  const { data, info } = await sharp(input, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PHOTO_PIXELS })
     .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: '#ffffff' })
     // Optimised Huffman tables save 4% of the size, and take 30% of the time.
     .jpeg({ quality: 82, optimiseCoding: false })
-    .toBuffer({ resolveWithObject: true })
+    .toUint8Array()
+    .finally(() => releaseMemory(input.buffer))
     .catch(async (error: unknown) => {
       // sharp's errors have no code that distinguishes an exceeded limit from corrupt data.
       await requirePixelLimit(bytes);
