@@ -1,6 +1,7 @@
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@family-safety/contract/time';
 import { expect } from 'vitest';
 import { buildPosition } from '../../../test/factories';
+import { holdLock } from '../../../test/faults/database-faults';
 import { listAlerts, listAlertTypes } from '../../../test/list-alerts';
 import { createZone, getDevice } from '../../../test/scenarios';
 import { test } from '../../../test/server-test';
@@ -111,4 +112,14 @@ test('an SOS with a future t has one point, although it is resent after that tim
   await pressSos(family, uplink);
 
   expect(await listStoredPoints(server, family.deviceId)).toHaveLength(1);
+});
+
+test('a blocked position does not block the next press', async ({ server, family }) => {
+  const lock = await holdLock(server, 'LOCK TABLE location_points IN SHARE MODE', []);
+  await pressSos(family, SOS_POSITION);
+
+  const alert = await pressSos(family, SOS_POSITION);
+  await lock.release();
+
+  expect(alert.payload.pressCount).toBe(2);
 });

@@ -1,6 +1,7 @@
 import type { UplinkOfType } from '@family-safety/contract/watch-protocol';
 import pLimit from 'p-limit';
-import { runTransaction } from '../../database/database';
+import pTimeout from 'p-timeout';
+import { runTransaction, type Transaction } from '../../database/database';
 import { retryWhileUnavailable } from '../../database/retry-while-unavailable';
 import type { ServerContext } from '../../server-context';
 import type { BoundWatch } from '../devices/watch-identity';
@@ -13,10 +14,13 @@ const SOS_CONNECTION_COUNT = 6;
 /** A follow-up has more round trips than its SOS, so without a limit they would occupy most connections. */
 const MAX_CONCURRENT_FOLLOW_UPS = 2;
 
+/** Waiting limits a flood's follow-ups. The timeout keeps a blocked one from delaying the watch's next press. */
+const MAX_FOLLOW_UP_WAIT_MS = 500;
+
 type SosReceiverDependencies = Pick<ServerContext, 'openPool' | 'jobs' | 'logger'>;
 
 export interface SosReceiver {
-  /** Resolves when the SOS has been committed. */
+  /** Resolves when the SOS has been committed, and its follow-up has ended or taken `MAX_FOLLOW_UP_WAIT_MS`. */
   receive: (watch: BoundWatch, uplink: UplinkOfType<'sos'>, now: Date) => Promise<void>;
   stop: () => Promise<void>;
 }
@@ -28,19 +32,28 @@ export async function startSosReceiver({ openPool, jobs, logger }: SosReceiverDe
   await Promise.all(Array.from({ length: SOS_CONNECTION_COUNT }, () => database.$client.query('SELECT 1')));
   const lastResultsByDeviceId = new Map<string, Promise<void>>();
   const limitFollowUp = pLimit(MAX_CONCURRENT_FOLLOW_UPS);
+  const runningFollowUps = new Set<Promise<void>>();
   const shutdown = new AbortController();
 
-  function logFollowUpError(error: unknown): void {
-    logger.error({ err: error }, 'Location update after an SOS failed');
+  /** It never rejects. A retry after a lost `COMMIT` repeats only the location request. */
+  function startFollowUp(followUpPress: (transaction: Transaction) => Promise<void>): Promise<void> {
+    const followUp = limitFollowUp(
+      retryWhileUnavailable,
+      () => runTransaction(database, followUpPress),
+      shutdown.signal,
+    )
+      .catch((error: unknown) => logger.error({ err: error }, 'Location update after an SOS failed'))
+      .then(() => void runningFollowUps.delete(followUp));
+    runningFollowUps.add(followUp);
+    return followUp;
   }
 
   async function handleUplink(watch: BoundWatch, uplink: UplinkOfType<'sos'>, now: Date): Promise<void> {
     const press = { ...parseSosPress(uplink, now), watch, receivedAt: now };
     const isNewPress = await runTransaction(database, (transaction) => storePress(transaction, jobs, press));
     const followUpPress = isNewPress ? followUpNewPress : followUpResentPress;
-    const runFollowUp = (): Promise<void> =>
-      runTransaction(database, (transaction) => followUpPress(transaction, watch, uplink, now));
-    await limitFollowUp(retryWhileUnavailable, runFollowUp, shutdown.signal).catch(logFollowUpError);
+    const followUp = startFollowUp((transaction) => followUpPress(transaction, watch, uplink, now));
+    await pTimeout(followUp, { milliseconds: MAX_FOLLOW_UP_WAIT_MS, message: false });
   }
 
   return {
@@ -58,6 +71,7 @@ export async function startSosReceiver({ openPool, jobs, logger }: SosReceiverDe
     async stop() {
       shutdown.abort();
       await Promise.allSettled(lastResultsByDeviceId.values());
+      await Promise.all(runningFollowUps);
       await database.$client.end();
     },
   };
