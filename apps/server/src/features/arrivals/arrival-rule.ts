@@ -60,11 +60,11 @@ export function calculateArrivalState(
 }
 
 /**
- * Returns the state of `zone` after a move or resize has given it `initialState`. Its arrival stays awaited only if the
- * child is known to be outside, because the first point inside would otherwise alert without an entry.
+ * Returns the state of `zone` after a move or resize has given it `initialState`. If the child is inside, its
+ * arrival is no longer awaited, because the next point would otherwise alert without an entry.
  */
 export function resetArrivalState(zone: ArrivalState, initialState: ZoneState): Omit<ArrivalState, 'nextDeadlineAt'> {
-  return { missedDeadlineAt: initialState.lastInside === false ? zone.missedDeadlineAt : null, expectedAt: null };
+  return { missedDeadlineAt: initialState.lastInside ? null : zone.missedDeadlineAt, expectedAt: null };
 }
 
 /** The unchecked deadline, up to `now`, for which the child is not known to be inside `zone`. */

@@ -260,14 +260,14 @@ describe('a change', () => {
     expect(await listAlertTypes(family)).toEqual(['arrival_missed']);
   });
 
-  test('a zone moved without a current location raises no arrival at the next report', async ({ server, family }) => {
-    const zone = await createSchool(server, family);
+  test('a zone resized without a current location alerts on the late arrival', async ({ server, family }) => {
+    const zone = await createSchool(server, family, ALERTS_OFF);
     await advanceUptime(server, 2 * MINUTE_MS);
 
-    await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, HOME);
-    await family.watch.reportLocation(HOME);
+    await family.admin.patch(`${family.devicePath}/zones/${zone.id}`, { radiusM: 200 });
+    await family.watch.reportLocation(SCHOOL);
 
-    expect(await listAlertTypes(family)).toEqual(['arrival_missed']);
+    expect(await listAlertTypes(family)).toEqual(['zone_enter', 'arrival_missed']);
   });
 
   test('a resized zone that the child is still outside alerts on the late arrival', async ({ server, family }) => {
