@@ -31,7 +31,7 @@ function convertDigitToAscii(digit: string): string {
 export function normalizeDigits(text: string): string {
   return text
     .normalize('NFKC')
-    .replace(/\p{Nd}/gu, convertDigitToAscii)
+    .replace(/(?![0-9])\p{Nd}/gu, convertDigitToAscii)
     .replace(/\u066b/g, '.')
     .replace(/[\u066c\u060c]/g, ',');
 }
