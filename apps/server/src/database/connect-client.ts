@@ -9,8 +9,8 @@ function describeFailure(error: unknown): string {
 }
 
 /** Opens a connection outside the pool, for session-level locks, `LISTEN` and administration. */
-export async function connectClient(databaseUrl: string, clientConfig: pg.ClientConfig = {}): Promise<pg.Client> {
-  const client = new pg.Client({ ...CONNECTION_OPTIONS, ...clientConfig, connectionString: databaseUrl });
+export async function connectClient(databaseUrl: string): Promise<pg.Client> {
+  const client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: databaseUrl });
   try {
     await client.connect();
     return client;

@@ -20,6 +20,7 @@ async function startProxiedServer() {
   /** Returns after the timeout of the next probe, and the following run of the scheduler. */
   async function failOver() {
     proxy.stopForwarding();
+    proxy.stopResponses();
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     const tasksFinished = server.clock.advance(SECOND_MS);
     await proxy.waitForDiscardedText('LISTEN');

@@ -11,6 +11,8 @@ interface DatabaseProxy {
   countConnections(): number;
   /** The open connections discard what their clients send, and stay open. New connections work. */
   stopForwarding(): void;
+  /** The open connections also withhold what PostgreSQL sends. */
+  stopResponses(): void;
   /** The connections that `stopForwarding` has affected and that are still open. */
   countStalledConnections(): number;
   waitForDiscardedText(text: string): Promise<unknown>;
@@ -25,6 +27,7 @@ export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseP
   const url = new URL(databaseUrl);
   const upstreamAddress = { host: url.hostname, port: Number(url.port || DEFAULT_POSTGRESQL_PORT), noDelay: true };
   const clientSockets = new Set<Socket>();
+  const upstreamSockets = new Set<Socket>();
   const discardedChunks = new FrameLog<string>();
   let stalledSockets = new Set<Socket>();
   let editChunk = (chunk: string): string => chunk;
@@ -32,6 +35,7 @@ export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseP
   const server = createServer({ noDelay: true }, (clientSocket) => {
     const upstreamSocket = connect(upstreamAddress);
     clientSockets.add(clientSocket);
+    upstreamSockets.add(upstreamSocket);
     upstreamSocket.on('error', () => clientSocket.destroy()).pipe(clientSocket);
     clientSocket.setEncoding('latin1').on('data', (chunk: string) => {
       if (stalledSockets.has(clientSocket)) discardedChunks.add(chunk);
@@ -57,6 +61,9 @@ export async function startDatabaseProxy(databaseUrl: string): Promise<DatabaseP
     countConnections: () => clientSockets.size,
     stopForwarding() {
       stalledSockets = new Set(clientSockets);
+    },
+    stopResponses() {
+      for (const socket of upstreamSockets) socket.unpipe();
     },
     countStalledConnections: () => [...stalledSockets].filter((socket) => clientSockets.has(socket)).length,
     waitForDiscardedText: (text) => discardedChunks.take((chunk) => chunk.includes(text)),

@@ -9,9 +9,11 @@ import { runTransaction } from '../../database/database';
 import { getSingleRow } from '../../database/results';
 import { enqueuePush, URGENT_PUSH_JOB } from './enqueue-push';
 
+const OLDER_BODY = 'Older body';
+
 /** Enqueues a push, but withholds its job until the returned function is called. */
 async function enqueueDelayedPush(server: TestServer, family: FamilyWithWatch, type: PushData['type']) {
-  const push = getSingleRow(await buildPushes(family, [type]));
+  const push = { ...getSingleRow(await buildPushes(family, [type])), body: OLDER_BODY };
   const enqueue = vi.fn<TestServer['jobs']['enqueue']>();
   await runTransaction(server.database, (transaction) => enqueuePush(transaction, { ...server.jobs, enqueue }, push));
   return async () => {
@@ -40,7 +42,7 @@ describe.for([
 
     await runOlderJob();
 
-    expect(listPushTypes(server, token)).toEqual([newerType]);
+    expect(listPushes(server, token)).toMatchObject([{ body: expect.not.stringContaining(OLDER_BODY) }]);
   });
 
   test('a delayed job does not end the retries of the newer push', async ({ server, family }) => {
@@ -53,7 +55,7 @@ describe.for([
     server.pushSender.clearFault(token);
     await waitForRetriedPush(server, token, newerType);
 
-    expect(listPushTypes(server, token)).toEqual([newerType]);
+    expect(listPushes(server, token)).toMatchObject([{ body: expect.not.stringContaining(OLDER_BODY) }]);
   });
 });
 
