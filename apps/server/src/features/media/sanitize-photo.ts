@@ -57,5 +57,10 @@ export async function sanitizePhoto({ contentType, bytes }: Upload, maxSidePx: n
       await requirePixelLimit(bytes);
       throwDecodingError(error);
     });
-  return { contentType: 'image/jpeg', bytes: data, longerSidePx: Math.max(info.width, info.height) };
+  // sharp documents an `ArrayBuffer`, but its type also allows a shared one.
+  return {
+    contentType: 'image/jpeg',
+    bytes: data as Uint8Array<ArrayBuffer>,
+    longerSidePx: Math.max(info.width, info.height),
+  };
 }
