@@ -37,7 +37,7 @@ export function deferResponse(server: FakeServer, route: string) {
 }
 
 /** Keeps a request pending until the app aborts it, as its timeout does. */
-export function stallUntilAborted({ signal }: RecordedRequest) {
+export function stallUntilAborted({ signal }: { signal: AbortSignal }) {
   return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
 }
 
@@ -52,6 +52,8 @@ export class FakeServer {
   readonly requests: RecordedRequest[] = [];
   readonly sockets: FakeSocket[] = [];
   isReachable = true;
+  /** While set, a request stalls without reaching the server, and a socket receives no answer. */
+  isDroppingPackets = false;
 
   /** A key is "METHOD /path", in which "*" stands for one path segment. An exact key wins. */
   constructor(private readonly responses: Record<string, FakeResponse>) {}
@@ -73,6 +75,7 @@ export class FakeServer {
   fetch = async (input: RequestInfo, init?: RequestInit) => {
     if (!this.isReachable) throw new TypeError('Network request failed');
     const request = new Request(input, init);
+    if (this.isDroppingPackets) await stallUntilAborted(request);
     const url = new URL(request.url);
     const recordedRequest = {
       route: `${request.method} ${url.pathname}`,
@@ -92,7 +95,7 @@ export class FakeServer {
   openSocket = () => {
     const socket = new FakeSocket();
     socket.onSend = ({ type }) => {
-      if (!this.isReachable) return;
+      if (!this.isReachable || this.isDroppingPackets) return;
       if (type === 'authenticate') socket.emitFrame({ type: 'authenticated' });
       if (type === 'ping') socket.emitFrame({ type: 'pong' });
     };

@@ -1,7 +1,6 @@
 import type { Message } from '@family-safety/contract/chat';
 import { getErrorCode, type ApiErrorCode } from '../../errors/api-error';
 import type { AppThunk } from '../../store/store';
-import { UPLOAD_TIMEOUT_MS } from '../media/build-upload-request';
 import { cacheMessage, chatApi } from './chat.api';
 import type { OutboxEntry } from './chat.tables';
 import { deleteEntry, updateEntry } from './outbox';
@@ -40,20 +39,18 @@ function recordFailedAttempt(entry: OutboxEntry, errorCode: ApiErrorCode): AppTh
   return updateEntry(entry.id, { failedAttemptCount, errorCode: canRetry ? null : errorCode });
 }
 
-/** A timeout and a failed connection share the code `unreachable`, so the duration distinguishes them. */
-function isUploadTimeout({ content }: OutboxEntry, durationMs: number): boolean {
-  return content.kind === 'voice' && durationMs >= UPLOAD_TIMEOUT_MS;
-}
-
 /**
- * Makes one attempt. Resolves with false if the server was unreachable; such an attempt is counted only if it was an
- * upload that timed out.
+ * Makes one attempt. Resolves with false if the request did not reach the server. Such an attempt is counted only for a
+ * clip, and only if `probeReachability` finds that the server was reachable throughout it.
  */
-export function deliverEntry(entryId: string, signal: AbortSignal): AppThunk<Promise<boolean>> {
+export function deliverEntry(
+  entryId: string,
+  signal: AbortSignal,
+  probeReachability: () => Promise<boolean>,
+): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const entry = selectEntry(getState(), entryId);
     if (!entry) return true;
-    const startedAtMs = Date.now();
     try {
       dispatch(cacheMessage(await dispatch(sendEntry(entry, signal))));
       dispatch(deleteEntry(entry.id));
@@ -62,7 +59,7 @@ export function deliverEntry(entryId: string, signal: AbortSignal): AppThunk<Pro
       if (signal.aborted) return true;
       const errorCode = getErrorCode(error);
       const hasReachedServer = errorCode !== 'unreachable';
-      if (hasReachedServer || isUploadTimeout(entry, Date.now() - startedAtMs)) {
+      if (hasReachedServer || (entry.content.kind === 'voice' && (await probeReachability()))) {
         dispatch(recordFailedAttempt(entry, errorCode));
       }
       return hasReachedServer;

@@ -1,17 +1,25 @@
 import type { TextMessageInput } from '@family-safety/contract/chat';
 import { MINUTE_MS, SECOND_MS } from '@family-safety/contract/time';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
-import { respondWithError, stallUntilAborted, type FakeResponse, type FakeServer } from '../../../test/fake-server';
+import {
+  deferResponse,
+  respondWithError,
+  stallUntilAborted,
+  type FakeResponse,
+  type FakeServer,
+} from '../../../test/fake-server';
 import { CLIP_BYTES } from '../../../test/fake-voice-audio';
 import { buildOwnMessage, respondWithStoredMessage } from '../../../test/message-factory';
 import { renderApp } from '../../../test/render-app';
 import { fillField, pressButton } from '../../../test/user-actions';
+import type { PlatformServices } from '../../platform/platform-services';
 import { outboxEntries } from './chat.tables';
 
 const TEXT_ROUTE = 'POST /v1/devices/*/messages';
 const VOICE_ROUTE = 'PUT /v1/devices/*/voice-messages/*';
 const SEND_ROUTE_PATTERN = /^POST.*messages$|^PUT.*voice/;
+const VOICE_MESSAGE = buildOwnMessage({ kind: 'voice', mediaUrl: '/v1/media/1', durationS: 3 });
 
 function renderThread(textResponse: FakeResponse = respondWithStoredMessage) {
   return renderApp({
@@ -19,7 +27,7 @@ function renderThread(textResponse: FakeResponse = respondWithStoredMessage) {
     responses: {
       'GET /v1/devices/*/messages': { items: [], nextCursor: null },
       [TEXT_ROUTE]: textResponse,
-      [VOICE_ROUTE]: buildOwnMessage({ kind: 'voice', mediaUrl: '/v1/media/1', durationS: 3 }),
+      [VOICE_ROUTE]: VOICE_MESSAGE,
     },
   });
 }
@@ -40,8 +48,26 @@ async function advanceThroughAttempts(attemptCount: number) {
   for (let index = 0; index < attemptCount; index += 1) await advanceTime(MINUTE_MS / 2);
 }
 
+async function advanceUntilUpload(server: FakeServer) {
+  while (server.getRequests(VOICE_ROUTE).length === 0) await advanceTime(SECOND_MS);
+}
+
+function listFailedAttemptCounts({ localDatabase }: PlatformServices) {
+  const entries = localDatabase.getConnection().select().from(outboxEntries).all();
+  return entries.map(({ failedAttemptCount }) => failedAttemptCount);
+}
+
 function listSentInputs(server: FakeServer) {
   return server.getRequests(TEXT_ROUTE).map(({ body }) => body as TextMessageInput);
+}
+
+function listSentBodies(server: FakeServer) {
+  return server.requests.filter(({ route }) => SEND_ROUTE_PATTERN.test(route)).map(({ body }) => body);
+}
+
+function stopServer(server: FakeServer) {
+  server.isReachable = false;
+  act(() => server.sockets.at(-1)?.emitClose(1006));
 }
 
 function loseResponse(): never {
@@ -59,8 +85,7 @@ test('messages queued offline are sent in order after the app restarts', async (
   await restartApp();
   await advanceThroughAttempts(3);
 
-  const sendRequests = server.requests.filter(({ route }) => SEND_ROUTE_PATTERN.test(route));
-  expect(sendRequests.map(({ body }) => body)).toMatchObject([{ body: 'One' }, CLIP_BYTES, { body: 'Two' }]);
+  expect(listSentBodies(server)).toMatchObject([{ body: 'One' }, CLIP_BYTES, { body: 'Two' }]);
   expect(services.voiceAudio.clipIds.size).toBe(0);
 });
 
@@ -144,7 +169,7 @@ test('a text waits 10 seconds for the upload of an earlier clip', async () => {
   expect(listSentInputs(server)).toMatchObject([{ body: 'Hello' }]);
 });
 
-test('a text does not wait for a clip whose connection fails', async () => {
+test('a text does not wait for a clip whose connection fails while the server is reachable', async () => {
   const { server } = await renderThread();
   server.setResponse(VOICE_ROUTE, loseResponse);
   await sendVoice();
@@ -164,8 +189,67 @@ test('messages queued in airplane mode keep their order', async () => {
   await services.networkMonitor.setValue(true);
   await advanceTime(SECOND_MS / 10);
 
-  const sendRequests = server.requests.filter(({ route }) => SEND_ROUTE_PATTERN.test(route));
-  expect(sendRequests.map(({ body }) => body)).toMatchObject([CLIP_BYTES, { body: 'Hello' }]);
+  expect(listSentBodies(server)).toMatchObject([CLIP_BYTES, { body: 'Hello' }]);
+});
+
+test('a clip and a text keep their order after a server outage', async () => {
+  const { server } = await renderThread();
+  stopServer(server);
+  await sendVoice();
+  await sendText('Hello');
+  await advanceThroughAttempts(2);
+  const sendResponse = deferResponse(server, VOICE_ROUTE);
+
+  server.isReachable = true;
+  await advanceUntilUpload(server);
+  expect(listSentBodies(server)).toEqual([CLIP_BYTES]);
+
+  await sendResponse(VOICE_MESSAGE);
+  expect(listSentBodies(server)).toMatchObject([CLIP_BYTES, { body: 'Hello' }]);
+});
+
+test('a text does not pass an upload that stalled during an outage', async () => {
+  const { server } = await renderThread();
+  server.isDroppingPackets = true;
+  await sendVoice();
+  await sendText('Hello');
+  await advanceThroughAttempts(2);
+
+  server.isDroppingPackets = false;
+  await advanceThroughAttempts(4);
+
+  expect(listSentBodies(server)).toMatchObject([CLIP_BYTES, { body: 'Hello' }]);
+});
+
+test('a clip that was deleted during an outage does not let a text pass the next clip', async () => {
+  const { server } = await renderThread();
+  stopServer(server);
+  await sendVoice();
+  await pressButton("Don't send");
+  await pressButton('Delete message');
+  server.isReachable = true;
+  await advanceThroughAttempts(1);
+  server.setResponse(VOICE_ROUTE, stallUntilAborted);
+
+  await sendVoice();
+  await sendText('Hello');
+
+  expect(listSentBodies(server)).toEqual([CLIP_BYTES]);
+});
+
+test('a text passes a slow upload that started before the socket had connected', async () => {
+  const { server, services } = await renderThread();
+  server.setResponse(VOICE_ROUTE, stallUntilAborted);
+  await services.networkMonitor.setValue(false);
+  await sendVoice();
+  await sendText('Hello');
+  await services.networkMonitor.setValue(true);
+  await advanceTime(2 * SECOND_MS);
+  await server.emitEvent({ type: 'authenticated' });
+
+  await advanceTime(8 * SECOND_MS);
+
+  expect(listSentInputs(server)).toMatchObject([{ body: 'Hello' }]);
 });
 
 test('a clip fails after 3 timeouts', async () => {
@@ -178,14 +262,45 @@ test('a clip fails after 3 timeouts', async () => {
 });
 
 test('attempts that do not reach the server never fail a clip', async () => {
-  const { server } = await renderThread();
-  server.setResponse(VOICE_ROUTE, loseResponse);
+  const { server, services } = await renderThread();
+  stopServer(server);
   await sendVoice();
 
   await advanceThroughAttempts(4);
 
-  expect(server.getRequests(VOICE_ROUTE).length).toBeGreaterThan(3);
-  expect(screen.getByText('Sending')).toBeOnTheScreen();
+  expect(listFailedAttemptCounts(services)).toEqual([0]);
+});
+
+test('a timeout on a network that drops every packet is not counted', async () => {
+  const { server, services } = await renderThread();
+  server.isDroppingPackets = true;
+  await sendVoice();
+
+  await advanceTime(2 * MINUTE_MS);
+
+  expect(listFailedAttemptCounts(services)).toEqual([0]);
+});
+
+test('a timeout is not counted if the socket fell silent just before it', async () => {
+  const { server, services } = await sendStalledClip();
+  await advanceTime(2 * MINUTE_MS - SECOND_MS);
+  await server.emitEvent({ type: 'pong' });
+
+  server.isDroppingPackets = true;
+  await advanceTime(MINUTE_MS);
+
+  expect(listFailedAttemptCounts(services)).toEqual([0]);
+});
+
+test('a timeout after the app was suspended is not counted', async () => {
+  const { services } = await sendStalledClip();
+  await services.foregroundMonitor.setValue(false);
+  await advanceTime(MINUTE_MS);
+
+  await services.foregroundMonitor.setValue(true);
+  await advanceTime(MINUTE_MS);
+
+  expect(listFailedAttemptCounts(services)).toEqual([0]);
 });
 
 test('deleting a clip during its upload aborts the request', async () => {

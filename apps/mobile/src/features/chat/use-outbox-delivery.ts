@@ -1,11 +1,11 @@
 import { SECOND_MS } from '@family-safety/contract/time';
-import { useEffect } from 'react';
-import { useIsPastDeadline } from '../../formatting/use-is-past-deadline';
+import { useEffect, useState } from 'react';
+import { useAppSocket } from '../../realtime/app-socket-context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useListDevicesQuery } from '../devices/devices.api';
 import { restoreOutbox } from './outbox';
 import { selectNextClip, selectNextText } from './outbox.slice';
-import { useEntryDelivery } from './use-entry-delivery';
+import { useEntryDelivery, type Attempt } from './use-entry-delivery';
 
 const SLOW_UPLOAD_THRESHOLD_MS = 10 * SECOND_MS;
 
@@ -20,16 +20,32 @@ function useOutboxRestore(): void {
   }, [joinedDeviceIds, dispatch]);
 }
 
-/** Sends the outbox's entries oldest first, except that a clip whose upload is slow or being retried blocks no text. */
+/** Whether `attempt` has lasted `SLOW_UPLOAD_THRESHOLD_MS` while the server was reachable. */
+function useIsUploadSlow(attempt: Attempt | null): boolean {
+  const appSocket = useAppSocket();
+  const [slowAttempt, setSlowAttempt] = useState<Attempt | null>(null);
+
+  useEffect(() => {
+    if (!attempt) return;
+    async function checkAttempt({ startedAtMs }: Attempt): Promise<void> {
+      if (await appSocket.probeReachability(startedAtMs)) setSlowAttempt(attempt);
+    }
+    const timer = setTimeout(() => void checkAttempt(attempt), SLOW_UPLOAD_THRESHOLD_MS);
+    return () => clearTimeout(timer);
+  }, [attempt, appSocket]);
+
+  return attempt !== null && attempt === slowAttempt;
+}
+
+/** Sends the outbox's entries oldest first. Texts pass a clip only if it is slow or fails while the server is reachable. */
 export function useOutboxDelivery(): void {
   useOutboxRestore();
 
   const nextClip = useAppSelector(selectNextClip);
-  const { attemptStartedAtMs, isRetrying } = useEntryDelivery(nextClip);
-  const isUploadSlow = useIsPastDeadline(
-    attemptStartedAtMs === null ? null : attemptStartedAtMs + SLOW_UPLOAD_THRESHOLD_MS,
-  );
+  const clipAttempt = useEntryDelivery(nextClip);
+  const isUploadSlow = useIsUploadSlow(clipAttempt);
+  const hasUploadFailed = nextClip !== undefined && nextClip.failedAttemptCount > 0;
 
-  const nextText = useAppSelector((state) => selectNextText(state, isUploadSlow || isRetrying));
+  const nextText = useAppSelector((state) => selectNextText(state, isUploadSlow || hasUploadFailed));
   useEntryDelivery(nextText);
 }
