@@ -2,7 +2,7 @@ import { SECOND_MS } from '@family-safety/contract/time';
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
 import { buildFamily, buildId, buildUser } from '../../../test/factories';
-import { respondWithError, withholdResponse, type FakeResponse } from '../../../test/fake-server';
+import { deferResponse, respondWithError, withholdResponse, type FakeResponse } from '../../../test/fake-server';
 import { renderApp } from '../../../test/render-app';
 import { fillField, pressButton } from '../../../test/user-actions';
 
@@ -46,6 +46,33 @@ describe('profile', () => {
 
     expect(server.getRequests('PATCH /v1/me')).toMatchObject([{ body: { displayName: 'Mum' } }]);
     expect(screen.getByRole('button', { name: 'Mum, linh@example.org' })).toBeOnTheScreen();
+  });
+
+  async function saveNameDuringRefetch() {
+    const { server } = await renderSettings({ 'PATCH /v1/me': buildUser({ displayName: 'Mum' }) });
+    const sendResponse = deferResponse(server, 'GET /v1/me');
+    await server.emitEvent({ type: 'authenticated' });
+    await pressButton('Linh, linh@example.org');
+    await fillField('Your name', 'Mum');
+    await pressButton('Save');
+    return sendResponse;
+  }
+
+  test('a response that predates a saved name does not revert it', async () => {
+    const sendResponse = await saveNameDuringRefetch();
+
+    await sendResponse(buildUser());
+
+    expect(screen.getByRole('button', { name: 'Mum, linh@example.org' })).toBeOnTheScreen();
+  });
+
+  test('the profile is fetched again after an ignored response', async () => {
+    const sendResponse = await saveNameDuringRefetch();
+    await sendResponse(buildUser());
+
+    await sendResponse(buildUser({ displayName: 'Mẹ' }));
+
+    expect(screen.getByRole('button', { name: 'Mẹ, linh@example.org' })).toBeOnTheScreen();
   });
 
   test('a save that completes after the user has left does not navigate', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildFamily, buildUser } from '../../../test/factories';
-import { respondWithError, withholdResponse, type FakeResponse } from '../../../test/fake-server';
+import { deferResponse, respondWithError, withholdResponse, type FakeResponse } from '../../../test/fake-server';
 import { renderApp } from '../../../test/render-app';
 import { fillField, pressButton } from '../../../test/user-actions';
 
@@ -35,6 +35,19 @@ test('creating a family leads to Home', async () => {
   await pressButton('Create family');
 
   expect(server.getRequests('POST /v1/family')).toMatchObject([{ body: { name: 'Tran home' } }]);
+  expect(screen).toHavePathname('/');
+});
+
+test('a 404 that predates the new family does not end the membership', async () => {
+  const { server } = await renderFamilySetup();
+  const sendResponse = deferResponse(server, 'GET /v1/family');
+  await server.emitEvent({ type: 'authenticated' });
+  await fillField('Family name', 'Tran home');
+  await pressButton('Create family');
+
+  await sendResponse(respondWithError('not_found')());
+
+  expect(screen.queryByText(/^You're no longer in/)).toBeNull();
   expect(screen).toHavePathname('/');
 });
 

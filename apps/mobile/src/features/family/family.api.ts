@@ -11,6 +11,7 @@ import type { Role } from '@family-safety/contract/permissions';
 import { createListSchema, type List } from '@family-safety/contract/primitives';
 import * as v from 'valibot';
 import { api, TAG_TYPES } from '../../store/api';
+import { replaceCachedData } from '../../store/cache-writes';
 import type { AppDispatch } from '../../store/store';
 
 /** A query with one of these tags has cached an error if it ran before the user had a family. */
@@ -83,7 +84,10 @@ async function cacheReturnedFamily(
 ): Promise<void> {
   // The caller of the mutation shows its error.
   const result = await queryFulfilled.catch(() => null);
-  if (result) dispatch(familyApi.util.updateQueryData('getFamily', undefined, () => result.data));
+  if (!result) return;
+  dispatch(
+    replaceCachedData({ endpoint: familyApi.endpoints.getFamily, argument: undefined, tag: 'Family' }, result.data),
+  );
 }
 
 export const {
