@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
 import { buildDevice, buildFamily, buildId, buildInstant, DEVICE_ID, OTHER_USER_ID } from '../../../test/factories';
 import { createFakePermission } from '../../../test/fake-permission';
-import { withholdResponse } from '../../../test/fake-server';
+import { deferResponse, withholdResponse } from '../../../test/fake-server';
 import { createFakeVoiceAudio } from '../../../test/fake-voice-audio';
 import { buildMessage, buildOwnMessage, respondWithStoredMessage } from '../../../test/message-factory';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
@@ -70,6 +70,20 @@ describe('unread messages', () => {
 });
 
 describe('the thread', () => {
+  test('a response that predates a new message does not remove it', async () => {
+    const { server } = await renderChat([buildMessage()]);
+    const sendResponse = deferResponse(server, PAGE_ROUTE);
+    await server.emitEvent({ type: 'authenticated' });
+    await server.emitEvent({
+      type: 'message_created',
+      message: buildMessage({ sequence: 2, body: 'I am at the gate' }),
+    });
+
+    await sendResponse({ items: [buildMessage()], nextCursor: null });
+
+    expect(screen.getByText('I am at the gate')).toBeOnTheScreen();
+  });
+
   test('with two watches, a row of the list opens its thread', async () => {
     const devices = { items: [buildDevice({ id: buildId(2), childName: 'Bảo' }), buildDevice()] };
     await renderChat([], { responses: { 'GET /v1/devices': devices, 'GET /v1/threads': UNREAD_THREADS } });

@@ -8,6 +8,7 @@ import {
 import type { Upload } from '@family-safety/contract/media';
 import { createListSchema, createPageSchema, type List, type Page } from '@family-safety/contract/primitives';
 import { api } from '../../store/api';
+import { updateCachedData } from '../../store/cache-writes';
 import type { AppThunk } from '../../store/store';
 import { buildUploadRequest } from '../media/build-upload-request';
 import { mergeMessages, mergeNewestPage, truncatePage } from './message-pages';
@@ -53,14 +54,15 @@ export const chatApi = api.injectEndpoints({
 export function cacheMessage(message: Message): AppThunk {
   const { deviceId } = message;
   return (dispatch, getState) => {
-    const { data: cachedPage, isLoading } = chatApi.endpoints.listMessages.select(deviceId)(getState());
-    // The response to a pending request can predate `message`.
-    if (!cachedPage || isLoading) dispatch(api.util.invalidateTags([{ type: 'Messages', id: deviceId }]));
+    const endpoint = chatApi.endpoints.listMessages;
+    const tag = { type: 'Messages', id: deviceId } as const;
     dispatch(
-      chatApi.util.updateQueryData('listMessages', deviceId, (page) => {
+      updateCachedData({ endpoint, argument: deviceId, tag }, (page) => {
         page.items = mergeMessages(page.items, [message]);
       }),
     );
+    // After a failed first fetch, there is no page to add `message` to.
+    if (!endpoint.select(deviceId)(getState()).data) dispatch(api.util.invalidateTags([tag]));
   };
 }
 

@@ -1,5 +1,6 @@
 import type { AppEvent } from '@family-safety/contract/app-socket';
 import type { Device } from '@family-safety/contract/devices';
+import { updateCachedData } from '../../store/cache-writes';
 import type { AppThunk } from '../../store/store';
 import { upsertById } from '../../store/upsert-by-id';
 import { devicesApi } from './devices.api';
@@ -10,19 +11,10 @@ function omitCompletedReplacements(devices: Device[]): Device[] {
 }
 
 function updateCachedDevices(updateDevices: (devices: Device[]) => Device[]): AppThunk {
-  return (dispatch) => {
-    const cacheUpdate = devicesApi.util.updateQueryData('listDevices', undefined, (devices) =>
-      omitCompletedReplacements(updateDevices(devices)),
-    );
-    dispatch(cacheUpdate);
-
-    const pendingRequest = dispatch(devicesApi.util.getRunningQueryThunk('listDevices', undefined));
-    if (!pendingRequest) return;
-    // The response may predate the update, so the update is applied again. Ignoring the response instead would let one
-    // watch's frequent reports discard every response. It may also be the newer one, so one more fetch follows.
-    void pendingRequest.then(() => dispatch(cacheUpdate));
-    dispatch(devicesApi.util.invalidateTags(['Devices']));
-  };
+  return updateCachedData(
+    { endpoint: devicesApi.endpoints.listDevices, argument: undefined, tag: 'Devices' },
+    (devices) => omitCompletedReplacements(updateDevices(devices)),
+  );
 }
 
 /** Keeps a cached device with the same id: it came from an event, which can be newer than `device`. */

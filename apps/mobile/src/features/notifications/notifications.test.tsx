@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { advanceTime } from '../../../test/advance-time';
 import { buildId } from '../../../test/factories';
 import { createFakePushNotifications, PUSH_TOKEN } from '../../../test/fake-push-notifications';
-import { respondWithError } from '../../../test/fake-server';
+import { deferResponse, respondWithError } from '../../../test/fake-server';
 import { renderApp, type RenderAppOptions } from '../../../test/render-app';
 import { buildSosAlert } from '../../../test/sos-factory';
 import { pressButton } from '../../../test/user-actions';
@@ -185,6 +185,32 @@ describe('the Notifications screen', () => {
 
     expect(screen.getByRole('switch', { name: 'Chat' })).toBeChecked();
     expect(screen.getByText("We couldn't save that")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a saved toggle', { ...SETTINGS, chat: false }, false],
+    ['the undoing of a failed toggle', respondWithError('internal_error'), true],
+  ])('an older response does not revert %s', async (_change, updateResponse, isExpectedOn) => {
+    const { server, user } = await renderScreen({ [UPDATE_SETTINGS_ROUTE]: updateResponse });
+    const sendSettings = deferResponse(server, GET_SETTINGS_ROUTE);
+    await server.emitEvent({ type: 'authenticated' });
+    await user.press(screen.getByRole('switch', { name: 'Chat' }));
+    await advanceTime();
+
+    await sendSettings(SETTINGS);
+
+    expect(screen.getByRole('switch', { name: 'Chat', checked: isExpectedOn })).toBeOnTheScreen();
+  });
+
+  test('a fetch that overtakes the request of a toggle does not revert it', async () => {
+    const { server, user } = await renderScreen({});
+    const sendUpdateResponse = deferResponse(server, UPDATE_SETTINGS_ROUTE);
+    await user.press(screen.getByRole('switch', { name: 'Chat' }));
+    await server.emitEvent({ type: 'authenticated' });
+
+    await sendUpdateResponse({ ...SETTINGS, chat: false });
+
+    expect(screen.getByRole('switch', { name: 'Chat' })).not.toBeChecked();
   });
 
   test('Retry loads the settings after an error', async () => {

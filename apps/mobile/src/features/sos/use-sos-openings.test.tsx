@@ -1,8 +1,8 @@
 import { advanceTime } from '../../../test/advance-time';
 import { buildDevice, buildId } from '../../../test/factories';
-import { respondWithError, type FakeServer } from '../../../test/fake-server';
+import { deferResponse, respondWithError, type FakeServer } from '../../../test/fake-server';
 import { buildSosAlert } from '../../../test/sos-factory';
-import { OPENING_ROUTE, renderWithSos, SOS } from '../../../test/sos-scenarios';
+import { LIST_ROUTE, OPENING_ROUTE, renderWithSos, SOS } from '../../../test/sos-scenarios';
 import { pressButton } from '../../../test/user-actions';
 import { OPENING_RETRY_INTERVAL_MS } from './use-sos-openings';
 
@@ -59,4 +59,16 @@ test("a push's pressCount does not apply to another child's SOS", async () => {
   await pressButton(/Bảo/);
 
   expect(listOpenings(server, `POST /v1/alerts/${siblingSos.id}/openings`)).toEqual([{ pressCount: 1 }]);
+});
+
+test('a first list that predates the opening of a tapped push never starts the siren', async () => {
+  const { server, services, restartApp } = await renderWithSos([]);
+  const sendList = deferResponse(server, LIST_ROUTE);
+  await restartApp();
+  await services.pushNotifications.tapPush(SOS_PUSH);
+  const startSiren = jest.spyOn(services.siren, 'start');
+
+  await sendList({ items: [SOS] });
+
+  expect(startSiren).not.toHaveBeenCalled();
 });

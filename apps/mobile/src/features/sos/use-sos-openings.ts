@@ -2,6 +2,7 @@ import type { SosAlert } from '@family-safety/contract/sos';
 import { SECOND_MS } from '@family-safety/contract/time';
 import { createContext, useEffect, useEffectEvent, useState } from 'react';
 import { getErrorCode, type ApiErrorCode } from '../../errors/api-error';
+import { updateCachedData } from '../../store/cache-writes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/session.slice';
 import type { AppThunk } from '../../store/store';
@@ -31,7 +32,7 @@ function sendOpening(opening: SosOpening): AppThunk<Promise<boolean>> {
     const { pressCount, openedBy } = openedAlert.payload;
     // The cached alert can be newer than the response, so only the openings of the same press are merged.
     dispatch(
-      sosApi.util.updateQueryData('listUnresolvedSos', undefined, (alerts) => {
+      updateCachedData({ endpoint: sosApi.endpoints.listUnresolvedSos, argument: undefined, tag: 'Sos' }, (alerts) => {
         const payload = alerts.find(({ id }) => id === openedAlert.id)?.payload;
         if (payload?.pressCount === pressCount) payload.openedBy = [...new Set([...payload.openedBy, ...openedBy])];
       }),
