@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../../test/advance-time';
-import { buildId, buildInstant, USER_ID } from '../../../test/factories';
+import { buildId, buildInstant, buildUser, USER_ID } from '../../../test/factories';
+import { PUSH_TOKEN } from '../../../test/fake-push-notifications';
 import type { FakeResponse } from '../../../test/fake-server';
 import { renderApp, SESSION_TOKEN } from '../../../test/render-app';
 import { fillField, pressButton } from '../../../test/user-actions';
@@ -126,6 +127,21 @@ test("a pending revocation does not invalidate the next session's push token", a
   await restartApp();
 
   expect(services.pushNotifications.unregister).not.toHaveBeenCalled();
+});
+
+test('a sign-in after an offline sign-out registers the push token for the new session', async () => {
+  const { server } = await signOutWhileUnreachable();
+  server.isReachable = true;
+  server.setResponse('POST /v1/auth/codes', { challengeId: buildId(1) });
+  server.setResponse('POST /v1/auth/sessions', { token: 'next', user: buildUser() });
+
+  await fillField('E-mail or phone number', 'linh@example.org');
+  await pressButton('Send code');
+  await fillField('6-digit code', '123456');
+
+  const registration = server.getRequests('PUT /v1/me/push-token').at(-1);
+  expect(registration?.body).toEqual({ token: PUSH_TOKEN });
+  expect(registration?.headers.get('Authorization')).toBe('Bearer next');
 });
 
 test('an offline phone warns that notifications may continue', async () => {
