@@ -1,5 +1,6 @@
 import { PortalProvider } from '@gorhom/portal';
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { ModalHost, ModalPortal } from './modal-host';
 import { Text } from './text';
 
@@ -55,4 +56,24 @@ test('the screen is accessible again once the last modal has closed', () => {
   screen.rerender(<Layers />);
 
   expect(listAccessibleTexts()).toEqual(['Home']);
+});
+
+test('a modal keeps its state when an earlier one closes', () => {
+  const buildFields = (labels: string[]) => (
+    <PortalProvider shouldAddRootHost={false}>
+      <ModalHost name="sheets">
+        {labels.map((label) => (
+          <ModalPortal key={label} hostName="sheets">
+            <TextInput aria-label={label} />
+          </ModalPortal>
+        ))}
+      </ModalHost>
+    </PortalProvider>
+  );
+  render(buildFields(['Name', 'Note']));
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Well done');
+
+  screen.rerender(buildFields(['Note']));
+
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Well done');
 });

@@ -1,8 +1,10 @@
 import { Portal, PortalHost } from '@gorhom/portal';
 import {
   createContext,
+  Fragment,
   use,
   useEffect,
+  useId,
   useMemo,
   useState,
   type Dispatch,
@@ -37,12 +39,18 @@ export function ModalHost({ name, children }: { name: HostName; children: ReactN
 
 /** While it is mounted, shows `children` in the enclosing `ModalHost` with `name=hostName`. */
 export function ModalPortal({ hostName, children }: { hostName: HostName; children: ReactNode }): ReactNode {
+  const portalId = useId();
   const setModalCount = use(ModalCountSettersContext)[hostName];
   useEffect(() => {
     setModalCount?.((modalCount) => modalCount + 1);
     return () => setModalCount?.((modalCount) => modalCount - 1);
   }, [setModalCount]);
-  return <Portal hostName={hostName}>{children}</Portal>;
+  // The host renders its portals' children as one array, in which each needs a key of its own.
+  return (
+    <Portal hostName={hostName}>
+      <Fragment key={portalId}>{children}</Fragment>
+    </Portal>
+  );
 }
 
 const styles = StyleSheet.create({ background: { flex: 1 } });
