@@ -10,6 +10,10 @@ test.for([
   expect(extractSearchWords(text)).toEqual(expectedWords);
 });
 
+test('a digit of another script becomes its ASCII digit', () => {
+  expect(extractSearchWords('شارع ٣')).toEqual(['شارع', '3']);
+});
+
 test('no word contains an operator of a text search query', () => {
   fc.assert(
     fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), (text) => {

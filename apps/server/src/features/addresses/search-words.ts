@@ -1,3 +1,5 @@
+import { normalizeDigits } from '@family-safety/contract/text';
+
 /** The lower-case letters that Unicode does not decompose into a base letter and an accent. */
 const BASE_LETTERS: Record<string, string> = {
   đ: 'd',
@@ -11,9 +13,9 @@ const BASE_LETTERS: Record<string, string> = {
   ς: 'σ',
 };
 
-/** Splits `text` into lower-case words without accents. They contain only letters and digits. */
+/** Splits `text` into lower-case words without accents. They contain only letters and numbers, with ASCII decimal digits. */
 export function extractSearchWords(text: string): string[] {
-  const plainText = text
+  const plainText = normalizeDigits(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}'’]/gu, '')
