@@ -1,13 +1,20 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import { addListener, type UnknownAction } from '@reduxjs/toolkit';
 import type { TagDescription } from '@reduxjs/toolkit/query';
 import { api, type TAG_TYPES } from './api';
-import type { AppThunk, RootState } from './store';
+import type { AppDispatch, AppThunk, RootState } from './store';
+
+interface QueryState<Data> {
+  data?: Data;
+  isUninitialized: boolean;
+  isLoading: boolean;
+  requestId?: string;
+}
 
 /** One cache entry, and a tag that it provides. */
 interface CachedQuery<Argument, Data> {
   endpoint: {
     name: string;
-    select: (argument: Argument) => (state: RootState) => { data?: Data; isUninitialized: boolean; isLoading: boolean };
+    select: (argument: Argument) => (state: RootState) => QueryState<Data>;
   };
   argument: Argument;
   tag: TagDescription<(typeof TAG_TYPES)[number]>;
@@ -16,6 +23,8 @@ interface CachedQuery<Argument, Data> {
 /** Mutates `data`, or returns its replacement. */
 type UpdateData<Data> = (data: Data) => Data | void;
 
+const addAppListener = addListener.withTypes<RootState, AppDispatch>();
+
 // The type of `api` lacks the endpoints that the features inject.
 const cacheUtil = api.util as unknown as {
   upsertQueryEntries(
@@ -23,7 +32,6 @@ const cacheUtil = api.util as unknown as {
     options: { ignoreEarlierFetches: boolean; keepRequestState: boolean },
   ): UnknownAction;
   updateQueryData<Data>(endpointName: string, argument: unknown, updateData: UpdateData<Data>): AppThunk;
-  getRunningQueryThunk(endpointName: string, argument: unknown): AppThunk<Promise<unknown> | undefined>;
 };
 
 /**
@@ -53,13 +61,23 @@ export function updateCachedData<Argument, Data>(
   { endpoint, argument, tag }: CachedQuery<Argument, Data>,
   updateData: UpdateData<NoInfer<Data>>,
 ): AppThunk {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     const cacheUpdate = cacheUtil.updateQueryData(endpoint.name, argument, updateData);
     dispatch(cacheUpdate);
 
-    const pendingRequest = dispatch(cacheUtil.getRunningQueryThunk(endpoint.name, argument));
-    if (!pendingRequest) return;
-    void pendingRequest.then(() => dispatch(cacheUpdate));
+    const selectQuery = endpoint.select(argument);
+    const { isLoading, requestId } = selectQuery(getState());
+    if (!isLoading) return;
+    // A listener runs before React renders the response. A callback of the request's promise would run after that.
+    dispatch(
+      addAppListener({
+        predicate: (_action, state) => !selectQuery(state).isLoading || selectQuery(state).requestId !== requestId,
+        effect(_action, { unsubscribe }) {
+          unsubscribe();
+          dispatch(cacheUpdate);
+        },
+      }),
+    );
     dispatch(api.util.invalidateTags([tag]));
   };
 }

@@ -5,7 +5,7 @@ import type { RootState } from './store';
 const DEFAULT_CACHE_KEYS = ['listDevices(undefined)', 'getFamily(undefined)'];
 
 /** Whether socket events keep the query's data current: its latest request succeeded during the present connection. */
-export function selectIsQueryLive(state: RootState, cacheKey: string): boolean {
+function selectIsQueryLive(state: RootState, cacheKey: string): boolean {
   const query = state.api.queries[cacheKey];
   const connection = selectSocketConnection(state);
   if (query?.status !== QueryStatus.fulfilled || connection === null) return false;
