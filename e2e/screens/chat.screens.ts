@@ -80,7 +80,7 @@ test('a slow upload', async ({ server, openApp }) => {
 
   await expect(async () => {
     await page.clock.fastForward(2 * MINUTE_MS);
-    await expect(page.getByText('the connection is too slow')).toBeVisible({ timeout: 1000 });
+    await expect(page.getByText("the upload didn't finish")).toBeVisible({ timeout: 1000 });
   }).toPass();
   await captureScreen(page, 'chat-upload-timed-out');
 });

@@ -27,7 +27,7 @@ const FAILURE_TEXTS: Partial<Record<ApiErrorCode, string>> = {
   media_invalid: "Not sent · the recording can't be read",
   payload_too_large: 'Not sent · the recording is too large',
   media_quota_reached: "Not sent · your family's storage is full",
-  unreachable: 'Not sent · the connection is too slow',
+  unreachable: "Not sent · the upload didn't finish",
 };
 
 /** A message that the server has not confirmed. */

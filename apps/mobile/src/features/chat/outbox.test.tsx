@@ -208,17 +208,27 @@ test('a clip and a text keep their order after a server outage', async () => {
   expect(listSentBodies(server)).toMatchObject([CLIP_BYTES, { body: 'Hello' }]);
 });
 
-test('a text does not pass an upload that stalled during an outage', async () => {
-  const { server } = await renderThread();
-  server.isDroppingPackets = true;
-  await sendVoice();
+test('a text passes a slow upload after the socket has reconnected', async () => {
+  const { server } = await sendStalledClip();
   await sendText('Hello');
-  await advanceThroughAttempts(2);
+  await advanceTime(8 * SECOND_MS);
+  act(() => server.sockets.at(-1)?.emitClose(1006));
 
-  server.isDroppingPackets = false;
-  await advanceThroughAttempts(4);
+  await advanceTime(12 * SECOND_MS);
 
-  expect(listSentBodies(server)).toMatchObject([CLIP_BYTES, { body: 'Hello' }]);
+  expect(listSentInputs(server)).toMatchObject([{ body: 'Hello' }]);
+});
+
+test('a text does not pass a stalled upload during an outage', async () => {
+  const { server } = await sendStalledClip();
+  await sendText('Hello');
+  stopServer(server);
+  await advanceTime(MINUTE_MS);
+
+  server.isReachable = true;
+  await advanceTime(5 * SECOND_MS);
+
+  expect(listSentInputs(server)).toEqual([]);
 });
 
 test('a clip that was deleted during an outage does not let a text pass the next clip', async () => {
@@ -258,7 +268,7 @@ test('a clip fails after 3 timeouts', async () => {
   for (let index = 0; index < 6; index += 1) await advanceTime(2 * MINUTE_MS);
 
   expect(server.getRequests(VOICE_ROUTE)).toHaveLength(3);
-  expect(screen.getByText('Not sent · the connection is too slow')).toBeOnTheScreen();
+  expect(screen.getByText("Not sent · the upload didn't finish")).toBeOnTheScreen();
 });
 
 test('attempts that do not reach the server never fail a clip', async () => {

@@ -20,18 +20,18 @@ function useOutboxRestore(): void {
   }, [joinedDeviceIds, dispatch]);
 }
 
-/** Whether `attempt` has lasted `SLOW_UPLOAD_THRESHOLD_MS` while the server was reachable. */
+/** Whether the server has been reachable for `SLOW_UPLOAD_THRESHOLD_MS` at some time during `attempt`. */
 function useIsUploadSlow(attempt: Attempt | null): boolean {
   const appSocket = useAppSocket();
   const [slowAttempt, setSlowAttempt] = useState<Attempt | null>(null);
 
   useEffect(() => {
     if (!attempt) return;
-    async function checkAttempt({ startedAtMs }: Attempt): Promise<void> {
-      if (await appSocket.probeReachability(startedAtMs)) setSlowAttempt(attempt);
+    async function checkAttempt(): Promise<void> {
+      if (await appSocket.probeReachability(Date.now() - SLOW_UPLOAD_THRESHOLD_MS)) setSlowAttempt(attempt);
     }
-    const timer = setTimeout(() => void checkAttempt(attempt), SLOW_UPLOAD_THRESHOLD_MS);
-    return () => clearTimeout(timer);
+    const timer = setInterval(() => void checkAttempt(), SLOW_UPLOAD_THRESHOLD_MS);
+    return () => clearInterval(timer);
   }, [attempt, appSocket]);
 
   return attempt !== null && attempt === slowAttempt;
