@@ -45,8 +45,10 @@ function applyOptimisticUpdate(
     dispatch(cacheSettings(changes));
     try {
       await saveRequest;
-      // A fetch that started in the meantime can have reached the server first.
-      if (selectQuery(getState()).requestId !== requestId) dispatch(cacheSettings(changes));
+      if (selectQuery(getState()).requestId === requestId) return;
+      // A fetch that started in the meantime can have reached the server first, and a later change can have followed.
+      dispatch(cacheSettings(changes));
+      dispatch(api.util.invalidateTags(['Notifications']));
     } catch {
       const previousEntries = Object.entries(previousSettings).filter(([name]) => name in changes);
       dispatch(cacheSettings(Object.fromEntries(previousEntries)));

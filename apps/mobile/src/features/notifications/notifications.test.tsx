@@ -207,10 +207,26 @@ describe('the Notifications screen', () => {
     const sendUpdateResponse = deferResponse(server, UPDATE_SETTINGS_ROUTE);
     await user.press(screen.getByRole('switch', { name: 'Chat' }));
     await server.emitEvent({ type: 'authenticated' });
+    deferResponse(server, GET_SETTINGS_ROUTE);
 
     await sendUpdateResponse({ ...SETTINGS, chat: false });
 
     expect(screen.getByRole('switch', { name: 'Chat' })).not.toBeChecked();
+  });
+
+  test("a toggle's slow response does not revert a later toggle", async () => {
+    const { server, user } = await renderScreen({});
+    const sendUpdateResponse = deferResponse(server, UPDATE_SETTINGS_ROUTE);
+    await user.press(screen.getByRole('switch', { name: 'Chat' }));
+    server.setResponse(GET_SETTINGS_ROUTE, { ...SETTINGS, chat: false });
+    await server.emitEvent({ type: 'authenticated' });
+    await user.press(screen.getByRole('switch', { name: 'Chat' }));
+    server.setResponse(GET_SETTINGS_ROUTE, SETTINGS);
+
+    await sendUpdateResponse({ ...SETTINGS, chat: false });
+    await sendUpdateResponse(SETTINGS);
+
+    expect(screen.getByRole('switch', { name: 'Chat' })).toBeChecked();
   });
 
   test('Retry loads the settings after an error', async () => {
