@@ -72,8 +72,8 @@ export function updateCachedData<Argument, Data>(
     dispatch(
       addAppListener({
         predicate: (_action, state) => !selectQuery(state).isLoading || selectQuery(state).requestId !== requestId,
-        effect(_action, { unsubscribe }) {
-          unsubscribe();
+        effect(_action, listener) {
+          listener.unsubscribe();
           dispatch(cacheUpdate);
         },
       }),
