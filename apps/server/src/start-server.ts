@@ -26,7 +26,10 @@ const MAX_POOL_CONNECTIONS = 10;
 /** With Node's default of 511, the kernel drops connection attempts when a fleet reconnects at once. */
 const LISTEN_BACKLOG = 4096;
 
-export interface RunningServer extends Pick<ServerContext, 'database' | 'fileStorage' | 'jobs' | 'retention'> {
+export interface RunningServer extends Pick<
+  ServerContext,
+  'database' | 'events' | 'fileStorage' | 'jobs' | 'retention'
+> {
   url: string;
   /** Closes the sockets, finishes the work in progress, and releases the database connections. */
   stop(): Promise<void>;
@@ -97,13 +100,14 @@ export async function startServer(
   await startSetrackerGateway(context, watchConnections);
   await startMetricsServer(context, watchConnections);
 
-  const { httpServer, config, database, fileStorage, jobs, retention } = context;
+  const { httpServer, config, database, events, fileStorage, jobs, retention } = context;
   const url = await httpServer.listen({ host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG });
   context.addShutdownStep(() => httpServer.close());
 
   return {
     url,
     database,
+    events,
     fileStorage,
     jobs,
     retention,

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -5,10 +7,12 @@ import { createFakeMailer, type FakeMailer } from '@family-safety/dev-server/fak
 import { createFakePushSender, type FakePushSender } from '@family-safety/dev-server/fake-push-sender';
 import { createDiskFileStorage } from '../src/adapters/disk-file-storage';
 import { parseServerConfig } from '../src/config';
+import { runTransaction } from '../src/database/database';
 import type { ErrorReporter } from '../src/error-reporter';
 import { createTownIndex } from '../src/features/addresses/town-index';
 import type { HttpExtension } from '../src/http/create-http-server';
 import { createLogger } from '../src/logger';
+import { publishEvents } from '../src/realtime/events';
 import { startServer, type RunningServer } from '../src/start-server';
 import { createFakeClock, type FakeClock } from './fake-clock';
 import { fakeTranscoder } from './fake-transcoder';
@@ -43,6 +47,8 @@ export interface TestServer extends RunningServer {
   logLines: string[];
   /** Registers a step that `stop` runs first, such as disconnecting a client. */
   onStop(cleanUp: () => void): void;
+  /** Resolves when the server has handled the events of every committed transaction. */
+  waitForEvents(): Promise<void>;
   /** Stops the server and starts another on the same port, database, files and clock. */
   restart(): Promise<void>;
 }
@@ -64,6 +70,7 @@ export async function startTestServer({
     pushSender: createFakePushSender(),
   };
   const cleanUpSteps: (() => void)[] = [];
+  const urgentJobs = new EventEmitter();
 
   async function startOnPort(port: string): Promise<RunningServer> {
     const config = parseServerConfig({
@@ -80,7 +87,9 @@ export async function startTestServer({
       townIndex: await createTownIndex(TEST_TOWNS),
       transcoder: fakeTranscoder,
     };
-    return startServer(dependencies, extension);
+    const server = await startServer(dependencies, extension);
+    server.events.subscribe('urgent_job_enqueued', ({ jobName }) => void urgentJobs.emit(jobName));
+    return server;
   }
 
   let runningServer = await startOnPort('0');
@@ -91,11 +100,21 @@ export async function startTestServer({
     mediaDirectory,
     logLines,
     onStop: (cleanUp) => void cleanUpSteps.push(cleanUp),
+    // Events arrive in commit order, and one that names an unknown job has no effect.
+    async waitForEvents() {
+      const jobName = randomUUID();
+      await Promise.all([
+        once(urgentJobs, jobName),
+        runTransaction(runningServer.database, (transaction) =>
+          publishEvents(transaction, [{ type: 'urgent_job_enqueued', jobName }]),
+        ),
+      ]);
+    },
     async restart() {
       await runningServer.stop();
       runningServer = await startOnPort(new URL(runningServer.url).port);
-      const { database, jobs, retention } = runningServer;
-      Object.assign(testServer, { database, jobs, retention });
+      const { database, events, jobs, retention } = runningServer;
+      Object.assign(testServer, { database, events, jobs, retention });
     },
     async stop() {
       for (const cleanUp of cleanUpSteps) cleanUp();
